@@ -1,0 +1,3 @@
+export function FieldEditorScreen(): null {
+  return null;
+}

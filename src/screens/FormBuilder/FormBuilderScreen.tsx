@@ -1,0 +1,3 @@
+export function FormBuilderScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function FormPreviewScreen(): null {
+  return null;
+}

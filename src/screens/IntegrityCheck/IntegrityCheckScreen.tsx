@@ -1,0 +1,3 @@
+export function IntegrityCheckScreen(): null {
+  return null;
+}

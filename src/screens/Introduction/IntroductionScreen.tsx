@@ -1,0 +1,3 @@
+export function IntroductionScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function ProgressReportScreen(): null {
+  return null;
+}

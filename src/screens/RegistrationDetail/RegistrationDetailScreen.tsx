@@ -1,0 +1,3 @@
+export function RegistrationDetailScreen(): null {
+  return null;
+}

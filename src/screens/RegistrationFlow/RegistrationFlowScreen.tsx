@@ -1,0 +1,3 @@
+export function RegistrationFlowScreen(): null {
+  return null;
+}

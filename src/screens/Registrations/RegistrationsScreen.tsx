@@ -1,0 +1,3 @@
+export function RegistrationsScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function TreeDetailScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function UploadsScreen(): null {
+  return null;
+}

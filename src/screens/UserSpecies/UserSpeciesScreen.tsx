@@ -1,0 +1,3 @@
+export function UserSpeciesScreen(): null {
+  return null;
+}
