@@ -1,0 +1,42 @@
+import { z } from 'zod';
+
+/**
+ * - `unreachable`: no reply from the API, which includes a captive portal's page.
+ * - `transient`: a timeout, 5xx, 408 or 429. The same request can succeed later.
+ * - `unauthorized`: the API answered 401.
+ * - `refused`: the API answered another 4xx and stored nothing.
+ *
+ * After `unreachable` and `transient`, the server may have processed the request.
+ */
+export type ApiErrorKind = 'unreachable' | 'transient' | 'unauthorized' | 'refused';
+
+export class ApiError extends Error {
+  constructor(
+    readonly kind: ApiErrorKind,
+    /** The server's error code, or `no_connection`, `invalid_reply`, `timeout`, `server_error`. */
+    readonly code: string,
+    message: string,
+  ) {
+    super(message);
+    this.name = 'ApiError';
+  }
+}
+
+export const errorDetailSchema = z.object({ code: z.string(), message: z.string() });
+const errorReplySchema = z.object({ error: errorDetailSchema });
+
+/** Classifies a reply whose status is not 2xx. */
+export function createReplyError(status: number, body: unknown): ApiError {
+  const detail = errorReplySchema.safeParse(body).data?.error;
+  const message = detail?.message ?? `HTTP status ${status} without an API error body`;
+
+  // 511 is the status that a captive portal uses to ask for its own sign-in.
+  if (status === 408 || status === 429 || (status >= 500 && status !== 511)) {
+    const code = status === 429 ? 'too_many_requests' : 'server_error';
+    return new ApiError('transient', code, message);
+  }
+  // A reverse proxy refuses an oversized body with its own HTML page.
+  if (status === 413) return new ApiError('refused', detail?.code ?? 'payload_too_large', message);
+  if (!detail) return new ApiError('unreachable', 'invalid_reply', message);
+  return new ApiError(status === 401 ? 'unauthorized' : 'refused', detail.code, message);
+}
