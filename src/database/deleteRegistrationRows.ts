@@ -1,0 +1,29 @@
+import type { Transaction } from './database';
+
+/**
+ * Deletes registrations with their child rows. With `keepsUnsentRemeasurements`, those
+ * measurements and their photos stay. Returns the photo file names to delete after the commit.
+ */
+export async function deleteRegistrationRows(
+  transaction: Transaction,
+  ids: string[],
+  { keepsUnsentRemeasurements = false } = {},
+): Promise<string[]> {
+  const idsJson = JSON.stringify(ids);
+  await transaction.runStatement(
+    `DELETE FROM measurements WHERE registration_id IN (SELECT value FROM json_each(?))
+       AND (NOT ? OR status IN ('initial', 'uploaded'))`,
+    [idsJson, Number(keepsUnsentRemeasurements)],
+  );
+  const photos = await transaction.selectRows<{ fileName: string | null }>(
+    `DELETE FROM photos WHERE registration_id IN (SELECT value FROM json_each(?))
+       AND NOT EXISTS (SELECT 1 FROM measurements WHERE measurements.id = photos.owner_ref)
+     RETURNING file_name AS fileName`,
+    [idsJson],
+  );
+  await transaction.runStatement(
+    'DELETE FROM registrations WHERE id IN (SELECT value FROM json_each(?))',
+    [idsJson],
+  );
+  return photos.flatMap((photo) => photo.fileName ?? []);
+}
