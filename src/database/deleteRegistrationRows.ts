@@ -1,4 +1,5 @@
 import type { Transaction } from './database';
+import { deleteUnownedPhotoRows } from './photos';
 
 /**
  * Deletes registrations with their child rows. With `keepsUnsentRemeasurements`, those
@@ -15,15 +16,9 @@ export async function deleteRegistrationRows(
        AND (NOT ? OR status IN ('initial', 'uploaded'))`,
     [idsJson, Number(keepsUnsentRemeasurements)],
   );
-  const photos = await transaction.selectRows<{ fileName: string | null }>(
-    `DELETE FROM photos WHERE registration_id IN (SELECT value FROM json_each(?))
-       AND NOT EXISTS (SELECT 1 FROM measurements WHERE measurements.id = photos.owner_ref)
-     RETURNING file_name AS fileName`,
-    [idsJson],
-  );
   await transaction.runStatement(
     'DELETE FROM registrations WHERE id IN (SELECT value FROM json_each(?))',
     [idsJson],
   );
-  return photos.flatMap((photo) => photo.fileName ?? []);
+  return deleteUnownedPhotoRows(transaction, ids);
 }
