@@ -1,0 +1,59 @@
+import { type ObservedTree, findLatestMeasurement, findLatestRemeasurement } from './treeState.ts';
+import type { Instant } from './types.ts';
+
+export const MIN_GROWTH_INTERVAL_DAYS = 30;
+export const DAYS_PER_YEAR = 365.25;
+export const MS_PER_DAY = 24 * 60 * 60 * 1000;
+
+export interface Growth {
+  heightMPerYear: number;
+  diameterCmPerYear: number;
+  /** How many trees the means are taken over. */
+  treeCount: number;
+}
+
+/** Fractional, and negative when `to` precedes `from`. */
+export function calculateElapsedDays(from: Instant, to: Instant): number {
+  return (Date.parse(to) - Date.parse(from)) / MS_PER_DAY;
+}
+
+function calculateMean(values: readonly number[]): number {
+  return values.reduce((sum, value) => sum + value, 0) / values.length;
+}
+
+/** From the initial measurement to the latest remeasurement. A dead tree has no sizes. */
+function calculateTreeGrowth(tree: ObservedTree): Growth | null {
+  const initial = tree.measurements[0];
+  const latest = findLatestRemeasurement(tree);
+  if (!initial || initial.heightM === null || initial.diameterCm === null) return null;
+  if (!latest?.alive || latest.heightM === null || latest.diameterCm === null) return null;
+
+  const elapsedDays = calculateElapsedDays(initial.takenAt, latest.takenAt);
+  if (!(elapsedDays >= MIN_GROWTH_INTERVAL_DAYS)) return null;
+  const elapsedYears = elapsedDays / DAYS_PER_YEAR;
+  return {
+    heightMPerYear: (latest.heightM - initial.heightM) / elapsedYears,
+    diameterCmPerYear: (latest.diameterCm - initial.diameterCm) / elapsedYears,
+    treeCount: 1,
+  };
+}
+
+/** The unweighted mean of each living tree's yearly change. Null when no tree qualifies. */
+export function calculateGrowth(trees: readonly ObservedTree[]): Growth | null {
+  const rates = trees.flatMap((tree) => calculateTreeGrowth(tree) ?? []);
+  if (rates.length === 0) return null;
+  return {
+    heightMPerYear: calculateMean(rates.map((rate) => rate.heightMPerYear)),
+    diameterCmPerYear: calculateMean(rates.map((rate) => rate.diameterCmPerYear)),
+    treeCount: rates.length,
+  };
+}
+
+/** The mean latest height of the living trees. Null when none is alive. */
+export function calculateMeanHeightM(trees: readonly ObservedTree[]): number | null {
+  const heights = trees.flatMap((tree) => {
+    const state = findLatestMeasurement(tree);
+    return state?.alive && state.heightM !== null ? [state.heightM] : [];
+  });
+  return heights.length > 0 ? calculateMean(heights) : null;
+}
