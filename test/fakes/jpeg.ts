@@ -1,0 +1,15 @@
+/** A green 8 x 6 px JPEG that the real server can decode. */
+export const JPEG_DATA_URI =
+  'data:image/jpeg;base64,' +
+  '/9j/4AAQSkZJRgABAQAAAQABAAD/2wBDABALDA4MChAODQ4SERATGCgaGBYWGDEjJR0oOjM9PDkzODdASFxOQERXRTc4' +
+  'UG1RV19iZ2hnPk1xeXBkeFxlZ2P/2wBDARESEhgVGC8aGi9jQjhCY2NjY2NjY2NjY2NjY2NjY2NjY2NjY2NjY2NjY2Nj' +
+  'Y2NjY2NjY2NjY2NjY2NjY2NjY2P/wAARCAAGAAgDAREAAhEBAxEB/8QAFAABAAAAAAAAAAAAAAAAAAAABP/EABQQAQAA' +
+  'AAAAAAAAAAAAAAAAAAD/xAAUAQEAAAAAAAAAAAAAAAAAAAAE/8QAFBEBAAAAAAAAAAAAAAAAAAAAAP/aAAwDAQACEQMR' +
+  'AD8AEMM//9k=';
+
+export function decodeDataUri(dataUri: string): Uint8Array<ArrayBuffer> {
+  const binaryText = atob(dataUri.slice(dataUri.indexOf(',') + 1));
+  return Uint8Array.from(binaryText, (character) => character.charCodeAt(0));
+}
+
+export const JPEG_BYTES = decodeDataUri(JPEG_DATA_URI);
