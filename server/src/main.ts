@@ -1,0 +1,15 @@
+import { once } from 'node:events';
+
+import { reportFailure, runCommand } from './cli/runCommand.ts';
+import { startHttpServer } from './httpServer.ts';
+import { readSettings } from './settings.ts';
+
+await runCommand(async (context) => {
+  const shutdownSignal = Promise.race([once(process, 'SIGTERM'), once(process, 'SIGINT')]);
+  const server = await startHttpServer(context, readSettings(process.env));
+  context.logger.info({ port: server.port }, 'Listening');
+
+  await shutdownSignal;
+  context.logger.info('Shutting down');
+  await server.close();
+}).catch(reportFailure);

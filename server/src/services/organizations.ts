@@ -1,0 +1,47 @@
+import type { ServerContext } from '../context.ts';
+import {
+  findOrganization,
+  insertOrganization,
+  selectOrganizations,
+  type Organization,
+  type OrganizationSummary,
+} from '../db/organizations.ts';
+import { OperatorError } from '../errors.ts';
+import { labelSchema } from '../schemas/primitives.ts';
+
+const SLUG_PATTERN = /^[a-z0-9][a-z0-9-]{0,59}$/;
+
+export async function createOrganization(
+  { pool }: ServerContext,
+  slug: string,
+  name: string,
+): Promise<Organization> {
+  if (!SLUG_PATTERN.test(slug)) {
+    throw new OperatorError(
+      `The slug "${slug}" must be 1 to 60 lower-case letters, digits and hyphens.`,
+    );
+  }
+  const parsedName = labelSchema.trim().min(1).safeParse(name);
+  if (!parsedName.success) {
+    throw new OperatorError(`The name must be 1 to ${labelSchema.maxLength} characters.`);
+  }
+  const organization = await insertOrganization(pool, slug, parsedName.data);
+  if (!organization) throw new OperatorError(`The organization "${slug}" already exists.`);
+  return organization;
+}
+
+/** Throws an OperatorError when no organization has the slug. */
+export async function getOrganization(
+  { pool }: ServerContext,
+  slug: string,
+): Promise<Organization> {
+  const organization = await findOrganization(pool, slug);
+  if (!organization) {
+    throw new OperatorError(`No organization has the slug "${slug}". See "organization list".`);
+  }
+  return organization;
+}
+
+export function listOrganizations({ pool }: ServerContext): Promise<OrganizationSummary[]> {
+  return selectOrganizations(pool);
+}

@@ -1,0 +1,32 @@
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+
+import { createContext, type ServerContext } from '../../src/context.ts';
+import { applyMigrations } from '../../src/db/migrations.ts';
+import { readSettings } from '../../src/settings.ts';
+import { createTemporaryDatabase } from './database.ts';
+
+export interface TemporaryContext {
+  context: ServerContext;
+  /** The variables that point a child process at the same database and photo directory. */
+  environment: NodeJS.ProcessEnv;
+  dispose: () => Promise<void>;
+}
+
+/** A context on a new, migrated database with no catalogue, and an empty photo directory. */
+export async function createTemporaryContext(databaseUrl?: string): Promise<TemporaryContext> {
+  const database = await createTemporaryDatabase(databaseUrl);
+  const photoDirectory = await mkdtemp(path.join(tmpdir(), 'rootmark-photos-'));
+  const environment = { DATABASE_URL: database.url, PHOTO_DIRECTORY: photoDirectory };
+  const context = await createContext(readSettings({ ...environment, LOG_LEVEL: 'silent' }));
+  await applyMigrations(context.pool);
+
+  async function dispose(): Promise<void> {
+    await context.pool.end();
+    await database.drop();
+    await rm(photoDirectory, { recursive: true });
+  }
+
+  return { context, environment, dispose };
+}
