@@ -12,13 +12,16 @@ export interface Growth {
   treeCount: number;
 }
 
+/** Sums of yearly rates. The totals of two sets of trees add up property by property. */
+export interface GrowthTotals {
+  heightRateSum: number;
+  diameterRateSum: number;
+  growthTreeCount: number;
+}
+
 /** Fractional, and negative when `to` precedes `from`. */
 export function calculateElapsedDays(from: Instant, to: Instant): number {
   return (Date.parse(to) - Date.parse(from)) / MS_PER_DAY;
-}
-
-function calculateMean(values: readonly number[]): number {
-  return values.reduce((sum, value) => sum + value, 0) / values.length;
 }
 
 /** From the initial measurement to the latest remeasurement. A dead tree has no sizes. */
@@ -38,15 +41,32 @@ function calculateTreeGrowth(tree: ObservedTree): Growth | null {
   };
 }
 
+export function sumGrowthRates(trees: readonly ObservedTree[]): GrowthTotals {
+  const totals = { heightRateSum: 0, diameterRateSum: 0, growthTreeCount: 0 };
+  for (const tree of trees) {
+    const growth = calculateTreeGrowth(tree);
+    if (!growth) continue;
+    totals.heightRateSum += growth.heightMPerYear;
+    totals.diameterRateSum += growth.diameterCmPerYear;
+    totals.growthTreeCount += 1;
+  }
+  return totals;
+}
+
+/** Null when no tree qualifies. */
+export function estimateGrowth(totals: GrowthTotals): Growth | null {
+  const treeCount = totals.growthTreeCount;
+  if (treeCount === 0) return null;
+  return {
+    heightMPerYear: totals.heightRateSum / treeCount,
+    diameterCmPerYear: totals.diameterRateSum / treeCount,
+    treeCount,
+  };
+}
+
 /** The unweighted mean of each living tree's yearly change. Null when no tree qualifies. */
 export function calculateGrowth(trees: readonly ObservedTree[]): Growth | null {
-  const rates = trees.flatMap((tree) => calculateTreeGrowth(tree) ?? []);
-  if (rates.length === 0) return null;
-  return {
-    heightMPerYear: calculateMean(rates.map((rate) => rate.heightMPerYear)),
-    diameterCmPerYear: calculateMean(rates.map((rate) => rate.diameterCmPerYear)),
-    treeCount: rates.length,
-  };
+  return estimateGrowth(sumGrowthRates(trees));
 }
 
 /** The mean latest height of the living trees. Null when none is alive. */
@@ -55,5 +75,6 @@ export function calculateMeanHeightM(trees: readonly ObservedTree[]): number | n
     const state = findLatestMeasurement(tree);
     return state?.alive && state.heightM !== null ? [state.heightM] : [];
   });
-  return heights.length > 0 ? calculateMean(heights) : null;
+  if (heights.length === 0) return null;
+  return heights.reduce((sum, heightM) => sum + heightM, 0) / heights.length;
 }
