@@ -1,0 +1,92 @@
+import { useCallback, useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from './Button';
+import { OverlayHost } from './OverlayHost';
+import { Sheet } from './Sheet';
+import { Text } from './Text';
+import { Toast, type ToastContent } from './Toast';
+import { DialogsContext, type ChooseOptions, type Dialogs } from './useDialogs';
+
+interface DialogRequest extends ChooseOptions<string> {
+  /** Receives the index in `choices`, or null when the user cancels. */
+  resolve: (choiceIndex: number | null) => void;
+}
+
+/** Hosts sheets, dialogs and toasts. Place it below every provider that their content needs. */
+export function DialogProvider({ children }: { children: ReactNode }): ReactElement {
+  const [queue, setQueue] = useState<DialogRequest[]>([]);
+  const [toast, setToast] = useState<ToastContent | null>(null);
+  const hideToast = useCallback(() => setToast(null), []);
+
+  const dialogs = useMemo<Dialogs>(() => {
+    const openDialog = (options: ChooseOptions<string>) =>
+      new Promise<number | null>((resolve) =>
+        setQueue((requests) => [...requests, { ...options, resolve }]),
+      );
+    return {
+      choose: async (options) => {
+        const choiceIndex = await openDialog(options);
+        return options.choices.find((_, index) => index === choiceIndex)?.value ?? null;
+      },
+      confirm: async ({ confirmLabel, destructive, ...text }) => {
+        const variant = destructive ? 'danger' : 'primary';
+        const choiceIndex = await openDialog({
+          ...text,
+          choices: [{ value: 'confirm', label: confirmLabel, variant }],
+        });
+        return choiceIndex !== null;
+      },
+      showMessage: async (text) => {
+        await openDialog({ ...text, choices: [] });
+      },
+      showToast: (message, tone = 'success') => setToast({ message, tone }),
+    };
+  }, []);
+
+  const [request] = queue;
+  const answerRequest = (choiceIndex: number | null) => {
+    setQueue((requests) => requests.filter((queued) => queued !== request));
+    request?.resolve(choiceIndex);
+  };
+
+  return (
+    <DialogsContext value={dialogs}>
+      <OverlayHost>
+        {children}
+        {request && <Dialog options={request} onAnswer={answerRequest} />}
+      </OverlayHost>
+      {toast && <Toast toast={toast} onTimeout={hideToast} />}
+    </DialogsContext>
+  );
+}
+
+interface DialogProps {
+  options: ChooseOptions<string>;
+  onAnswer: DialogRequest['resolve'];
+}
+
+function Dialog({ options, onAnswer }: DialogProps): ReactElement {
+  const { t } = useTranslation('common');
+  const { title, message, choices, cancelLabel = t('actions.cancel') } = options;
+  const cancel = () => onAnswer(null);
+
+  return (
+    <Sheet visible title={title} onClose={cancel}>
+      {message ? <Text tone="muted">{message}</Text> : null}
+      {choices.map(({ value, label, variant }, index) => (
+        <Button
+          key={value}
+          label={label}
+          variant={variant ?? (index === 0 ? 'primary' : 'secondary')}
+          onPress={() => onAnswer(index)}
+        />
+      ))}
+      {choices.length > 0 ? (
+        <Button variant="text" label={cancelLabel} onPress={cancel} />
+      ) : (
+        <Button label={t('actions.ok')} onPress={cancel} />
+      )}
+    </Sheet>
+  );
+}

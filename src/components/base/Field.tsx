@@ -1,0 +1,45 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
+
+import { createStyles } from '@/styles';
+
+import { Note } from './Note';
+import { Text } from './Text';
+import type { TextTone } from './textTone';
+
+export interface FieldProps {
+  label: string;
+  hint?: string;
+  hintTone?: TextTone;
+  /** Replaces the hint. */
+  error?: string | null;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** The label, hint and error around any form control. */
+export function Field({
+  label,
+  hint,
+  hintTone = 'muted',
+  error,
+  style,
+  children,
+}: FieldProps & { children: ReactNode }): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={[styles.field, style]}>
+      <Text variant="label" tone="heading">
+        {label}
+      </Text>
+      {children}
+      {error ? <Note icon="alert-circle-outline" tone="danger" text={error} /> : null}
+      {hint && !error ? (
+        <Text variant="caption" tone={hintTone}>
+          {hint}
+        </Text>
+      ) : null}
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ spacing }) => ({ field: { gap: spacing.xs } }));

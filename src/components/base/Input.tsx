@@ -1,0 +1,66 @@
+import {
+  startTransition,
+  useEffect,
+  useState,
+  type ReactElement,
+  type ReactNode,
+  type Ref,
+} from 'react';
+import { TextInput, View, type TextInputProps } from 'react-native';
+
+import { useTheme } from '@/styles';
+
+import { useInputStyles } from './inputStyles';
+
+export interface InputProps extends Omit<TextInputProps, 'style'> {
+  ref?: Ref<TextInput>;
+  leading?: ReactNode;
+  trailing?: ReactNode;
+  invalid?: boolean;
+}
+
+export function Input({
+  leading,
+  trailing,
+  invalid,
+  value,
+  onChangeText,
+  onFocus,
+  onBlur,
+  ...inputProps
+}: InputProps): ReactElement {
+  const styles = useInputStyles();
+  const { colors } = useTheme();
+  const [isFocused, setIsFocused] = useState(false);
+  // Inside an Overlay, `value` arrives one commit after the keystroke. Rendering the stale value
+  // would move the cursor, so the typed text stands in until the owner has handled the change.
+  const [typedText, setTypedText] = useState<string | null>(null);
+  useEffect(() => startTransition(() => setTypedText(null)), [typedText]);
+
+  return (
+    <View style={[styles.frame, isFocused && styles.focusedFrame, invalid && styles.invalidFrame]}>
+      {leading}
+      <TextInput
+        placeholderTextColor={colors.muted}
+        cursorColor={colors.primary}
+        maxFontSizeMultiplier={2}
+        {...inputProps}
+        value={value === undefined ? undefined : (typedText ?? value)}
+        onChangeText={(text) => {
+          setTypedText(text);
+          onChangeText?.(text);
+        }}
+        onFocus={(event) => {
+          setIsFocused(true);
+          onFocus?.(event);
+        }}
+        onBlur={(event) => {
+          setIsFocused(false);
+          onBlur?.(event);
+        }}
+        style={[styles.input, inputProps.multiline && styles.multilineInput]}
+      />
+      {trailing}
+    </View>
+  );
+}

@@ -1,0 +1,57 @@
+import { createContext, useContext, useMemo, type ReactElement } from 'react';
+import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+
+import { useTheme, type TextVariant } from '@/styles';
+
+import { getToneColor, type TextTone } from './textTone';
+
+interface TextProps extends NativeTextProps {
+  variant?: TextVariant;
+  tone?: TextTone;
+  italic?: boolean;
+  align?: 'center' | 'right';
+}
+
+const HEADING_VARIANTS: TextVariant[] = ['display', 'title', 'heading'];
+
+const ParentTextContext = createContext<Pick<TextProps, 'variant' | 'tone' | 'italic'>>({});
+
+/** A nested `Text` inherits `variant`, `tone` and `italic` from its parent. */
+export function Text({
+  variant: ownVariant,
+  tone: ownTone,
+  italic: ownItalic,
+  align,
+  style,
+  ...textProps
+}: TextProps): ReactElement {
+  const theme = useTheme();
+  const parent = useContext(ParentTextContext);
+  const variant = ownVariant ?? parent.variant ?? 'body';
+  const tone =
+    ownTone ?? parent.tone ?? (HEADING_VARIANTS.includes(variant) ? 'heading' : 'default');
+  const italic = ownItalic ?? parent.italic;
+  const inheritedProps = useMemo(() => ({ variant, tone, italic }), [variant, tone, italic]);
+
+  const { fontFamilies } = theme;
+  const variantStyle = theme.textVariants[variant];
+  const italicFamily =
+    variantStyle.fontFamily === fontFamilies.regular
+      ? fontFamilies.italic
+      : fontFamilies.strongItalic;
+
+  return (
+    <ParentTextContext value={inheritedProps}>
+      <NativeText
+        maxFontSizeMultiplier={variant === 'display' ? 1.4 : 2}
+        {...textProps}
+        style={[
+          variantStyle,
+          { color: getToneColor(theme, tone), textAlign: align },
+          italic && { fontFamily: italicFamily },
+          style,
+        ]}
+      />
+    </ParentTextContext>
+  );
+}
