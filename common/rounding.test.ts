@@ -1,0 +1,33 @@
+import fc from 'fast-check';
+
+import { roundDiameter, roundHalfUp, roundHeight } from './rounding.ts';
+
+it.each([
+  [1.236, 1.24],
+  [1.005, 1.01],
+  [1.004, 1],
+  [1e-7, 0],
+])('rounds a height of %p to %p', (heightM, expectedHeightM) => {
+  expect(roundHeight(heightM)).toBe(expectedHeightM);
+});
+
+it('rounds a diameter of 1.45 up although its binary value is below the tie', () => {
+  expect(roundDiameter(1.45)).toBe(1.5);
+});
+
+it('rounds a tie up when earlier arithmetic left it just below', () => {
+  expect(roundHeight((1.01 + 1.02) / 2)).toBe(1.02);
+});
+
+it('returns 0, not -0, for a small negative value', () => {
+  expect(roundHalfUp(-0.001, 2)).toBe(0);
+});
+
+it('agrees with integer arithmetic on every height in millimetres', () => {
+  fc.assert(
+    fc.property(fc.nat(150_000), (heightMm) => {
+      expect(roundHeight(heightMm / 1000)).toBe(Math.floor((heightMm + 5) / 10) / 100);
+    }),
+    { seed: 1 },
+  );
+});
