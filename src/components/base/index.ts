@@ -8,7 +8,7 @@ export { DialogProvider } from './DialogProvider';
 export { EmptyState } from './EmptyState';
 export { ErrorBoundary } from './ErrorBoundary';
 export { ErrorState } from './ErrorState';
-export { Field } from './Field';
+export { Field, type FieldProps } from './Field';
 export { FloatingHeader } from './FloatingHeader';
 export { Icon, type IconName } from './Icon';
 export { IconButton } from './IconButton';
