@@ -1,8 +1,15 @@
 import { Router } from 'express';
 
 import type { ServerContext } from '../context.ts';
+import { parseInput } from '../schemas/parseInput.ts';
+import { speciesQuerySchema } from '../schemas/species.ts';
+import { readCataloguePage, searchCatalogue } from '../services/catalogue.ts';
 
 export function createSpeciesRouter(context: ServerContext): Router {
-  void context;
-  return Router();
+  return Router().get('/species', async (request, response) => {
+    const { cursor, q } = parseInput(speciesQuerySchema, request.query);
+    response.json(
+      await (q === undefined ? readCataloguePage(context, cursor) : searchCatalogue(context, q)),
+    );
+  });
 }
