@@ -1,0 +1,84 @@
+import { MIN_VERTEX_COUNT } from '../limits.ts';
+import { findLatestMeasurement } from '../treeState.ts';
+import type { Boundary, Position } from '../types.ts';
+import { createPolygonGeometry } from './polygonGeometry.ts';
+import {
+  createFieldRecord,
+  createMeasurementRecord,
+  createRegistrationRecord,
+  createTreeRecord,
+} from './records.ts';
+import type { ExportRecord, ExportRegistration, ExportTree } from './types.ts';
+
+export interface ExportFeature {
+  type: 'Feature';
+  id: string;
+  /** Null when the stored geometry is unreadable. */
+  geometry: Boundary | { type: 'Point'; coordinates: Position } | null;
+  properties: ExportRecord;
+}
+
+/** A file is the start, the features' JSON joined by the separator, and the end. */
+export const FEATURE_COLLECTION = {
+  start: '{"type":"FeatureCollection","features":[\n',
+  separator: ',\n',
+  end: '\n]}\n',
+} as const;
+
+function createPointGeometry(point: Position | null): ExportFeature['geometry'] {
+  return point && { type: 'Point', coordinates: point };
+}
+
+/** The latest state, then the history as `heightM_1`, `heightM_2` and so on. */
+function createTreeProperties(tree: ExportTree): ExportRecord {
+  const latest = findLatestMeasurement(tree);
+  const properties: ExportRecord = {
+    ...createTreeRecord(tree),
+    ...(latest && createMeasurementRecord(latest)),
+    measurementCount: tree.measurements.length,
+  };
+  tree.measurements.forEach((measurement, index) => {
+    for (const [name, value] of Object.entries(createMeasurementRecord(measurement))) {
+      properties[`${name}_${index + 1}`] = value;
+    }
+  });
+  return properties;
+}
+
+/** One point for a single tree; or a polygon and a point for each sample tree. No private value. */
+export function createFeatures(registration: ExportRegistration): ExportFeature[] {
+  const { id, polygon, plantLocations, fieldValues } = registration;
+  const record = createRegistrationRecord(registration);
+  const fields = createFieldRecord(fieldValues.filter(({ isPrivate }) => isPrivate === false));
+
+  if (registration.type === 'single') {
+    const [tree] = plantLocations;
+    const treeProperties = tree && createTreeProperties(tree);
+    const properties = { kind: 'single_tree', ...record, ...treeProperties, ...fields };
+    return [{ type: 'Feature', id, geometry: createPointGeometry(registration.point), properties }];
+  }
+
+  const area: ExportFeature = {
+    type: 'Feature',
+    id,
+    geometry: polygon && polygon.length >= MIN_VERTEX_COUNT ? createPolygonGeometry(polygon) : null,
+    properties: { kind: 'planted_area', ...record, ...fields },
+  };
+  // Counts and the area stay on the polygon, so that summing a column counts nothing twice.
+  const { platformId, type, status, onSite, project, site, plantDate, createdAt } = record;
+  const inherited = { platformId, type, status, onSite, project, site, plantDate, createdAt };
+  const sampleTrees = plantLocations.map((tree): ExportFeature => ({
+    type: 'Feature',
+    id: tree.id,
+    geometry: createPointGeometry(tree.point),
+    properties: {
+      kind: 'sample_tree',
+      id: tree.id,
+      registrationId: id,
+      ...inherited,
+      ...createTreeProperties(tree),
+      ...fields,
+    },
+  }));
+  return [area, ...sampleTrees];
+}
