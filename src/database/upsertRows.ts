@@ -1,6 +1,6 @@
 import type { Transaction } from './database';
 
-type ColumnValue = string | number | boolean | null;
+export type TableRow = Record<string, string | number | boolean | null>;
 
 /**
  * Inserts or updates `rows` with one statement, because each statement crosses the native bridge.
@@ -9,7 +9,7 @@ type ColumnValue = string | number | boolean | null;
 export async function upsertRows(
   transaction: Transaction,
   tableName: string,
-  rows: Record<string, ColumnValue>[],
+  rows: TableRow[],
 ): Promise<void> {
   if (rows[0] === undefined) return;
   const columns = Object.keys(rows[0]);

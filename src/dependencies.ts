@@ -1,0 +1,47 @@
+import type { QueryClient } from '@tanstack/react-query';
+import type { ComponentType } from 'react';
+
+import { createApiClient, type ApiAdapter } from '@/api/client';
+import type { GoogleMapProps } from '@/components/map/types';
+import { openDatabase } from '@/database/openDatabase';
+import { createQueryClient } from '@/database/queryClient';
+import type { Device } from '@/device/types';
+import type { ServiceContext } from '@/services/context';
+import { recoverPendingPhoto } from '@/services/photos';
+import { createCatalogueDownloader, type CatalogueDownloader } from '@/sync/catalogue';
+
+interface DependencyOptions {
+  device: Device;
+  apiBaseUrl: string;
+  apiAdapter?: ApiAdapter;
+  /** Absent when the build has no Google Maps key for the platform. */
+  GoogleMap?: ComponentType<GoogleMapProps>;
+}
+
+export interface Dependencies
+  extends ServiceContext, Pick<DependencyOptions, 'apiBaseUrl' | 'GoogleMap'> {
+  queryClient: QueryClient;
+  catalogue: CatalogueDownloader;
+}
+
+/** Builds the long-lived objects once, outside React. Background work starts when `App` mounts. */
+export async function createDependencies({
+  device,
+  apiBaseUrl,
+  apiAdapter,
+  GoogleMap,
+}: DependencyOptions): Promise<Dependencies> {
+  const database = await openDatabase(device);
+  const api = createApiClient({ baseUrl: apiBaseUrl, device, adapter: apiAdapter });
+  const context = { device, database, api };
+  // A photo that cannot be recovered must not keep the app from opening.
+  await recoverPendingPhoto(context).catch((error: unknown) => console.warn(error));
+
+  return {
+    ...context,
+    apiBaseUrl,
+    GoogleMap,
+    queryClient: createQueryClient(database),
+    catalogue: createCatalogueDownloader(context),
+  };
+}

@@ -1,0 +1,49 @@
+import type { Reader } from '@/database/database';
+import { deleteRegistrationRows } from '@/database/deleteRegistrationRows';
+import { readRegistration } from '@/database/readRegistrations';
+import { writeRegistrationState } from '@/database/registrationState';
+import { EditBlockedError, findEditBlocker } from '@/domain/editability';
+import type { Registration } from '@/domain/registration';
+
+import type { ServiceContext } from './context';
+import { deletePhotoFiles } from './photos';
+
+/** Call it inside the transaction that makes the change: the queue can claim a record at any time. */
+export async function readEditableRegistration(reader: Reader, id: string): Promise<Registration> {
+  const registration = await readRegistration(reader, id);
+  if (!registration) throw new EditBlockedError(id, 'missing');
+  const blocker = findEditBlocker(registration);
+  if (blocker) throw new EditBlockedError(id, blocker);
+  return registration;
+}
+
+/** Deletes an unsent registration or a draft, with its measurements and photos. */
+export async function deleteRegistration(
+  context: Pick<ServiceContext, 'device' | 'database'>,
+  id: string,
+): Promise<void> {
+  const fileNames = await context.database.write(
+    ['registrations', 'drafts', 'photos'],
+    async (transaction) => {
+      await readEditableRegistration(transaction, id);
+      return deleteRegistrationRows(transaction, [id]);
+    },
+  );
+  await deletePhotoFiles(context, fileNames);
+}
+
+/** Keeping a queued registration on the device takes it out of the queue. */
+export function setKeepLocal(
+  { database }: Pick<ServiceContext, 'database'>,
+  id: string,
+  keepLocal: boolean,
+): Promise<void> {
+  return database.write(['registrations'], async (transaction) => {
+    const { status } = await readEditableRegistration(transaction, id);
+    const isQueued = status === 'pending' || status === 'error';
+    await writeRegistrationState(transaction, id, {
+      status: isQueued && keepLocal ? 'local' : status,
+      keepLocal,
+    });
+  });
+}
