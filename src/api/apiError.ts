@@ -1,18 +1,10 @@
 import { z } from 'zod';
 
-/**
- * - `unreachable`: no reply from the API, which includes a captive portal's page.
- * - `transient`: a timeout, 5xx, 408 or 429. The same request can succeed later.
- * - `unauthorized`: the API answered 401.
- * - `refused`: the API answered another 4xx and stored nothing.
- *
- * After `unreachable` and `transient`, the server may have processed the request.
- */
-export type ApiErrorKind = 'unreachable' | 'transient' | 'unauthorized' | 'refused';
+import type { FailureKind } from '@/domain/uploadState';
 
 export class ApiError extends Error {
   constructor(
-    readonly kind: ApiErrorKind,
+    readonly kind: FailureKind,
     /** The server's error code, or `no_connection`, `invalid_reply`, `timeout`, `server_error`. */
     readonly code: string,
     message: string,

@@ -6,6 +6,8 @@ import type { Device } from '@/device/types';
 import { ApiError, createReplyError } from './apiError';
 
 const DEFAULT_TIMEOUT_MS = 30_000;
+/** Four parallel photos of 400 kB take about three minutes on a 2G connection. */
+export const LARGE_TRANSFER_TIMEOUT_MS = 240_000;
 
 export type ApiAdapter = AxiosRequestConfig['adapter'];
 
