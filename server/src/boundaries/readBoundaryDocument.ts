@@ -1,0 +1,73 @@
+import { readFile, stat } from 'node:fs/promises';
+import { buffer } from 'node:stream/consumers';
+import { kml } from '@tmcw/togeojson';
+import { DOMParser, onErrorStopParsing } from '@xmldom/xmldom';
+import yauzl from 'yauzl';
+
+import { OperatorError } from '../errors.ts';
+
+const MAX_FILE_SIZE_MB = 20;
+const ZIP_SIGNATURE = 'PK';
+
+/** Reads a GeoJSON, KML or KMZ file as unvalidated GeoJSON. The content decides the format. */
+export async function readBoundaryDocument(filePath: string): Promise<unknown> {
+  const text = decodeText(await readBytes(filePath)).trim();
+  if (text === '') throw new OperatorError('The file is empty.');
+  return text.startsWith('<') ? parseKml(text) : parseJson(text);
+}
+
+async function readBytes(filePath: string): Promise<Buffer> {
+  try {
+    assertSizeLimit((await stat(filePath)).size);
+    const bytes = await readFile(filePath);
+    const isArchive = bytes.toString('latin1', 0, ZIP_SIGNATURE.length) === ZIP_SIGNATURE;
+    return isArchive ? await extractKml(bytes) : bytes;
+  } catch (error) {
+    if (error instanceof OperatorError) throw error;
+    throw new OperatorError(`The file cannot be read: ${(error as Error).message}`);
+  }
+}
+
+function assertSizeLimit(byteCount: number): void {
+  if (byteCount > MAX_FILE_SIZE_MB * 1024 * 1024) {
+    throw new OperatorError(
+      `The file exceeds the limit of ${MAX_FILE_SIZE_MB} MB. Simplify its polygons or split it.`,
+    );
+  }
+}
+
+async function extractKml(archiveBytes: Buffer): Promise<Buffer> {
+  const archive = await yauzl.fromBufferPromise(archiveBytes);
+  for await (const entry of archive.eachEntry()) {
+    if (!entry.fileName.toLowerCase().endsWith('.kml')) continue;
+    assertSizeLimit(entry.uncompressedSize);
+    return buffer(await archive.openReadStreamPromise(entry));
+  }
+  throw new OperatorError(
+    'The archive holds no .kml file. Export a shapefile as GeoJSON or KML first.',
+  );
+}
+
+function decodeText(bytes: Buffer): string {
+  try {
+    return new TextDecoder('utf-8', { fatal: true }).decode(bytes);
+  } catch {
+    throw new OperatorError('The file is not UTF-8 text. Save it as GeoJSON or KML in UTF-8.');
+  }
+}
+
+function parseKml(text: string): unknown {
+  try {
+    return kml(new DOMParser({ onError: onErrorStopParsing }).parseFromString(text, 'text/xml'));
+  } catch (error) {
+    throw new OperatorError(`The file is not valid KML: ${(error as Error).message}`);
+  }
+}
+
+function parseJson(text: string): unknown {
+  try {
+    return JSON.parse(text);
+  } catch (error) {
+    throw new OperatorError(`The file is not valid GeoJSON: ${(error as Error).message}`);
+  }
+}
