@@ -7,9 +7,12 @@ export const JPEG_DATA_URI =
   'AAAAAAAAAAAAAAAAAAD/xAAUAQEAAAAAAAAAAAAAAAAAAAAE/8QAFBEBAAAAAAAAAAAAAAAAAAAAAP/aAAwDAQACEQMR' +
   'AD8AEMM//9k=';
 
+export function decodeBase64(base64: string): Uint8Array<ArrayBuffer> {
+  return Uint8Array.from(atob(base64), (character) => character.charCodeAt(0));
+}
+
 export function decodeDataUri(dataUri: string): Uint8Array<ArrayBuffer> {
-  const binaryText = atob(dataUri.slice(dataUri.indexOf(',') + 1));
-  return Uint8Array.from(binaryText, (character) => character.charCodeAt(0));
+  return decodeBase64(dataUri.slice(dataUri.indexOf(',') + 1));
 }
 
 export const JPEG_BYTES = decodeDataUri(JPEG_DATA_URI);
