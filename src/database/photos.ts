@@ -3,7 +3,7 @@ import type { Photo } from '@/domain/registration';
 import type { Reader, Transaction } from './database';
 
 export interface PhotoOwner {
-  /** The ID of a measurement or of a user species. */
+  /** The ID of a measurement, of a user species, or of a tree whose remeasurement is a draft. */
   ownerRef: string;
   registrationId: string | null;
 }
@@ -46,7 +46,7 @@ export function deletePhotoRow(transaction: Transaction, id: string): Promise<st
   return deletePhotosWhere(transaction, 'id = ?', [id]);
 }
 
-/** Deletes the registrations' photos whose measurement does not exist. Returns their file names. */
+/** Deletes the registrations' photos whose owner does not exist. Returns their file names. */
 export function deleteUnownedPhotoRows(
   transaction: Transaction,
   registrationIds: string[],
@@ -54,7 +54,8 @@ export function deleteUnownedPhotoRows(
   return deletePhotosWhere(
     transaction,
     `registration_id IN (SELECT value FROM json_each(?))
-     AND NOT EXISTS (SELECT 1 FROM measurements WHERE measurements.id = photos.owner_ref)`,
+     AND NOT EXISTS (SELECT 1 FROM measurements WHERE measurements.id = photos.owner_ref)
+     AND NOT EXISTS (SELECT 1 FROM plant_locations WHERE plant_locations.id = photos.owner_ref)`,
     [JSON.stringify(registrationIds)],
   );
 }

@@ -1,0 +1,78 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Field, useDialogs } from '@/components/base';
+import type { Photo } from '@/domain/registration';
+import { useAddPhoto, useDeletePhoto, usePhotos } from '@/hooks/usePhotos';
+
+import { AddPhotoTile } from './AddPhotoTile';
+import { PhotoStrip } from './PhotoStrip';
+import { useCameraPermission } from './useCameraPermission';
+
+interface PhotoFieldProps {
+  /** The ID of whatever the photos belong to. Its row need not exist yet. */
+  ownerRef: string;
+  registrationId: string | null;
+  maxCount: number;
+  label?: string;
+}
+
+/** Each photo is stored as soon as it is taken, so the surrounding form holds no photo state. */
+export function PhotoField({
+  ownerRef,
+  registrationId,
+  maxCount,
+  label,
+}: PhotoFieldProps): ReactElement {
+  const { t } = useTranslation(['photos', 'common']);
+  const { confirm, showToast } = useDialogs();
+  const photos = usePhotos(ownerRef);
+  const addPhoto = useAddPhoto({ ownerRef, registrationId });
+  const deletePhoto = useDeletePhoto();
+  const requestCamera = useCameraPermission();
+
+  async function openCamera(): Promise<void> {
+    const source = await requestCamera();
+    if (source) addPhoto.mutate(source);
+  }
+
+  async function removePhoto(photo: Photo): Promise<void> {
+    const isConfirmed = await confirm({
+      title: t('remove.title'),
+      message: t('remove.message'),
+      confirmLabel: t('common:actions.remove'),
+      destructive: true,
+    });
+    if (!isConfirmed) return;
+    deletePhoto.mutate(photo.id, { onError: () => showToast(t('common:saveFailed'), 'danger') });
+  }
+
+  return (
+    <Field
+      label={label ?? t('label', { count: maxCount })}
+      hint={addPhoto.isPending ? t('saving') : undefined}
+      error={addPhoto.isError ? t('saveFailed') : null}
+    >
+      <PhotoStrip photos={photos} onRemove={(photo) => void removePhoto(photo)}>
+        {photos.length < maxCount && (
+          <>
+            <AddPhotoTile
+              icon="camera-outline"
+              label={t('camera')}
+              busy={addPhoto.isPending && addPhoto.variables === 'camera'}
+              disabled={addPhoto.isPending}
+              onPress={() => void openCamera()}
+            />
+            <AddPhotoTile
+              icon="image-outline"
+              label={t('gallery')}
+              busy={addPhoto.isPending && addPhoto.variables === 'gallery'}
+              disabled={addPhoto.isPending}
+              onPress={() => addPhoto.mutate('gallery')}
+            />
+          </>
+        )}
+      </PhotoStrip>
+    </Field>
+  );
+}
