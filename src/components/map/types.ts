@@ -26,7 +26,7 @@ export interface MapViewport extends MapCamera {
   bounds: Bounds;
 }
 
-/** The map moves whenever it receives a different object. A point without `zoom` keeps the zoom. */
+/** The map moves whenever it receives a different object. `zoom` defaults to street level. */
 export type CameraTarget = { bounds: Bounds } | { center: Position; zoom?: number };
 
 export interface MapShape {
@@ -38,6 +38,7 @@ export interface MapShape {
 export interface MapBoundary {
   id: string;
   kind: 'project' | 'site';
+  name?: string;
   boundary: Boundary;
 }
 
@@ -81,7 +82,7 @@ export type MapTarget =
 
 export interface MapPress {
   point: Position;
-  /** Everything under the finger, topmost and nearest first. */
+  /** Everything under the finger: the symbols, nearest first, then the shapes, topmost first. */
   targets: MapTarget[];
 }
 

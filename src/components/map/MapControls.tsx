@@ -1,0 +1,98 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { IconButton, Text } from '@/components/base';
+import { getMetersPerPoint, MAX_ZOOM, MIN_ZOOM } from '@/domain/map/mercator';
+import { useFormatters } from '@/hooks/useFormatters';
+import { useSettings } from '@/hooks/useSettings';
+import { createStyles } from '@/styles';
+
+import { getPaddedCenter, zoomCamera } from './camera';
+import { chooseScaleLength } from './scale';
+import type { MapCamera } from './types';
+import type { MapCameraState } from './useMapCamera';
+
+const MAX_SCALE_WIDTH = 96;
+
+interface MapControlsProps {
+  cameraState: MapCameraState;
+  hasZoomButtons: boolean;
+  /** Space to leave free at the bottom left, for an attribution. */
+  bottomInset?: number;
+}
+
+function ScaleBar({ camera }: { camera: MapCamera }): ReactElement {
+  const { t } = useTranslation(['map', 'common']);
+  const styles = useStyles();
+  const { formatCount } = useFormatters();
+  const metersPerPoint = getMetersPerPoint(camera.center[1], camera.zoom);
+  const scale = chooseScaleLength(MAX_SCALE_WIDTH * metersPerPoint, useSettings().units);
+
+  return (
+    <View style={styles.scale}>
+      <Text variant="caption" tone="muted" maxFontSizeMultiplier={1.3} style={styles.scaleText}>
+        {t('scale', { value: formatCount(scale.value), unit: t(`common:units.${scale.unit}`) })}
+      </Text>
+      <View style={[styles.scaleBar, { width: scale.lengthM / metersPerPoint }]} />
+    </View>
+  );
+}
+
+/** The scale bar, and zoom buttons for a user who has one free hand. */
+export function MapControls({
+  cameraState: { projection, padding, moveCamera },
+  hasZoomButtons,
+  bottomInset = 0,
+}: MapControlsProps): ReactElement {
+  const { t } = useTranslation('map');
+  const styles = useStyles();
+  const { camera, size } = projection;
+
+  function changeZoom(zoomChange: number): void {
+    moveCamera(zoomCamera(projection, getPaddedCenter(size, padding), zoomChange));
+  }
+
+  return (
+    <View style={[styles.controls, { left: padding.left, bottom: padding.bottom + bottomInset }]}>
+      {hasZoomButtons && (
+        <View style={styles.zoomButtons}>
+          <IconButton
+            icon="plus"
+            label={t('zoomIn')}
+            disabled={camera.zoom >= MAX_ZOOM}
+            onPress={() => changeZoom(1)}
+          />
+          <View style={styles.divider} />
+          <IconButton
+            icon="minus"
+            label={t('zoomOut')}
+            disabled={camera.zoom <= MIN_ZOOM}
+            onPress={() => changeZoom(-1)}
+          />
+        </View>
+      )}
+      <ScaleBar camera={camera} />
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors, radii, shadows, spacing }) => ({
+  controls: {
+    position: 'absolute',
+    alignItems: 'flex-start',
+    gap: spacing.sm,
+    marginLeft: spacing.lg,
+    marginBottom: spacing.md,
+    pointerEvents: 'box-none',
+  },
+  zoomButtons: {
+    borderRadius: radii.pill,
+    backgroundColor: colors.card,
+    boxShadow: shadows.floating,
+  },
+  divider: { height: 1, marginHorizontal: spacing.md, backgroundColor: colors.border },
+  scale: { pointerEvents: 'none' },
+  scaleText: { marginLeft: spacing.xs, marginBottom: -spacing.xs },
+  scaleBar: { height: 6, borderWidth: 1.5, borderTopWidth: 0, borderColor: colors.muted },
+}));

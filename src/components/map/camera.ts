@@ -1,0 +1,102 @@
+import clamp from 'lodash/clamp';
+
+import type { Bounds, Position } from '@common/types.ts';
+
+import {
+  getPlaneMidpoint,
+  getWorldSize,
+  MAX_ZOOM,
+  MIN_ZOOM,
+  projectToWorld,
+  unprojectFromWorld,
+  type PlanePoint,
+} from '@/domain/map/mercator';
+
+import { unprojectFromScreen, type Projection } from './projection';
+import type { CameraTarget, MapCamera, MapPadding, MapSize, MapViewport } from './types';
+
+export const NO_PADDING: MapPadding = { top: 0, right: 0, bottom: 0, left: 0 };
+export const WORLD_TARGET: CameraTarget = { center: [15, 10], zoom: MIN_ZOOM };
+
+const DEFAULT_ZOOM = 18;
+const FIT_MARGIN = 28;
+const MIN_FIT_LENGTH = 48;
+
+/** The middle of the area that no floating panel covers. */
+export function getPaddedCenter(size: MapSize, padding: MapPadding): PlanePoint {
+  return {
+    x: (size.width + padding.left - padding.right) / 2,
+    y: (size.height + padding.top - padding.bottom) / 2,
+  };
+}
+
+/** The camera that shows `position` at the screen point `anchor`. */
+export function createAnchoredCamera(
+  position: Position,
+  anchor: PlanePoint,
+  requestedZoom: number,
+  size: MapSize,
+): MapCamera {
+  const zoom = clamp(requestedZoom, MIN_ZOOM, MAX_ZOOM);
+  const worldSize = getWorldSize(zoom);
+  const { x, y } = projectToWorld(position);
+  const center = unprojectFromWorld({
+    x: x - (anchor.x - size.width / 2) / worldSize,
+    y: y - (anchor.y - size.height / 2) / worldSize,
+  });
+  return { center, zoom };
+}
+
+/** Moves the map's content by `deltaX` and `deltaY` screen points. */
+export function panCamera(projection: Projection, deltaX: number, deltaY: number): MapCamera {
+  const { camera, size } = projection;
+  const screenPoint = { x: size.width / 2 - deltaX, y: size.height / 2 - deltaY };
+  return { center: unprojectFromScreen(projection, screenPoint), zoom: camera.zoom };
+}
+
+/** Zooms by `zoomChange` levels while the position under `anchor` stays in place. */
+export function zoomCamera(
+  projection: Projection,
+  anchor: PlanePoint,
+  zoomChange: number,
+): MapCamera {
+  const position = unprojectFromScreen(projection, anchor);
+  const zoom = projection.camera.zoom + zoomChange;
+  return createAnchoredCamera(position, anchor, zoom, projection.size);
+}
+
+function fitBounds(bounds: Bounds, size: MapSize, padding: MapPadding): MapCamera {
+  const northWest = projectToWorld([bounds.west, bounds.north]);
+  const southEast = projectToWorld([bounds.east, bounds.south]);
+  const width = size.width - padding.left - padding.right - 2 * FIT_MARGIN;
+  const height = size.height - padding.top - padding.bottom - 2 * FIT_MARGIN;
+  const worldSize = Math.min(
+    Math.max(width, MIN_FIT_LENGTH) / (southEast.x - northWest.x),
+    Math.max(height, MIN_FIT_LENGTH) / (southEast.y - northWest.y),
+  );
+  return {
+    center: unprojectFromWorld(getPlaneMidpoint(northWest, southEast)),
+    zoom: Math.log2(worldSize / getWorldSize(0)),
+  };
+}
+
+export function resolveCameraTarget(
+  target: CameraTarget,
+  size: MapSize,
+  padding: MapPadding,
+): MapCamera {
+  const { center, zoom = DEFAULT_ZOOM } =
+    'bounds' in target ? fitBounds(target.bounds, size, padding) : target;
+  return createAnchoredCamera(center, getPaddedCenter(size, padding), zoom, size);
+}
+
+export function getViewport(projection: Projection, padding: MapPadding): MapViewport {
+  const { camera, size, worldSize } = projection;
+  const [west, north] = unprojectFromScreen(projection, { x: 0, y: 0 });
+  const [, south] = unprojectFromScreen(projection, { x: 0, y: size.height });
+  return {
+    center: unprojectFromScreen(projection, getPaddedCenter(size, padding)),
+    zoom: camera.zoom,
+    bounds: { west, south, east: west + Math.min(size.width / worldSize, 1) * 360, north },
+  };
+}

@@ -1,0 +1,62 @@
+import { useEffect, useRef, useState, type RefObject } from 'react';
+import type MapView from 'react-native-maps';
+import type { Camera } from 'react-native-maps';
+
+import { getPlaneDistance } from '@/domain/map/mercator';
+
+import { projectToScreen, type Projection } from '../projection';
+import type { MapCamera, MapPadding } from '../types';
+import type { MapCameraState } from '../useMapCamera';
+import { convertFromGoogleCamera, convertToGoogleCamera } from './coordinates';
+
+interface GoogleCamera {
+  mapRef: RefObject<MapView | null>;
+  initialCamera: Camera;
+  handleReady: () => void;
+  handleIdle: () => Promise<void>;
+}
+
+const ANIMATION_DURATION_MS = 300;
+
+function isSameView(projection: Projection, camera: MapCamera): boolean {
+  const shift = getPlaneDistance(
+    projectToScreen(projection, camera.center),
+    projectToScreen(projection, projection.camera.center),
+  );
+  return shift < 1 && Math.abs(camera.zoom - projection.camera.zoom) < 0.01;
+}
+
+/** Keeps the native camera and `useMapCamera` equal, whichever of the two moves. */
+export function useGoogleCamera({ projection, padding, moveCamera }: MapCameraState): GoogleCamera {
+  const mapRef = useRef<MapView>(null);
+  const reportedRef = useRef<{ camera: MapCamera; padding: MapPadding }>(null);
+  const [initialCamera] = useState(() => convertToGoogleCamera(projection, padding));
+  // Android reports readiness again after it reattaches the view, and the camera is then set again.
+  const [readyCount, setReadyCount] = useState(0);
+
+  useEffect(() => {
+    // Animating to a camera that the map reported itself would cut off the user's next gesture.
+    const reported = reportedRef.current;
+    const isReported = reported?.camera === projection.camera && reported.padding === padding;
+    if (readyCount === 0 || isReported) return;
+    const camera = convertToGoogleCamera(projection, padding);
+    mapRef.current?.animateCamera(camera, { duration: ANIMATION_DURATION_MS });
+  }, [readyCount, projection, padding]);
+
+  async function handleIdle(): Promise<void> {
+    // getCamera rejects when the native view has gone in the meantime.
+    const googleCamera = await mapRef.current?.getCamera().catch(() => undefined);
+    if (!googleCamera) return;
+    const camera = convertFromGoogleCamera(googleCamera, projection, padding);
+    if (isSameView(projection, camera)) return;
+    reportedRef.current = { camera, padding };
+    moveCamera(camera);
+  }
+
+  function handleReady(): void {
+    reportedRef.current = null;
+    setReadyCount((count) => count + 1);
+  }
+
+  return { mapRef, initialCamera, handleReady, handleIdle };
+}
