@@ -1,0 +1,112 @@
+import type { CalendarDate, Instant } from '@common/types.ts';
+
+import type { Reader } from '@/database/database';
+import { refreshRegistrationSummaries } from '@/database/registrationSummaries';
+import {
+  completeRemeasurementDraft,
+  writeRemeasurementDraft,
+  type TreeReference,
+} from '@/database/remeasurementDrafts';
+import {
+  deleteMeasurementRows,
+  insertRemeasurement,
+  readLatestTakenAt,
+  readTreeOfEditableMeasurement,
+  updateMeasurementTime,
+} from '@/database/remeasurements';
+import type { Clock } from '@/device/types';
+import { toCalendarDate, toLocalNoon } from '@/domain/calendarDate';
+import type { RemeasurementInput, RemeasurementValues } from '@/domain/remeasurementInput';
+
+import type { ServiceContext } from './context';
+import { deletePhotoFiles } from './photos';
+
+type RemeasurementContext = Pick<ServiceContext, 'device' | 'database'>;
+
+export type NewRemeasurement = TreeReference & RemeasurementValues & { visitDate: CalendarDate };
+
+export class MeasurementLockedError extends Error {
+  constructor(id: string) {
+    super(`Measurement ${id} cannot be changed: it is missing, or the server may have it`);
+  }
+}
+
+/**
+ * The clock's time, or local noon when the user has chosen another date. It always follows the
+ * tree's other measurements of that day, so that a second entry replaces the first as its state.
+ */
+async function chooseTakenAt(
+  reader: Reader,
+  clock: Clock,
+  plantLocationId: string,
+  visitDate: CalendarDate,
+): Promise<Instant> {
+  const nowMs = clock.getTimeMs();
+  const timeMs = toCalendarDate(nowMs) === visitDate ? nowMs : toLocalNoon(visitDate).getTime();
+  const latestTakenAt = await readLatestTakenAt(reader, plantLocationId, visitDate);
+  const earliestMs = latestTakenAt ? Date.parse(latestTakenAt) + 1 : timeMs;
+  return new Date(Math.max(timeMs, earliestMs)).toISOString();
+}
+
+async function requireEditableMeasurement(reader: Reader, id: string): Promise<TreeReference> {
+  const tree = await readTreeOfEditableMeasurement(reader, id);
+  if (!tree) throw new MeasurementLockedError(id);
+  return tree;
+}
+
+/** Names no topic: only the open form reads the draft, and it holds the same input. */
+export function saveRemeasurementDraft(
+  { database }: Pick<ServiceContext, 'database'>,
+  tree: TreeReference,
+  input: RemeasurementInput,
+): Promise<void> {
+  return database.write([], (transaction) => writeRemeasurementDraft(transaction, tree, input));
+}
+
+/** Saves the tree's draft, with its photos, as a pending remeasurement. Returns its ID. */
+export async function saveRemeasurement(
+  { database, device }: RemeasurementContext,
+  remeasurement: NewRemeasurement,
+): Promise<string> {
+  const { registrationId, plantLocationId, visitDate } = remeasurement;
+  const id = device.system.createUuid();
+  await database.write(['registrations', 'photos'], async (transaction) => {
+    const takenAt = await chooseTakenAt(transaction, device.clock, plantLocationId, visitDate);
+    const isInserted = await insertRemeasurement(transaction, { ...remeasurement, id, takenAt });
+    if (!isInserted) throw new Error(`Plant location ${plantLocationId} does not exist`);
+    await completeRemeasurementDraft(transaction, plantLocationId, id);
+    await refreshRegistrationSummaries(transaction, [registrationId]);
+  });
+  return id;
+}
+
+/** Rejects with `MeasurementLockedError` once the server may have the measurement. */
+export function correctMeasurementDate(
+  { database, device }: RemeasurementContext,
+  id: string,
+  visitDate: CalendarDate,
+): Promise<void> {
+  return database.write(['registrations'], async (transaction) => {
+    const { registrationId, plantLocationId } = await requireEditableMeasurement(transaction, id);
+    const takenAt = await chooseTakenAt(transaction, device.clock, plantLocationId, visitDate);
+    await updateMeasurementTime(transaction, id, { takenAt, visitDate });
+    await refreshRegistrationSummaries(transaction, [registrationId]);
+  });
+}
+
+/** Rejects with `MeasurementLockedError` once the server may have the measurement. */
+export async function deleteUnsentMeasurement(
+  context: RemeasurementContext,
+  id: string,
+): Promise<void> {
+  const fileNames = await context.database.write(
+    ['registrations', 'photos'],
+    async (transaction) => {
+      const { registrationId } = await requireEditableMeasurement(transaction, id);
+      const photoFileNames = await deleteMeasurementRows(transaction, id);
+      await refreshRegistrationSummaries(transaction, [registrationId]);
+      return photoFileNames;
+    },
+  );
+  await deletePhotoFiles(context, fileNames);
+}
