@@ -30,7 +30,7 @@ export async function insertPhoto(
 }
 
 /** Deletes the photos that match `condition` and returns their file names. */
-async function deletePhotosWhere(
+export async function deletePhotosWhere(
   transaction: Transaction,
   condition: string,
   parameters: string[],

@@ -33,7 +33,9 @@ export async function readRemeasurementDraft(
     'SELECT document FROM remeasurement_drafts WHERE plant_location_id = ?',
     [plantLocationId],
   );
-  return (row && remeasurementInputSchema.safeParse(attempt(JSON.parse, row.document)).data) ?? null;
+  return (
+    (row && remeasurementInputSchema.safeParse(attempt(JSON.parse, row.document)).data) ?? null
+  );
 }
 
 /** The trees with typed input or a photo that is not saved yet, in registered order. */
