@@ -1,11 +1,10 @@
 import type { SqlValue } from '@/device/types';
-import type { CatalogueSpecies, SpeciesCandidate, SpeciesMatch } from '@/domain/species';
+import { MAX_SPECIES_MATCH_COUNT, type CatalogueSpecies, type SpeciesCandidate, type SpeciesMatch } from '@/domain/species';
 import { listSingleEdits, rotateWords, splitIntoWords } from '@/domain/speciesQuery';
 import { rankBySpelling, rankByWordStarts } from '@/domain/speciesRanking';
 
 import type { Reader } from './database';
 
-export const MAX_SPECIES_MATCH_COUNT = 25;
 const MAX_SIMILAR_CANDIDATE_COUNT = 100;
 const MISSPELLING_LENGTH_RANGE = { min: 4, max: 60 };
 const WORD_STEM_LENGTH = 3;

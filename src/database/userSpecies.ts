@@ -1,7 +1,8 @@
 import type { NamedSpecies, SpeciesReference } from '@/domain/registration';
-import type { UserSpecies } from '@/domain/species';
+import type { UserSpecies, UserSpeciesNames } from '@/domain/species';
 
 import type { Reader, Transaction } from './database';
+import { deletePhotoRow, readPhotos } from './photos';
 
 const RECENT_REGISTRATION_COUNT = 20;
 const RECENT_SPECIES_COUNT = 5;
@@ -76,7 +77,7 @@ export async function insertUserSpecies(
 
 export async function updateUserSpeciesNames(
   transaction: Transaction,
-  { id, alias, speciesName }: Pick<UserSpecies, 'id' | 'alias' | 'speciesName'>,
+  { id, alias, speciesName }: UserSpeciesNames,
 ): Promise<void> {
   await transaction.runStatement(
     'UPDATE user_species SET alias = ?, species_name = ? WHERE id = ?',
@@ -84,17 +85,35 @@ export async function updateUserSpeciesNames(
   );
 }
 
-/** Also deletes the entry's photo rows. Resolves to the names of their files. */
+/** Also deletes the entry's photo rows, and resolves to the names of their files. */
 export async function deleteUserSpeciesRows(
   transaction: Transaction,
   id: string,
 ): Promise<string[]> {
   await transaction.runStatement('DELETE FROM user_species WHERE id = ?', [id]);
-  const photos = await transaction.selectRows<{ fileName: string }>(
-    'DELETE FROM photos WHERE owner_ref = ? RETURNING file_name AS fileName',
-    [id],
-  );
-  return photos.map(({ fileName }) => fileName);
+  return deletePhotoRowsOfOwner(transaction, id);
+}
+
+async function deletePhotoRowsOfOwner(transaction: Transaction, ownerRef: string) {
+  const fileNames: string[] = [];
+  for (const photo of await readPhotos(transaction, ownerRef)) {
+    fileNames.push(...(await deletePhotoRow(transaction, photo.id)));
+  }
+  return fileNames;
+}
+
+/** Gives the picture of `sourceId`, if it has one, to `targetId`. Resolves to the replaced files. */
+export async function moveUserSpeciesPhoto(
+  transaction: Transaction,
+  { sourceId, targetId }: { sourceId: string; targetId: string },
+): Promise<string[]> {
+  if (sourceId === targetId || (await readPhotos(transaction, sourceId)).length === 0) return [];
+  const replacedFileNames = await deletePhotoRowsOfOwner(transaction, targetId);
+  await transaction.runStatement('UPDATE photos SET owner_ref = ? WHERE owner_ref = ?', [
+    targetId,
+    sourceId,
+  ]);
+  return replacedFileNames;
 }
 
 /** Keeps the alias and the picture of a species that a catalogue update turned into a synonym. */

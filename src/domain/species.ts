@@ -1,5 +1,7 @@
 import type { NamedSpecies, Photo } from './registration';
 
+export const MAX_SPECIES_MATCH_COUNT = 25;
+
 /** A catalogue row as the server sends it. */
 export interface CatalogueSpecies {
   id: string;
@@ -36,6 +38,8 @@ export interface UserSpecies extends NamedSpecies {
   commonNames: string[];
   photo: Photo | null;
 }
+
+export type UserSpeciesNames = Pick<UserSpecies, 'id' | 'alias' | 'speciesName'>;
 
 /** Picks the members that a registration stores. */
 export function toNamedSpecies(species: NamedSpecies): NamedSpecies {

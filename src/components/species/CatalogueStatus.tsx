@@ -1,0 +1,48 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Banner, ProgressBar } from '@/components/base';
+import { useCatalogueProgress } from '@/hooks/useCatalogueProgress';
+import { useFormatters } from '@/hooks/useFormatters';
+
+/** The download's progress, or why it is paused. It renders nothing once the catalogue is stored. */
+export function CatalogueStatus(): ReactElement | null {
+  const { t } = useTranslation(['species', 'common']);
+  const { formatCount } = useFormatters();
+  const { status, checkpoint, retry } = useCatalogueProgress();
+  if (status === 'checking' || status === 'complete' || checkpoint?.remainingCount === 0) {
+    return null;
+  }
+
+  if (status !== 'downloading') {
+    return (
+      <Banner
+        tone={status === 'storageError' ? 'danger' : 'warning'}
+        icon={status === 'offline' ? 'cloud-off-outline' : undefined}
+        title={t(checkpoint ? 'catalogue.pausedTitle' : 'catalogue.missingTitle')}
+        message={t(`catalogue.${status}`)}
+        action={{ label: t('common:actions.retry'), onPress: retry }}
+      />
+    );
+  }
+
+  const downloadedCount = checkpoint?.downloadedCount ?? 0;
+  const totalCount = downloadedCount + (checkpoint?.remainingCount ?? 0);
+  const counts = {
+    downloadedCount: formatCount(downloadedCount),
+    totalCount: formatCount(totalCount),
+  };
+  return (
+    <Banner
+      tone="success"
+      icon="cloud-download-outline"
+      title={t('catalogue.downloadingTitle')}
+      message={checkpoint ? t('catalogue.progress', counts) : t('catalogue.starting')}
+    >
+      <ProgressBar
+        fraction={downloadedCount / totalCount}
+        label={t('catalogue.downloadingTitle')}
+      />
+    </Banner>
+  );
+}

@@ -1,0 +1,60 @@
+import upperFirst from 'lodash/upperFirst';
+import type { ReactElement } from 'react';
+import { Trans, useTranslation } from 'react-i18next';
+
+import { Icon, ListRow, Text } from '@/components/base';
+import type { SpeciesMatch } from '@/domain/species';
+
+import { HighlightedName } from './HighlightedName';
+
+interface SpeciesMatchRowProps {
+  match: SpeciesMatch;
+  query: string;
+  /** What pressing the row does. */
+  action: 'add' | 'select';
+  onPress: () => void;
+}
+
+export function SpeciesMatchRow({
+  match,
+  query,
+  action,
+  onPress,
+}: SpeciesMatchRowProps): ReactElement {
+  const { t } = useTranslation('species');
+  const { species, commonName, synonym, isSimilar } = match;
+  const details = [
+    commonName && upperFirst(commonName),
+    species.family,
+    isSimilar && t('row.similar'),
+  ].filter(Boolean);
+
+  return (
+    <ListRow
+      icon="leaf-circle-outline"
+      title={<HighlightedName italic name={species.scientificName} query={query} />}
+      subtitle={
+        details.length > 0 && (
+          <HighlightedName name={details.join(' · ')} query={commonName ? query : ''} />
+        )
+      }
+      trailing={action === 'add' ? <Icon name="plus" tone="success" /> : null}
+      accessibilityLabel={
+        action === 'add' ? t('row.add', { name: species.scientificName }) : undefined
+      }
+      onPress={onPress}
+    >
+      {synonym && (
+        <Text variant="caption" tone="muted">
+          <Trans
+            t={t}
+            i18nKey="row.synonym"
+            components={{
+              name: <HighlightedName italic name={synonym.scientificName} query={query} />,
+            }}
+          />
+        </Text>
+      )}
+    </ListRow>
+  );
+}

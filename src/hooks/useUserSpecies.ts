@@ -1,0 +1,24 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+
+import { readRecentSpecies, readUserSpecies } from '@/database/userSpecies';
+import type { NamedSpecies } from '@/domain/registration';
+import type { UserSpecies } from '@/domain/species';
+
+import { useDatabaseQuery } from './useDatabaseQuery';
+
+export function useUserSpecies(): UseQueryResult<UserSpecies[]> {
+  return useDatabaseQuery({
+    key: ['userSpecies'],
+    topics: ['species', 'photos'],
+    read: readUserSpecies,
+  });
+}
+
+export function useRecentSpecies(): NamedSpecies[] {
+  const query = useDatabaseQuery({
+    key: ['recentSpecies'],
+    topics: ['species', 'registrations'],
+    read: readRecentSpecies,
+  });
+  return query.data ?? [];
+}

@@ -1,0 +1,82 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button, Screen, TextField, useDialogs } from '@/components/base';
+import { getSpeciesLabel } from '@/components/registration/SpeciesName';
+import { SpeciesPictureField } from '@/components/species/SpeciesPictureField';
+import { useSpeciesNameForm } from '@/components/species/useSpeciesNameForm';
+import type { UserSpecies } from '@/domain/species';
+import { useRemoveUserSpecies, useRenameUserSpecies } from '@/hooks/useSpeciesMutations';
+
+import { SpeciesSummary } from './SpeciesSummary';
+
+interface UserSpeciesFormProps {
+  entry: UserSpecies;
+  header: ReactNode;
+}
+
+/** Edits the alias of a catalogue species, or the typed name of an unlisted one. */
+export function UserSpeciesForm({ entry, header }: UserSpeciesFormProps): ReactElement {
+  const { t } = useTranslation(['species', 'common']);
+  const navigation = useNavigation();
+  const { confirm, showToast } = useDialogs();
+  const renameSpecies = useRenameUserSpecies();
+  const removeSpecies = useRemoveUserSpecies();
+  const isUnlisted = entry.speciesId === null;
+  const form = useSpeciesNameForm(entry.speciesName ?? entry.alias ?? '', isUnlisted);
+
+  // Both mutations end by leaving, which must not ask about the text again.
+  const isLeaving = [renameSpecies, removeSpecies].some(({ isIdle, isError }) => !isIdle && !isError);
+  usePreventRemove(form.isChanged && !isLeaving, ({ data }) => {
+    void form.confirmDiscard().then((isConfirmed) => isConfirmed && navigation.dispatch(data.action));
+  });
+
+  const mutationCallbacks = {
+    onSuccess: () => navigation.goBack(),
+    onError: () => showToast(t('common:saveFailed'), 'danger'),
+  };
+
+  function saveName(): void {
+    if (!form.validate()) return;
+    const names = isUnlisted
+      ? { alias: null, speciesName: form.name }
+      : { alias: form.name || null, speciesName: null };
+    renameSpecies.mutate({ id: entry.id, ...names }, mutationCallbacks);
+  }
+
+  async function confirmRemoval(): Promise<void> {
+    const isConfirmed = await confirm({
+      title: t('entry.removeTitle', { name: getSpeciesLabel(entry) }),
+      message: t('entry.removeMessage'),
+      confirmLabel: t('common:actions.remove'),
+      destructive: true,
+    });
+    if (isConfirmed) removeSpecies.mutate(entry.id, mutationCallbacks);
+  }
+
+  return (
+    <Screen
+      header={header}
+      footer={
+        <Button label={t('common:actions.save')} busy={renameSpecies.isPending} onPress={saveName} />
+      }
+    >
+      <SpeciesSummary entry={entry} />
+      <TextField
+        label={t(isUnlisted ? 'unlisted.nameLabel' : 'entry.aliasLabel')}
+        hint={t(isUnlisted ? 'entry.renameHint' : 'entry.aliasHint')}
+        placeholder={t('entry.aliasPlaceholder')}
+        autoCorrect={false}
+        {...form.fieldProps}
+      />
+      <SpeciesPictureField userSpeciesId={entry.id} />
+      <Button
+        variant="text"
+        icon="star-off-outline"
+        label={t('entry.remove')}
+        onPress={() => void confirmRemoval()}
+      />
+    </Screen>
+  );
+}

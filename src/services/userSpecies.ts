@@ -1,0 +1,51 @@
+import { writeSpecies } from '@/database/species';
+import {
+  deleteUserSpeciesRows,
+  insertUserSpecies,
+  moveUserSpeciesPhoto,
+} from '@/database/userSpecies';
+import type { SpeciesMatch } from '@/domain/species';
+
+import type { ServiceContext } from './context';
+import { deletePhotoFiles } from './photos';
+
+type SpeciesContext = Pick<ServiceContext, 'device' | 'database'>;
+
+/** Stores a result of the server's search, so that the phone can name and find it offline. */
+export function cacheSpeciesMatch(
+  { database }: Pick<ServiceContext, 'database'>,
+  { species, synonym }: SpeciesMatch,
+): Promise<void> {
+  return database.write(['species'], (transaction) =>
+    writeSpecies(transaction, synonym ? [species, synonym] : [species]),
+  );
+}
+
+export async function addCatalogueSpecies(
+  { database, device }: SpeciesContext,
+  speciesId: string,
+): Promise<void> {
+  await database.write(['species'], (transaction) =>
+    insertUserSpecies(transaction, device.system.createUuid(), { speciesId, speciesName: null }),
+  );
+}
+
+/** `id` owns the picture that the form took. A name that is already listed reuses its entry. */
+export async function addUnlistedSpecies(
+  context: SpeciesContext,
+  { id, speciesName }: { id: string; speciesName: string },
+): Promise<void> {
+  const fileNames = await context.database.write(['species', 'photos'], async (transaction) => {
+    const targetId = await insertUserSpecies(transaction, id, { speciesId: null, speciesName });
+    return moveUserSpeciesPhoto(transaction, { sourceId: id, targetId });
+  });
+  await deletePhotoFiles(context, fileNames);
+}
+
+/** Deletes the entry and its picture. Registrations keep their species. */
+export async function removeUserSpecies(context: SpeciesContext, id: string): Promise<void> {
+  const fileNames = await context.database.write(['species', 'photos'], (transaction) =>
+    deleteUserSpeciesRows(transaction, id),
+  );
+  await deletePhotoFiles(context, fileNames);
+}
