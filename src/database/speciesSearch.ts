@@ -1,5 +1,10 @@
 import type { SqlValue } from '@/device/types';
-import { MAX_SPECIES_MATCH_COUNT, type CatalogueSpecies, type SpeciesCandidate, type SpeciesMatch } from '@/domain/species';
+import {
+  MAX_SPECIES_MATCH_COUNT,
+  type CatalogueSpecies,
+  type SpeciesCandidate,
+  type SpeciesMatch,
+} from '@/domain/species';
 import { listSingleEdits, rotateWords, splitIntoWords } from '@/domain/speciesQuery';
 import { rankBySpelling, rankByWordStarts } from '@/domain/speciesRanking';
 

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button, Note, Sheet, Text, TextField } from '@/components/base';
 import { useDependencies } from '@/hooks/useDependencies';
-import { usePhotos } from '@/hooks/usePhotos';
+import { useIsAddingPhoto, usePhotos } from '@/hooks/usePhotos';
 import { useAddUnlistedSpecies, useRemoveUserSpecies } from '@/hooks/useSpeciesMutations';
 
 import { SpeciesPictureField } from './SpeciesPictureField';
@@ -26,6 +26,7 @@ export function UnlistedSpeciesSheet({
   const [id] = useState(() => device.system.createUuid());
   const form = useSpeciesNameForm(initialName, true);
   const hasPicture = usePhotos(id).length > 0;
+  const isAddingPhoto = useIsAddingPhoto();
   const addSpecies = useAddUnlistedSpecies();
   const removeSpecies = useRemoveUserSpecies();
 
@@ -54,7 +55,12 @@ export function UnlistedSpeciesSheet({
           {addSpecies.isError && (
             <Note tone="danger" icon="alert-circle-outline" text={t('common:saveFailed')} />
           )}
-          <Button label={t('unlisted.use')} busy={addSpecies.isPending} onPress={saveSpecies} />
+          <Button
+            label={t('unlisted.use')}
+            busy={addSpecies.isPending}
+            disabled={isAddingPhoto}
+            onPress={saveSpecies}
+          />
         </>
       }
     >

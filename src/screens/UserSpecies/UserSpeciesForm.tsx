@@ -1,5 +1,5 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import type { ReactElement, ReactNode } from 'react';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, Screen, TextField, useDialogs } from '@/components/base';
@@ -26,23 +26,26 @@ export function UserSpeciesForm({ entry, header }: UserSpeciesFormProps): ReactE
   const isUnlisted = entry.speciesId === null;
   const form = useSpeciesNameForm(entry.speciesName ?? entry.alias ?? '', isUnlisted);
 
-  // Both mutations end by leaving, which must not ask about the text again.
-  const isLeaving = [renameSpecies, removeSpecies].some(({ isIdle, isError }) => !isIdle && !isError);
-  usePreventRemove(form.isChanged && !isLeaving, ({ data }) => {
-    void form.confirmDiscard().then((isConfirmed) => isConfirmed && navigation.dispatch(data.action));
+  const isFinished = renameSpecies.isSuccess || removeSpecies.isSuccess;
+  usePreventRemove(form.isChanged && !isFinished, ({ data }) => {
+    void form
+      .confirmDiscard()
+      .then((isConfirmed) => isConfirmed && navigation.dispatch(data.action));
   });
 
-  const mutationCallbacks = {
-    onSuccess: () => navigation.goBack(),
-    onError: () => showToast(t('common:saveFailed'), 'danger'),
-  };
+  // An effect, so that it runs after the guard above has been lifted.
+  useEffect(() => {
+    if (isFinished) navigation.goBack();
+  }, [isFinished, navigation]);
+
+  const onError = () => showToast(t('common:saveFailed'), 'danger');
 
   function saveName(): void {
     if (!form.validate()) return;
     const names = isUnlisted
       ? { alias: null, speciesName: form.name }
       : { alias: form.name || null, speciesName: null };
-    renameSpecies.mutate({ id: entry.id, ...names }, mutationCallbacks);
+    renameSpecies.mutate({ id: entry.id, ...names }, { onError });
   }
 
   async function confirmRemoval(): Promise<void> {
@@ -52,14 +55,18 @@ export function UserSpeciesForm({ entry, header }: UserSpeciesFormProps): ReactE
       confirmLabel: t('common:actions.remove'),
       destructive: true,
     });
-    if (isConfirmed) removeSpecies.mutate(entry.id, mutationCallbacks);
+    if (isConfirmed) removeSpecies.mutate(entry.id, { onError });
   }
 
   return (
     <Screen
       header={header}
       footer={
-        <Button label={t('common:actions.save')} busy={renameSpecies.isPending} onPress={saveName} />
+        <Button
+          label={t('common:actions.save')}
+          busy={renameSpecies.isPending}
+          onPress={saveName}
+        />
       }
     >
       <SpeciesSummary entry={entry} />

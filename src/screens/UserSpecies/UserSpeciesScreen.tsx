@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState, QueryState, Screen, ScreenHeader } from '@/components/base';
@@ -13,7 +13,10 @@ export function UserSpeciesScreen({
 }: RootScreenProps<'UserSpecies'>): ReactElement {
   const { t } = useTranslation('species');
   const query = useUserSpecies();
-  const entry = query.data?.find(({ id }) => id === route.params.userSpeciesId);
+  const storedEntry = query.data?.find(({ id }) => id === route.params.userSpeciesId);
+  // A removed entry stays on screen while the screen closes.
+  const [entry, setEntry] = useState(storedEntry);
+  if (storedEntry && storedEntry !== entry) setEntry(storedEntry);
   const header = <ScreenHeader title={t('entry.title')} onBack={navigation.goBack} />;
 
   if (entry) return <UserSpeciesForm entry={entry} header={header} />;
