@@ -8,7 +8,7 @@ const PLATFORM_TESTS = [
 ];
 
 const commonOptions = {
-  modulePathIgnorePatterns: ['<rootDir>/server/', '<rootDir>/dist/', '<rootDir>/.data/'],
+  modulePathIgnorePatterns: ['<rootDir>/server/', '<rootDir>/(dev/)?dist/', '<rootDir>/.data/'],
   moduleNameMapper: {
     '^@/(.*)$': '<rootDir>/src/$1',
     '^@common/(.*)$': '<rootDir>/common/$1',
@@ -58,6 +58,11 @@ module.exports = {
       preset: 'jest-expo/android',
       testMatch: PLATFORM_TESTS,
     },
-    { ...nodeOptions, displayName: 'e2e', testMatch: ['<rootDir>/test/e2e/**/*.test.ts'] },
+    {
+      ...nodeOptions,
+      displayName: 'e2e',
+      globalSetup: '<rootDir>/test/support/jest/setUpE2e.ts',
+      testMatch: ['<rootDir>/test/e2e/**/*.test.ts'],
+    },
   ],
 };

@@ -9,6 +9,12 @@ beforeAll(() => {
   Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
 });
 
+// @react-navigation/stack triggers this warning when it is imported, so once per test file.
+const printWarning = console.warn;
+console.warn = (...args) => {
+  if (!String(args[0]).startsWith('InteractionManager has been deprecated')) printWarning(...args);
+};
+
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
 
 jest.mock(

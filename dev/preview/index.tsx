@@ -1,0 +1,59 @@
+import { getAdapter } from 'axios';
+import { registerRootComponent } from 'expo';
+import type { ReactElement } from 'react';
+import { createRoot } from 'react-dom/client';
+
+import { App } from '@/App';
+import { createDependencies, type Dependencies } from '@/dependencies';
+import { navigationRef } from '@/navigation/navigationRef';
+
+import { ControlPanel } from './ControlPanel';
+import { startWalkSimulation, useControls } from './controls';
+import { createPreviewDevice } from './device';
+
+const MAX_PHONE_WIDTH_PX = 600;
+
+const options = window.previewOptions ?? {
+  apiBaseUrl: process.env.EXPO_PUBLIC_PREVIEW_API_URL ?? '',
+};
+
+async function startApp(): Promise<Dependencies> {
+  const device = await createPreviewDevice(options);
+  const dependencies = await createDependencies({
+    device,
+    apiBaseUrl: options.apiBaseUrl,
+    apiAdapter: device.network.wrapAdapter(getAdapter('xhr')),
+  });
+  const { flushStorage } = device;
+  window.preview = {
+    dependencies,
+    navigation: navigationRef,
+    flushStorage,
+    setControls: useControls.setState,
+  };
+  return dependencies;
+}
+
+function PreviewApp(): ReactElement {
+  return <App startApp={startApp} />;
+}
+
+/** Loads this page again at a phone's size, so that modals and window dimensions follow it. */
+function PhoneFrame(): ReactElement {
+  return <iframe className="phone-frame" title="Rootmark" src="/" />;
+}
+
+function showControlPanel(): void {
+  const { body } = window.parent.document;
+  body.querySelector('aside')?.remove();
+  const container = body.appendChild(document.createElement('aside'));
+  createRoot(container).render(<ControlPanel isInitiallyOpen={window.parent !== window} />);
+}
+
+if (window.innerWidth > MAX_PHONE_WIDTH_PX) {
+  registerRootComponent(PhoneFrame);
+} else {
+  registerRootComponent(PreviewApp);
+  startWalkSimulation();
+  if (!window.previewOptions) showControlPanel();
+}

@@ -1,0 +1,67 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta name="viewport" content="width=device-width, initial-scale=1, viewport-fit=cover" />
+    <link rel="icon" href="data:," />
+    <title>Rootmark preview</title>
+    <style>
+      html,
+      body,
+      #root {
+        height: 100%;
+        margin: 0;
+      }
+      body {
+        overflow: hidden;
+      }
+      #root {
+        display: flex;
+      }
+      /* A phone draws no focus ring inside a text input. */
+      #root input,
+      #root textarea,
+      [aria-modal] input {
+        outline: none;
+      }
+      .phone-frame {
+        width: 390px;
+        height: min(844px, 100% - 48px);
+        margin: auto;
+        border: 10px solid #1b1b1b;
+        border-radius: 32px;
+      }
+      .control-panel {
+        position: fixed;
+        top: 4px;
+        right: 4px;
+        z-index: 100000;
+        padding: 4px 10px;
+        border-radius: 10px;
+        background: #1b1b1be6;
+        color: #fff;
+        color-scheme: dark;
+        font: 13px system-ui;
+      }
+      .control-panel summary {
+        cursor: pointer;
+      }
+      .control-panel label {
+        display: flex;
+        align-items: center;
+        justify-content: space-between;
+        gap: 12px;
+        margin: 8px 0;
+      }
+      .control-panel select,
+      .control-panel input[type='number'] {
+        box-sizing: border-box;
+        width: 130px;
+      }
+    </style>
+    <script src="/sqlite/sqlite3.js"></script>
+  </head>
+  <body>
+    <div id="root"></div>
+  </body>
+</html>

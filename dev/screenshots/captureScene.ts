@@ -1,0 +1,53 @@
+import type { Browser, Page } from 'playwright-core';
+
+import { DEFAULT_DISPLAY, openPhone, type PhoneDisplay } from '../../test/support/browser/phone';
+import type { Scene } from './scene';
+
+const SETTLE_INTERVAL_MS = 250;
+/** Bounds the wait on a screen that never settles, such as one with a spinner. */
+const MAX_SETTLE_ATTEMPT_COUNT = 8;
+const ACTION_TIMEOUT_MS = 15_000;
+
+export const VARIANTS: Record<string, PhoneDisplay> = {
+  light: DEFAULT_DISPLAY,
+  dark: { ...DEFAULT_DISPLAY, colorScheme: 'dark' },
+  small: {
+    viewport: { width: 320, height: 568 },
+    insets: { top: 20, bottom: 0 },
+    colorScheme: 'light',
+  },
+};
+
+/** Captures until two consecutive pictures are equal, so queries and transitions have ended. */
+async function saveSettledScreenshot(page: Page, path: string): Promise<void> {
+  let previousPicture: Buffer | undefined;
+  for (let attempt = 0; attempt < MAX_SETTLE_ATTEMPT_COUNT; attempt += 1) {
+    await page.waitForTimeout(SETTLE_INTERVAL_MS);
+    const picture = await page.screenshot({ path });
+    if (previousPicture?.equals(picture)) return;
+    previousPicture = picture;
+  }
+}
+
+/** Also saves the picture when `scene.show` fails, since it shows where the scene stopped. */
+export async function captureScene(
+  browser: Browser,
+  scene: Scene,
+  display: PhoneDisplay,
+  path: string,
+): Promise<void> {
+  const server = await scene.startServer?.();
+  try {
+    const phone = await openPhone(browser, { ...scene, apiBaseUrl: server?.baseUrl }, display);
+    phone.page.setDefaultTimeout(ACTION_TIMEOUT_MS);
+    try {
+      await scene.show?.(phone);
+    } finally {
+      await saveSettledScreenshot(phone.page, path);
+      await phone.close();
+    }
+    if (phone.pageErrors[0]) throw phone.pageErrors[0];
+  } finally {
+    await server?.stop();
+  }
+}

@@ -1,0 +1,28 @@
+import { setUpEndToEnd } from '../support/browser/endToEnd';
+
+const environment = setUpEndToEnd();
+
+it('downloads species from the real server without signing in', async () => {
+  const phone = await environment.openPhone();
+
+  const species = await phone.waitForRow('SELECT id FROM species LIMIT 1');
+
+  expect(species).toEqual({ id: expect.any(String) });
+});
+
+it('keeps the database when the preview reloads', async () => {
+  const phone = await environment.openPhone({
+    seed: ({ device }) => device.network.setConnectionType('none'),
+  });
+  await phone.page.evaluate(() =>
+    window.preview.dependencies.database.write(['settings'], (transaction) =>
+      transaction.runStatement(`INSERT INTO settings VALUES ('units', '"imperial"')`),
+    ),
+  );
+
+  await phone.restartApp();
+
+  expect(await phone.waitForRow("SELECT value FROM settings WHERE key = 'units'")).toEqual({
+    value: '"imperial"',
+  });
+});
