@@ -22,12 +22,7 @@ export interface Clock {
 
 /** `blocked`: denied, and only the system settings can change it. */
 export type LocationAccess =
-  | 'undetermined'
-  | 'granted'
-  | 'approximate'
-  | 'servicesDisabled'
-  | 'denied'
-  | 'blocked';
+  'undetermined' | 'granted' | 'approximate' | 'servicesDisabled' | 'denied' | 'blocked';
 
 export interface LocationFix {
   point: Position;

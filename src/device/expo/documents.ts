@@ -1,0 +1,56 @@
+import { getDocumentAsync } from 'expo-document-picker';
+import { Directory, File, Paths } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+
+import type { DocumentDevice } from '../types';
+
+/** Android's and iOS's error codes for a cancelled directory picker. */
+const CANCELLATION_CODES = ['ERR_PICKER_CANCELLED', 'ERR_FILE_PICKING_CANCELLED'];
+
+async function pickDirectory(): Promise<Directory | null> {
+  try {
+    return await Directory.pickDirectoryAsync();
+  } catch (error) {
+    if (CANCELLATION_CODES.includes((error as { code: string }).code)) return null;
+    throw error;
+  }
+}
+
+/** Numbers the name, as in `trees (2).csv`, so that an earlier export is not overwritten. */
+function findUnusedName(directory: Directory, file: File): string {
+  const usedNames = new Set(directory.list().map(({ name }) => name));
+  const stem = Paths.basename(file.name, file.extension);
+  let name = file.name;
+  for (let copyNumber = 2; usedNames.has(name); copyNumber += 1) {
+    name = `${stem} (${copyNumber})${file.extension}`;
+  }
+  return name;
+}
+
+export const documents: DocumentDevice = {
+  async createExportFile(fileName, mimeType) {
+    const file = new File(Paths.cache, 'exports', fileName);
+    file.create({ intermediates: true, overwrite: true });
+    return {
+      appendText: async (text) => file.write(text, { append: true }),
+      share: () => shareAsync(file.uri, { mimeType }),
+      async saveToDirectory() {
+        const directory = await pickDirectory();
+        if (!directory) return false;
+        const name = findUnusedName(directory, file);
+        // Android addresses a picked directory by content URI, so a copy cannot choose its name.
+        if (name !== file.name) file.rename(name);
+        await file.copy(directory);
+        return true;
+      },
+    };
+  },
+  async pickDocument() {
+    // Android often labels a .json file as octet-stream, so the caller validates the content.
+    const { assets } = await getDocumentAsync({ type: '*/*', copyToCacheDirectory: true });
+    const asset = assets?.[0];
+    if (!asset) return null;
+    const file = new File(asset.uri);
+    return { name: asset.name, sizeBytes: file.size, readText: () => file.text() };
+  },
+};

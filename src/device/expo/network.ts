@@ -1,0 +1,25 @@
+import {
+  addNetworkStateListener,
+  getNetworkStateAsync,
+  type NetworkState,
+  NetworkStateType,
+} from 'expo-network';
+
+import type { ConnectionType, NetworkDevice } from '../types';
+
+// `isInternetReachable` is ignored: it is true behind a captive portal on iOS, and false on a
+// LAN-only Wi-Fi on Android. Only a request proves that the server is reachable.
+function classifyConnection({ type, isConnected }: NetworkState): ConnectionType {
+  if (!isConnected) return 'none';
+  // Any other link, such as a VPN or Bluetooth tethering, may be metered.
+  const isUnmetered = type === NetworkStateType.WIFI || type === NetworkStateType.ETHERNET;
+  return isUnmetered ? 'wifi' : 'cellular';
+}
+
+export const network: NetworkDevice = {
+  getConnectionType: async () => classifyConnection(await getNetworkStateAsync()),
+  watchConnectionType(listener) {
+    const subscription = addNetworkStateListener((state) => listener(classifyConnection(state)));
+    return () => subscription.remove();
+  },
+};
