@@ -104,6 +104,7 @@ CREATE TABLE registration_changes (
   registration_id uuid PRIMARY KEY REFERENCES registrations (id),
   organization_id uuid NOT NULL,
   position bigint,
+  changed_at timestamptz NOT NULL DEFAULT clock_timestamp(),
   -- The approximate size of the feed item, which bounds the size of a page.
   byte_count integer NOT NULL
 );

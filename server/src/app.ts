@@ -6,6 +6,12 @@ import type { ServerContext } from './context.ts';
 import { rejectUnknownRoute, sendError } from './http/errorHandler.ts';
 import { logRequests } from './http/requestLogging.ts';
 import { createPagesRouter } from './pages/router.ts';
+import { createAuthRouter } from './routes/auth.ts';
+import { createHealthRouter } from './routes/health.ts';
+import { createMeasurementsRouter } from './routes/measurements.ts';
+import { createPhotosRouter } from './routes/photos.ts';
+import { createProjectsRouter } from './routes/projects.ts';
+import { createRegistrationsRouter } from './routes/registrations.ts';
 import { createReportsRouter } from './routes/reports.ts';
 import { createSpeciesRouter } from './routes/species.ts';
 
@@ -17,6 +23,12 @@ export function createApp(context: ServerContext): Express {
     // Upgrading requests would break the pages' assets on a plain-HTTP development server.
     helmet({ contentSecurityPolicy: { directives: { upgradeInsecureRequests: null } } }),
     compression(),
+    createHealthRouter(context),
+    createAuthRouter(context),
+    createProjectsRouter(context),
+    createPhotosRouter(context),
+    createRegistrationsRouter(context),
+    createMeasurementsRouter(context),
     createSpeciesRouter(context),
     createReportsRouter(context),
     createPagesRouter(context),

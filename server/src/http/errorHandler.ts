@@ -3,7 +3,7 @@ import type { ErrorRequestHandler, RequestHandler } from 'express';
 import { isDatabaseDiskFull, isDatabaseUnavailable } from '../db/failures.ts';
 import { ApiError, ERROR_STATUSES, getErrorCode, type ErrorDetail } from '../errors.ts';
 
-/** What Express and its body parser throw for a malformed request. */
+/** What Express, its body parser and `sendFile` throw for a request that they refuse. */
 interface HttpClientError extends Error {
   status: number;
   limit?: number;
@@ -18,13 +18,17 @@ function isDiskFull(error: unknown): boolean {
   return ['ENOSPC', 'EDQUOT'].includes(getErrorCode(error) ?? '') || isDatabaseDiskFull(error);
 }
 
+function describeClientError({ status, limit, message }: HttpClientError): ErrorDetail {
+  if (status === 404) return { code: 'not_found', message: 'The file does not exist.' };
+  if (status === 413) {
+    return { code: 'payload_too_large', message: `body exceeds ${limit} bytes.`, field: 'body' };
+  }
+  return { code: 'invalid_request', message: `Malformed request: ${message}` };
+}
+
 function describeError(error: unknown): ErrorDetail {
   if (error instanceof ApiError) return error.detail;
-  if (isHttpClientError(error)) {
-    return error.status === 413
-      ? { code: 'payload_too_large', message: `body exceeds ${error.limit} bytes.`, field: 'body' }
-      : { code: 'invalid_request', message: `Malformed request: ${error.message}` };
-  }
+  if (isHttpClientError(error)) return describeClientError(error);
   if (isDiskFull(error)) {
     return { code: 'storage_full', message: "The server's disk is full. Nothing was stored." };
   }

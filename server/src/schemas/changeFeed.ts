@@ -38,6 +38,7 @@ const feedPlantLocationSchema = z
       .describe('The initial measurement, then the remeasurements by `takenAt` and `id`.'),
   })
   .meta({ id: 'FeedPlantLocation' });
+export type FeedPlantLocation = z.infer<typeof feedPlantLocationSchema>;
 
 const feedRegistrationSchema = z
   .object({
@@ -58,6 +59,7 @@ const feedRegistrationSchema = z
     fieldValues: z.array(fieldValueSchema),
   })
   .meta({ id: 'FeedRegistration' });
+export type FeedRegistration = z.infer<typeof feedRegistrationSchema>;
 
 const feedWithdrawalSchema = z
   .object({ id: uuidSchema, withdrawn: z.literal(true) })

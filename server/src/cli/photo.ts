@@ -1,0 +1,27 @@
+import { InvalidArgumentError, type Command } from 'commander';
+
+import { cleanUpPhotos } from '../services/photos.ts';
+import { runCommand } from './runCommand.ts';
+
+const DEFAULT_MIN_AGE_DAYS = 90;
+
+function parseDayCount(text: string): number {
+  if (!/^[1-9]\d{0,3}$/.test(text)) {
+    throw new InvalidArgumentError('It must be an integer from 1 to 9999.');
+  }
+  return Number(text);
+}
+
+export function addPhotoCommands(program: Command): void {
+  program
+    .command('photo')
+    .description('maintain the photo directory')
+    .command('cleanup')
+    .description('delete uploaded photos that no measurement refers to')
+    .option('--older-than <days>', 'keep newer photos', parseDayCount, DEFAULT_MIN_AGE_DAYS)
+    .action(({ olderThan }: { olderThan: number }) =>
+      runCommand(async (context) => {
+        console.log(`Unreferenced photos deleted: ${await cleanUpPhotos(context, olderThan)}`);
+      }),
+    );
+}

@@ -1,0 +1,35 @@
+import { Router } from 'express';
+
+import type { ServerContext } from '../context.ts';
+import { getMember, requireMember } from '../http/authentication.ts';
+import { parseJsonBody } from '../http/parseJsonBody.ts';
+import { feedQuerySchema } from '../schemas/changeFeed.ts';
+import { parseInput } from '../schemas/parseInput.ts';
+import { idParamsSchema } from '../schemas/primitives.ts';
+import { registrationUploadSchema } from '../schemas/registrations.ts';
+import { readFeedPage } from '../services/changeFeed.ts';
+import { uploadRegistration } from '../services/registrationUpload.ts';
+import { withdrawOwnRegistration } from '../services/withdrawal.ts';
+
+export function createRegistrationsRouter(context: ServerContext): Router {
+  const router = Router();
+  const authenticate = requireMember(context);
+
+  router.post('/registrations', authenticate, parseJsonBody, async (request, response) => {
+    const upload = parseInput(registrationUploadSchema, request.body);
+    response.json(await uploadRegistration(context, getMember(response), upload));
+  });
+
+  router.get('/registrations', authenticate, async (request, response) => {
+    const { cursor } = parseInput(feedQuerySchema, request.query);
+    response.json(await readFeedPage(context, getMember(response), cursor));
+  });
+
+  router.delete('/registrations/:id', authenticate, async (request, response) => {
+    const { id } = parseInput(idParamsSchema, request.params);
+    await withdrawOwnRegistration(context, getMember(response), id);
+    response.sendStatus(204);
+  });
+
+  return router;
+}

@@ -1,0 +1,48 @@
+import sharp from 'sharp';
+
+import { ApiError } from '../errors.ts';
+import type { PhotoSize } from '../schemas/photos.ts';
+
+export type EncodedPhoto = Record<PhotoSize, Buffer>;
+
+const ACCEPTED_FORMATS = ['jpeg', 'png', 'webp'];
+const MAX_MEGAPIXELS = 25;
+const FULL_EDGE_PX = 2560;
+const THUMBNAIL_EDGE_PX = 480;
+const JPEG_QUALITY = 75;
+
+function rejectPhoto(): never {
+  throw new ApiError('invalid_photo', 'photo is not a complete JPEG, PNG or WebP image.', 'photo');
+}
+
+/** sharp writes no metadata unless asked to, so the result has no EXIF position. */
+function encodeJpeg(content: Buffer, edgePx: number): Promise<Buffer> {
+  // Some phone cameras write JPEG files that decode with a warning.
+  return sharp(content, { failOn: 'error', autoOrient: true })
+    .resize(edgePx, edgePx, { fit: 'inside', withoutEnlargement: true })
+    .flatten({ background: 'white' })
+    .jpeg({ quality: JPEG_QUALITY })
+    .toBuffer();
+}
+
+/** Decodes the upload to prove that it is an image, and encodes both sizes upright. */
+export async function encodePhoto(content: Buffer): Promise<EncodedPhoto> {
+  if (content.length === 0) rejectPhoto();
+  const { format, width, height } = await sharp(content, {
+    failOn: 'error',
+    limitInputPixels: false,
+  })
+    .metadata()
+    .catch(rejectPhoto);
+  if (!ACCEPTED_FORMATS.includes(format)) rejectPhoto();
+  if (width * height > MAX_MEGAPIXELS * 1e6) {
+    const message = `photo is ${width} x ${height} pixels; the limit is ${MAX_MEGAPIXELS} megapixels.`;
+    throw new ApiError('invalid_photo', message, 'photo');
+  }
+
+  const [full, thumbnail] = await Promise.all([
+    encodeJpeg(content, FULL_EDGE_PX),
+    encodeJpeg(content, THUMBNAIL_EDGE_PX),
+  ]).catch(rejectPhoto);
+  return { full, thumbnail };
+}

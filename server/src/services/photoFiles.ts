@@ -1,0 +1,47 @@
+import { randomUUID } from 'node:crypto';
+import { mkdir, open, rm, writeFile } from 'node:fs/promises';
+import path from 'node:path';
+
+import type { PhotoSize } from '../schemas/photos.ts';
+import type { EncodedPhoto } from './photoEncoding.ts';
+
+const PHOTO_SIZES: PhotoSize[] = ['full', 'thumbnail'];
+
+/** Files are spread over 256 subdirectories, which keeps each one small. */
+export function getPhotoPath(photoDirectory: string, fileId: string, size: PhotoSize): string {
+  return path.join(photoDirectory, fileId.slice(0, 2), `${fileId}-${size}.jpg`);
+}
+
+/** A new directory entry survives a power failure only after its directory is synced. */
+async function syncDirectory(directory: string): Promise<void> {
+  // Windows cannot sync a directory handle.
+  if (process.platform === 'win32') return;
+  const handle = await open(directory);
+  await handle.sync().finally(() => handle.close());
+}
+
+export async function deletePhotoFiles(photoDirectory: string, fileId: string): Promise<void> {
+  for (const size of PHOTO_SIZES) {
+    await rm(getPhotoPath(photoDirectory, fileId, size), { force: true });
+  }
+}
+
+/** Writes both sizes durably under a new file ID and returns it. A failure leaves no file. */
+export async function writePhotoFiles(
+  photoDirectory: string,
+  photo: EncodedPhoto,
+): Promise<string> {
+  const fileId = randomUUID();
+  const subdirectory = path.dirname(getPhotoPath(photoDirectory, fileId, 'full'));
+  if (await mkdir(subdirectory, { recursive: true })) await syncDirectory(photoDirectory);
+  try {
+    for (const size of PHOTO_SIZES) {
+      await writeFile(getPhotoPath(photoDirectory, fileId, size), photo[size], { flush: true });
+    }
+    await syncDirectory(subdirectory);
+  } catch (error) {
+    await deletePhotoFiles(photoDirectory, fileId);
+    throw error;
+  }
+  return fileId;
+}
