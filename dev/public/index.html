@@ -6,22 +6,15 @@
     <link rel="icon" href="data:," />
     <title>Rootmark preview</title>
     <style>
-      html,
-      body,
+      /* The stack navigator lets its screens grow like web pages when it has the body's size. */
       #root {
-        height: 100%;
-        margin: 0;
-      }
-      body {
-        overflow: hidden;
-      }
-      #root {
+        position: fixed;
+        inset: 0;
         display: flex;
       }
       /* A phone draws no focus ring inside a text input. */
       #root input,
-      #root textarea,
-      [aria-modal] input {
+      #root textarea {
         outline: none;
       }
       .phone-frame {
