@@ -1,6 +1,7 @@
 import { MIN_VERTEX_COUNT } from '@common/limits.ts';
 
-import type { NamedSpecies, PlantLocation, Registration } from './registration';
+import { isKnownSpecies } from './namedSpecies';
+import type { PlantLocation, Registration } from './registration';
 
 export type IntegrityProblem =
   | { code: 'unreadableGeometry' | 'tooFewVertices' | 'missingTree' | 'missingPlantedSpecies' }
@@ -8,10 +9,6 @@ export type IntegrityProblem =
   | { code: 'unknownSpecies' | 'missingSizes' | 'unreadableTreePosition'; treeId: string }
   | { code: 'emptyFieldValue'; fieldId: string }
   | { code: 'missingPhoto'; treeId: string; photoId: string };
-
-function isKnownSpecies({ speciesId, scientificName, speciesName }: NamedSpecies): boolean {
-  return speciesId === null ? Boolean(speciesName?.trim()) : scientificName !== null;
-}
 
 function findGeometryProblems({ type, point, polygon }: Registration): IntegrityProblem[] {
   if (type === 'single') return point ? [] : [{ code: 'unreadableGeometry' }];

@@ -1,0 +1,71 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { MAX_TEXT_VALUE_LENGTH } from '@common/limits.ts';
+
+import { Field, SegmentedControl, SelectField, TextField } from '@/components/base';
+import { DateField } from '@/components/DateField';
+import { findAnswerError } from '@/domain/formAnswers';
+import type { FormField } from '@/domain/formField';
+import { useTheme } from '@/styles';
+
+interface AnswerInputProps {
+  field: FormField;
+  text: string;
+  onChange: (text: string) => void;
+  showsError: boolean;
+}
+
+export function AnswerInput({ field, text, onChange, showsError }: AnswerInputProps): ReactElement {
+  const { t } = useTranslation('forms');
+  const { spacing } = useTheme();
+  const errorCode = showsError ? findAnswerError(field, text) : null;
+  const fieldProps = {
+    label: field.required ? field.label : t('answer.optionalLabel', { label: field.label }),
+    hint: field.isPublic ? undefined : t('answer.privateHint'),
+    error: errorCode && t(`answer.errors.${errorCode}`, { max: MAX_TEXT_VALUE_LENGTH }),
+  };
+
+  switch (field.type) {
+    case 'gap':
+      return <View style={{ height: spacing.lg }} />;
+    case 'text':
+      return <TextField {...fieldProps} value={text} onChangeText={onChange} />;
+    case 'number':
+      // The iOS decimal pad has no minus sign.
+      return (
+        <TextField
+          {...fieldProps}
+          keyboardType="numbers-and-punctuation"
+          value={text}
+          onChangeText={onChange}
+        />
+      );
+    case 'date':
+      return <DateField {...fieldProps} value={text} onChange={onChange} />;
+    case 'dropdown':
+      return (
+        <SelectField
+          {...fieldProps}
+          options={field.options.map((option) => ({ value: option, label: option }))}
+          value={text}
+          onChange={onChange}
+        />
+      );
+    case 'yesno':
+      return (
+        <Field {...fieldProps}>
+          <SegmentedControl
+            label={field.label}
+            options={[
+              { value: 'yes', label: t('answer.yes') },
+              { value: 'no', label: t('answer.no') },
+            ]}
+            value={text}
+            onChange={onChange}
+          />
+        </Field>
+      );
+  }
+}

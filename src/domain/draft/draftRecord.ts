@@ -1,0 +1,79 @@
+import { removeDuplicateVertices } from '@common/geometry.ts';
+import { MIN_VERTEX_COUNT } from '@common/limits.ts';
+import type { Instant } from '@common/types.ts';
+
+import { toCalendarDate } from '../calendarDate';
+import { parseTreeCount } from '../numberParsing';
+import type { FieldValue, RegistrationStatus } from '../registration';
+import type { PlantLocationRecord, RegistrationRecord } from '../registrationRecord';
+import { listDraftTrees, type RegistrationDraft } from './registrationDraft';
+import { parseTreeValues, type TreeDraft } from './treeDraft';
+
+interface RecordOptions {
+  ownerId: string | null;
+  status: RegistrationStatus;
+  fieldValues: FieldValue[];
+  now: Instant;
+}
+
+/** The server refuses a future time, so saving again after correcting the clock repairs it. */
+function limitToNow(instant: Instant | null, now: Instant): Instant {
+  return instant !== null && instant < now ? instant : now;
+}
+
+function buildPlantLocations(tree: TreeDraft, now: Instant): PlantLocationRecord[] {
+  const values = parseTreeValues(tree);
+  if (!values || !tree.point) return [];
+  const takenAt = limitToNow(tree.takenAt, now);
+  const { species, heightM, diameterCm, tag } = values;
+  return [
+    {
+      id: tree.id,
+      point: tree.point,
+      accuracyM: tree.accuracyM,
+      speciesId: species.speciesId,
+      speciesName: species.speciesName,
+      tag,
+      platformId: null,
+      measurements: [
+        {
+          id: tree.measurementId,
+          takenAt,
+          visitDate: toCalendarDate(Date.parse(takenAt)),
+          alive: true,
+          heightM,
+          diameterCm,
+          deathCause: null,
+          status: 'initial',
+        },
+      ],
+    },
+  ];
+}
+
+/** Leaves out whatever is incomplete, so it also describes an unfinished draft to the list. */
+export function buildRecord(
+  draft: RegistrationDraft,
+  { ownerId, status, fieldValues, now }: RecordOptions,
+): RegistrationRecord {
+  const { id, type, onSite, projectId, siteId, plantDate, keepLocal } = draft;
+  const isSingle = type === 'single';
+  const polygon = removeDuplicateVertices(draft.polygon);
+  const plantedSpecies = draft.plantedSpecies.flatMap(({ species, countText }) => {
+    const treeCount = parseTreeCount(countText).value;
+    const { speciesId, speciesName } = species;
+    return treeCount === null ? [] : { speciesId, speciesName, treeCount };
+  });
+
+  return {
+    ...{ id, type, onSite, projectId, siteId, plantDate, keepLocal, ownerId, status, fieldValues },
+    authorId: null,
+    platformId: null,
+    createdAt: limitToNow(draft.createdAt, now),
+    updatedAt: now,
+    point: isSingle ? draft.singleTree.point : null,
+    polygon: !isSingle && polygon.length >= MIN_VERTEX_COUNT ? polygon : null,
+    plantedSpecies: isSingle ? [] : plantedSpecies,
+    plantLocations: listDraftTrees(draft).flatMap((tree) => buildPlantLocations(tree, now)),
+  };
+}

@@ -1,0 +1,71 @@
+import minBy from 'lodash/minBy';
+
+import { calculateDistanceM } from '@common/geometry.ts';
+import { MAX_SAMPLE_TREE_COUNT } from '@common/limits.ts';
+import type { Position } from '@common/types.ts';
+
+import { generateSamplePositions, suggestSampleCount } from '../sampling';
+import { suggestNextTag } from '../tags';
+import { countPlantedTrees, type RegistrationDraft } from './registrationDraft';
+import type { TreeDraft } from './treeDraft';
+
+export interface SampleTarget {
+  index: number;
+  point: Position;
+}
+
+/** The random positions that still lack a sample tree. */
+export function listSampleTargets(draft: RegistrationDraft): SampleTarget[] {
+  if (!draft.usesRandomPositions) return [];
+  const count = suggestSampleCount(countPlantedTrees(draft));
+  return generateSamplePositions(draft.polygon, count, draft.id)
+    .map((point, index) => ({ point, index }))
+    .filter((target) => !draft.visitedPositionIndexes.includes(target.index));
+}
+
+export function findNearestTarget(
+  targets: SampleTarget[],
+  point: Position,
+): SampleTarget | undefined {
+  return minBy(targets, (target) => calculateDistanceM(point, target.point));
+}
+
+export function findSampleLimit(draft: RegistrationDraft): 'limit' | 'allPlanted' | null {
+  if (draft.sampleTrees.length >= MAX_SAMPLE_TREE_COUNT) return 'limit';
+  return draft.sampleTrees.length >= countPlantedTrees(draft) ? 'allPlanted' : null;
+}
+
+/** Starts `blankTree` with the previous sample's species and the following tag. */
+export function openNextSampleTree(
+  draft: RegistrationDraft,
+  blankTree: TreeDraft,
+): RegistrationDraft {
+  const previous = draft.sampleTrees.at(-1);
+  const onlySpecies = draft.plantedSpecies.length === 1 ? draft.plantedSpecies[0]?.species : null;
+  return {
+    ...draft,
+    openSampleTree: {
+      ...blankTree,
+      species: previous?.species ?? onlySpecies ?? null,
+      tag: suggestNextTag(previous?.tag ?? '') ?? '',
+    },
+  };
+}
+
+/** Replaces the sample with the same ID, or appends `tree` and uses up the nearest target. */
+export function saveSampleTree(
+  draft: RegistrationDraft,
+  tree: TreeDraft & { point: Position },
+): RegistrationDraft {
+  if (draft.sampleTrees.some((sample) => sample.id === tree.id)) {
+    const sampleTrees = draft.sampleTrees.map((sample) => (sample.id === tree.id ? tree : sample));
+    return { ...draft, sampleTrees, openSampleTree: null };
+  }
+  const target = findNearestTarget(listSampleTargets(draft), tree.point);
+  return {
+    ...draft,
+    sampleTrees: [...draft.sampleTrees, tree],
+    openSampleTree: null,
+    visitedPositionIndexes: [...draft.visitedPositionIndexes, ...(target ? [target.index] : [])],
+  };
+}

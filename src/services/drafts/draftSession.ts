@@ -1,0 +1,130 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import { readAccount } from '@/database/account';
+import type { Topic, Transaction } from '@/database/database';
+import { deleteRegistrationRows } from '@/database/deleteRegistrationRows';
+import { deleteDraftRow, deleteMeasurementsOfRemovedTrees, writeDraft } from '@/database/drafts';
+import { deleteUnownedPhotoRows } from '@/database/photos';
+import { writeRegistrationState } from '@/database/registrationState';
+import { writeRegistrations } from '@/database/writeRegistrations';
+import { buildRecord } from '@/domain/draft/draftRecord';
+import { findIncompleteStep } from '@/domain/draft/draftSteps';
+import { hasDifferentEntries, type RegistrationDraft } from '@/domain/draft/registrationDraft';
+import { buildFieldValues } from '@/domain/formAnswers';
+import type { RegistrationStatus } from '@/domain/registration';
+
+import { deletePhotoFiles } from '../photos';
+import { readEditableRegistration } from '../registrations';
+import type { DraftContext, OpenedDraft } from './openDraft';
+
+const ALL_TOPICS: Topic[] = ['registrations', 'drafts', 'photos'];
+
+interface DraftSessionState {
+  draft: RegistrationDraft;
+  /** True while the latest change exists only in memory, as on a full disk. */
+  hasWriteFailed: boolean;
+}
+
+/** One open draft. `save`, `keep` and `discard` end it; after a failure it stays open. */
+export interface DraftSession {
+  store: StoreApi<DraftSessionState>;
+  /** Applies `changes` at once and stores them in the background. */
+  update(changes: Partial<RegistrationDraft>): void;
+  /** False when leaving would lose nothing that the user entered. */
+  hasChanges(): boolean;
+  save(status: 'local' | 'pending'): Promise<void>;
+  keep(): Promise<void>;
+  discard(): Promise<void>;
+}
+
+export function createDraftSession(context: DraftContext, opened: OpenedDraft): DraftSession {
+  const { database, device } = context;
+  const { id, previousStatus } = opened.draft;
+  const store = createStore<DraftSessionState>(() => ({
+    draft: opened.draft,
+    hasWriteFailed: false,
+  }));
+  let isStored = opened.isStored;
+  let isEnded = false;
+  let queuedDraft: RegistrationDraft | null = null;
+
+  async function writeRecord(transaction: Transaction, status: RegistrationStatus): Promise<void> {
+    const { draft } = store.getState();
+    const ownerId =
+      previousStatus === null
+        ? ((await readAccount(transaction))?.userId ?? null)
+        : (await readEditableRegistration(transaction, id)).ownerId;
+    const fieldValues = status === 'draft' ? [] : buildFieldValues(opened.fields, draft.answers);
+    const now = new Date(device.clock.getTimeMs()).toISOString();
+    await writeRegistrations(transaction, [
+      buildRecord(draft, { ownerId, status, fieldValues, now }),
+    ]);
+    await deleteMeasurementsOfRemovedTrees(transaction, id);
+  }
+
+  /** The rows of a new draft show it in the list; those of an edit keep the saved version. */
+  async function storeDraft(draft: RegistrationDraft, updatesRows: boolean): Promise<void> {
+    const writesRows = updatesRows && previousStatus === null;
+    queuedDraft = draft;
+    await database.write(writesRows ? ['registrations'] : ['drafts'], async (transaction) => {
+      if (writesRows) await writeRecord(transaction, 'draft');
+      // A later change that is already queued makes this write unnecessary.
+      if (writesRows || draft === queuedDraft) await writeDraft(transaction, draft);
+    });
+    isStored = true;
+  }
+
+  async function endSession(finish: () => Promise<string[] | void>): Promise<void> {
+    isEnded = true;
+    const fileNames = await finish().catch((error: unknown) => {
+      isEnded = false;
+      throw error;
+    });
+    await deletePhotoFiles(context, fileNames ?? []);
+  }
+
+  return {
+    store,
+
+    update(changes) {
+      if (isEnded) return;
+      const previous = store.getState().draft;
+      const draft = { ...previous, ...changes };
+      store.setState({ draft });
+      if (!isStored && draft.step === 'start') return;
+      storeDraft(draft, !isStored || draft.step !== previous.step).then(
+        () => store.setState({ hasWriteFailed: false }),
+        () => store.setState({ hasWriteFailed: true }),
+      );
+    },
+
+    hasChanges() {
+      const { draft } = store.getState();
+      if (opened.isStored && !opened.isNewEdit) return true;
+      return hasDifferentEntries(draft, opened.draft);
+    },
+
+    save: (status) =>
+      endSession(() =>
+        database.write(ALL_TOPICS, async (transaction) => {
+          const incompleteStep = findIncompleteStep(store.getState().draft, opened.fields);
+          if (incompleteStep) throw new Error(`Draft ${id} is incomplete at ${incompleteStep}`);
+          await writeRecord(transaction, status);
+          await deleteDraftRow(transaction, id);
+          return deleteUnownedPhotoRows(transaction, [id]);
+        }),
+      ),
+
+    keep: () => endSession(() => storeDraft({ ...store.getState().draft, isOpen: false }, true)),
+
+    discard: () =>
+      endSession(() =>
+        database.write(ALL_TOPICS, async (transaction) => {
+          if (previousStatus === null) return deleteRegistrationRows(transaction, [id]);
+          await writeRegistrationState(transaction, id, { status: previousStatus });
+          await deleteDraftRow(transaction, id);
+          return deleteUnownedPhotoRows(transaction, [id]);
+        }),
+      ),
+  };
+}
