@@ -15,6 +15,8 @@ export interface ListRowProps extends Pick<
   /** A string, or nested `Text` elements. */
   title: ReactNode;
   subtitle?: ReactNode;
+  /** Truncates the title and the subtitle. */
+  maxLineCount?: number;
   icon?: IconName;
   iconTone?: Tone;
   /** Replaces the icon tile, for example with a photo. */
@@ -31,6 +33,7 @@ export interface ListRowProps extends Pick<
 export function ListRow({
   title,
   subtitle,
+  maxLineCount,
   icon,
   iconTone,
   leading,
@@ -47,9 +50,11 @@ export function ListRow({
     <>
       {leading ?? (icon && <IconTile icon={icon} tone={iconTone} />)}
       <View style={styles.texts}>
-        <Text variant="bodyStrong">{title}</Text>
+        <Text variant="bodyStrong" numberOfLines={maxLineCount}>
+          {title}
+        </Text>
         {subtitle ? (
-          <Text variant="caption" tone="muted">
+          <Text variant="caption" tone="muted" numberOfLines={maxLineCount}>
             {subtitle}
           </Text>
         ) : null}

@@ -1,5 +1,7 @@
 import type { ReactElement } from 'react';
 
+import type { Tone } from '@/styles';
+
 import { Icon, type IconName } from './Icon';
 import { ListGroup } from './ListGroup';
 import { ListRow } from './ListRow';
@@ -10,6 +12,7 @@ export interface SelectOption<Value> {
   label: string;
   description?: string;
   icon?: IconName;
+  iconTone?: Tone;
 }
 
 interface OptionSheetProps<Value> {
@@ -44,6 +47,7 @@ export function OptionSheet<Value extends string | number | null>({
             title={option.label}
             subtitle={option.description}
             icon={option.icon}
+            iconTone={option.iconTone}
             trailing={
               option.value === value ? (
                 <Icon name="radiobox-marked" tone="primary" />

@@ -38,4 +38,5 @@ export { TabScreen } from './TabScreen';
 export { Text } from './Text';
 export { TextField } from './TextField';
 export { Touchable } from './Touchable';
+export { useActionMenu } from './useActionMenu';
 export { useDialogs } from './useDialogs';

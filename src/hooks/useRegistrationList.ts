@@ -1,0 +1,46 @@
+import {
+  keepPreviousData,
+  useInfiniteQuery,
+  type InfiniteData,
+  type UseInfiniteQueryResult,
+} from '@tanstack/react-query';
+
+import {
+  countRegistrationsWithStatus,
+  readListPage,
+  type ListCursor,
+  type ListEntry,
+  type ListPage,
+} from '@/database/registrationList';
+import type { RegistrationFilter } from '@/domain/registrationFilter';
+
+import { useDatabaseQuery } from './useDatabaseQuery';
+import { useDependencies } from './useDependencies';
+
+function flattenPages({ pages }: InfiniteData<ListPage>): ListEntry[] {
+  return pages.flatMap((page) => page.entries);
+}
+
+export function useRegistrationList(
+  filter: RegistrationFilter,
+): UseInfiniteQueryResult<ListEntry[]> {
+  const { database } = useDependencies();
+  return useInfiniteQuery({
+    queryKey: ['registrationList', filter],
+    queryFn: ({ pageParam }) => readListPage(database, filter, pageParam),
+    initialPageParam: null as ListCursor | null,
+    getNextPageParam: (page) => page.nextCursor,
+    select: flattenPages,
+    placeholderData: keepPreviousData,
+    meta: { topics: ['registrations', 'photos', 'projects', 'species'] },
+  });
+}
+
+export function useCorruptRegistrationCount(): number {
+  const query = useDatabaseQuery({
+    key: ['corruptRegistrationCount'],
+    topics: ['registrations'],
+    read: (reader) => countRegistrationsWithStatus(reader, 'corrupt'),
+  });
+  return query.data ?? 0;
+}
