@@ -52,3 +52,19 @@ export function readLastRegistrationBounds(reader: Reader): Promise<Bounds | nul
     WHERE west IS NOT NULL ORDER BY created_at DESC, id DESC LIMIT 1`,
   );
 }
+
+export interface SiteTotals {
+  projectId: string | null;
+  siteId: string | null;
+  treeCount: number;
+  areaM2: number;
+}
+
+/** One row per project and site that has a saved registration. */
+export function readSiteTotals(reader: Reader): Promise<SiteTotals[]> {
+  return reader.selectRows<SiteTotals>(
+    `SELECT project_id AS projectId, site_id AS siteId,
+      sum(tree_count) AS treeCount, total(area_m2) AS areaM2
+    FROM visible_registrations WHERE status <> 'draft' GROUP BY project_id, site_id`,
+  );
+}

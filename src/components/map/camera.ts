@@ -19,8 +19,19 @@ export const NO_PADDING: MapPadding = { top: 0, right: 0, bottom: 0, left: 0 };
 export const WORLD_TARGET: CameraTarget = { center: [15, 10], zoom: MIN_ZOOM };
 
 const DEFAULT_ZOOM = 18;
+const MIN_SPAN_DEGREES = 0.0008;
 const FIT_MARGIN = 28;
 const MIN_FIT_LENGTH = 48;
+
+/** A target that shows `bounds` with its surroundings: `factor` times its size, at least 90 m. */
+export function createSurroundingTarget(bounds: Bounds, factor: number): CameraTarget {
+  const { west, south, east, north } = bounds;
+  const getMargin = (span: number): number =>
+    (Math.max(span * factor, MIN_SPAN_DEGREES) - span) / 2;
+  const x = getMargin(east - west);
+  const y = getMargin(north - south);
+  return { bounds: { west: west - x, south: south - y, east: east + x, north: north + y } };
+}
 
 /** The middle of the area that no floating panel covers. */
 export function getPaddedCenter(size: MapSize, padding: MapPadding): PlanePoint {

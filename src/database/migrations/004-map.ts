@@ -26,6 +26,10 @@ CREATE INDEX polygons_by_extent
   ON registrations (max(east - west, north - south), south, north, west, east, owner_id)
   WHERE type = 'multiple';
 
+CREATE INDEX registration_totals_by_site
+  ON registrations (project_id, site_id, owner_id, tree_count, area_m2)
+  WHERE status <> 'draft';
+
 CREATE TABLE map_cell_levels (level INTEGER PRIMARY KEY);
 INSERT INTO map_cell_levels VALUES (7), (10), (13), (16), (19), (22);
 

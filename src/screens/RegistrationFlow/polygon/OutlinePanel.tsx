@@ -1,0 +1,49 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button, Row } from '@/components/base';
+
+import { panelStyles } from './panelStyles';
+import { OutlineProblemBanner } from './OutlineProblemBanner';
+import { OutlineStats } from './OutlineStats';
+import type { OutlineEditor } from './useOutlineEditor';
+
+interface OutlinePanelProps {
+  editor: OutlineEditor;
+  onSite: boolean;
+  /** The way to add a vertex, shown while the outline is open. */
+  children: ReactNode;
+  onSave: () => void;
+}
+
+export function OutlinePanel({
+  editor,
+  onSite,
+  children,
+  onSave,
+}: OutlinePanelProps): ReactElement {
+  const { t } = useTranslation(['polygon', 'common']);
+  const { vertices, isClosed, problem, dispatch } = editor;
+
+  return (
+    <>
+      {problem && <OutlineProblemBanner problem={problem} />}
+      <OutlineStats vertices={vertices} />
+      {!isClosed && children}
+      <Row>
+        <Button
+          variant="secondary"
+          label={t(isClosed ? 'reopen' : 'close')}
+          style={panelStyles.fill}
+          onPress={() => dispatch({ type: isClosed ? 'reopen' : 'close' })}
+        />
+        <Button
+          variant={onSite && !isClosed ? 'secondary' : 'primary'}
+          label={t('common:actions.save')}
+          style={panelStyles.fill}
+          onPress={onSave}
+        />
+      </Row>
+    </>
+  );
+}

@@ -1,0 +1,178 @@
+import { useEffect, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import type { Position, Ring } from '@common/types.ts';
+
+import { BottomPanel, Button } from '@/components/base';
+import { WeakFixPanel } from '@/components/location/WeakFixPanel';
+import { CoordinateSheet } from '@/components/map/CoordinateSheet';
+import type { MapPress } from '@/components/map/types';
+import { findOutlineProblem } from '@/domain/outline';
+import type { Site } from '@/domain/project';
+import { useDependencies } from '@/hooks/useDependencies';
+import { useLocationFix } from '@/hooks/useLocationFix';
+import { createStyles } from '@/styles';
+
+import { GpsCaptureButton } from './GpsCaptureButton';
+import { OutlineHeader } from './OutlineHeader';
+import { getProblemPoint, OutlineMap } from './OutlineMap';
+import { OutlinePanel } from './OutlinePanel';
+import { OutlineToolbar } from './OutlineToolbar';
+import { getPressAction } from './pressActions';
+import { useOutlineCamera } from './useOutlineCamera';
+import { useOutlineEditor, type OutlineEditorOptions } from './useOutlineEditor';
+import { useWalkRecording } from './useWalkRecording';
+import { VertexPanel } from './VertexPanel';
+
+interface PolygonStepProps extends OutlineEditorOptions {
+  onSite: boolean;
+  site?: Site | null;
+  /** Called only with a polygon that passes every rule. */
+  onSave: (vertices: Ring) => void;
+  onBack: () => void;
+}
+
+/** What temporarily takes over from the usual panel. */
+type Prompt = 'weakFix' | 'coordinates' | 'crosshair' | null;
+
+const HEADER_HEIGHT = 76;
+
+export function PolygonStep(props: PolygonStepProps): ReactElement {
+  const { onSite, site, sampleTrees } = props;
+  const { t } = useTranslation('polygon');
+  const { system } = useDependencies().device;
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const [prompt, setPrompt] = useState<Prompt>(null);
+  const [panelHeight, setPanelHeight] = useState(0);
+
+  const editor = useOutlineEditor(props);
+  const { vertices, isClosed, selectedIndex, dispatch } = editor;
+  const isWalking = onSite && !isClosed;
+  const fixState = useLocationFix({ enabled: isWalking });
+  const { fix, quality } = fixState;
+  const recording = useWalkRecording(editor, fixState);
+  const camera = useOutlineCamera(vertices, fix?.point, site);
+
+  // The position stops updating when the screen locks.
+  useEffect(() => (isWalking ? system.keepScreenAwake() : undefined), [isWalking, system]);
+  if (prompt === 'weakFix' && quality !== 'weak') setPrompt(null);
+
+  function appendVertex(point: Position): void {
+    setPrompt(null);
+    dispatch({ type: 'append', point });
+    system.playSuccessHaptic();
+    if (!camera.isInView(point) || !onSite) camera.showWithOutline(point);
+  }
+
+  function addPosition(): void {
+    if (quality === 'good') appendVertex(fix.point);
+    if (quality === 'weak') setPrompt('weakFix');
+  }
+
+  function handleMapPress(press: MapPress): void {
+    const action = getPressAction(press, editor, onSite);
+    if (action.type !== 'select') system.playSuccessHaptic();
+    else if (action.vertexIndex !== null) recording.pause();
+    dispatch(action);
+  }
+
+  function stepHistory(direction: 'undo' | 'redo'): void {
+    recording.pause();
+    dispatch({ type: direction });
+  }
+
+  function saveOutline(): void {
+    recording.pause();
+    const problem = findOutlineProblem(vertices, sampleTrees);
+    if (!problem) {
+      system.playSuccessHaptic();
+      return props.onSave(vertices);
+    }
+    dispatch({ type: 'refuse', problem });
+    const problemPoint = getProblemPoint(problem);
+    if (problemPoint && !camera.isInView(problemPoint)) camera.centerOn(problemPoint);
+  }
+
+  function renderPanel(): ReactElement {
+    if (prompt === 'weakFix' && fix) {
+      return (
+        <WeakFixPanel
+          fix={fix}
+          onRetry={() => setPrompt(null)}
+          onAccept={() => appendVertex(fix.point)}
+        />
+      );
+    }
+    if (selectedIndex !== null) {
+      return (
+        <VertexPanel
+          editor={editor}
+          camera={camera}
+          vertexIndex={selectedIndex}
+          isAiming={prompt === 'crosshair'}
+          onAimingChange={(isAiming) => setPrompt(isAiming ? 'crosshair' : null)}
+        />
+      );
+    }
+    return (
+      <OutlinePanel editor={editor} onSite={onSite} onSave={saveOutline}>
+        {onSite ? (
+          <GpsCaptureButton fixState={fixState} recording={recording} onAddPosition={addPosition} />
+        ) : (
+          <Button
+            variant="secondary"
+            icon="keyboard-outline"
+            label={t('typeCoordinates')}
+            onPress={() => setPrompt('coordinates')}
+          />
+        )}
+      </OutlinePanel>
+    );
+  }
+
+  const openMode = onSite ? 'walk' : 'draw';
+  const hasContent = vertices.length > 0 || fix !== null;
+
+  return (
+    <View style={styles.screen}>
+      <OutlineMap
+        editor={editor}
+        camera={camera}
+        padding={{ top: insets.top + HEADER_HEIGHT, right: 0, bottom: panelHeight, left: 0 }}
+        sampleTrees={sampleTrees}
+        site={site}
+        userPosition={fix}
+        isAiming={prompt === 'crosshair'}
+        onPress={handleMapPress}
+      />
+      <OutlineHeader
+        mode={isClosed ? 'edit' : openMode}
+        fixState={fixState}
+        recording={recording}
+        onBack={props.onBack}
+      />
+      {prompt !== 'crosshair' && (
+        <OutlineToolbar
+          editor={editor}
+          onStep={stepHistory}
+          onShowAll={hasContent ? () => camera.showWithOutline(fix?.point) : undefined}
+        />
+      )}
+      <BottomPanel onLayout={({ nativeEvent }) => setPanelHeight(nativeEvent.layout.height)}>
+        {renderPanel()}
+      </BottomPanel>
+      <CoordinateSheet
+        visible={prompt === 'coordinates'}
+        onSubmit={appendVertex}
+        onClose={() => setPrompt(null)}
+      />
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ map }) => ({
+  screen: { flex: 1, justifyContent: 'flex-end', backgroundColor: map.background },
+}));

@@ -1,0 +1,75 @@
+import { useState } from 'react';
+
+import { wrapLongitude } from '@common/coordinates.ts';
+import { calculateBoundaryBounds, calculateBounds } from '@common/geometry.ts';
+import type { Position, Ring } from '@common/types.ts';
+
+import { createSurroundingTarget, WORLD_TARGET } from '@/components/map/camera';
+import type { CameraTarget, MapViewport } from '@/components/map/types';
+import { useLastRegistrationTarget } from '@/components/map/useLastRegistrationTarget';
+import type { Site } from '@/domain/project';
+
+export interface OutlineCamera {
+  target: CameraTarget;
+  viewport: MapViewport | null;
+  setViewport: (viewport: MapViewport) => void;
+  centerOn: (point: Position) => void;
+  /** Fits the outline and `point`. */
+  showWithOutline: (point?: Position) => void;
+  isInView: (point: Position) => boolean;
+}
+
+/** Leaves room to walk on before the camera has to move again. */
+const WALKING_ROOM_FACTOR = 1.6;
+const EDITING_ROOM_FACTOR = 1.2;
+
+function getInitialTarget(vertices: Ring, site?: Site | null): CameraTarget | null {
+  if (vertices.length > 0) {
+    return createSurroundingTarget(calculateBounds(vertices), EDITING_ROOM_FACTOR);
+  }
+  return site ? { bounds: calculateBoundaryBounds(site.boundary) } : null;
+}
+
+/** True in the middle of the map, clear of the header, the buttons and the panel. */
+function isNearCenter({ center, bounds }: MapViewport, [longitude, latitude]: Position): boolean {
+  return (
+    Math.abs(wrapLongitude(longitude - center[0])) < (bounds.east - bounds.west) * 0.42 &&
+    Math.abs(latitude - center[1]) < (bounds.north - bounds.south) * 0.24
+  );
+}
+
+/** Follows a user who walks out of view, but not after they have panned away from themselves. */
+export function useOutlineCamera(
+  vertices: Ring,
+  userPoint: Position | undefined,
+  site?: Site | null,
+): OutlineCamera {
+  const [target, setTarget] = useState(() => getInitialTarget(vertices, site));
+  const [viewport, setViewport] = useState<MapViewport | null>(null);
+  const [previousUserPoint, setPreviousUserPoint] = useState<Position>();
+  const lastRegistrationTarget = useLastRegistrationTarget();
+
+  const isInView = (point: Position): boolean => viewport !== null && isNearCenter(viewport, point);
+
+  function showWithOutline(point?: Position): void {
+    const points = point ? [...vertices, point] : vertices;
+    if (points.length === 0) return;
+    setTarget(createSurroundingTarget(calculateBounds(points), WALKING_ROOM_FACTOR));
+  }
+
+  if (!target && lastRegistrationTarget) setTarget(lastRegistrationTarget);
+  if (userPoint && userPoint !== previousUserPoint) {
+    setPreviousUserPoint(userPoint);
+    const hasLeftView = !previousUserPoint || (isInView(previousUserPoint) && !isInView(userPoint));
+    if (hasLeftView) showWithOutline(userPoint);
+  }
+
+  return {
+    target: target ?? WORLD_TARGET,
+    viewport,
+    setViewport,
+    centerOn: (point) => setTarget({ center: point, zoom: viewport?.zoom }),
+    showWithOutline,
+    isInView,
+  };
+}
