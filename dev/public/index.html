@@ -6,11 +6,20 @@
     <link rel="icon" href="data:," />
     <title>Rootmark preview</title>
     <style>
-      /* The stack navigator lets its screens grow like web pages when it has the body's size. */
+      html,
+      body,
       #root {
-        position: fixed;
-        inset: 0;
+        height: 100%;
+        margin: 0;
+        overflow: hidden;
+      }
+      #root {
         display: flex;
+      }
+      /* With detachInactiveScreens off, react-native-screens' web build drops a stack card's style. */
+      #root div:has(> div[style^='display: flex; visibility']) {
+        position: absolute;
+        inset: 0;
       }
       /* A phone draws no focus ring inside a text input. */
       #root input,
