@@ -1,8 +1,8 @@
-import { reportFailure, runCommand } from './cli/runCommand.ts';
+import { reportFailure, runWithContext } from './cli/runCommand.ts';
 import { applyMigrations } from './db/migrations.ts';
 import { loadIncludedCatalogue } from './services/catalogue.ts';
 
-await runCommand(async (context) => {
+await runWithContext(async (context) => {
   for (const name of await applyMigrations(context.pool)) {
     console.log(`Applied migration ${name}.`);
   }

@@ -1,4 +1,5 @@
 import { createContext, type ServerContext } from '../context.ts';
+import { hasPendingMigrations } from '../db/migrations.ts';
 import { OperatorError } from '../errors.ts';
 import { readSettings } from '../settings.ts';
 
@@ -8,14 +9,26 @@ export function reportFailure(error: unknown): void {
   process.exitCode = 1;
 }
 
+type ContextCommand = (context: ServerContext) => Promise<void>;
+
 /** Runs a command with a connected context and closes the pool afterwards. */
-export async function runCommand(
-  command: (context: ServerContext) => Promise<void>,
-): Promise<void> {
+export async function runWithContext(command: ContextCommand): Promise<void> {
   const context = await createContext(readSettings(process.env));
   try {
     await command(context);
   } finally {
     await context.pool.end();
   }
+}
+
+/** Like `runWithContext`, but refuses a database whose schema is out of date. */
+export function runCommand(command: ContextCommand): Promise<void> {
+  return runWithContext(async (context) => {
+    if (await hasPendingMigrations(context.pool)) {
+      throw new OperatorError(
+        'The database is not migrated. Run "npm run migrate --prefix server".',
+      );
+    }
+    await command(context);
+  });
 }

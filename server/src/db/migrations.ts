@@ -1,8 +1,25 @@
+import { readdir } from 'node:fs/promises';
 import path from 'node:path';
 import { runner } from 'node-pg-migrate';
 
+import { getErrorCode } from '../errors.ts';
 import { SERVER_DIRECTORY } from '../paths.ts';
 import type { Pool } from './pool.ts';
+
+const MIGRATION_DIRECTORY = path.join(SERVER_DIRECTORY, 'migrations');
+const UNDEFINED_TABLE_SQL_STATE = '42P01';
+
+export async function hasPendingMigrations(pool: Pool): Promise<boolean> {
+  const fileNames = await readdir(MIGRATION_DIRECTORY);
+  try {
+    const { rows } = await pool.query<{ name: string }>('SELECT name FROM migrations');
+    const appliedFileNames = new Set(rows.map(({ name }) => `${name}.sql`));
+    return fileNames.some((name) => name.endsWith('.sql') && !appliedFileNames.has(name));
+  } catch (error) {
+    if (getErrorCode(error) === UNDEFINED_TABLE_SQL_STATE) return true;
+    throw error;
+  }
+}
 
 /** Applies the pending migrations in one transaction and returns their names. */
 export async function applyMigrations(pool: Pool): Promise<string[]> {
@@ -10,7 +27,7 @@ export async function applyMigrations(pool: Pool): Promise<string[]> {
   try {
     const migrations = await runner({
       dbClient: client,
-      dir: path.join(SERVER_DIRECTORY, 'migrations'),
+      dir: MIGRATION_DIRECTORY,
       migrationsTable: 'migrations',
       direction: 'up',
       singleTransaction: true,

@@ -7,10 +7,15 @@ import { applyMigrations } from '../../src/db/migrations.ts';
 import { readSettings } from '../../src/settings.ts';
 import { createTemporaryDatabase } from './database.ts';
 
+export interface ServerEnvironment extends NodeJS.ProcessEnv {
+  DATABASE_URL: string;
+  PHOTO_DIRECTORY: string;
+}
+
 export interface TemporaryContext {
   context: ServerContext;
   /** The variables that point a child process at the same database and photo directory. */
-  environment: NodeJS.ProcessEnv;
+  environment: ServerEnvironment;
   dispose: () => Promise<void>;
 }
 

@@ -36,3 +36,12 @@ export async function createTemporaryDatabase(
     drop: () => runMaintenanceStatement(databaseUrl, `DROP DATABASE ${name} WITH (FORCE)`),
   };
 }
+
+/** Ends every connection to the database, as a PostgreSQL restart does. */
+export async function terminateConnections(databaseUrl: string): Promise<void> {
+  const name = pg.escapeLiteral(new URL(databaseUrl).pathname.slice(1));
+  await runMaintenanceStatement(
+    databaseUrl,
+    `SELECT pg_terminate_backend(pid) FROM pg_stat_activity WHERE datname = ${name}`,
+  );
+}

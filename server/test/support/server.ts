@@ -3,11 +3,11 @@ import { afterAll } from 'vitest';
 
 import type { ServerContext } from '../../src/context.ts';
 import { startHttpServer } from '../../src/httpServer.ts';
-import { createTemporaryContext } from './context.ts';
+import { createTemporaryContext, type ServerEnvironment } from './context.ts';
 
 export interface TestServer {
   context: ServerContext;
-  environment: NodeJS.ProcessEnv;
+  environment: ServerEnvironment;
   baseUrl: string;
   /** A client without a token. */
   request: ReturnType<typeof supertest>;

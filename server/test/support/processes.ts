@@ -1,0 +1,71 @@
+import { spawn, type ChildProcessWithoutNullStreams } from 'node:child_process';
+import { once } from 'node:events';
+import { createInterface } from 'node:readline';
+import { text } from 'node:stream/consumers';
+
+import { SERVER_DIRECTORY } from '../../src/paths.ts';
+
+export interface CommandResult {
+  exitCode: number | null;
+  stdout: string;
+  stderr: string;
+}
+
+export interface ServerProcess {
+  baseUrl: string;
+  /** Sends the signal and resolves with the exit code. */
+  stop: (signal?: NodeJS.Signals) => Promise<number | null>;
+}
+
+function spawnScript(
+  args: string[],
+  environment: NodeJS.ProcessEnv,
+): ChildProcessWithoutNullStreams {
+  return spawn(process.execPath, ['--import', 'tsx', ...args], {
+    cwd: SERVER_DIRECTORY,
+    env: { ...process.env, ...environment },
+  });
+}
+
+/** Runs an entry point, such as `['src/admin.ts', 'user', 'list']`, to its end. */
+export async function runScript(
+  args: string[],
+  environment: NodeJS.ProcessEnv,
+  stdin = '',
+): Promise<CommandResult> {
+  const child = spawnScript(args, environment);
+  child.stdin.end(stdin);
+  const [stdout, stderr] = await Promise.all([
+    text(child.stdout),
+    text(child.stderr),
+    once(child, 'close'),
+  ]);
+  return { exitCode: child.exitCode, stdout, stderr };
+}
+
+/** Starts src/main.ts on a free port and waits until it listens. */
+export async function startServerProcess(environment: NodeJS.ProcessEnv): Promise<ServerProcess> {
+  const child = spawnScript(['src/main.ts'], {
+    ...environment,
+    HOST: '127.0.0.1',
+    PORT: '0',
+    LOG_LEVEL: 'info',
+  });
+  child.stderr.pipe(process.stderr);
+  const exit = once(child, 'exit');
+
+  async function stop(signal: NodeJS.Signals = 'SIGTERM'): Promise<number | null> {
+    child.kill(signal);
+    await exit;
+    return child.exitCode;
+  }
+
+  for await (const line of createInterface(child.stdout)) {
+    const { port } = JSON.parse(line) as { port?: number };
+    if (!port) continue;
+    // Discards the remaining log, because a full pipe would block the server.
+    setImmediate(() => child.stdout.resume());
+    return { baseUrl: `http://127.0.0.1:${port}`, stop };
+  }
+  throw new Error('src/main.ts exited before it listened.');
+}
