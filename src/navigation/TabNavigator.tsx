@@ -8,10 +8,13 @@ import { SpeciesScreen } from '@/screens/Species/SpeciesScreen';
 
 import { TabBar } from './TabBar';
 import type { TabParamList } from './types';
+import { useResumeDraftPrompt } from './useResumeDraftPrompt';
 
 const Tab = createBottomTabNavigator<TabParamList>();
 
 export function TabNavigator(): ReactElement {
+  useResumeDraftPrompt();
+
   return (
     // A detached Google map redraws stale polygons on Android when it is attached again.
     <Tab.Navigator

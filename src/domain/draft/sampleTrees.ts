@@ -15,10 +15,12 @@ export interface SampleTarget {
 }
 
 /** The random positions that still lack a sample tree. */
-export function listSampleTargets(draft: RegistrationDraft): SampleTarget[] {
+export function listSampleTargets(
+  draft: Pick<RegistrationDraft, 'id' | 'polygon' | 'usesRandomPositions' | 'visitedPositionIndexes'>,
+  targetCount: number,
+): SampleTarget[] {
   if (!draft.usesRandomPositions) return [];
-  const count = suggestSampleCount(countPlantedTrees(draft));
-  return generateSamplePositions(draft.polygon, count, draft.id)
+  return generateSamplePositions(draft.polygon, targetCount, draft.id)
     .map((point, index) => ({ point, index }))
     .filter((target) => !draft.visitedPositionIndexes.includes(target.index));
 }
@@ -61,7 +63,8 @@ export function saveSampleTree(
     const sampleTrees = draft.sampleTrees.map((sample) => (sample.id === tree.id ? tree : sample));
     return { ...draft, sampleTrees, openSampleTree: null };
   }
-  const target = findNearestTarget(listSampleTargets(draft), tree.point);
+  const targets = listSampleTargets(draft, suggestSampleCount(countPlantedTrees(draft)));
+  const target = findNearestTarget(targets, tree.point);
   return {
     ...draft,
     sampleTrees: [...draft.sampleTrees, tree],

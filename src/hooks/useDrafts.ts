@@ -1,0 +1,40 @@
+import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+
+import { readInterruptedDraftId } from '@/database/drafts';
+import { readRecentTags } from '@/database/recentTags';
+import { createDraftSession, type DraftSession } from '@/services/drafts/draftSession';
+import { openDraft, type DraftRequest, type OpenedDraft } from '@/services/drafts/openDraft';
+
+import { useDatabaseQuery } from './useDatabaseQuery';
+import { useDependencies } from './useDependencies';
+
+export type ActiveDraft = OpenedDraft & { session: DraftSession };
+
+export function useOpenDraft(): UseMutationResult<ActiveDraft, Error, DraftRequest> {
+  const dependencies = useDependencies();
+  return useMutation({
+    mutationFn: async (request) => {
+      const opened = await openDraft(dependencies, request);
+      return { ...opened, session: createDraftSession(dependencies, opened) };
+    },
+  });
+}
+
+/** The draft that was open when the app was killed. It is read once, at launch. */
+export function useInterruptedDraftId(): string | null {
+  const query = useDatabaseQuery({
+    key: ['interruptedDraft'],
+    topics: [],
+    read: readInterruptedDraftId,
+  });
+  return query.data ?? null;
+}
+
+export function useRecentTags(excludedRegistrationId: string): string[] {
+  const query = useDatabaseQuery({
+    key: ['recentTags', excludedRegistrationId],
+    topics: ['registrations'],
+    read: (reader) => readRecentTags(reader, excludedRegistrationId),
+  });
+  return query.data ?? [];
+}

@@ -1,0 +1,28 @@
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useEffectEvent } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useDialogs } from '@/components/base';
+import { useInterruptedDraftId } from '@/hooks/useDrafts';
+
+/** Offers back the registration that was open when the app was killed. */
+export function useResumeDraftPrompt(): void {
+  const { t } = useTranslation(['register', 'common']);
+  const navigation = useNavigation();
+  const { confirm } = useDialogs();
+  const draftId = useInterruptedDraftId();
+
+  const offerDraft = useEffectEvent(async (registrationId: string) => {
+    const isAccepted = await confirm({
+      title: t('resume.title'),
+      message: t('resume.message'),
+      confirmLabel: t('common:actions.continue'),
+      cancelLabel: t('resume.later'),
+    });
+    if (isAccepted) navigation.navigate('RegistrationFlow', { registrationId });
+  });
+
+  useEffect(() => {
+    if (draftId) void offerDraft(draftId);
+  }, [draftId]);
+}

@@ -1,0 +1,23 @@
+import type { RegistrationDraft } from '@/domain/draft/registrationDraft';
+import type { FlowStep } from '@/domain/flowSteps';
+import type { FormField } from '@/domain/formField';
+
+/** What every step receives. */
+export interface Flow {
+  draft: RegistrationDraft;
+  fields: FormField[];
+  isSaving: boolean;
+  /** True when finishing the step saves the registration instead of opening another step. */
+  isSingleStepEdit: boolean;
+  update: (changes: Partial<RegistrationDraft>) => void;
+  /** Applies `changes` and finishes the step. The step checks its own input first. */
+  goForward: (changes?: Partial<RegistrationDraft>) => void;
+  goBack: () => void;
+  goToStep: (step: FlowStep) => void;
+  leave: () => void;
+  save: (status: 'local' | 'pending') => void;
+}
+
+export interface StepProps {
+  flow: Flow;
+}

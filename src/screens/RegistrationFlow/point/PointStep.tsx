@@ -1,0 +1,106 @@
+import { useMemo, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { calculateBoundaryBounds } from '@common/geometry.ts';
+import type { Position } from '@common/types.ts';
+
+import { BottomPanel, FloatingHeader } from '@/components/base';
+import { GpsChip } from '@/components/location/GpsChip';
+import { WORLD_TARGET } from '@/components/map/camera';
+import { MapCanvas } from '@/components/map/MapCanvas';
+import type { CameraTarget, MapBoundary, MapMarker } from '@/components/map/types';
+import type { LocationFix } from '@/device/types';
+import { useDependencies } from '@/hooks/useDependencies';
+import { useLocationFix } from '@/hooks/useLocationFix';
+import { createStyles } from '@/styles';
+
+import type { StepProps } from '../flow';
+import { useDraftProject } from '../useDraftProject';
+import { OffSitePanel } from './OffSitePanel';
+import { OnSitePanel } from './OnSitePanel';
+
+const HEADER_HEIGHT = 80;
+const PANEL_OVERLAP = 24;
+
+export function PointStep({ flow }: StepProps): ReactElement {
+  const { t } = useTranslation('register');
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const { device } = useDependencies();
+  const { onSite, singleTree } = flow.draft;
+  const { project, site } = useDraftProject(flow.draft);
+  const boundary = site?.boundary ?? project?.boundary;
+  const fixState = useLocationFix({ enabled: onSite });
+  // A tapped point is already in view, so only a stored or typed one moves the camera.
+  const [focusedPoint, setFocusedPoint] = useState(singleTree.point);
+
+  const center = fixState.fix?.point ?? focusedPoint;
+  const cameraTarget = useMemo<CameraTarget>(() => {
+    if (center) return { center, zoom: 18 };
+    return boundary ? { bounds: calculateBoundaryBounds(boundary) } : WORLD_TARGET;
+  }, [center, boundary]);
+  const boundaries = useMemo<MapBoundary[]>(
+    () => (boundary ? [{ id: 'selected', kind: 'site', boundary }] : []),
+    [boundary],
+  );
+  const markers = useMemo<MapMarker[]>(
+    () => (singleTree.point ? [{ id: 'tree', point: singleTree.point, kind: 'uploaded' }] : []),
+    [singleTree.point],
+  );
+  const padding = useMemo(
+    () => ({ top: insets.top + HEADER_HEIGHT, right: 0, bottom: PANEL_OVERLAP, left: 0 }),
+    [insets.top],
+  );
+
+  function placeTree(point: Position): void {
+    device.system.playSuccessHaptic();
+    flow.update({ singleTree: { ...singleTree, point, accuracyM: null } });
+  }
+
+  function placeTypedPoint(point: Position): void {
+    placeTree(point);
+    setFocusedPoint(point);
+  }
+
+  function finishWithFix({ point, accuracyM }: LocationFix): void {
+    device.system.playSuccessHaptic();
+    flow.goForward({ singleTree: { ...singleTree, point, accuracyM } });
+  }
+
+  return (
+    <View style={styles.fill}>
+      <View style={styles.fill}>
+        <MapCanvas
+          accessibilityLabel={t('point.mapLabel')}
+          cameraTarget={cameraTarget}
+          padding={padding}
+          boundaries={boundaries}
+          markers={markers}
+          userPosition={fixState.fix}
+          onPress={onSite ? undefined : (press) => placeTree(press.point)}
+        />
+      </View>
+      <FloatingHeader
+        title={t('point.title')}
+        subtitle={t(onSite ? 'point.onSiteHint' : 'point.offSiteHint')}
+        trailing={onSite && <GpsChip fixState={fixState} />}
+        onBack={flow.goBack}
+      />
+      <BottomPanel>
+        {onSite ? (
+          <OnSitePanel
+            fixState={fixState}
+            onUseFix={finishWithFix}
+            onKeepPosition={singleTree.point ? () => flow.goForward() : undefined}
+          />
+        ) : (
+          <OffSitePanel flow={flow} onTypePoint={placeTypedPoint} />
+        )}
+      </BottomPanel>
+    </View>
+  );
+}
+
+const useStyles = createStyles(() => ({ fill: { flex: 1 } }));

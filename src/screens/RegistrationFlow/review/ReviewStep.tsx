@@ -1,0 +1,83 @@
+import { useMemo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button, ListGroup, Row, Screen, SwitchRow } from '@/components/base';
+import { RegistrationMap } from '@/components/map/RegistrationMap';
+import { findIncompleteStep } from '@/domain/draft/draftSteps';
+
+import type { StepProps } from '../flow';
+import { MapFrame } from '../MapFrame';
+import { StepHeader } from '../StepHeader';
+import { ReviewAnswers } from './ReviewAnswers';
+import { ReviewSummary } from './ReviewSummary';
+
+export function ReviewStep({ flow }: StepProps): ReactElement {
+  const { t } = useTranslation(['register', 'common']);
+  const { draft, fields } = flow;
+  const isSingle = draft.type === 'single';
+  const trees = useMemo(
+    () => draft.sampleTrees.flatMap(({ id, point }) => (point ? { id, point, isAlive: true } : [])),
+    [draft.sampleTrees],
+  );
+
+  function saveDraft(status: 'local' | 'pending'): void {
+    const incompleteStep = findIncompleteStep(draft, fields);
+    if (incompleteStep) flow.goToStep(incompleteStep);
+    else flow.save(status);
+  }
+
+  return (
+    <Screen
+      header={<StepHeader flow={flow} title={t('review.title')} subtitle={t('review.subtitle')} />}
+      footer={
+        <Row gap="md">
+          <Button
+            variant={draft.keepLocal ? 'primary' : 'secondary'}
+            label={t('common:actions.save')}
+            disabled={flow.isSaving}
+            style={draft.keepLocal && { flex: 1 }}
+            onPress={() => saveDraft('local')}
+          />
+          {!draft.keepLocal && (
+            <Button
+              icon="cloud-upload-outline"
+              label={t('review.saveAndUpload')}
+              disabled={flow.isSaving}
+              style={{ flex: 1 }}
+              onPress={() => saveDraft('pending')}
+            />
+          )}
+        </Row>
+      }
+    >
+      <MapFrame height={160}>
+        <RegistrationMap
+          point={isSingle ? draft.singleTree.point : null}
+          polygon={isSingle ? null : draft.polygon}
+          trees={isSingle ? undefined : trees}
+          status="uploaded"
+        />
+      </MapFrame>
+      <ReviewSummary flow={flow} />
+      <ReviewAnswers flow={flow} />
+      <ListGroup>
+        <SwitchRow
+          icon="cellphone-lock"
+          title={t('review.keepLocal')}
+          subtitle={t('review.keepLocalHint')}
+          value={draft.keepLocal}
+          onValueChange={(keepLocal) => flow.update({ keepLocal })}
+        />
+        {isSingle && draft.previousStatus === null && (
+          <SwitchRow
+            icon="repeat"
+            title={t('review.registerAnother')}
+            subtitle={t('review.registerAnotherHint')}
+            value={draft.registersAnother}
+            onValueChange={(registersAnother) => flow.update({ registersAnother })}
+          />
+        )}
+      </ListGroup>
+    </Screen>
+  );
+}

@@ -1,0 +1,30 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ListRow, Text, type IconName } from '@/components/base';
+import { isStepComplete } from '@/domain/draft/draftSteps';
+import type { FlowStep } from '@/domain/flowSteps';
+
+import type { StepProps } from '../flow';
+
+interface StepRowProps extends StepProps {
+  step: FlowStep;
+  icon: IconName;
+  title: ReactNode;
+  subtitle?: ReactNode;
+}
+
+/** Sums up a step and opens it. */
+export function StepRow({ flow, step, icon, title, subtitle }: StepRowProps): ReactElement {
+  const { t } = useTranslation('register');
+  const isComplete = isStepComplete(flow.draft, flow.fields, step);
+  return (
+    <ListRow
+      icon={isComplete ? icon : 'alert-circle-outline'}
+      iconTone={isComplete ? undefined : 'danger'}
+      title={title}
+      subtitle={isComplete ? subtitle : <Text tone="danger">{t('review.incomplete')}</Text>}
+      onPress={() => flow.goToStep(step)}
+    />
+  );
+}

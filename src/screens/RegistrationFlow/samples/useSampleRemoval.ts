@@ -1,0 +1,51 @@
+import isEqual from 'lodash/isEqual';
+import { useTranslation } from 'react-i18next';
+
+import { useDialogs } from '@/components/base';
+import type { TreeDraft } from '@/domain/draft/treeDraft';
+import { usePhotos } from '@/hooks/usePhotos';
+
+import type { Flow } from '../flow';
+
+interface SampleRemoval {
+  /** Closes the form without saving, and asks first when something would be lost. */
+  closeForm: () => Promise<void>;
+  deleteTree: () => Promise<void>;
+}
+
+export function useSampleRemoval({ draft, update }: Flow, tree: TreeDraft): SampleRemoval {
+  const { t } = useTranslation(['register', 'common']);
+  const { confirm } = useDialogs();
+  const photos = usePhotos(tree.measurementId);
+  const savedTree = draft.sampleTrees.find((sample) => sample.id === tree.id);
+
+  async function closeForm(): Promise<void> {
+    const hasEntries = savedTree
+      ? !isEqual(savedTree, tree)
+      : tree.heightText !== '' || tree.diameterText !== '' || photos.length > 0;
+    const isConfirmed =
+      !hasEntries ||
+      (await confirm({
+        title: t('samples.discard.title'),
+        message: t('samples.discard.message'),
+        confirmLabel: t('samples.discard.confirm'),
+        cancelLabel: t('leave.stay'),
+        destructive: true,
+      }));
+    if (isConfirmed) update({ openSampleTree: null });
+  }
+
+  async function deleteTree(): Promise<void> {
+    const isConfirmed = await confirm({
+      title: t('samples.delete.title'),
+      message: t('samples.delete.message'),
+      confirmLabel: t('common:actions.delete'),
+      destructive: true,
+    });
+    if (!isConfirmed) return;
+    const sampleTrees = draft.sampleTrees.filter((sample) => sample !== savedTree);
+    update({ sampleTrees, openSampleTree: null });
+  }
+
+  return { closeForm, deleteTree };
+}

@@ -1,0 +1,63 @@
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
+import { useStore } from 'zustand';
+
+import { useDialogs } from '@/components/base';
+import { findIncompleteStep, getNextStep, getPreviousStep } from '@/domain/draft/draftSteps';
+import { selectContainingSite } from '@/domain/draft/draftSite';
+import type { RegistrationDraft } from '@/domain/draft/registrationDraft';
+import type { FlowStep } from '@/domain/flowSteps';
+import type { ActiveDraft } from '@/hooks/useDrafts';
+import { useProjects } from '@/hooks/useProjects';
+
+import type { Flow } from './flow';
+import { useFlowExit } from './useFlowExit';
+
+export interface FlowOptions {
+  activeDraft: ActiveDraft;
+  isSingleStepEdit: boolean;
+  onRegisterAnother: (previousDraft: RegistrationDraft) => void;
+}
+
+export function useFlow({ activeDraft, isSingleStepEdit, onRegisterAnother }: FlowOptions): Flow {
+  const { t } = useTranslation('register');
+  const { showToast } = useDialogs();
+  const projects = useProjects();
+  const { session, fields } = activeDraft;
+  const { draft, hasWriteFailed } = useStore(session.store);
+  const exit = useFlowExit({ session, onHardwareBack: goBack, onRegisterAnother });
+
+  useEffect(() => {
+    if (hasWriteFailed) showToast(t('draftNotStored'), 'danger');
+  }, [hasWriteFailed, showToast, t, draft.step]);
+
+  function goToStep(step: FlowStep): void {
+    Keyboard.dismiss();
+    session.update({ step, ...(step === 'review' && { hasReachedReview: true }) });
+  }
+
+  function goForward(changes: Partial<RegistrationDraft> = {}): void {
+    const next = selectContainingSite({ ...session.store.getState().draft, ...changes }, projects);
+    session.update(next);
+    if (isSingleStepEdit && findIncompleteStep(next, fields) === null) {
+      const wasQueued = next.previousStatus === 'pending' || next.previousStatus === 'error';
+      exit.save(wasQueued ? 'pending' : 'local');
+    } else {
+      goToStep(getNextStep(next, fields));
+    }
+  }
+
+  function goBack(): void {
+    if (draft.step === 'form' && draft.formPageIndex > 0) {
+      session.update({ formPageIndex: draft.formPageIndex - 1 });
+      return;
+    }
+    const previousStep = isSingleStepEdit ? null : getPreviousStep(draft, fields);
+    if (previousStep) goToStep(previousStep);
+    else exit.leave();
+  }
+
+  const { update } = session;
+  return { ...exit, draft, fields, isSingleStepEdit, update, goForward, goBack, goToStep };
+}

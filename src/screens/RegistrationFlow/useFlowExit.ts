@@ -1,0 +1,87 @@
+import { useNavigation, usePreventRemove, StackActions } from '@react-navigation/native';
+import { useMutation } from '@tanstack/react-query';
+import { useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useDialogs } from '@/components/base';
+import type { RegistrationDraft } from '@/domain/draft/registrationDraft';
+import { useDependencies } from '@/hooks/useDependencies';
+import type { DraftSession } from '@/services/drafts/draftSession';
+
+interface FlowExitOptions {
+  session: DraftSession;
+  onHardwareBack: () => void;
+  onRegisterAnother: (previousDraft: RegistrationDraft) => void;
+}
+
+interface FlowExit {
+  isSaving: boolean;
+  save: (status: 'local' | 'pending') => void;
+  leave: () => void;
+}
+
+/** The ways out of the flow. The screen closes only after the database has committed the choice. */
+export function useFlowExit({
+  session,
+  onHardwareBack,
+  onRegisterAnother,
+}: FlowExitOptions): FlowExit {
+  const { t } = useTranslation(['register', 'common']);
+  const navigation = useNavigation();
+  const { device } = useDependencies();
+  const { choose, showToast } = useDialogs();
+  const isClosing = useRef(false);
+  const isEdit = session.store.getState().draft.previousStatus !== null;
+
+  usePreventRemove(true, ({ data }) => {
+    if (isClosing.current || data.action.type !== 'GO_BACK') navigation.dispatch(data.action);
+    else onHardwareBack();
+  });
+
+  function closeScreen(): void {
+    isClosing.current = true;
+    navigation.goBack();
+  }
+
+  function openNextScreen(): void {
+    const { draft } = session.store.getState();
+    device.system.playSuccessHaptic();
+    showToast(t('review.saved'));
+    if (isEdit) closeScreen();
+    else if (draft.type === 'single' && draft.registersAnother) onRegisterAnother(draft);
+    else navigation.dispatch(StackActions.replace('RegistrationDetail', { registrationId: draft.id }));
+  }
+
+  const onError = () => showToast(t('common:saveFailed'), 'danger');
+  const saving = useMutation({ mutationFn: session.save, onSuccess: openNextScreen, onError });
+
+  async function chooseOutcome(): Promise<'keep' | 'discard' | null> {
+    if (!session.hasChanges()) return 'discard';
+    return choose({
+      title: t(isEdit ? 'leave.editTitle' : 'leave.title'),
+      message: t(isEdit ? 'leave.editMessage' : 'leave.message'),
+      cancelLabel: t('leave.stay'),
+      choices: [
+        { value: 'keep', label: t('leave.keep') },
+        {
+          value: 'discard',
+          label: t(isEdit ? 'leave.discardChanges' : 'leave.delete'),
+          variant: 'danger',
+        },
+      ],
+    });
+  }
+
+  async function leaveFlow(): Promise<void> {
+    const outcome = await chooseOutcome();
+    if (outcome === null) return;
+    await session[outcome]();
+    closeScreen();
+  }
+
+  return {
+    isSaving: saving.isPending || saving.isSuccess,
+    save: saving.mutate,
+    leave: () => void leaveFlow().catch(onError),
+  };
+}
