@@ -16,7 +16,10 @@ export interface SampleTarget {
 
 /** The random positions that still lack a sample tree. */
 export function listSampleTargets(
-  draft: Pick<RegistrationDraft, 'id' | 'polygon' | 'usesRandomPositions' | 'visitedPositionIndexes'>,
+  draft: Pick<
+    RegistrationDraft,
+    'id' | 'polygon' | 'usesRandomPositions' | 'visitedPositionIndexes'
+  >,
   targetCount: number,
 ): SampleTarget[] {
   if (!draft.usesRandomPositions) return [];

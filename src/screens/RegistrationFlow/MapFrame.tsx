@@ -3,7 +3,13 @@ import { View } from 'react-native';
 
 import { createStyles } from '@/styles';
 
-export function MapFrame({ height, children }: { height: number; children: ReactNode }): ReactElement {
+export function MapFrame({
+  height,
+  children,
+}: {
+  height: number;
+  children: ReactNode;
+}): ReactElement {
   const styles = useStyles();
   return <View style={[styles.frame, { height }]}>{children}</View>;
 }

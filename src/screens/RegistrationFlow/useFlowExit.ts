@@ -49,7 +49,8 @@ export function useFlowExit({
     showToast(t('review.saved'));
     if (isEdit) closeScreen();
     else if (draft.type === 'single' && draft.registersAnother) onRegisterAnother(draft);
-    else navigation.dispatch(StackActions.replace('RegistrationDetail', { registrationId: draft.id }));
+    else
+      navigation.dispatch(StackActions.replace('RegistrationDetail', { registrationId: draft.id }));
   }
 
   const onError = () => showToast(t('common:saveFailed'), 'danger');

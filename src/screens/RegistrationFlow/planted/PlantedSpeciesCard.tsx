@@ -34,7 +34,12 @@ export function PlantedSpeciesCard({
     <Card style={styles.card}>
       <Row gap="md">
         <IconTile icon="leaf" />
-        <SpeciesName species={species} withScientificName variant="bodyStrong" style={styles.name} />
+        <SpeciesName
+          species={species}
+          withScientificName
+          variant="bodyStrong"
+          style={styles.name}
+        />
         <IconButton
           icon="trash-can-outline"
           tone="muted"

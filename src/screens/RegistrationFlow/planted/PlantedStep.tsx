@@ -60,7 +60,9 @@ export function PlantedStep({ flow }: StepProps): ReactElement {
 
   return (
     <Screen
-      header={<StepHeader flow={flow} title={t('planted.title')} subtitle={t('planted.subtitle')} />}
+      header={
+        <StepHeader flow={flow} title={t('planted.title')} subtitle={t('planted.subtitle')} />
+      }
       footer={
         <>
           {showsErrors && !isComplete && (

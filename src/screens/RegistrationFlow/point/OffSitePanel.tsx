@@ -5,7 +5,7 @@ import type { Position } from '@common/types.ts';
 
 import { Button, Note, Text } from '@/components/base';
 import { CoordinateSheet } from '@/components/map/CoordinateSheet';
-import { formatCoordinate } from '@/domain/coordinateParsing';
+import { formatPosition } from '@/domain/coordinateParsing';
 
 import { ContinueButton } from '../ContinueButton';
 import type { StepProps } from '../flow';
@@ -21,14 +21,7 @@ export function OffSitePanel({
   return (
     <>
       {point ? (
-        <Note
-          icon="map-marker-check-outline"
-          tone="success"
-          text={t('review.coordinates', {
-            latitude: formatCoordinate(point[1]),
-            longitude: formatCoordinate(point[0]),
-          })}
-        />
+        <Note icon="map-marker-check-outline" tone="success" text={formatPosition(point)} />
       ) : (
         <Text tone="muted">{t('point.notPlaced')}</Text>
       )}

@@ -16,7 +16,11 @@ interface OnSitePanelProps {
   onKeepPosition?: () => void;
 }
 
-export function OnSitePanel({ fixState, onUseFix, onKeepPosition }: OnSitePanelProps): ReactElement {
+export function OnSitePanel({
+  fixState,
+  onUseFix,
+  onKeepPosition,
+}: OnSitePanelProps): ReactElement {
   const { t } = useTranslation('register');
   const { access } = useLocationAccess();
   const gpsStatus = useGpsStatus(fixState);

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ListGroup } from '@/components/base';
 import { getSpeciesLabel } from '@/components/registration/SpeciesName';
-import { formatCoordinate } from '@/domain/coordinateParsing';
+import { formatPosition } from '@/domain/coordinateParsing';
 import { isStepComplete } from '@/domain/draft/draftSteps';
 import { countPlantedTrees } from '@/domain/draft/registrationDraft';
 import { calculateAreaM2 } from '@/domain/geometry';
@@ -38,7 +38,10 @@ export function ReviewSummary({ flow }: StepProps): ReactElement {
           flow={flow}
           step="planted"
           icon="sprout"
-          title={t('common:treeCount', { count: treeCount, formattedCount: formatCount(treeCount) })}
+          title={t('common:treeCount', {
+            count: treeCount,
+            formattedCount: formatCount(treeCount),
+          })}
           subtitle={draft.plantedSpecies.map(({ species }) => getSpeciesLabel(species)).join(', ')}
         />
       )}

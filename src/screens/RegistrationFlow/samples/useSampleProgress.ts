@@ -3,7 +3,11 @@ import { useTranslation } from 'react-i18next';
 
 import { calculateCourse, type Course } from '@/domain/compass';
 import { countPlantedTrees, type RegistrationDraft } from '@/domain/draft/registrationDraft';
-import { findNearestTarget, listSampleTargets, type SampleTarget } from '@/domain/draft/sampleTrees';
+import {
+  findNearestTarget,
+  listSampleTargets,
+  type SampleTarget,
+} from '@/domain/draft/sampleTrees';
 import type { FixState } from '@/domain/locationFix';
 import { suggestSampleCount } from '@/domain/sampling';
 

@@ -47,7 +47,11 @@ export function TreeFields({
         showsErrors={showsErrors}
         onChange={(changes) => onChange({ ...tree, ...changes })}
       />
-      <TagField tag={tree.tag} otherTags={otherTags} onChange={(tag) => onChange({ ...tree, tag })} />
+      <TagField
+        tag={tree.tag}
+        otherTags={otherTags}
+        onChange={(tag) => onChange({ ...tree, tag })}
+      />
       <PhotoField
         ownerRef={tree.measurementId}
         registrationId={registrationId}
