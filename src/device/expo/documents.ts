@@ -16,13 +16,13 @@ async function pickDirectory(): Promise<Directory | null> {
   }
 }
 
-/** Numbers the name, as in `trees (2).csv`, so that an earlier export is not overwritten. */
+/** Numbers the name, as in `trees-2.csv`, so that an earlier export is not overwritten. */
 function findUnusedName(directory: Directory, file: File): string {
   const usedNames = new Set(directory.list().map(({ name }) => name));
   const stem = Paths.basename(file.name, file.extension);
   let name = file.name;
   for (let copyNumber = 2; usedNames.has(name); copyNumber += 1) {
-    name = `${stem} (${copyNumber})${file.extension}`;
+    name = `${stem}-${copyNumber}${file.extension}`;
   }
   return name;
 }
@@ -39,7 +39,8 @@ export const documents: DocumentDevice = {
         if (!directory) return false;
         const name = findUnusedName(directory, file);
         // Android addresses a picked directory by content URI, so a copy cannot choose its name.
-        if (name !== file.name) file.rename(name);
+        if (name !== file.name)
+          await file.move(new File(file.parentDirectory, name), { overwrite: true });
         await file.copy(directory);
         return true;
       },

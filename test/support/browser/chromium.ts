@@ -6,10 +6,11 @@ import { type Browser, chromium } from 'playwright-core';
 const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
 function findChromium(): string {
-  const { CHROMIUM_PATH, PATH = '' }: NodeJS.ProcessEnv = process.env;
+  const searchPath: string = process.env.PATH ?? '';
   const executablePath =
-    CHROMIUM_PATH ??
-    PATH.split(path.delimiter)
+    process.env.CHROMIUM_PATH ??
+    searchPath
+      .split(path.delimiter)
       .flatMap((directory) => EXECUTABLE_NAMES.map((name) => path.join(directory, name)))
       .find((candidate) => existsSync(candidate));
   if (!executablePath) {

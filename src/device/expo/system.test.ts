@@ -1,0 +1,38 @@
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
+import { AppState, Platform, Share } from 'react-native';
+
+import { system } from './system';
+
+jest.mock('expo-keep-awake');
+
+it('notifies the foreground listener only when the app becomes active', () => {
+  const listener = jest.fn();
+  system.watchForeground(listener);
+  const [, handleChange] = jest.mocked(AppState.addEventListener).mock.lastCall!;
+
+  (['inactive', 'background', 'active'] as const).forEach((state) => handleChange(state));
+
+  expect(listener).toHaveBeenCalledTimes(1);
+});
+
+it('shares a link in the field that the platform reads', async () => {
+  const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
+  const url = 'https://example.org/r/RM-7K4Q2M';
+
+  await system.shareLink(url);
+
+  expect(share).toHaveBeenCalledWith(Platform.select({ ios: { url }, default: { message: url } }));
+});
+
+it('releases only its own keep-awake lock when two callers hold one', async () => {
+  const activate = jest.mocked(activateKeepAwakeAsync).mockResolvedValue();
+  const releaseFirstLock = system.keepScreenAwake();
+  system.keepScreenAwake();
+
+  releaseFirstLock();
+  await new Promise(process.nextTick);
+
+  const [[firstTag], [secondTag]] = activate.mock.calls;
+  expect(jest.mocked(deactivateKeepAwake).mock.calls).toEqual([[firstTag]]);
+  expect(firstTag).not.toBe(secondTag);
+});
