@@ -3,6 +3,7 @@ import { z } from 'zod';
 import type { SpeciesCandidate } from '@/domain/species';
 
 import type { ApiClient } from './client';
+import type { Schemas } from './types';
 
 /** A page is about 130 kB compressed, which takes a minute on a 2G connection. */
 const PAGE_TIMEOUT_MS = 120_000;
@@ -25,7 +26,7 @@ const speciesPageSchema = z.object({
   remainingCount: z.number(),
 });
 
-export type SpeciesPage = z.infer<typeof speciesPageSchema>;
+export type SpeciesPage = Schemas['SpeciesPage'];
 
 export function fetchSpeciesPage(api: ApiClient, cursor?: string): Promise<SpeciesPage> {
   return api.requestJson(

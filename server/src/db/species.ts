@@ -1,9 +1,10 @@
 import type { Species } from '../schemas/species.ts';
 import type { Queryable, Transaction } from './pool.ts';
 
+/** The members that repeat from row to row are adjacent, which compresses best. */
 const SPECIES_JSON = `json_strip_nulls(json_build_object(
-  'id', id, 'scientificName', scientific_name, 'rank', rank, 'source', source, 'family', family,
-  'commonNames', nullif(common_names, '{}'), 'acceptedId', accepted_id))`;
+  'commonNames', nullif(common_names, '{}'), 'acceptedId', accepted_id, 'id', id, 'rank', rank,
+  'source', source, 'family', family, 'scientificName', scientific_name))`;
 
 /** Marks a row inside a transaction until `assignFeedPositions` runs. It is never committed. */
 export const UNASSIGNED_POSITION = 0;
