@@ -51,7 +51,7 @@ export function readRecentSpecies(reader: Reader): Promise<NamedSpecies[]> {
      LEFT JOIN species ON species.id = used.species_id
      LEFT JOIN species AS accepted ON accepted.id = coalesce(species.accepted_id, species.id)
      WHERE accepted.id IS NOT NULL OR species_name IS NOT NULL
-     GROUP BY speciesId, speciesName
+     GROUP BY speciesId, speciesName COLLATE NOCASE
      ORDER BY max(created_at) DESC LIMIT ${RECENT_SPECIES_COUNT}`,
   );
 }

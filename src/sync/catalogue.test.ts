@@ -90,6 +90,17 @@ it('downloads when the connection returns', async () => {
   expect(await countSpecies()).toBe(SMALL_CATALOGUE.length);
 });
 
+it('retries at once when the network changed during the failed request', async () => {
+  server.addFault({ type: 'lostReply', count: 1 });
+  downloader.start();
+  await server.waitForRequest('GET /species');
+
+  context.device.network.setConnectionType('cellular');
+  await waitForStatus('complete');
+
+  expect(await countSpecies()).toBe(SMALL_CATALOGUE.length);
+});
+
 it('retries a minute after a server error', async () => {
   server.addFault({ type: 'serverError', count: 1 });
   downloader.start();

@@ -44,6 +44,7 @@ export function createCatalogueDownloader(context: ServiceContext): CatalogueDow
   let cancelRetry: Unsubscribe | undefined;
   let activeDownload: Promise<void> | null = null;
   let isStopped = false;
+  let wasTriggeredDuringDownload = false;
 
   /** The cursor is stored last, so an interrupted page is fetched and written again. */
   async function storePage(page: SpeciesPage): Promise<void> {
@@ -66,10 +67,11 @@ export function createCatalogueDownloader(context: ServiceContext): CatalogueDow
   }
 
   async function downloadChanges(): Promise<CatalogueProgress['status']> {
-    progress.setState({ checkpoint: await readCatalogueCheckpoint(database) });
-    if ((await device.network.getConnectionType()) === 'none') return 'offline';
+    const checkpoint = await readCatalogueCheckpoint(database);
+    const isOffline = (await device.network.getConnectionType()) === 'none';
+    progress.setState({ checkpoint, status: isOffline ? 'offline' : 'downloading' });
+    if (isOffline) return 'offline';
 
-    progress.setState({ status: 'downloading' });
     while (!isStopped) {
       const cursor = progress.getState().checkpoint?.cursor;
       const page = await fetchSpeciesPage(api, cursor);
@@ -85,12 +87,15 @@ export function createCatalogueDownloader(context: ServiceContext): CatalogueDow
     activeDownload = null;
     progress.setState({ status });
     if (status !== 'complete' && subscriptions.length > 0) {
-      cancelRetry = device.clock.startTimer(triggerDownload, RETRY_DELAY_MS);
+      // A switch from Wi-Fi to mobile data is reported before the request that it breaks fails.
+      if (wasTriggeredDuringDownload) triggerDownload();
+      else cancelRetry = device.clock.startTimer(triggerDownload, RETRY_DELAY_MS);
     }
   }
 
   function download(): Promise<void> {
     isStopped = false;
+    wasTriggeredDuringDownload = activeDownload !== null;
     activeDownload ??= runDownload();
     return activeDownload;
   }

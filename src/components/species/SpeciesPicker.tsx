@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Chip, Note, Overlay, Row, Screen, ScreenHeader, Section } from '@/components/base';
 import { getSpeciesLabel } from '@/components/registration/SpeciesName';
+import { getSpeciesKey } from '@/domain/namedSpecies';
 import type { NamedSpecies } from '@/domain/registration';
 import { toNamedSpecies } from '@/domain/species';
 import { useRecentSpecies } from '@/hooks/useUserSpecies';
@@ -27,7 +28,7 @@ function RecentSpecies({ onSelect }: Pick<SpeciesPickerProps, 'onSelect'>): Reac
       <Row wrap gap="sm">
         {recentSpecies.map((species) => (
           <Chip
-            key={species.speciesId ?? species.speciesName}
+            key={getSpeciesKey(species)}
             label={getSpeciesLabel(species) ?? ''}
             italic={getSpeciesLabel(species) === species.scientificName}
             onPress={() => onSelect(species)}
