@@ -10,6 +10,7 @@ import {
   type ProjectImportOptions,
   type ProjectImportResult,
 } from '../services/projectImports.ts';
+import { printTable } from './printTable.ts';
 import { runCommand } from './runCommand.ts';
 
 const hectareFormat = new Intl.NumberFormat('en', { minimumFractionDigits: 4 });
@@ -79,14 +80,15 @@ export function addProjectCommands(program: Command): void {
       runCommand(async (context) => {
         const projects = await listProjectListings(context, organization);
         if (projects.length === 0) return console.log('No projects. See "project import".');
-        console.table(
-          projects.map(({ id, organizationSlug, name, siteCount, isHidden }) => ({
-            organization: organizationSlug,
-            name,
-            sites: siteCount,
-            page: isHidden ? 'hidden' : `/p/${id}`,
-          })),
-        );
+        printTable([
+          ['ORGANIZATION', 'NAME', 'SITES', 'PUBLIC PAGE'],
+          ...projects.map((row) => [
+            row.organizationSlug,
+            row.name,
+            row.siteCount,
+            row.isHidden ? 'hidden' : `/p/${row.id}`,
+          ]),
+        ]);
       }),
     );
 

@@ -1,4 +1,4 @@
-import type { ErrorRequestHandler, RequestHandler } from 'express';
+import type { ErrorRequestHandler, RequestHandler, Response } from 'express';
 
 import { isDatabaseDiskFull, isDatabaseUnavailable } from '../db/failures.ts';
 import { ApiError, ERROR_STATUSES, getErrorCode, type ErrorDetail } from '../errors.ts';
@@ -42,12 +42,19 @@ export const rejectUnknownRoute: RequestHandler = (request) => {
   throw new ApiError('not_found', `No route matches ${request.method} ${request.path}.`);
 };
 
-export const sendError: ErrorRequestHandler = (error: unknown, _request, response, next) => {
-  if (response.headersSent) return next(error);
+/** Sets the status, the cache policy and the log fields of a failed request. */
+export function applyErrorStatus(response: Response, error: unknown): ErrorDetail {
   const detail = describeError(error);
   const status = ERROR_STATUSES[detail.code];
   // pino-http logs `response.err`. A client error stays out, since it can quote the request body.
   if (status >= 500 && error instanceof Error) response.err = error;
   response.locals.errorCode = detail.code;
-  response.status(status).type('json').set('Cache-Control', 'no-store').json({ error: detail });
+  response.status(status).set('Cache-Control', 'no-store');
+  return detail;
+}
+
+export const sendError: ErrorRequestHandler = (error: unknown, _request, response, next) => {
+  if (response.headersSent) return next(error);
+  const detail = applyErrorStatus(response, error);
+  response.type('json').json({ error: detail });
 };

@@ -1,0 +1,217 @@
+.card {
+  padding: clamp(16px, 2.5vw, 24px);
+  border: 1px solid var(--border);
+  border-radius: 16px;
+  background: var(--card);
+}
+
+.card > header {
+  display: flex;
+  flex-wrap: wrap;
+  column-gap: 16px;
+  align-items: baseline;
+  justify-content: space-between;
+  margin-bottom: 12px;
+}
+
+.figures {
+  display: grid;
+  grid-template-columns: repeat(auto-fit, minmax(8rem, 1fr));
+  gap: 16px 24px;
+}
+
+.figures dt {
+  color: var(--muted);
+  font-size: 0.875rem;
+}
+
+.figures .value {
+  color: var(--heading);
+  font: 600 clamp(1.375rem, 3vw, 2rem) / 1.3 var(--font-heading);
+}
+
+.figures .missing {
+  padding-block: 6px;
+  color: var(--muted);
+  font: 600 1.0625rem/1.4 var(--font-heading);
+}
+
+.button,
+select {
+  min-height: 48px;
+  padding: 0 16px;
+  border: 1px solid var(--input-border);
+  border-radius: 14px;
+  background: var(--card);
+  color: var(--text);
+  font: inherit;
+}
+
+.button {
+  display: inline-flex;
+  align-items: center;
+  justify-content: center;
+  color: var(--primary);
+  font: 600 0.9375rem var(--font-heading);
+  text-decoration: none;
+  cursor: pointer;
+}
+
+.button:hover {
+  background: var(--tint);
+  color: var(--on-tint);
+}
+
+.button:active {
+  opacity: 0.75;
+}
+
+.button.primary {
+  border-color: var(--primary);
+  background: var(--primary);
+  color: var(--on-primary);
+}
+
+.actions {
+  display: flex;
+  flex-wrap: wrap;
+  gap: 12px;
+  align-items: end;
+}
+
+.actions label {
+  display: grid;
+  flex: 1 1 8rem;
+  gap: 4px;
+  font-size: 0.875rem;
+  font-weight: 600;
+}
+
+.actions select {
+  font-size: 1rem;
+  font-weight: 400;
+}
+
+.actions .button {
+  flex: 1 1 8rem;
+}
+
+.downloads .button {
+  flex-basis: 14rem;
+}
+
+.badge {
+  padding: 2px 10px;
+  border-radius: 24px;
+  background: var(--tint);
+  color: var(--on-tint);
+  font-size: 0.8125rem;
+  font-weight: 600;
+  white-space: nowrap;
+}
+
+.badge.dead {
+  background: var(--error-tint);
+  color: var(--error);
+}
+
+.tiles {
+  display: grid;
+  grid-template-columns: repeat(auto-fill, minmax(min(100%, 320px), 1fr));
+  gap: 16px;
+}
+
+.tile {
+  display: flex;
+  gap: 16px;
+  align-items: center;
+  height: 100%;
+  padding: 16px;
+  color: inherit;
+  text-decoration: none;
+}
+
+.tile:hover {
+  border-color: var(--primary);
+}
+
+.tile > div {
+  min-width: 0;
+}
+
+.tile > svg {
+  flex: none;
+  border-radius: 14px;
+  background: var(--tint);
+  color: var(--on-tint);
+}
+
+.photos {
+  display: grid;
+  grid-template-columns: repeat(auto-fill, minmax(136px, 1fr));
+  gap: 12px;
+}
+
+.photos a {
+  text-decoration: none;
+}
+
+.photos img {
+  display: block;
+  width: 100%;
+  height: auto;
+  aspect-ratio: 1;
+  margin-bottom: 4px;
+  border-radius: 14px;
+  background: var(--tint);
+  object-fit: cover;
+}
+
+.definitions {
+  display: grid;
+  grid-template-columns: repeat(auto-fill, minmax(min(100%, 280px), 1fr));
+  gap: 16px 32px;
+  font-size: 0.875rem;
+}
+
+.definitions dt {
+  font-weight: 600;
+}
+
+.definitions dd {
+  color: var(--muted);
+  white-space: pre-line;
+}
+
+.empty-state {
+  display: grid;
+  gap: 12px;
+  justify-items: center;
+  padding-block: 48px;
+  text-align: center;
+}
+
+.empty-state p {
+  max-width: 28rem;
+  color: var(--muted);
+}
+
+.illustration .sky {
+  fill: var(--tint);
+}
+
+.illustration .sun {
+  fill: var(--sun);
+}
+
+.illustration .ground {
+  fill: var(--leaf-light);
+}
+
+.illustration .young-leaf {
+  fill: var(--leaf);
+}
+
+.illustration .stem {
+  fill: var(--primary);
+}

@@ -1,0 +1,140 @@
+.plot {
+  height: 220px;
+}
+
+.bar-plot {
+  padding: 12px 8px 28px 40px;
+}
+
+.line-plot {
+  padding: 32px 28px 40px;
+}
+
+.plot-missing {
+  display: grid;
+  place-items: center;
+  min-height: 160px;
+  padding: 16px;
+  border-radius: 14px;
+  background: var(--page);
+  color: var(--muted);
+  font-size: 0.875rem;
+  text-align: center;
+}
+
+.plot > .chart {
+  width: 100%;
+  height: 100%;
+}
+
+.chart {
+  display: block;
+  overflow: visible;
+}
+
+.chart text {
+  fill: var(--muted);
+  font-size: 0.75rem;
+}
+
+.chart .axis {
+  stroke: var(--border);
+}
+
+.chart .bar,
+.share .bar {
+  fill: var(--primary);
+}
+
+.chart .area,
+.share .track {
+  fill: var(--tint);
+}
+
+.chart .line {
+  fill: none;
+  stroke: var(--primary);
+  stroke-width: 3;
+  stroke-linejoin: round;
+  vector-effect: non-scaling-stroke;
+}
+
+.chart .dot {
+  fill: var(--primary);
+  stroke: var(--card);
+  stroke-width: 2;
+}
+
+.share {
+  display: block;
+  margin-top: 6px;
+}
+
+table {
+  width: 100%;
+  border-collapse: collapse;
+  font-size: 0.875rem;
+  font-variant-numeric: tabular-nums;
+}
+
+th,
+td {
+  padding: 10px 0 10px 12px;
+  font-weight: 400;
+  text-align: right;
+  vertical-align: top;
+}
+
+td,
+td .note span {
+  white-space: nowrap;
+}
+
+strong {
+  font-weight: 600;
+}
+
+.totals th:first-child {
+  width: 44%;
+}
+
+th:first-child {
+  padding-left: 0;
+  text-align: left;
+  overflow-wrap: anywhere;
+}
+
+thead th {
+  padding-top: 0;
+  color: var(--muted);
+  font-size: 0.8125rem;
+}
+
+tbody tr {
+  border-top: 1px solid var(--border);
+}
+
+td .note {
+  display: block;
+  white-space: normal;
+}
+
+.trees {
+  display: grid;
+  grid-template-columns: repeat(auto-fill, minmax(min(100%, 340px), 1fr));
+  gap: 16px;
+}
+
+.trees .card {
+  padding: 16px;
+}
+
+.trees .card > header {
+  flex-wrap: nowrap;
+}
+
+@media (max-width: 600px) {
+  .wide-only {
+    display: none;
+  }
+}

@@ -1,0 +1,124 @@
+.map-card {
+  display: flex;
+  flex-direction: column;
+  padding: 0;
+  overflow: hidden;
+}
+
+.map-card .map {
+  flex: auto;
+  height: clamp(320px, 42vw, 460px);
+  background:
+    linear-gradient(var(--map-grid) 1px, transparent 1px) center / 56px 56px,
+    linear-gradient(90deg, var(--map-grid) 1px, transparent 1px) center / 56px 56px,
+    var(--map);
+  font: inherit;
+}
+
+.map-legend {
+  display: flex;
+  flex-wrap: wrap;
+  gap: 4px 16px;
+  padding: 12px 16px;
+}
+
+.map-legend li {
+  display: flex;
+  gap: 6px;
+  align-items: center;
+}
+
+.map-status:not(:empty) {
+  padding: 12px 16px;
+  background: var(--error-tint);
+  color: var(--error);
+}
+
+.shape-boundary {
+  fill: var(--card);
+  fill-opacity: 0.4;
+  stroke: var(--heading);
+  stroke-width: 1.5;
+  stroke-dasharray: 6 4;
+}
+
+.shape-area {
+  fill: var(--primary);
+  fill-opacity: 0.3;
+  stroke: var(--primary);
+  stroke-width: 2;
+}
+
+.shape-tree,
+.shape-dead {
+  fill: var(--primary);
+  fill-opacity: 1;
+  stroke: var(--card);
+  stroke-width: 2;
+}
+
+.shape-dead {
+  fill: var(--card);
+  stroke: var(--error);
+  stroke-width: 3;
+}
+
+.map .cluster {
+  display: grid;
+  place-items: center;
+  border-radius: 50%;
+  background: var(--heading);
+  box-shadow: 0 0 0 5px color-mix(in srgb, var(--primary) 30%, transparent);
+  color: var(--card);
+  font-size: 0.75rem;
+  font-weight: 600;
+}
+
+.map.leaflet-container .leaflet-bar {
+  border: 0;
+  box-shadow: none;
+}
+
+.map.leaflet-container .leaflet-control-zoom.leaflet-bar a {
+  width: 48px;
+  height: 48px;
+  margin-bottom: 8px;
+  border: 0;
+  border-radius: 50%;
+  background: var(--card);
+  box-shadow: var(--shadow);
+  color: var(--heading);
+  font: 1.5rem/46px var(--font-body);
+}
+
+.map .leaflet-control-scale-line {
+  border-color: var(--muted);
+  background: none;
+  color: var(--muted);
+  text-shadow: none;
+}
+
+.map .leaflet-popup-content-wrapper,
+.map .leaflet-popup-tip {
+  background: var(--card);
+  color: var(--text);
+}
+
+.map.leaflet-container .leaflet-popup a {
+  color: var(--primary);
+  font-size: 0.875rem;
+  font-weight: 600;
+}
+
+.map .leaflet-tooltip {
+  border: 0;
+  background: none;
+  box-shadow: none;
+  color: var(--heading);
+  font-size: 0.8125rem;
+  font-weight: 600;
+}
+
+.map .leaflet-tooltip::before {
+  display: none;
+}

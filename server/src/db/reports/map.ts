@@ -1,0 +1,102 @@
+import type { Boundary, Bounds, Position, Ring } from '../../../../common/types.ts';
+import { CELL_SIZE_DEGREES, type ReportScope } from '../../reports/types.ts';
+import type { Queryable } from '../pool.ts';
+import { listScopeValues, SCOPE_CONDITION } from './fragments.ts';
+
+export interface MapPlanting {
+  platformId: string;
+  point: Position;
+  polygon: Ring | null;
+  treeCount: number;
+  isDead: boolean;
+}
+
+export interface MapCluster {
+  point: Position;
+  treeCount: number;
+}
+
+export interface MapBoundary {
+  /** Null for a project's own boundary. */
+  name: string | null;
+  boundary: Boundary;
+}
+
+/** Tests a `bounds` column against $5 to $8, and their copies one turn to the west and east. */
+const VIEWPORT_CONDITION = `bounds && ANY (ARRAY[
+  box(point($5, $6), point($7, $8)),
+  box(point($5 - 360, $6), point($7 - 360, $8)),
+  box(point($5 + 360, $6), point($7 + 360, $8))])`;
+
+const REGISTRATION_BOUNDS = `
+  SELECT bounds, tree_count FROM public_report_entries WHERE ${SCOPE_CONDITION}`;
+
+const CELL_BOUNDS = `
+  SELECT box(key::point, key::point + point(1, 1)) * point(${CELL_SIZE_DEGREES}, 0) AS bounds,
+    sum(tree_count) AS tree_count
+  FROM public_report_totals WHERE dimension = 'cell' AND ${SCOPE_CONDITION} GROUP BY key`;
+
+function listViewportValues(scope: ReportScope, viewport: Bounds): unknown[] {
+  return [...listScopeValues(scope), viewport.west, viewport.south, viewport.east, viewport.north];
+}
+
+export async function selectPlantingIds(
+  database: Queryable,
+  scope: ReportScope,
+  viewport: Bounds,
+  limit: number,
+): Promise<string[]> {
+  const { rows } = await database.query<{ id: string }>(
+    `SELECT registration_id AS id FROM public_report_entries
+     WHERE ${SCOPE_CONDITION} AND ${VIEWPORT_CONDITION} LIMIT $9`,
+    [...listViewportValues(scope, viewport), limit],
+  );
+  return rows.map((row) => row.id);
+}
+
+export async function selectPlantings(database: Queryable, ids: string[]): Promise<MapPlanting[]> {
+  const { rows } = await database.query<MapPlanting>(
+    `SELECT platform_id AS "platformId", ARRAY[longitude, latitude] AS point, polygon,
+       tree_count AS "treeCount", remeasured_count > 0 AND alive_count = 0 AS "isDead"
+     FROM public_registrations WHERE id = ANY ($1) ORDER BY area_m2 DESC NULLS LAST`,
+    [ids],
+  );
+  return rows;
+}
+
+/** Groups by squares of `clusterSize` degrees. Squares that hold whole cells use the cell totals. */
+export async function selectClusters(
+  database: Queryable,
+  scope: ReportScope,
+  viewport: Bounds,
+  clusterSize: number,
+): Promise<MapCluster[]> {
+  const source = clusterSize >= CELL_SIZE_DEGREES ? CELL_BOUNDS : REGISTRATION_BOUNDS;
+  const { rows } = await database.query<MapCluster>(
+    `SELECT ARRAY[avg(center[0]), avg(center[1])] AS point, sum(tree_count) AS "treeCount"
+     FROM (${source}) AS source, center(bounds) WHERE ${VIEWPORT_CONDITION}
+     GROUP BY floor(center[0] / $9), floor(center[1] / $9) ORDER BY 2 DESC`,
+    [...listViewportValues(scope, viewport), clusterSize],
+  );
+  return rows;
+}
+
+/** Project boundaries first, then site boundaries. */
+export async function selectPublicBoundaries(
+  database: Queryable,
+  { organizationId, projectId }: ReportScope,
+  limit: number,
+): Promise<MapBoundary[]> {
+  const { rows } = await database.query<MapBoundary>(
+    `WITH scoped AS (
+       SELECT id, boundary FROM public_projects
+       WHERE organization_id = $1 AND ($2::uuid IS NULL OR id = $2)
+     )
+     SELECT NULL AS name, boundary FROM scoped WHERE boundary IS NOT NULL
+     UNION ALL
+     SELECT name, sites.boundary FROM sites JOIN scoped ON scoped.id = project_id
+     ORDER BY name NULLS FIRST LIMIT $3`,
+    [organizationId, projectId, limit],
+  );
+  return rows;
+}

@@ -1,0 +1,107 @@
+import { getBoundsCenter } from '../../../common/geometry.ts';
+import { findLatestRemeasurement } from '../../../common/treeState.ts';
+import type { DeathCause } from '../../../common/types.ts';
+import type { Organization } from '../db/organizations.ts';
+import {
+  calculateRegistrationBounds,
+  calculateTotals,
+  listAgeTotals,
+  listPhotos,
+  listSpeciesTotals,
+} from '../reports/contributions.ts';
+import { addTotals } from '../reports/totals.ts';
+import type { ReportRegistration, ReportTree } from '../reports/types.ts';
+import { createGrowthChart } from './charts.ts';
+import { createFigures, createTableRows } from './figures.ts';
+import {
+  formatDate,
+  formatDiameter,
+  formatHeight,
+  formatPosition,
+  formatTreeCount,
+} from './format.ts';
+import { createOrganizationLink, describePhoto, HOME_LINK } from './progressViews.ts';
+import type { PageView } from './renderPage.ts';
+
+const MAX_PHOTO_COUNT = 12;
+
+const DEATH_LABELS: Record<DeathCause, string> = {
+  drought: 'Died of drought',
+  fire: 'Died in a fire',
+  flood: 'Died in a flood',
+  grazing: 'Died from grazing',
+  disease: 'Died of disease',
+  not_found: 'Not found',
+  other: 'Dead',
+};
+
+const ANSWER_LABELS = new Map([
+  ['yes', 'Yes'],
+  ['no', 'No'],
+]);
+
+function describeTree(tree: ReportTree): object {
+  const latest = findLatestRemeasurement(tree);
+  return {
+    platformId: tree.platformId,
+    tag: tree.tag,
+    speciesName: tree.speciesName,
+    isAlive: latest?.alive ?? null,
+    visits: tree.measurements.map(({ visitDate, alive, heightM, diameterCm, deathCause }) => ({
+      date: formatDate(visitDate),
+      height: heightM && formatHeight(heightM),
+      diameter: diameterCm && formatDiameter(diameterCm),
+      death: alive ? null : DEATH_LABELS[deathCause ?? 'other'],
+    })),
+  };
+}
+
+function listDetails(registration: ReportRegistration): { label: string; value: string }[] {
+  const center = getBoundsCenter(calculateRegistrationBounds(registration));
+  return [
+    { label: 'Latitude, longitude', value: formatPosition(center) },
+    { label: 'Registered', value: registration.onSite ? 'On site, with GPS' : 'Off site' },
+    ...registration.fieldValues.map(({ label, type, value }) => ({
+      label,
+      value: (type === 'yesno' && ANSWER_LABELS.get(value)) || value,
+    })),
+  ];
+}
+
+export function createRegistrationView(
+  registration: ReportRegistration,
+  organization: Organization,
+): PageView {
+  const { platformId, projectId, projectName, siteName, treeCount, plantLocations } = registration;
+  const totals = addTotals([
+    calculateTotals(treeCount, plantLocations),
+    { areaM2: registration.areaM2 ?? 0 },
+  ]);
+  const bySpecies = listSpeciesTotals(registration)
+    .map((row) => ({ ...addTotals([row.totals]), key: row.species.speciesName ?? '' }))
+    .sort((first, second) => second.treeCount - first.treeCount);
+  const isSingle = registration.type === 'single';
+  const planted = `Planted ${formatDate(registration.plantDate)}`;
+
+  return {
+    template: 'registration',
+    heading: isSingle
+      ? (plantLocations[0]?.speciesName ?? platformId)
+      : `${formatTreeCount(treeCount)} · ${bySpecies.length} species`,
+    lead: [siteName, planted, platformId].filter(Boolean).join(' · '),
+    breadcrumbs: [
+      HOME_LINK,
+      createOrganizationLink(organization),
+      ...(projectName === null ? [] : [{ href: `/p/${projectId}`, name: projectName }]),
+    ],
+    path: `/r/${platformId}`,
+    query: '',
+    isSingle,
+    figures: createFigures(totals, bySpecies.length),
+    growthChart: createGrowthChart(listAgeTotals(registration)),
+    speciesRows: createTableRows(bySpecies, bySpecies.length),
+    photos: listPhotos(registration).slice(0, MAX_PHOTO_COUNT).map(describePhoto),
+    trees: plantLocations.map(describeTree),
+    details: listDetails(registration),
+  };
+}

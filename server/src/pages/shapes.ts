@@ -1,0 +1,51 @@
+import { unwrapPositions } from '../../../common/coordinates.ts';
+import { calculateBounds, RADIANS_PER_DEGREE } from '../../../common/geometry.ts';
+import { findLatestMeasurement } from '../../../common/treeState.ts';
+import type { Position, Ring } from '../../../common/types.ts';
+import type { MapCluster, MapPlanting } from '../db/reports/map.ts';
+import type { ReportRegistration } from '../reports/types.ts';
+import { formatCompactCount, formatTreeCount } from './format.ts';
+
+/** What public/map.js draws. A shape with an `href` opens a popup with that link. */
+export type MapShape = { label?: string; href?: string } & (
+  | { kind: 'area'; ring: Ring }
+  | { kind: 'tree' | 'dead'; point: Position }
+  | { kind: 'cluster'; point: Position; countLabel: string }
+);
+
+export function createPlantingShape(planting: MapPlanting): MapShape {
+  const { platformId, point, polygon, treeCount, isDead } = planting;
+  const link = { label: `${formatTreeCount(treeCount)} · ${platformId}`, href: `/r/${platformId}` };
+  if (polygon) return { kind: 'area', ring: polygon, ...link };
+  return { kind: isDead ? 'dead' : 'tree', point, ...link };
+}
+
+export function createClusterShape({ point, treeCount }: MapCluster): MapShape {
+  const label = formatTreeCount(treeCount);
+  return { kind: 'cluster', point, label, countLabel: formatCompactCount(treeCount) };
+}
+
+export function createRegistrationShapes(registration: ReportRegistration): MapShape[] {
+  const { polygon, plantLocations } = registration;
+  const trees = plantLocations.map((tree): MapShape => ({
+    kind: findLatestMeasurement(tree)?.alive ? 'tree' : 'dead',
+    point: tree.point!,
+    label: tree.tag ?? tree.platformId!,
+    href: `#${tree.platformId}`,
+  }));
+  return polygon ? [{ kind: 'area', ring: polygon }, ...trees] : trees;
+}
+
+/** The `points` of an SVG polygon that fits a square from -1 to 1. */
+export function createOutlinePoints(ring: Ring): string {
+  const { west, south, east, north } = calculateBounds(ring);
+  const longitudeScale = Math.cos(south * RADIANS_PER_DEGREE);
+  const radius = Math.max((east - west) * longitudeScale, north - south) / 2;
+  return unwrapPositions(ring, west)
+    .flatMap(([longitude, latitude]) => [
+      (longitude - (west + east) / 2) * longitudeScale,
+      (south + north) / 2 - latitude,
+    ])
+    .map((offset) => (offset / radius).toFixed(2))
+    .join(' ');
+}

@@ -1,0 +1,90 @@
+import { wrapLongitude } from '../../../common/coordinates.ts';
+import { calculateBounds, listBoundaryPolygons } from '../../../common/geometry.ts';
+import type { Bounds, Position } from '../../../common/types.ts';
+import type { ServerContext } from '../context.ts';
+import {
+  selectClusters,
+  selectPlantingIds,
+  selectPlantings,
+  selectPublicBoundaries,
+  type MapBoundary,
+  type MapCluster,
+  type MapPlanting,
+} from '../db/reports/map.ts';
+import { CELL_SIZE_DEGREES, type ReportScope } from '../reports/types.ts';
+import { refreshReportTotals } from './reportTotals.ts';
+
+export interface MapOverview {
+  /** Null when there is nothing to draw. */
+  bounds: Bounds | null;
+  boundaries: MapBoundary[];
+  /** Null when there are too many to draw at once. */
+  plantings: MapPlanting[] | null;
+}
+
+const MAX_SHAPE_COUNT = 300;
+/** Along the longer side of the viewport. */
+const MAX_CLUSTERS_PER_SIDE = 12;
+const MIN_CLUSTER_SIZE_DEGREES = 2 ** -20;
+const WORLD: Bounds = { west: -180, south: -90, east: 180, north: 90 };
+
+async function findPlantings(
+  { pool }: ServerContext,
+  scope: ReportScope,
+  viewport: Bounds,
+): Promise<MapPlanting[] | null> {
+  const ids = await selectPlantingIds(pool, scope, viewport, MAX_SHAPE_COUNT + 1);
+  return ids.length > MAX_SHAPE_COUNT ? null : selectPlantings(pool, ids);
+}
+
+export async function readMapOverview(
+  context: ServerContext,
+  scope: ReportScope,
+): Promise<MapOverview> {
+  await refreshReportTotals(context);
+  const boundaries = await selectPublicBoundaries(context.pool, scope, MAX_SHAPE_COUNT);
+  const plantings = await findPlantings(context, scope, WORLD);
+  const cells = plantings
+    ? []
+    : await selectClusters(context.pool, scope, WORLD, CELL_SIZE_DEGREES);
+
+  const positions = [
+    ...boundaries.flatMap(({ boundary }) => listBoundaryPolygons(boundary).flat(2)),
+    ...(plantings ?? []).flatMap(({ polygon, point }) => polygon ?? [point]),
+    ...cells.flatMap(({ point: [longitude, latitude] }) =>
+      [-CELL_SIZE_DEGREES / 2, CELL_SIZE_DEGREES / 2].map((offset): Position => [
+        longitude + offset,
+        latitude + offset,
+      ]),
+    ),
+  ];
+  return {
+    bounds: positions.length > 0 ? calculateBounds(positions) : null,
+    boundaries,
+    plantings,
+  };
+}
+
+/** The registrations in `viewport`, or clusters of them when there are too many to draw. */
+export async function readMapViewport(
+  context: ServerContext,
+  scope: ReportScope,
+  bounds: Bounds,
+): Promise<{ plantings: MapPlanting[]; clusters: MapCluster[] }> {
+  await refreshReportTotals(context);
+  // A map that was panned around the world reports longitudes beyond 180.
+  const west = wrapLongitude(bounds.west);
+  const viewport = { ...bounds, west, east: west + bounds.east - bounds.west };
+
+  const plantings = await findPlantings(context, scope, viewport);
+  if (plantings) return { plantings, clusters: [] };
+
+  const span = Math.max(bounds.east - bounds.west, bounds.north - bounds.south);
+  // A power of two keeps the clusters in place while the map is panned.
+  const clusterSize = Math.max(
+    MIN_CLUSTER_SIZE_DEGREES,
+    2 ** Math.ceil(Math.log2(span / MAX_CLUSTERS_PER_SIDE)),
+  );
+  const clusters = await selectClusters(context.pool, scope, viewport, clusterSize);
+  return { plantings: [], clusters: clusters.slice(0, MAX_SHAPE_COUNT) };
+}
