@@ -134,3 +134,22 @@ export function seedRegistrations(
     await writeRegistrations(transaction, records);
   });
 }
+
+/** A ring of `vertexCount` vertices, about 100 m in radius around POINT_INSIDE_SQUARE. */
+export function buildCircle(vertexCount: number): Ring {
+  const [longitude, latitude] = POINT_INSIDE_SQUARE;
+  return Array.from({ length: vertexCount }, (_, index) => {
+    const angle = (2 * Math.PI * index) / vertexCount;
+    return [longitude + 0.0009 * Math.cos(angle), latitude + 0.0009 * Math.sin(angle)];
+  });
+}
+
+/** A square with its south-west corner at `corner`. */
+export function buildSquare([west, south]: Position, sideDegrees: number): Ring {
+  return [
+    [west, south],
+    [west + sideDegrees, south],
+    [west + sideDegrees, south + sideDegrees],
+    [west, south + sideDegrees],
+  ];
+}

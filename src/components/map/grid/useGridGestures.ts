@@ -39,7 +39,7 @@ function findGrab(scene: MapScene, finger: PlanePoint): Touch['grab'] {
 }
 
 export function useGridGestures(
-  { editableRing, onPress, isInteractive = true }: MapProps,
+  { accessibilityLabel, editableRing, onPress, isInteractive = true }: MapProps,
   scene: MapScene,
   moveCamera: (camera: MapCamera) => void,
 ): GridGestures {
@@ -76,7 +76,7 @@ export function useGridGestures(
     }
 
     const pan = Gesture.Pan()
-      .withTestId('map-pan')
+      .withTestId(`${accessibilityLabel}/pan`)
       .minDistance(PAN_THRESHOLD)
       .averageTouches(true)
       .onBegin((event) => {
@@ -102,7 +102,7 @@ export function useGridGestures(
       });
 
     const pinch = Gesture.Pinch()
-      .withTestId('map-pinch')
+      .withTestId(`${accessibilityLabel}/pinch`)
       .onStart(() => {
         touchRef.current.activeGestureCount += 1;
       })
@@ -113,14 +113,14 @@ export function useGridGestures(
       .onEnd(endGesture);
 
     const doubleTap = Gesture.Tap()
-      .withTestId('map-double-tap')
+      .withTestId(`${accessibilityLabel}/double-tap`)
       .numberOfTaps(2)
       .maxDelay(DOUBLE_TAP_DELAY_MS)
       .maxDistance(2 * MAX_TAP_DISTANCE)
       .onStart((event) => moveCamera(zoomCamera(projection, event, 1)));
 
     const tap = Gesture.Tap()
-      .withTestId('map-tap')
+      .withTestId(`${accessibilityLabel}/tap`)
       .maxDistance(MAX_TAP_DISTANCE)
       .onStart((event) => {
         // Holding the camera keeps the map still when the press changes a panel's height.
@@ -132,7 +132,7 @@ export function useGridGestures(
     // While editing, two quick taps are two vertices.
     const taps = isEditing ? tap : Gesture.Exclusive(doubleTap, tap);
     return Gesture.Race(Gesture.Simultaneous(pan, pinch), taps);
-  }, [scene, moveCamera, onPress, onVertexMove, isEditing, isInteractive]);
+  }, [scene, moveCamera, onPress, onVertexMove, isEditing, isInteractive, accessibilityLabel]);
 
   return { gesture, liveCamera, drag };
 }
