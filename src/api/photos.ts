@@ -3,6 +3,9 @@ import { z } from 'zod';
 import { type ApiClient, LARGE_TRANSFER_TIMEOUT_MS } from './client';
 import type { Schemas } from './types';
 
+/** Android's HTTP client allows five requests per host; one stays free for other work. */
+export const MAX_PARALLEL_PHOTO_TRANSFERS = 4;
+
 export type PhotoSize = 'thumbnail' | 'full';
 
 const photoReceiptSchema = z.object({ remoteKey: z.string() });

@@ -13,11 +13,19 @@ export type FailureKind = 'unreachable' | 'transient' | 'unauthorized' | 'refuse
 
 /** The state of a registration or remeasurement that waits in the upload queue. */
 export interface QueueState {
-  status: 'pending' | 'error';
+  status: 'pending' | 'uploading' | 'error';
   /** The number of failed attempts that count towards the backoff. */
   attemptCount: number;
   /** Null unless an automatic retry is scheduled. */
   nextAttemptAt: Instant | null;
+}
+
+export interface UploadFailure {
+  /** The ID of the registration or remeasurement. */
+  id: string;
+  kind: FailureKind;
+  code: string;
+  message: string;
 }
 
 export function getStateAfterFailure(
@@ -38,7 +46,7 @@ export function getStateAfterFailure(
 
 /** Milliseconds until the next automatic attempt: 0 when due, Infinity when only manual. */
 export function calculateAttemptDelayMs(state: QueueState, nowMs: number): number {
-  if (state.status === 'pending') return 0;
+  if (state.status !== 'error') return 0;
   if (state.nextAttemptAt === null) return Infinity;
   const remainingMs = Date.parse(state.nextAttemptAt) - nowMs;
   // More time than the whole delay can remain only when the clock was moved back.

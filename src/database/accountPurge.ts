@@ -1,0 +1,75 @@
+import type { Reader, Transaction } from './database';
+import { deleteRegistrationRows } from './deleteRegistrationRows';
+import { deleteUnownedPhotoRows } from './photos';
+import { refreshRegistrationSummaries } from './registrationSummaries';
+import { requeueInterruptedUploads } from './uploadQueue';
+
+const IS_OWNED = 'owner_id = (SELECT user_id FROM account)';
+const IS_UNSENT_REMEASUREMENT = "status IN ('pending', 'uploading', 'error')";
+
+export interface UnsentCounts {
+  registrationCount: number;
+  draftCount: number;
+  remeasurementCount: number;
+}
+
+async function selectIds(reader: Reader, sql: string): Promise<string[]> {
+  return (await reader.selectRows<{ id: string }>(sql)).map((row) => row.id);
+}
+
+/** Counts what the account has only on this phone. */
+export async function countUnsentItems(reader: Reader): Promise<UnsentCounts> {
+  const [counts] = await reader.selectRows<UnsentCounts>(
+    `SELECT count(*) FILTER (WHERE status != 'draft') AS registrationCount,
+       count(*) FILTER (WHERE status = 'draft') AS draftCount,
+       (SELECT count(*) FROM measurements WHERE ${IS_UNSENT_REMEASUREMENT} AND ${IS_OWNED})
+         AS remeasurementCount
+     FROM registrations WHERE platform_id IS NULL AND ${IS_OWNED}`,
+  );
+  return counts ?? { registrationCount: 0, draftCount: 0, remeasurementCount: 0 };
+}
+
+/** A summary counts only the visible remeasurements, which depend on the account. */
+export async function refreshAccountSummaries(transaction: Transaction): Promise<void> {
+  const ids = await selectIds(
+    transaction,
+    `SELECT DISTINCT registration_id AS id FROM measurements WHERE ${IS_UNSENT_REMEASUREMENT}`,
+  );
+  await refreshRegistrationSummaries(transaction, ids);
+}
+
+/** Deletes what `countUnsentItems` counts. Returns the photo file names to delete. */
+export async function deleteUnsentItems(transaction: Transaction): Promise<string[]> {
+  const registrationIds = await selectIds(
+    transaction,
+    `SELECT id FROM registrations WHERE platform_id IS NULL AND ${IS_OWNED}`,
+  );
+  const remeasuredIds = await selectIds(
+    transaction,
+    `DELETE FROM measurements WHERE ${IS_UNSENT_REMEASUREMENT} AND ${IS_OWNED}
+     RETURNING registration_id AS id`,
+  );
+  const fileNames = [
+    ...(await deleteRegistrationRows(transaction, registrationIds)),
+    ...(await deleteUnownedPhotoRows(transaction, remeasuredIds)),
+  ];
+  await refreshRegistrationSummaries(transaction, remeasuredIds);
+  return fileNames;
+}
+
+/** Deletes the account and all that the server holds. Returns the photo file names to delete. */
+export async function purgeAccount(transaction: Transaction): Promise<string[]> {
+  // A kept remeasurement can be uploaded before its registration is downloaded again.
+  const uploadedIds = await selectIds(
+    transaction,
+    `SELECT id FROM registrations WHERE platform_id IS NOT NULL
+     UNION SELECT registration_id FROM measurements WHERE status = 'uploaded'`,
+  );
+  const fileNames = await deleteRegistrationRows(transaction, uploadedIds, {
+    keepsUnsentRemeasurements: true,
+  });
+  await requeueInterruptedUploads(transaction);
+  await transaction.executeScript('DELETE FROM projects; DELETE FROM account');
+  await refreshAccountSummaries(transaction);
+  return fileNames;
+}

@@ -1,0 +1,51 @@
+import { ApiError } from '@/api/apiError';
+import { fetchFeedPage } from '@/api/registrations';
+import type { Schemas } from '@/api/types';
+import type { Topic } from '@/database/database';
+import { applyFeedItems } from '@/database/feedChanges';
+import { readFeedCursor, writeFeedCursor } from '@/database/session';
+import { deletePhotoFiles } from '@/services/photos';
+import { type SessionContext, writeInSession } from '@/services/session';
+
+import type { TransferProgress } from '../syncState';
+
+interface DownloadOptions {
+  onProgress: (progress: TransferProgress) => void;
+  isStopped: () => boolean;
+}
+
+/** A server that was restored from a backup refuses newer cursors; the feed then starts again. */
+function fetchPage({ api, session }: SessionContext, cursor?: string): Promise<Schemas['FeedPage']> {
+  return fetchFeedPage(api, session.token, cursor).catch((error: unknown) => {
+    if (!(error instanceof ApiError && error.code === 'invalid_cursor')) throw error;
+    return fetchFeedPage(api, session.token);
+  });
+}
+
+/** A page and its cursor commit together, so an interrupted download resumes at the next page. */
+async function storePage(context: SessionContext, page: Schemas['FeedPage']): Promise<void> {
+  const topics: Topic[] = page.items.length > 0 ? ['registrations', 'photos'] : [];
+  const fileNames = await writeInSession(context, topics, async (transaction) => {
+    await writeFeedCursor(transaction, page.resumeCursor);
+    return applyFeedItems(transaction, context.session.userId, page.items);
+  });
+  await deletePhotoFiles(context, fileNames);
+}
+
+/** Stores the organization's changes since the last download. */
+export async function downloadRegistrations(
+  context: SessionContext,
+  { onProgress, isStopped }: DownloadOptions,
+): Promise<void> {
+  let cursor = await readFeedCursor(context.database);
+  let doneCount = 0;
+
+  while (!isStopped()) {
+    const page = await fetchPage(context, cursor);
+    if (page.items.length > 0 || page.resumeCursor !== cursor) await storePage(context, page);
+    if (page.nextCursor === null) return;
+    doneCount += page.items.length;
+    onProgress({ doneCount, totalCount: doneCount + page.remainingCount });
+    cursor = page.nextCursor;
+  }
+}

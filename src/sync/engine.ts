@@ -1,0 +1,68 @@
+import type { Topic } from '@/database/database';
+import type { ConnectionType, Unsubscribe } from '@/device/types';
+import type { ServiceContext } from '@/services/context';
+
+import { createFeedTask, createProjectsTask } from './download/downloadTasks';
+import { createSyncStore, type SyncStore } from './syncState';
+import { createUploadTask } from './upload/uploadTask';
+
+/** No method rejects: a failure is stored on its queue item or reported through `store`. */
+export interface SyncEngine {
+  store: SyncStore;
+  /** Syncs now, and again after a save, a sign-in, a network change, foreground or a timer. */
+  start(): void;
+  stop(): void;
+  /** Uploads what is due and downloads the changes. */
+  refresh(): Promise<void>;
+  /** Uploads what is due, for one registration or for all, whatever the Wi-Fi setting. */
+  uploadNow(registrationId?: string): Promise<void>;
+  syncProjects(): Promise<void>;
+}
+
+export function createSyncEngine(context: ServiceContext): SyncEngine {
+  const { database, device } = context;
+  const store = createSyncStore();
+  const uploadTask = createUploadTask(context, store);
+  const projectsTask = createProjectsTask(context, store);
+  const tasks = [uploadTask, projectsTask, createFeedTask(context, store)];
+  let subscriptions: Unsubscribe[] = [];
+
+  async function refresh(): Promise<void> {
+    await Promise.all(tasks.map((task) => task.request()));
+  }
+
+  function handleConnectionType(connectionType: ConnectionType): void {
+    store.setState({ connectionType });
+    void refresh();
+  }
+
+  /** The network listener reports no initial state, and misses changes in the background. */
+  function checkConnectionType(): void {
+    void device.network.getConnectionType().then(handleConnectionType);
+  }
+
+  function handleDatabaseChange(topics: Topic[]): void {
+    if (topics.includes('account')) void refresh();
+    if (topics.includes('registrations') || topics.includes('settings')) void uploadTask.request();
+  }
+
+  return {
+    store,
+    refresh,
+    uploadNow: uploadTask.requestManual,
+    syncProjects: projectsTask.requestManual,
+    start() {
+      tasks.forEach((task) => task.start());
+      subscriptions = [
+        database.watchChanges(handleDatabaseChange),
+        device.network.watchConnectionType(handleConnectionType),
+        device.system.watchForeground(checkConnectionType),
+      ];
+      checkConnectionType();
+    },
+    stop() {
+      tasks.forEach((task) => task.stop());
+      subscriptions.forEach((unsubscribe) => unsubscribe());
+    },
+  };
+}

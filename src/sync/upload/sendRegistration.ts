@@ -1,0 +1,38 @@
+import { postRegistration } from '@/api/registrations';
+import { readRegistrations } from '@/database/readRegistrations';
+import { freezePayloads, markRegistrationUploaded } from '@/database/uploadPayloads';
+import type { UploadFailure } from '@/domain/uploadState';
+import { checkRegistrationIntegrity } from '@/services/integrity';
+import { type SessionContext, writeInSession } from '@/services/session';
+
+import { buildRegistrationPayload } from './registrationPayload';
+import { toUploadFailure } from './uploadFailure';
+import { uploadPhotos } from './uploadPhotos';
+
+/** Sends a claimed registration: its photos, then its payload. A corrupt one leaves the queue. */
+export async function sendRegistration(
+  context: SessionContext,
+  id: string,
+): Promise<UploadFailure[]> {
+  try {
+    const problems = await checkRegistrationIntegrity(context, id);
+    if (problems.length > 0) return [];
+
+    const photoFailures = await uploadPhotos(context, 'registrations', [id]);
+    if (photoFailures.length > 0) return photoFailures;
+
+    const [payload] = await writeInSession(context, ['registrations'], async (transaction) => {
+      const registrations = await readRegistrations(transaction, [id]);
+      return freezePayloads(transaction, 'registrations', registrations.map(buildRegistrationPayload));
+    });
+    if (!payload) return [];
+
+    const receipt = await postRegistration(context.api, context.session.token, payload);
+    await writeInSession(context, ['registrations'], (transaction) =>
+      markRegistrationUploaded(transaction, id, receipt),
+    );
+    return [];
+  } catch (error) {
+    return [toUploadFailure(id, error)];
+  }
+}
