@@ -9,10 +9,12 @@ import { Navigation } from '@/navigation/Navigation';
 /** Provides the dependencies, and runs their background work while the app is mounted. */
 export function RunningApp({ dependencies }: { dependencies: Dependencies }): ReactElement {
   useEffect(() => {
-    const { catalogue } = dependencies;
+    const { catalogue, sync } = dependencies;
     catalogue.start();
+    sync.start();
     return () => {
       catalogue.stop();
+      sync.stop();
     };
   }, [dependencies]);
 

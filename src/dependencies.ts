@@ -9,6 +9,7 @@ import type { Device } from '@/device/types';
 import type { ServiceContext } from '@/services/context';
 import { recoverPendingPhoto } from '@/services/photos';
 import { createCatalogueDownloader, type CatalogueDownloader } from '@/sync/catalogue';
+import { createSyncEngine, type SyncEngine } from '@/sync/engine';
 
 interface DependencyOptions {
   device: Device;
@@ -22,6 +23,7 @@ export interface Dependencies
   extends ServiceContext, Pick<DependencyOptions, 'apiBaseUrl' | 'GoogleMap'> {
   queryClient: QueryClient;
   catalogue: CatalogueDownloader;
+  sync: SyncEngine;
 }
 
 /** Builds the long-lived objects once, outside React. Background work starts when `App` mounts. */
@@ -43,5 +45,6 @@ export async function createDependencies({
     GoogleMap,
     queryClient: createQueryClient(database),
     catalogue: createCatalogueDownloader(context),
+    sync: createSyncEngine(context),
   };
 }

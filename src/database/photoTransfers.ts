@@ -98,10 +98,7 @@ export function readMissingSitePhotos(reader: Reader, siteId: string): Promise<R
   );
 }
 
-export async function countSitePhotos(
-  reader: Reader,
-  siteId: string,
-): Promise<SitePhotoCounts> {
+export async function countSitePhotos(reader: Reader, siteId: string): Promise<SitePhotoCounts> {
   const [counts] = await reader.selectRows<SitePhotoCounts>(
     `SELECT count(*) AS totalCount, count(file_name) AS storedCount FROM (${LAST_PHOTOS_SQL})`,
     [siteId],

@@ -1,7 +1,9 @@
 import type { Schemas } from '@/api/types';
 
 import type { Reader, Transaction } from './database';
-import { type QueueTable, UPLOADED_ASSIGNMENTS } from './uploadQueue';
+import { NO_ATTEMPTS, type QueueTable } from './uploadQueue';
+
+const UPLOADED_ASSIGNMENTS = `status = 'uploaded', sent_payload = NULL, ${NO_ATTEMPTS}`;
 
 /**
  * Returns the body to send for each of `payloads` that is still uploading. A body is stored before

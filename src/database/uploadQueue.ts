@@ -72,7 +72,11 @@ export async function writeFailure(
     [id],
   );
   if (!row) return;
-  const { status, attemptCount, nextAttemptAt } = getStateAfterFailure(kind, row.attemptCount, nowMs);
+  const { status, attemptCount, nextAttemptAt } = getStateAfterFailure(
+    kind,
+    row.attemptCount,
+    nowMs,
+  );
   await transaction.runStatement(
     `UPDATE ${tableName} SET status = ?1, attempt_count = ?2, next_attempt_at = ?3,
        error_code = iif(?1 = 'error', ?4, NULL), error_message = iif(?1 = 'error', ?5, NULL),
@@ -82,7 +86,8 @@ export async function writeFailure(
   );
 }
 
-const NO_ATTEMPTS = 'attempt_count = 0, next_attempt_at = NULL, error_code = NULL, error_message = NULL';
+export const NO_ATTEMPTS =
+  'attempt_count = 0, next_attempt_at = NULL, error_code = NULL, error_message = NULL';
 
 /** Makes every failed item of the visible queue pending, with a new series of retries. */
 export async function requeueFailedItems(transaction: Transaction): Promise<void> {
@@ -117,5 +122,3 @@ export async function adoptQueuedRegistrations(transaction: Transaction): Promis
      WHERE id IN (SELECT id FROM queued_registrations WHERE owner_id IS NULL)`,
   );
 }
-
-export const UPLOADED_ASSIGNMENTS = `status = 'uploaded', sent_payload = NULL, ${NO_ATTEMPTS}`;

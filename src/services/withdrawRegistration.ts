@@ -12,7 +12,8 @@ export function withdrawRegistration(context: ServiceContext, id: string): Promi
     const fileNames = await writeInSession(
       { ...context, session },
       ['registrations', 'photos'],
-      (transaction) => deleteRegistrationRows(transaction, [id], { keepsUnsentRemeasurements: true }),
+      (transaction) =>
+        deleteRegistrationRows(transaction, [id], { keepsUnsentRemeasurements: true }),
     );
     await deletePhotoFiles(context, fileNames);
   });

@@ -16,7 +16,10 @@ export interface SyncEngine {
   refresh(): Promise<void>;
   /** Uploads what is due, for one registration or for all, whatever the Wi-Fi setting. */
   uploadNow(registrationId?: string): Promise<void>;
-  syncProjects(): Promise<void>;
+  /** Downloads the organization's changes. Resolves to whether that succeeded. */
+  downloadNow(): Promise<boolean>;
+  /** Resolves to whether the projects were downloaded. */
+  syncProjects(): Promise<boolean>;
 }
 
 export function createSyncEngine(context: ServiceContext): SyncEngine {
@@ -24,7 +27,8 @@ export function createSyncEngine(context: ServiceContext): SyncEngine {
   const store = createSyncStore();
   const uploadTask = createUploadTask(context, store);
   const projectsTask = createProjectsTask(context, store);
-  const tasks = [uploadTask, projectsTask, createFeedTask(context, store)];
+  const feedTask = createFeedTask(context, store);
+  const tasks = [uploadTask, projectsTask, feedTask];
   let subscriptions: Unsubscribe[] = [];
 
   async function refresh(): Promise<void> {
@@ -50,6 +54,7 @@ export function createSyncEngine(context: ServiceContext): SyncEngine {
     store,
     refresh,
     uploadNow: uploadTask.requestManual,
+    downloadNow: feedTask.requestManual,
     syncProjects: projectsTask.requestManual,
     start() {
       tasks.forEach((task) => task.start());

@@ -1,12 +1,12 @@
 import { Image } from 'expo-image';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { ActivityIndicator, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { Icon } from '@/components/base';
 import type { Photo } from '@/domain/registration';
-import { useDependencies } from '@/hooks/useDependencies';
-import { createStyles } from '@/styles';
+import { useRemotePhoto } from '@/hooks/useRemotePhoto';
+import { createStyles, useTheme } from '@/styles';
 
 interface PhotoImageProps {
   photo: Photo;
@@ -19,8 +19,8 @@ interface PhotoImageProps {
 export function PhotoImage({ photo, size = 'thumbnail', style }: PhotoImageProps): ReactElement {
   const { t } = useTranslation('photos');
   const styles = useStyles();
-  const { device } = useDependencies();
-  const uri = photo.fileName && device.photoStorage.getUri(photo.fileName);
+  const { colors } = useTheme();
+  const { uri, isLoading } = useRemotePhoto(photo, size);
   // A URI instead of a flag, because a recycled list row receives another photo.
   const [failedUri, setFailedUri] = useState<string | null>(null);
 
@@ -35,6 +35,8 @@ export function PhotoImage({ photo, size = 'thumbnail', style }: PhotoImageProps
           onError={() => setFailedUri(uri)}
           style={styles.image}
         />
+      ) : isLoading ? (
+        <ActivityIndicator color={colors.muted} />
       ) : (
         <View accessible role="img" aria-label={t('unavailable')}>
           <Icon name="image-off-outline" tone="muted" />

@@ -15,7 +15,10 @@ interface DownloadOptions {
 }
 
 /** A server that was restored from a backup refuses newer cursors; the feed then starts again. */
-function fetchPage({ api, session }: SessionContext, cursor?: string): Promise<Schemas['FeedPage']> {
+function fetchPage(
+  { api, session }: SessionContext,
+  cursor?: string,
+): Promise<Schemas['FeedPage']> {
   return fetchFeedPage(api, session.token, cursor).catch((error: unknown) => {
     if (!(error instanceof ApiError && error.code === 'invalid_cursor')) throw error;
     return fetchFeedPage(api, session.token);

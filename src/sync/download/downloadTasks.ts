@@ -1,6 +1,11 @@
 import { ApiError } from '@/api/apiError';
 import type { ServiceContext } from '@/services/context';
-import { callWithSession, getErrorCode, NoSessionError } from '@/services/session';
+import {
+  callWithSession,
+  getErrorCode,
+  NoSessionError,
+  type SessionContext,
+} from '@/services/session';
 
 import { type BackgroundTask, createBackgroundTask } from '../backgroundTask';
 import type { SyncStore } from '../syncState';
@@ -10,78 +15,90 @@ import { downloadRegistrations } from './downloadRegistrations';
 const FEED_INTERVAL_MS = 5 * 60_000;
 const RETRY_DELAY_MS = 60_000;
 
-export interface ProjectsTask extends BackgroundTask {
-  /** Downloads although this session has its projects, and reports being offline as a failure. */
-  requestManual(): Promise<void>;
+export interface DownloadTask extends BackgroundTask {
+  /** Tries even when the phone reports no connection. Resolves to whether it succeeded. */
+  requestManual(): Promise<boolean>;
 }
 
-/** A missing session is not a failed download: the account card asks for the sign-in. */
-function getReportedErrorCode(error: unknown): string | null {
-  const isSignInNeeded =
-    error instanceof NoSessionError || (error instanceof ApiError && error.kind === 'unauthorized');
-  return isSignInNeeded ? null : getErrorCode(error);
+interface DownloadDefinition {
+  download(
+    context: SessionContext,
+    run: { isManual: boolean; isStopped(): boolean },
+  ): Promise<void>;
+  /** Called after every run; `errorCode` is null unless a download failed. */
+  onEnd(errorCode: string | null): void;
+  /** The delay between a success and the next run. */
+  intervalMs: number;
 }
 
-async function isOffline({ device }: ServiceContext): Promise<boolean> {
-  return (await device.network.getConnectionType()) === 'none';
-}
-
-export function createFeedTask(context: ServiceContext, store: SyncStore): BackgroundTask {
-  return createBackgroundTask(context.device.clock, async (isStopped) => {
-    let downloadErrorCode: string | null = null;
-    try {
-      if (await isOffline(context)) return Infinity;
-      await callWithSession(context, (session) =>
-        downloadRegistrations(
-          { ...context, session },
-          { isStopped, onProgress: (downloadProgress) => store.setState({ downloadProgress }) },
-        ),
-      );
-      return FEED_INTERVAL_MS;
-    } catch (error) {
-      if (error instanceof ApiError && error.kind === 'unreachable') {
-        store.setState({ isServerUnreachable: true });
-      }
-      downloadErrorCode = getReportedErrorCode(error);
-      return downloadErrorCode ? RETRY_DELAY_MS : Infinity;
-    } finally {
-      store.setState({ downloadProgress: null, downloadErrorCode });
-    }
-  });
-}
-
-/** Downloads the projects once per sign-in and launch, and when the user asks. */
-export function createProjectsTask(context: ServiceContext, store: SyncStore): ProjectsTask {
-  let syncedSessionId: string | null = null;
+function createDownloadTask(
+  context: ServiceContext,
+  store: SyncStore,
+  { download, onEnd, intervalMs }: DownloadDefinition,
+): DownloadTask {
   let isManualRequested = false;
+  let successCount = 0;
 
-  const task = createBackgroundTask(context.device.clock, async () => {
+  const task = createBackgroundTask(context.device.clock, async (isStopped) => {
     const isManual = isManualRequested;
     isManualRequested = false;
-    let projectsErrorCode: string | null = null;
+    let errorCode: string | null = null;
     try {
-      if (!isManual && (await isOffline(context))) return Infinity;
-      await callWithSession(context, async (session) => {
-        if (!isManual && session.sessionId === syncedSessionId) return;
-        syncedSessionId = null;
-        store.setState({ isSyncingProjects: true });
-        await downloadProjects({ ...context, session });
-        syncedSessionId = session.sessionId;
-      });
-      return Infinity;
+      if (!isManual && (await context.device.network.getConnectionType()) === 'none')
+        return Infinity;
+      await callWithSession(context, (session) =>
+        download({ ...context, session }, { isManual, isStopped }),
+      );
+      if (isManual) successCount += 1;
+      return intervalMs;
     } catch (error) {
-      projectsErrorCode = getReportedErrorCode(error);
-      return projectsErrorCode ? RETRY_DELAY_MS : Infinity;
+      const kind = error instanceof ApiError ? error.kind : null;
+      // A missing session is not a failed download: the account card asks for the sign-in.
+      if (error instanceof NoSessionError || kind === 'unauthorized') return Infinity;
+      if (kind === 'unreachable') store.setState({ isServerUnreachable: true });
+      errorCode = getErrorCode(error);
+      return RETRY_DELAY_MS;
     } finally {
-      store.setState({ isSyncingProjects: false, projectsErrorCode });
+      onEnd(errorCode);
     }
   });
 
   return {
     ...task,
-    requestManual() {
+    async requestManual() {
+      const previousSuccessCount = successCount;
       isManualRequested = true;
-      return task.request();
+      await task.request();
+      return successCount > previousSuccessCount;
     },
   };
+}
+
+export function createFeedTask(context: ServiceContext, store: SyncStore): DownloadTask {
+  return createDownloadTask(context, store, {
+    intervalMs: FEED_INTERVAL_MS,
+    download: (sessionContext, { isStopped }) =>
+      downloadRegistrations(sessionContext, {
+        isStopped,
+        onProgress: (downloadProgress) => store.setState({ downloadProgress }),
+      }),
+    onEnd: (downloadErrorCode) => store.setState({ downloadProgress: null, downloadErrorCode }),
+  });
+}
+
+/** Boundaries can be megabytes, so projects download once per sign-in and launch, or on request. */
+export function createProjectsTask(context: ServiceContext, store: SyncStore): DownloadTask {
+  let syncedSessionId: string | null = null;
+  return createDownloadTask(context, store, {
+    intervalMs: Infinity,
+    async download(sessionContext, { isManual }) {
+      const { sessionId } = sessionContext.session;
+      if (!isManual && sessionId === syncedSessionId) return;
+      syncedSessionId = null;
+      store.setState({ isSyncingProjects: true });
+      await downloadProjects(sessionContext);
+      syncedSessionId = sessionId;
+    },
+    onEnd: (projectsErrorCode) => store.setState({ isSyncingProjects: false, projectsErrorCode }),
+  });
 }

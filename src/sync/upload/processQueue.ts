@@ -37,7 +37,10 @@ async function selectAllowedItems(
  * Uploads every item that is due. Resolves to the delay in milliseconds after which another call
  * has work, or Infinity when only an event can give it any.
  */
-export async function processQueue(context: SessionContext, options: QueueOptions): Promise<number> {
+export async function processQueue(
+  context: SessionContext,
+  options: QueueOptions,
+): Promise<number> {
   const { store, isStopped } = options;
   let doneCount = 0;
 

@@ -24,8 +24,11 @@ function toPlantLocationUpload(tree: PlantLocation): Schemas['PlantLocationUploa
   };
 }
 
-export function buildRegistrationPayload(registration: Registration): Schemas['RegistrationUpload'] {
-  const { id, type, onSite, projectId, siteId, point, polygon, plantDate, createdAt } = registration;
+export function buildRegistrationPayload(
+  registration: Registration,
+): Schemas['RegistrationUpload'] {
+  const { id, type, onSite, projectId, siteId, point, polygon, plantDate, createdAt } =
+    registration;
   return {
     id,
     type,
@@ -42,13 +45,15 @@ export function buildRegistrationPayload(registration: Registration): Schemas['R
       treeCount,
     })),
     plantLocations: registration.plantLocations.map(toPlantLocationUpload),
-    fieldValues: registration.fieldValues.map(({ fieldId, key, label, type, value, isPrivate }) => ({
-      fieldId,
-      key,
-      label,
-      type,
-      value,
-      isPrivate,
-    })),
+    fieldValues: registration.fieldValues.map(
+      ({ fieldId, key, label, type, value, isPrivate }) => ({
+        fieldId,
+        key,
+        label,
+        type,
+        value,
+        isPrivate,
+      }),
+    ),
   };
 }

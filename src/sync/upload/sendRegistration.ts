@@ -23,7 +23,11 @@ export async function sendRegistration(
 
     const [payload] = await writeInSession(context, ['registrations'], async (transaction) => {
       const registrations = await readRegistrations(transaction, [id]);
-      return freezePayloads(transaction, 'registrations', registrations.map(buildRegistrationPayload));
+      return freezePayloads(
+        transaction,
+        'registrations',
+        registrations.map(buildRegistrationPayload),
+      );
     });
     if (!payload) return [];
 

@@ -35,7 +35,9 @@ async function resendWithPhotos(
   const [photoFailures, others] = partition(failures, { code: 'photo_not_found' });
   if (photoFailures.length === 0) return failures;
   const ids = photoFailures.map(({ id }) => id);
-  await writeInSession(context, [], (transaction) => resetPhotoUploads(transaction, tableName, ids));
+  await writeInSession(context, [], (transaction) =>
+    resetPhotoUploads(transaction, tableName, ids),
+  );
   return [...others, ...(await sendItems(context, { tableName, ids }))];
 }
 

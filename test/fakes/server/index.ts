@@ -1,7 +1,7 @@
-import { createServer, type IncomingMessage, type ServerResponse } from 'node:http';
-import type { AddressInfo } from 'node:net';
+import type { IncomingMessage, ServerResponse } from 'node:http';
 import { buffer } from 'node:stream/consumers';
 
+import { type LocalServer, startLocalServer } from '../../support/localServer';
 import { createListeners } from '../listeners';
 import { type FakeRequest, handleRequest, type ReplyBody } from './routes';
 import { createServerState, RouteError, type ServerState } from './state';
@@ -22,8 +22,7 @@ interface Fault {
   count?: number;
 }
 
-export interface FakeServer {
-  baseUrl: string;
+export interface FakeServer extends LocalServer {
   state: ServerState;
   requests: FakeRequest[];
   addFault(fault: Fault): void;
@@ -31,7 +30,6 @@ export interface FakeServer {
   countRequests(route: string): number;
   /** Resolves when the next request to `route` has been processed. */
   waitForRequest(route: string): Promise<void>;
-  stop(): Promise<void>;
 }
 
 interface Reply {
@@ -103,11 +101,8 @@ export async function startFakeServer(): Promise<FakeServer> {
     else response.writeHead(reply.status, { 'Content-Type': reply.contentType }).end(reply.body);
   }
 
-  const server = createServer((message, response) => void serveRequest(message, response));
-  await new Promise<void>((resolve) => server.listen(0, '127.0.0.1', resolve));
-
   return {
-    baseUrl: `http://127.0.0.1:${(server.address() as AddressInfo).port}`,
+    ...(await startLocalServer((message, response) => void serveRequest(message, response))),
     state,
     requests,
     addFault: (fault) => faults.push({ route: '', bodyText: '', count: Infinity, ...fault }),
@@ -120,11 +115,6 @@ export async function startFakeServer(): Promise<FakeServer> {
     waitForRequest: (expectedRoute) =>
       new Promise((resolve) => {
         routeListeners.add((route) => route.startsWith(expectedRoute) && resolve());
-      }),
-    stop: () =>
-      new Promise((resolve) => {
-        server.close(() => resolve());
-        server.closeAllConnections();
       }),
   };
 }

@@ -1,0 +1,70 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Banner, Text, useDialogs } from '@/components/base';
+import type { Registration } from '@/domain/registration';
+import { findWaitReason } from '@/domain/waitReason';
+import { useFormatters } from '@/hooks/useFormatters';
+import { useSyncErrorText } from '@/hooks/useSyncErrorText';
+import { useUploadConditions } from '@/hooks/useUploadConditions';
+import { useUploadRegistration } from '@/hooks/useUploadRegistration';
+
+import { ACTIVITY_STYLES } from './useSyncSummary';
+
+/** Refusals that the user resolves by editing the registration. */
+const EDITABLE_ERROR_CODES = [
+  'project_not_found',
+  'site_not_found',
+  'species_not_found',
+  'invalid_photo',
+  'invalid_measurement',
+  'payload_too_large',
+];
+
+/** Says why a queued registration has not uploaded, with the next step. Otherwise empty. */
+export function UploadNotice({
+  registration,
+}: {
+  registration: Registration;
+}): ReactElement | null {
+  const { t } = useTranslation(['sync', 'common']);
+  const navigation = useNavigation();
+  const { showToast } = useDialogs();
+  const { formatTime } = useFormatters();
+  const getErrorText = useSyncErrorText();
+  const upload = useUploadRegistration();
+  const reason = findWaitReason(useUploadConditions(), registration);
+  if (!reason) return null;
+
+  const { id: registrationId, errorCode } = registration;
+  const startUpload = () =>
+    upload.mutate(registrationId, { onError: () => showToast(t('common:saveFailed'), 'danger') });
+
+  function chooseAction(): { label: string; onPress: () => void } | undefined {
+    if (reason === 'offline' || reason === 'queued') return undefined;
+    if (reason === 'signIn') {
+      return { label: t('signIn'), onPress: () => navigation.navigate('SignIn') };
+    }
+    if (reason === 'wifi' || reason === 'confirmation') {
+      return { label: t('uploadNow'), onPress: startUpload };
+    }
+    if (errorCode && EDITABLE_ERROR_CODES.includes(errorCode)) {
+      const onPress = () => navigation.navigate('RegistrationFlow', { registrationId });
+      return { label: t('queue.editDetails'), onPress };
+    }
+    return { label: t('retryNow'), onPress: startUpload };
+  }
+
+  const time = formatTime(registration.nextAttemptAt ?? '');
+  return (
+    <Banner
+      {...ACTIVITY_STYLES[reason]}
+      title={t(`note.${reason}`, { time })}
+      message={errorCode ? getErrorText(errorCode) : undefined}
+      action={chooseAction()}
+    >
+      <Text variant="caption">{t(`reason.${reason}`, { time })}</Text>
+    </Banner>
+  );
+}

@@ -1,0 +1,79 @@
+import min from 'lodash/min';
+import { useTranslation } from 'react-i18next';
+
+import type { IconName } from '@/components/base';
+import { findMainWaitReason, type WaitReason } from '@/domain/waitReason';
+import { useFormatters } from '@/hooks/useFormatters';
+import { useSyncState } from '@/hooks/useSyncState';
+import { useUploadConditions } from '@/hooks/useUploadConditions';
+import { useUploadQueue } from '@/hooks/useUploadQueue';
+import type { Tone } from '@/styles';
+
+type SyncActivity = WaitReason | 'uploading' | 'downloading' | 'expired' | 'idle';
+
+export const ACTIVITY_STYLES: Record<SyncActivity, { icon: IconName; tone: Tone }> = {
+  uploading: { icon: 'cloud-upload-outline', tone: 'info' },
+  downloading: { icon: 'cloud-download-outline', tone: 'info' },
+  storage: { icon: 'database-alert-outline', tone: 'danger' },
+  signIn: { icon: 'account-outline', tone: 'warning' },
+  expired: { icon: 'account-alert-outline', tone: 'warning' },
+  confirmation: { icon: 'account-question-outline', tone: 'warning' },
+  manual: { icon: 'alert-circle-outline', tone: 'danger' },
+  offline: { icon: 'cloud-off-outline', tone: 'warning' },
+  wifi: { icon: 'wifi', tone: 'warning' },
+  server: { icon: 'cloud-alert-outline', tone: 'warning' },
+  retryAt: { icon: 'clock-alert-outline', tone: 'danger' },
+  queued: { icon: 'clock-outline', tone: 'warning' },
+  idle: { icon: 'cloud-check-outline', tone: 'success' },
+};
+
+export interface SyncSummary {
+  activity: SyncActivity;
+  icon: IconName;
+  tone: Tone;
+  title: string;
+  message: string;
+  /** Set while a transfer is running. */
+  progressFraction?: number;
+}
+
+/** The one thing that the user should know about syncing now. */
+export function useSyncSummary(): SyncSummary {
+  const { t } = useTranslation('sync');
+  const { formatCount, formatTime } = useFormatters();
+  const conditions = useUploadConditions();
+  const upload = useSyncState('uploadProgress');
+  const download = useSyncState('downloadProgress');
+  const queue = useUploadQueue().data ?? [];
+
+  function describe(activity: SyncActivity, title: string, progressFraction?: number): SyncSummary {
+    const time = formatTime(min(queue.flatMap((item) => item.nextAttemptAt ?? [])) ?? '');
+    const message = t(`reason.${activity}`, { time });
+    return { activity, ...ACTIVITY_STYLES[activity], title, message, progressFraction };
+  }
+
+  if (upload) {
+    const { doneCount, totalCount } = upload;
+    const counts = { position: formatCount(doneCount + 1), total: formatCount(totalCount) };
+    // Half of the item in flight counts as done, so the bar is never empty.
+    return describe('uploading', t('status.uploading', counts), (doneCount + 0.5) / totalCount);
+  }
+  if (download) {
+    const { doneCount, totalCount } = download;
+    const counts = { done: formatCount(doneCount), total: formatCount(totalCount) };
+    return describe('downloading', t('status.downloading', counts), doneCount / totalCount);
+  }
+  const waiting = findMainWaitReason(conditions, queue);
+  if (waiting) {
+    const { reason, itemCount: count } = waiting;
+    if (reason === 'manual' || reason === 'retryAt') {
+      return describe(reason, t('status.failed', { count }));
+    }
+    return describe(
+      reason,
+      t(reason === 'offline' ? 'status.offline' : 'status.waiting', { count }),
+    );
+  }
+  const activity = conditions.account?.hasToken === false ? 'expired' : 'idle';
+  return describe(activity, t(`status.${activity}`));
+}

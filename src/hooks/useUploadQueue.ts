@@ -1,0 +1,63 @@
+import { useMutation, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
+
+import { readAccount } from '@/database/account';
+import { type QueuedRemeasurement, readQueuedRemeasurement } from '@/database/queuedRemeasurements';
+import {
+  adoptQueuedRegistrations,
+  type QueueItem,
+  readUploadQueue,
+  requeueFailedItems,
+} from '@/database/uploadQueue';
+import type { Account } from '@/domain/account';
+import { dropUnsentPhotos } from '@/services/dropUnsentPhotos';
+
+import { useDatabaseQuery } from './useDatabaseQuery';
+import { useDependencies } from './useDependencies';
+
+export function useUploadQueue(): UseQueryResult<QueueItem[]> {
+  return useDatabaseQuery({
+    key: ['uploadQueue'],
+    topics: ['registrations'],
+    read: readUploadQueue,
+  });
+}
+
+export function useQueuedRemeasurement(id: string): UseQueryResult<QueuedRemeasurement | null> {
+  return useDatabaseQuery({
+    key: ['queuedRemeasurement', id],
+    topics: ['registrations'],
+    read: (reader) => readQueuedRemeasurement(reader, id),
+  });
+}
+
+/** Uploads the whole queue now, whatever the retry times and the Wi-Fi setting. */
+export function useRetryUploads(): UseMutationResult<void, Error, void> {
+  const { database, sync } = useDependencies();
+  return useMutation({
+    async mutationFn() {
+      await database.write(['registrations'], requeueFailedItems);
+      await sync.uploadNow();
+    },
+  });
+}
+
+/** Gives the queued registrations made while signed out to the account, if `askUser` agrees. */
+export function useAdoptRegistrations(
+  askUser: (account: Account, registrationCount: number) => Promise<boolean>,
+): UseMutationResult<void, Error, void> {
+  const { database } = useDependencies();
+  return useMutation({
+    async mutationFn() {
+      const account = await readAccount(database);
+      const unownedItems = (await readUploadQueue(database)).filter((item) => !item.ownerId);
+      if (account && unownedItems.length > 0 && (await askUser(account, unownedItems.length))) {
+        await database.write(['registrations'], adoptQueuedRegistrations);
+      }
+    },
+  });
+}
+
+export function useDropUnsentPhotos(): UseMutationResult<void, Error, string> {
+  const dependencies = useDependencies();
+  return useMutation({ mutationFn: (id) => dropUnsentPhotos(dependencies, id) });
+}
