@@ -8,6 +8,7 @@ import { IconButton, useDialogs } from '@/components/base';
 import { createSurroundingTarget } from '@/components/map/camera';
 import { MapCanvas } from '@/components/map/MapCanvas';
 import type { MapPress, MapViewport } from '@/components/map/types';
+import { SyncChip } from '@/components/sync/SyncChip';
 import { canReceiveFixes } from '@/domain/locationFix';
 import type { Registration } from '@/domain/registration';
 import { useDependencies } from '@/hooks/useDependencies';
@@ -93,6 +94,7 @@ export function MapScreen(): ReactElement {
         <PlacePicker
           onShowBounds={(bounds) => camera.setTarget(createSurroundingTarget(bounds, 1))}
         />
+        <SyncChip />
         <MapNotice
           hasLoadFailed={isError}
           isLocationNoticeDismissed={isLocationNoticeDismissed}
