@@ -1,0 +1,130 @@
+import type { Ring } from '@common/types.ts';
+
+import { signIn } from '@/services/signIn';
+
+import {
+  buildAreaRegistration,
+  buildMeasurement,
+  buildPlantLocation,
+  buildSingleRegistration,
+  GREVILLEA,
+  PRUNUS,
+  seedRegistrations,
+} from '../../../test/builders';
+import { FAKE_ACCOUNTS, FAKE_SITES, startFakeServer } from '../../../test/fakes/server';
+import type { Phone } from '../../../test/support/browser/phone';
+import type { TestContext } from '../../../test/support/testContext';
+import type { Scene } from '../scene';
+
+const MS_PER_HOUR = 3_600_000;
+const PENTAGON: Ring = [
+  [36.8, -1.2994],
+  [36.8006, -1.2992],
+  [36.801, -1.2998],
+  [36.8007, -1.3003],
+  [36.8001, -1.3002],
+];
+const NORTH_RIDGE = {
+  projectId: FAKE_SITES.northRidge.projectId,
+  siteId: FAKE_SITES.northRidge.id,
+};
+
+function buildCreationTime(ageHours: number): { createdAt: string } {
+  return { createdAt: new Date(Date.now() - ageHours * MS_PER_HOUR).toISOString() };
+}
+
+function seedList({ database }: TestContext): Promise<void> {
+  const plantedSpecies = [PRUNUS, GREVILLEA].map(({ id }) => ({
+    speciesId: id,
+    speciesName: null,
+    treeCount: 600,
+  }));
+  const measurements = [buildMeasurement({ heightM: 1.24, diameterCm: 2.1 })];
+  const unlistedSpecies = {
+    speciesId: null,
+    speciesName: 'Red-barked tree from the nursery behind the primary school',
+  };
+  return seedRegistrations(database, [
+    buildAreaRegistration({
+      ...buildCreationTime(0),
+      ...NORTH_RIDGE,
+      status: 'pending',
+      polygon: PENTAGON,
+      plantedSpecies,
+      plantLocations: [buildPlantLocation(), buildPlantLocation()],
+    }),
+    buildSingleRegistration({
+      ...buildCreationTime(0.5),
+      plantLocations: [buildPlantLocation({ tag: 'A-114', measurements })],
+    }),
+    buildSingleRegistration({
+      ...buildCreationTime(24),
+      status: 'corrupt',
+      plantLocations: [buildPlantLocation({ speciesId: null })],
+    }),
+    buildAreaRegistration({
+      ...buildCreationTime(24.5),
+      ...NORTH_RIDGE,
+      status: 'uploaded',
+      platformId: 'RM-7K4Q2M',
+      plantDate: '2025-04-12',
+      plantLocations: [buildPlantLocation()],
+    }),
+    buildSingleRegistration({
+      ...buildCreationTime(96),
+      keepLocal: true,
+      plantLocations: [buildPlantLocation(unlistedSpecies)],
+    }),
+    buildAreaRegistration({ ...buildCreationTime(97), status: 'draft', plantedSpecies: [] }),
+  ]);
+}
+
+/** Opens the list, then presses the buttons in order. */
+function showList(...buttonNames: string[]): (phone: Phone) => Promise<void> {
+  return async ({ page, navigate }) => {
+    await navigate('Tabs', { screen: 'Registrations' });
+    for (const name of buttonNames) await page.getByRole('button', { name }).first().click();
+  };
+}
+
+function showSearch(text: string): (phone: Phone) => Promise<void> {
+  return async (phone) => {
+    await showList('Search registrations')(phone);
+    await phone.page.getByRole('searchbox').fill(text);
+    await phone.page.getByText('1,200 trees · 2 species').waitFor({ state: 'hidden' });
+  };
+}
+
+export const scenes: Scene[] = [
+  { name: 'empty', show: showList() },
+  {
+    name: 'loading',
+    show: async (phone) => {
+      await phone.blockDatabase();
+      await showList()(phone);
+    },
+  },
+  {
+    name: 'error',
+    seed: ({ database }) =>
+      database.write([], (transaction) => transaction.executeScript('DROP TABLE field_values')),
+    show: showList(),
+  },
+  { name: 'filled', seed: seedList, show: showList() },
+  {
+    name: 'offline',
+    startServer: startFakeServer,
+    seed: async (context) => {
+      await signIn(context, FAKE_ACCOUNTS.amina);
+      await seedList(context);
+      context.device.network.setConnectionType('none');
+    },
+    show: showList(),
+  },
+  { name: 'status-filter', seed: seedList, show: showList('Status') },
+  { name: 'due', seed: seedList, show: showList('Due for a visit') },
+  { name: 'search', seed: seedList, show: showSearch('a-114') },
+  { name: 'no-match', seed: seedList, show: showSearch('baobab') },
+  { name: 'actions', seed: seedList, show: showList('Actions for') },
+  { name: 'delete', seed: seedList, show: showList('Actions for', 'Delete') },
+];

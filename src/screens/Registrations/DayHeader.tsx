@@ -1,0 +1,35 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Text } from '@/components/base';
+import { countDaysBetween, toCalendarDate } from '@/domain/calendarDate';
+import { useDependencies } from '@/hooks/useDependencies';
+import { useFormatters } from '@/hooks/useFormatters';
+import { createStyles } from '@/styles';
+
+import type { DayItem } from './listItems';
+
+export function DayHeader({ day: { date, isDueDate } }: { day: DayItem }): ReactElement {
+  const { t } = useTranslation('list');
+  const styles = useStyles();
+  const { clock } = useDependencies().device;
+  const { formatDate } = useFormatters();
+
+  function getLabel(): string {
+    const ageDays = countDaysBetween(date, toCalendarDate(clock.getTimeMs()));
+    if (isDueDate)
+      return ageDays === 0 ? t('days.dueToday') : t('days.dueSince', { date: formatDate(date) });
+    if (ageDays === 0) return t('days.today');
+    return ageDays === 1 ? t('days.yesterday') : formatDate(date);
+  }
+
+  return (
+    <Text role="heading" variant="captionStrong" tone="muted" style={styles.header}>
+      {getLabel()}
+    </Text>
+  );
+}
+
+const useStyles = createStyles(({ spacing }) => ({
+  header: { paddingHorizontal: spacing.lg + spacing.xs, paddingVertical: spacing.sm },
+}));
