@@ -2,7 +2,6 @@ import { beforeEach, describe, expect, it, vi } from 'vitest';
 
 import { seedRegistrations, TREES_PER_REGISTRATION } from '../bench/seed.ts';
 import type { FeedPage } from '../src/schemas/changeFeed.ts';
-import { markSpeciesReferenced } from '../src/services/catalogue.ts';
 import {
   buildFieldValue,
   buildPlantedArea,
@@ -20,8 +19,6 @@ import {
 import { fetchFeedPage, postMeasurements, uploadTestRegistration } from './support/requests.ts';
 import { startTestServer } from './support/server.ts';
 
-vi.mock('../src/services/catalogue.ts', { spy: true });
-
 const server = await startTestServer();
 await insertTestSpecies(server.context);
 let member: TestMember;
@@ -38,15 +35,27 @@ function listIds(pages: FeedPage[]): string[] {
   return pages.flatMap((page) => page.items).map((item) => item.id);
 }
 
-/** Starts an upload and holds its transaction open after its last insert. */
-async function startUncommittedUpload(upload: object): Promise<{ commit: () => Promise<unknown> }> {
-  let resumeTransaction: (() => void) | undefined;
-  vi.mocked(markSpeciesReferenced).mockImplementationOnce(
-    () => new Promise((resolve) => (resumeTransaction = resolve)),
-  );
-  const receipt = uploadTestRegistration(member, upload);
-  const resume = await vi.waitUntil(() => resumeTransaction, { timeout: 30_000 });
-  return { commit: () => (resume(), receipt) };
+/** Starts a colleague's upload, which inserts its rows and then waits on its author's row lock. */
+async function startUncommittedUpload(upload: object): Promise<{ commit: () => Promise<void> }> {
+  const { pool } = server.context;
+  const colleague = await createMember(server, member.organization);
+  const blocker = await pool.connect();
+  await blocker.query('BEGIN');
+  await blocker.query('SELECT FROM users WHERE id = $1 FOR UPDATE', [colleague.userId]);
+  const receipt = uploadTestRegistration(colleague, upload);
+  await vi.waitUntil(async () => {
+    const { rowCount } = await pool.query(
+      "SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'",
+    );
+    return rowCount === 1;
+  }, 30_000);
+
+  async function commit(): Promise<void> {
+    await blocker.query('COMMIT');
+    blocker.release();
+    await receipt;
+  }
+  return { commit };
 }
 
 describe('GET /registrations', () => {

@@ -6,7 +6,7 @@ import { buildSingleTree } from './support/builders.ts';
 import { createTemporaryContext, type TemporaryContext } from './support/context.ts';
 import { terminateConnections } from './support/database.ts';
 import { runDuplicateUploads } from './support/duplicateUploads.ts';
-import { createMember, insertTestSpecies } from './support/fixtures.ts';
+import { createAccount, insertTestSpecies } from './support/fixtures.ts';
 import { runScript, startServerProcess } from './support/processes.ts';
 
 let temporary: TemporaryContext;
@@ -47,7 +47,7 @@ describe('shutdown', () => {
   it('finishes a request that is in progress at SIGTERM', async () => {
     const { baseUrl, stop } = await startServerProcess(temporary.environment);
     await insertTestSpecies(temporary.context);
-    const { token } = await createMember({ ...temporary, baseUrl });
+    const { token } = await createAccount(temporary.context);
     const request = createRequest(`${baseUrl}/registrations`, {
       method: 'POST',
       headers: {

@@ -129,6 +129,14 @@ describe('POST /registrations', () => {
     expect((await selectSummary(upload.id)).tree_count).toBe(20_000_000_000);
   });
 
+  it("adds its species to the phones' catalogue feed", async () => {
+    await uploadTestRegistration(member, buildSingleTree());
+
+    const { body } = await server.request.get('/species');
+
+    expect(body.items).toMatchObject([{ id: PRUNUS_ID }]);
+  });
+
   it('draws another platform ID when the first is taken', async () => {
     const first = await uploadTestRegistration(member, buildSingleTree());
     vi.mocked(generatePlatformId).mockReturnValueOnce(first.platformId);

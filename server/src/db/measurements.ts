@@ -36,39 +36,45 @@ export async function selectMeasurements(
   return rows;
 }
 
-/** Inserts the measurements whose IDs are free, with their photos, and returns those IDs. */
-export async function insertMeasurements(
-  transaction: Transaction,
-  measurements: (TreeMeasurement & { isInitial: boolean })[],
-): Promise<Set<string>> {
-  // Inserting in ID order keeps two transactions with overlapping IDs from deadlocking.
-  const { rows } = await transaction.query<{ id: string }>({
-    name: 'insertMeasurements',
-    text: `
-      WITH item AS (
-        SELECT * FROM json_to_recordset($1) AS item (
-          id uuid, "plantLocationId" uuid, "isInitial" boolean, "takenAt" timestamptz,
-          "visitDate" date, alive boolean, "heightM" numeric, "diameterCm" numeric,
-          "deathCause" text, "photoKeys" uuid[]
-        )
-      ), inserted AS (
-        INSERT INTO measurements (
-          id, plant_location_id, is_initial, taken_at, visit_date, alive,
-          height_m, diameter_cm, death_cause
-        )
-        SELECT id, "plantLocationId", "isInitial", "takenAt", "visitDate", alive,
-          "heightM", "diameterCm", "deathCause"
-        FROM item ORDER BY id
-        ON CONFLICT (id) DO NOTHING
-        RETURNING id
-      ), photo_rows AS (
-        INSERT INTO measurement_photos (measurement_id, photo_id, position)
-        SELECT id, photo.* FROM inserted JOIN item USING (id),
-          unnest("photoKeys") WITH ORDINALITY AS photo
+/**
+ * The common table expressions that insert a JSON array of measurements and their photos.
+ * Inserting in ID order keeps two transactions with overlapping IDs from deadlocking.
+ */
+export function createMeasurementInsertSql(jsonExpression: string, conflictClause = ''): string {
+  return `
+    measurement_item AS (
+      SELECT * FROM json_to_recordset(${jsonExpression}) AS item (
+        id uuid, "plantLocationId" uuid, "isInitial" boolean, "takenAt" timestamptz,
+        "visitDate" date, alive boolean, "heightM" numeric, "diameterCm" numeric,
+        "deathCause" text, "photoKeys" uuid[]
       )
-      SELECT id FROM inserted`,
-    values: [JSON.stringify(measurements)],
-  });
+    ), measurement_rows AS (
+      INSERT INTO measurements (
+        id, plant_location_id, is_initial, taken_at, visit_date, alive,
+        height_m, diameter_cm, death_cause
+      )
+      SELECT id, "plantLocationId", "isInitial", "takenAt", "visitDate", alive,
+        "heightM", "diameterCm", "deathCause"
+      FROM measurement_item ORDER BY id
+      ${conflictClause}
+      RETURNING id
+    ), photo_rows AS (
+      INSERT INTO measurement_photos (measurement_id, photo_id, position)
+      SELECT id, photo.* FROM measurement_rows JOIN measurement_item USING (id),
+        unnest("photoKeys") WITH ORDINALITY AS photo
+    )`;
+}
+
+/** Inserts the remeasurements whose IDs are free, and returns those IDs. */
+export async function insertRemeasurements(
+  transaction: Transaction,
+  measurements: TreeMeasurement[],
+): Promise<Set<string>> {
+  const { rows } = await transaction.query<{ id: string }>(
+    `WITH ${createMeasurementInsertSql('$1', 'ON CONFLICT (id) DO NOTHING')}
+     SELECT id FROM measurement_rows`,
+    [JSON.stringify(measurements.map((measurement) => ({ ...measurement, isInitial: false })))],
+  );
   return new Set(rows.map((row) => row.id));
 }
 

@@ -8,10 +8,20 @@ export interface StoredRegistration {
   contentHash: Buffer;
 }
 
-export interface KnownReferences {
+export interface UploadReferences {
+  projectId: string | null;
+  siteId: string | null;
+  speciesIds: string[];
+  photoKeys: string[];
+}
+
+export interface UploadInspection {
+  isIdTaken: boolean;
   hasProject: boolean;
   hasSite: boolean;
-  speciesIds: string[];
+  knownSpeciesIds: string[];
+  hasSpeciesOutsideFeed: boolean;
+  knownPhotoKeys: string[];
 }
 
 const SELECT_REGISTRATIONS = `
@@ -44,22 +54,25 @@ export async function findRegistrationByPlatformId(
 /** Tells in one round trip whether an upload's ID is taken and which of its references exist. */
 export async function inspectUpload(
   database: Queryable,
-  upload: {
-    id: string;
-    organizationId: string;
-    projectId: string | null;
-    siteId: string | null;
-    speciesIds: string[];
-  },
-): Promise<KnownReferences & { isIdTaken: boolean }> {
+  { id, organizationId }: StoredRegistration,
+  { projectId, siteId, speciesIds, photoKeys }: UploadReferences,
+): Promise<UploadInspection> {
+  // With a plain array parameter, PostgreSQL would plan the statement again for every length.
   const { rows } = await database.query({
     name: 'inspectUpload',
     text: `
+      WITH known_species AS (
+        SELECT id, feed_position FROM species WHERE id = ANY ((SELECT $5::text[])::text[])
+      )
       SELECT EXISTS (SELECT FROM registrations WHERE id = $1) AS "isIdTaken",
         EXISTS (SELECT FROM projects WHERE id = $3 AND organization_id = $2) AS "hasProject",
         EXISTS (SELECT FROM sites WHERE id = $4 AND project_id = $3) AS "hasSite",
-        ARRAY (SELECT id FROM species WHERE id = ANY ($5)) AS "speciesIds"`,
-    values: [upload.id, upload.organizationId, upload.projectId, upload.siteId, upload.speciesIds],
+        ARRAY (SELECT id FROM known_species) AS "knownSpeciesIds",
+        EXISTS (SELECT FROM known_species WHERE feed_position IS NULL) AS "hasSpeciesOutsideFeed",
+        ARRAY (
+          SELECT id FROM photos WHERE id = ANY ((SELECT $6::uuid[])::uuid[]) AND organization_id = $2
+        ) AS "knownPhotoKeys"`,
+    values: [id, organizationId, projectId, siteId, speciesIds, photoKeys],
   });
   return rows[0];
 }

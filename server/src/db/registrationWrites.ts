@@ -1,7 +1,8 @@
 import type { SurvivalCounts } from '../../../common/survival.ts';
 import type { Position } from '../../../common/types.ts';
 import type { FeedPlantLocation, FeedRegistration } from '../schemas/changeFeed.ts';
-import type { Transaction } from './pool.ts';
+import { createMeasurementInsertSql } from './measurements.ts';
+import type { Queryable, Transaction } from './pool.ts';
 import type { StoredRegistration } from './registrationLookup.ts';
 
 /** A validated upload, without the values that the server assigns. */
@@ -56,26 +57,39 @@ const INSERT_REGISTRATION = `
         "fieldId" uuid, key text, label text, type text, value text, "isPrivate" boolean
       )
     ) WITH ORDINALITY AS item
-  )
+  ), ${createMeasurementInsertSql('(SELECT $24::json FROM registration)')}
   SELECT FROM registration`;
 
 /**
- * Inserts everything except the measurements. Returns false, having inserted nothing, when the ID
- * or the platform ID is taken; it first waits for a simultaneous insert of the same ID to end.
+ * Inserts the registration and its child rows in one atomic statement. Returns false, having
+ * inserted nothing, when the ID or the platform ID is taken; it first waits for a simultaneous
+ * insert of the same ID to end.
  */
 export async function insertRegistration(
-  transaction: Transaction,
+  database: Queryable,
   identity: StoredRegistration,
   content: RegistrationContent,
   summary: RegistrationSummary,
 ): Promise<boolean> {
-  const trees = content.plantLocations.map(({ point: [longitude, latitude], ...tree }) => ({
-    ...tree,
-    longitude,
-    latitude,
-    measurements: undefined,
-  }));
-  const { rowCount } = await transaction.query({
+  const trees = content.plantLocations.map(
+    ({ id, point: [longitude, latitude], accuracyM, speciesId, speciesName, tag }) => ({
+      id,
+      longitude,
+      latitude,
+      accuracyM,
+      speciesId,
+      speciesName,
+      tag,
+    }),
+  );
+  const measurements = content.plantLocations.flatMap((tree) =>
+    tree.measurements.map((measurement, index) => ({
+      plantLocationId: tree.id,
+      isInitial: index === 0,
+      ...measurement,
+    })),
+  );
+  const { rowCount } = await database.query({
     name: 'insertRegistration',
     text: INSERT_REGISTRATION,
     values: [
@@ -101,6 +115,7 @@ export async function insertRegistration(
       JSON.stringify(summary.speciesCounts),
       JSON.stringify(trees),
       JSON.stringify(content.fieldValues),
+      JSON.stringify(measurements),
     ],
   });
   return rowCount === 1;

@@ -1,45 +1,42 @@
-import { lockPhotos } from '../db/photos.ts';
-import type { Transaction } from '../db/pool.ts';
-import type { KnownReferences } from '../db/registrationLookup.ts';
+import type { UploadInspection, UploadReferences } from '../db/registrationLookup.ts';
 import type { RegistrationContent } from '../db/registrationWrites.ts';
 import { ApiError } from '../errors.ts';
 import { assertPhotosExist } from './measurementRules.ts';
 
-export function listSpeciesIds(content: RegistrationContent): string[] {
-  const references = [...content.plantedSpecies, ...content.plantLocations];
-  return [...new Set(references.flatMap(({ speciesId }) => speciesId ?? []))];
+export function listReferences(content: RegistrationContent): UploadReferences {
+  const { projectId, siteId, plantedSpecies, plantLocations } = content;
+  const speciesIds = [...plantedSpecies, ...plantLocations].flatMap((item) => item.speciesId ?? []);
+  const measurements = plantLocations.flatMap((tree) => tree.measurements);
+  return {
+    projectId,
+    siteId,
+    speciesIds: [...new Set(speciesIds)],
+    photoKeys: measurements.flatMap((measurement) => measurement.photoKeys),
+  };
 }
 
-/** Another organization's project or site gives the same error as one that does not exist. */
-export function assertReferencesExist(content: RegistrationContent, known: KnownReferences): void {
-  if (content.projectId && !known.hasProject) {
+/** What belongs to another organization gives the same error as what does not exist. */
+export function assertReferencesExist(
+  content: RegistrationContent,
+  inspection: UploadInspection,
+): void {
+  if (content.projectId && !inspection.hasProject) {
     const message = `The organization has no project ${content.projectId}.`;
     throw new ApiError('project_not_found', message, 'projectId');
   }
-  if (content.siteId && !known.hasSite) {
+  if (content.siteId && !inspection.hasSite) {
     const message = `The project ${content.projectId} has no site ${content.siteId}.`;
     throw new ApiError('site_not_found', message, 'siteId');
   }
   for (const property of ['plantedSpecies', 'plantLocations'] as const) {
     content[property].forEach(({ speciesId }, index) => {
-      if (speciesId === null || known.speciesIds.includes(speciesId)) return;
+      if (speciesId === null || inspection.knownSpeciesIds.includes(speciesId)) return;
       const message = `The catalogue has no species "${speciesId}".`;
       throw new ApiError('species_not_found', message, `${property}.${index}.speciesId`);
     });
   }
-}
-
-/** Locks the registration's photos, and throws `photo_not_found` when one is missing. */
-export async function lockReferencedPhotos(
-  transaction: Transaction,
-  organizationId: string,
-  { plantLocations }: RegistrationContent,
-): Promise<void> {
-  const photoKeys = plantLocations
-    .flatMap((tree) => tree.measurements)
-    .flatMap((measurement) => measurement.photoKeys);
-  const knownPhotoKeys = await lockPhotos(transaction, organizationId, photoKeys);
-  plantLocations.forEach((tree, treeIndex) =>
+  const knownPhotoKeys = new Set(inspection.knownPhotoKeys);
+  content.plantLocations.forEach((tree, treeIndex) =>
     tree.measurements.forEach((measurement, index) => {
       const fieldPrefix = `plantLocations.${treeIndex}.measurements.${index}.`;
       assertPhotosExist(measurement, knownPhotoKeys, fieldPrefix);

@@ -1,7 +1,6 @@
 import type { ServerContext } from '../context.ts';
 import { getViolatedConstraint } from '../db/failures.ts';
-import { insertMeasurements } from '../db/measurements.ts';
-import { runTransaction, type Transaction } from '../db/pool.ts';
+import { runTransaction } from '../db/pool.ts';
 import {
   findRegistration,
   inspectUpload,
@@ -13,36 +12,24 @@ import { ApiError } from '../errors.ts';
 import type { RegistrationReceipt, RegistrationUpload } from '../schemas/registrations.ts';
 import { markSpeciesReferenced } from './catalogue.ts';
 import { computeSha256 } from './hashing.ts';
-import { assertSameUpload, createIdConflictError } from './idempotency.ts';
+import { assertSameUpload } from './idempotency.ts';
 import { generatePlatformId } from './platformIds.ts';
-import {
-  assertReferencesExist,
-  listSpeciesIds,
-  lockReferencedPhotos,
-} from './registrationReferences.ts';
+import { assertReferencesExist, listReferences } from './registrationReferences.ts';
 import { normalizeRegistration } from './registrationRules.ts';
 import { summarizeRegistration } from './registrationSummary.ts';
 
-function rethrowTreeIdConflict(error: unknown): never {
-  if (getViolatedConstraint(error) !== 'plant_locations_pkey') throw error;
-  const message = 'An ID in plantLocations belongs to another registration.';
-  throw new ApiError('id_conflict', message, 'plantLocations');
-}
-
-async function insertTreeMeasurements(
-  transaction: Transaction,
-  { plantLocations }: RegistrationContent,
-): Promise<void> {
-  const measurements = plantLocations.flatMap((tree) =>
-    tree.measurements.map((measurement, index) => ({
-      ...measurement,
-      plantLocationId: tree.id,
-      isInitial: index === 0,
-    })),
-  );
-  const insertedIds = await insertMeasurements(transaction, measurements);
-  const conflicting = measurements.find(({ id }) => !insertedIds.has(id));
-  if (conflicting) throw createIdConflictError(conflicting.id, 'plantLocations');
+function rethrowViolation(error: unknown): never {
+  const constraint = getViolatedConstraint(error);
+  if (constraint === 'plant_locations_pkey' || constraint === 'measurements_pkey') {
+    const message = 'An ID in plantLocations belongs to another registration.';
+    throw new ApiError('id_conflict', message, 'plantLocations');
+  }
+  // The photo cleanup ran between the inspection and the insert.
+  if (constraint === 'measurement_photos_photo_id_fkey') {
+    const message = 'A photo in plantLocations was deleted. Upload the photos again.';
+    throw new ApiError('photo_not_found', message, 'plantLocations');
+  }
+  throw error;
 }
 
 /** Returns false, having stored nothing, when the ID or the platform ID is taken. */
@@ -51,21 +38,18 @@ async function storeRegistration(
   identity: StoredRegistration,
   content: RegistrationContent,
 ): Promise<boolean> {
-  const { id, organizationId } = identity;
-  const { projectId, siteId } = content;
-  const speciesIds = listSpeciesIds(content);
-  const known = await inspectUpload(pool, { id, organizationId, projectId, siteId, speciesIds });
-  if (known.isIdTaken) return false;
-  assertReferencesExist(content, known);
+  const references = listReferences(content);
+  const inspection = await inspectUpload(pool, identity, references);
+  if (inspection.isIdTaken) return false;
+  assertReferencesExist(content, inspection);
 
+  if (inspection.hasSpeciesOutsideFeed) {
+    await runTransaction(pool, (transaction) =>
+      markSpeciesReferenced(transaction, references.speciesIds),
+    );
+  }
   const summary = summarizeRegistration(content);
-  return runTransaction(pool, async (transaction) => {
-    await lockReferencedPhotos(transaction, organizationId, content);
-    if (!(await insertRegistration(transaction, identity, content, summary))) return false;
-    await insertTreeMeasurements(transaction, content);
-    await markSpeciesReferenced(transaction, speciesIds);
-    return true;
-  }).catch(rethrowTreeIdConflict);
+  return insertRegistration(pool, identity, content, summary).catch(rethrowViolation);
 }
 
 /** Stores the registration once. A repeat, even a simultaneous one, gets the same receipt. */

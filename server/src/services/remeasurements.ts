@@ -3,7 +3,7 @@ import { isDeepStrictEqual } from 'node:util';
 import type { ServerContext } from '../context.ts';
 import { recordChanges } from '../db/changeFeed.ts';
 import {
-  insertMeasurements,
+  insertRemeasurements,
   lockTreeOwners,
   selectMeasurements,
   type TreeMeasurement,
@@ -92,8 +92,8 @@ function acceptMeasurement(state: BatchState, measurement: TreeMeasurement): Add
 
 /** Returns the IDs that a simultaneous request took for a tree of another registration. */
 async function storeAdditions(transaction: Transaction, additions: Addition[]): Promise<string[]> {
-  const rows = additions.map(({ measurement }) => ({ ...measurement, isInitial: false }));
-  const insertedIds = await insertMeasurements(transaction, rows);
+  const rows = additions.map((addition) => addition.measurement);
+  const insertedIds = await insertRemeasurements(transaction, rows);
   const addedByteCounts = new Map<string, number>();
   for (const { measurement, registrationId } of additions) {
     const byteCount = addedByteCounts.get(registrationId) ?? 0;

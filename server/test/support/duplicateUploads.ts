@@ -4,7 +4,7 @@ import { setTimeout } from 'node:timers/promises';
 import type { RegistrationReceipt } from '../../src/schemas/registrations.ts';
 import { buildPlantedArea, buildRemeasurement, buildTrees } from './builders.ts';
 import type { TemporaryContext } from './context.ts';
-import { countRows, createMember, insertTestSpecies } from './fixtures.ts';
+import { countRows, createAccount, insertTestSpecies } from './fixtures.ts';
 import { startServerProcess } from './processes.ts';
 
 const TREES_PER_UPLOAD = 5;
@@ -35,7 +35,7 @@ export async function runDuplicateUploads(
     startServerProcess(environment),
   ]);
   await insertTestSpecies(context);
-  const { token } = await createMember({ context, baseUrl: survivor.baseUrl });
+  const { token } = await createAccount(context);
   const headers = { Authorization: `Bearer ${token}`, 'Content-Type': 'application/json' };
   const acknowledgedIds = new Set<string>();
   const progress = new EventEmitter();

@@ -10,20 +10,23 @@ import { startSession } from '../../src/services/sessions.ts';
 import { createUser } from '../../src/services/users.ts';
 import { GREVILLEA_ID, PRUNUS_ID, SQUARE } from './builders.ts';
 
-export interface TestMember extends Member {
+export interface TestAccount extends Member {
   organization: Organization;
   email: string;
   password: string;
   token: string;
+}
+
+export interface TestMember extends TestAccount {
   /** A client that sends the member's token. */
   request: ReturnType<typeof supertest.agent>;
 }
 
 /** Creates a signed-in user, in a new organization unless one is given. */
-export async function createMember(
-  { context, baseUrl }: { context: ServerContext; baseUrl: string },
+export async function createAccount(
+  context: ServerContext,
   existingOrganization?: Organization,
-): Promise<TestMember> {
+): Promise<TestAccount> {
   const organization =
     existingOrganization ?? (await createOrganization(context, randomUUID(), 'Green Belt'));
   const email = `${randomUUID()}@example.org`;
@@ -31,8 +34,15 @@ export async function createMember(
   const organizationSlug = organization.slug;
   const userId = await createUser(context, { email, organizationSlug, password });
   const token = await startSession(context, userId);
-  const request = supertest.agent(baseUrl).auth(token, { type: 'bearer' });
-  return { userId, organizationId: organization.id, organization, email, password, token, request };
+  return { userId, organizationId: organization.id, organization, email, password, token };
+}
+
+export async function createMember(
+  { context, baseUrl }: { context: ServerContext; baseUrl: string },
+  existingOrganization?: Organization,
+): Promise<TestMember> {
+  const account = await createAccount(context, existingOrganization);
+  return { ...account, request: supertest.agent(baseUrl).auth(account.token, { type: 'bearer' }) };
 }
 
 export async function insertTestSpecies({ pool }: ServerContext): Promise<void> {

@@ -21,7 +21,8 @@ function spawnScript(
   args: string[],
   environment: NodeJS.ProcessEnv,
 ): ChildProcessWithoutNullStreams {
-  return spawn(process.execPath, ['--import', 'tsx', ...args], {
+  const loaderArgs = args[0]?.endsWith('.ts') ? ['--import', 'tsx'] : [];
+  return spawn(process.execPath, [...loaderArgs, ...args], {
     cwd: SERVER_DIRECTORY,
     env: { ...process.env, ...environment },
   });
@@ -43,9 +44,12 @@ export async function runScript(
   return { exitCode: child.exitCode, stdout, stderr };
 }
 
-/** Starts src/main.ts on a free port and waits until it listens. */
-export async function startServerProcess(environment: NodeJS.ProcessEnv): Promise<ServerProcess> {
-  const child = spawnScript(['src/main.ts'], {
+/** Starts the server on a free port and waits until it listens. */
+export async function startServerProcess(
+  environment: NodeJS.ProcessEnv,
+  entryPoint = 'src/main.ts',
+): Promise<ServerProcess> {
+  const child = spawnScript([entryPoint], {
     ...environment,
     HOST: '127.0.0.1',
     PORT: '0',
@@ -67,5 +71,5 @@ export async function startServerProcess(environment: NodeJS.ProcessEnv): Promis
     setImmediate(() => child.stdout.resume());
     return { baseUrl: `http://127.0.0.1:${port}`, stop };
   }
-  throw new Error('src/main.ts exited before it listened.');
+  throw new Error(`${entryPoint} exited before it listened.`);
 }
