@@ -15,9 +15,13 @@
 }
 
 .figures {
-  display: grid;
-  grid-template-columns: repeat(auto-fit, minmax(8rem, 1fr));
-  gap: 16px 24px;
+  display: flex;
+  flex-wrap: wrap;
+  gap: 16px;
+}
+
+.figures > div {
+  flex: auto;
 }
 
 .figures dt {
@@ -88,6 +92,8 @@ select {
 }
 
 .actions select {
+  appearance: none;
+  background: var(--card) url('chevron.svg') right 12px center / 16px no-repeat;
   font-size: 1rem;
   font-weight: 400;
 }

@@ -69,7 +69,7 @@ a {
 
 .hero {
   padding-bottom: 80px;
-  background: var(--hero) url('hills.svg') right bottom / auto 180px no-repeat;
+  background: var(--hero) url('hills.svg') right bottom / auto clamp(96px, 15vw, 180px) no-repeat;
   color: var(--on-hero);
 }
 

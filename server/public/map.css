@@ -83,7 +83,7 @@
   width: 48px;
   height: 48px;
   margin-bottom: 8px;
-  border: 0;
+  border: 1px solid var(--border);
   border-radius: 50%;
   background: var(--card);
   box-shadow: var(--shadow);
@@ -95,6 +95,7 @@
   border-color: var(--muted);
   background: none;
   color: var(--muted);
+  font-size: 0.75rem;
   text-shadow: none;
 }
 
@@ -117,6 +118,8 @@
   color: var(--heading);
   font-size: 0.8125rem;
   font-weight: 600;
+  paint-order: stroke;
+  -webkit-text-stroke: 4px var(--map);
 }
 
 .map .leaflet-tooltip::before {

@@ -4,7 +4,8 @@ const element = document.querySelector('.map');
 const statusElement = document.querySelector('.map-status');
 const { overviewUrl, shapesUrl } = element.dataset;
 
-const MAX_LABELLED_SITE_COUNT = 8;
+const MIN_LABELLED_WIDTH = 60;
+const MIN_WIDTH_PER_CHARACTER = 4;
 const CLUSTER_SIZE = 44;
 
 let bounds;
@@ -60,6 +61,24 @@ function drawShapes(visibleShapes) {
   for (const shape of visibleShapes) plantingLayer.addLayer(createLayer(shape));
 }
 
+/** The name shows while the boundary is wide enough for it, and otherwise on hover. */
+function addBoundaryLabel(layer, name) {
+  const box = layer.getBounds();
+  const content = createTextElement('span', name);
+  const anchor = [box.getNorth(), box.getCenter().lng];
+  const label = L.tooltip(anchor, { content, permanent: true, direction: 'top', offset: [0, 8] });
+
+  function updateLabel() {
+    const width = map.project(box.getNorthEast()).x - map.project(box.getNorthWest()).x;
+    const minWidth = Math.max(MIN_LABELLED_WIDTH, name.length * MIN_WIDTH_PER_CHARACTER);
+    if (width >= minWidth) label.addTo(map);
+    else label.remove();
+  }
+  layer.on({ mouseover: () => label.addTo(map), mouseout: updateLabel });
+  map.on('zoomend', updateLabel);
+  updateLabel();
+}
+
 function drawBoundaries(boundaries) {
   for (const { name, boundary } of boundaries) {
     const layer = L.geoJSON(boundary, {
@@ -67,16 +86,7 @@ function drawBoundaries(boundaries) {
       className: 'shape-boundary',
       coordsToLatLng: convertToLatLng,
     }).addTo(map);
-    if (name === null) continue;
-    const label = createTextElement('span', name);
-    if (boundaries.length > MAX_LABELLED_SITE_COUNT) {
-      layer.bindTooltip(label, { sticky: true, direction: 'top' });
-    } else {
-      const box = layer.getBounds();
-      L.tooltip({ permanent: true, direction: 'top', offset: [0, 8], content: label })
-        .setLatLng([box.getNorth(), box.getCenter().lng])
-        .addTo(map);
-    }
+    if (name !== null) addBoundaryLabel(layer, name);
   }
 }
 

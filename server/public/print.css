@@ -65,10 +65,6 @@ tr {
   grid-template-columns: repeat(auto-fit, minmax(300px, 1fr));
 }
 
-.figures {
-  grid-template-columns: repeat(auto-fit, minmax(7rem, 1fr));
-}
-
 .photos {
   grid-template-columns: repeat(6, 1fr);
 }

@@ -66,10 +66,11 @@ function groupByUnit(byMonth: KeyedTotals[], unit: (typeof TIME_UNITS)[number]):
   return buckets;
 }
 
-/** The next multiple of a round step, such that its half is a whole number too. */
+/** Twice a round whole number, so that the middle grid line has a round label too. */
 function roundUpAxis(maxValue: number): number {
-  const step = 2 * 10 ** Math.max(0, Math.floor(Math.log10(maxValue / 2)));
-  return Math.ceil(maxValue / step) * step;
+  const half = Math.ceil(maxValue / 2);
+  const step = Math.ceil(10 ** Math.floor(Math.log10(half)) / 2);
+  return 2 * Math.ceil(half / step) * step;
 }
 
 /** `byMonth` must be sorted. Gaps between plantings stay visible. */

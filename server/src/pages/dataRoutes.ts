@@ -2,11 +2,10 @@ import { Router, type Request } from 'express';
 
 import type { ServerContext } from '../context.ts';
 import { sendDownload } from '../http/sendDownload.ts';
-import { calculateRegistrationBounds } from '../reports/contributions.ts';
 import type { ReportScope } from '../reports/types.ts';
 import { parseInput } from '../schemas/parseInput.ts';
 import { CSV_TABLE_NAMES, periodQuerySchema, viewportQuerySchema } from '../schemas/reports.ts';
-import { readMapOverview, readMapViewport } from '../services/publicMap.ts';
+import { readMapOverview, readMapViewport, readRegistrationMap } from '../services/publicMap.ts';
 import {
   getPublicOrganization,
   getPublicProject,
@@ -81,8 +80,8 @@ export function createDataRouter(context: ServerContext): Router {
   );
   router.get('/r/:id/map.json', async ({ params }, response) => {
     const { registration } = await getPublicRegistration(context, params.id);
-    const bounds = calculateRegistrationBounds(registration);
-    response.json({ bounds, boundaries: [], shapes: createRegistrationShapes(registration) });
+    const overview = await readRegistrationMap(context, registration);
+    response.json({ ...overview, shapes: createRegistrationShapes(registration) });
   });
 
   return router;

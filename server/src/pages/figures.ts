@@ -1,10 +1,13 @@
 import { estimateGrowth } from '../../../common/growth.ts';
 import { estimateSurvival, type Survival } from '../../../common/survival.ts';
+import { findLatestMeasurement } from '../../../common/treeState.ts';
 import { addTotals } from '../reports/totals.ts';
-import type { KeyedTotals, Totals } from '../reports/types.ts';
+import type { KeyedTotals, ReportTree, Totals } from '../reports/types.ts';
 import {
   formatArea,
   formatCount,
+  formatDate,
+  formatDeath,
   formatDiameter,
   formatHeight,
   formatPercent,
@@ -81,6 +84,23 @@ export function createFigures(totals: Totals, speciesCount: number): Figure[] {
     ...(areaM2 > 0 ? [area] : []),
     { label: 'Species', value: formatCount(speciesCount), notes: [] },
     createSurvivalFigure(totals),
+    createGrowthFigure(totals),
+  ];
+}
+
+/** The figures of a single tree, for which a count and a rate say nothing. */
+export function createTreeFigures(tree: ReportTree, totals: Totals): Figure[] {
+  const { alive, deathCause, heightM, diameterCm, visitDate } = findLatestMeasurement(tree)!;
+  const state = {
+    label: 'Latest visit',
+    value: alive ? 'Alive' : formatDeath(deathCause),
+    notes: [formatDate(visitDate)],
+  };
+  if (heightM === null || diameterCm === null) return [state];
+  return [
+    state,
+    { label: 'Height', value: formatHeight(heightM), notes: [] },
+    { label: 'Diameter', value: formatDiameter(diameterCm), notes: [] },
     createGrowthFigure(totals),
   ];
 }

@@ -1,10 +1,20 @@
 import { SQUARE_METERS_PER_HECTARE } from '../../../common/geometry.ts';
 import { DIAMETER_DECIMALS, HEIGHT_DECIMALS, roundHalfUp } from '../../../common/rounding.ts';
-import type { CalendarDate, Position } from '../../../common/types.ts';
+import type { CalendarDate, DeathCause, Position } from '../../../common/types.ts';
 import type { Month, Period } from '../reports/types.ts';
 
 const LOCALE = 'en-GB';
 const MIN_HECTARE_AREA_M2 = 1000;
+
+const DEATH_LABELS: Record<DeathCause, string> = {
+  drought: 'Died of drought',
+  fire: 'Died in a fire',
+  flood: 'Died in a flood',
+  grazing: 'Died from grazing',
+  disease: 'Died of disease',
+  not_found: 'Not found',
+  other: 'Dead',
+};
 
 function createNumberFormatter(maxDecimals: number, minDecimals = 0): (value: number) => string {
   const format = new Intl.NumberFormat(LOCALE, {
@@ -59,6 +69,10 @@ export function formatArea(areaM2: number): string {
   return areaM2 > 0 && areaM2 < MIN_HECTARE_AREA_M2
     ? `${formatCount(areaM2)} m²`
     : `${formatHundredths(areaM2 / SQUARE_METERS_PER_HECTARE)} ha`;
+}
+
+export function formatDeath(cause: DeathCause | null): string {
+  return DEATH_LABELS[cause ?? 'other'];
 }
 
 export function formatPosition([longitude, latitude]: Position): string {

@@ -8,21 +8,20 @@ import { createGrowthChart, createPlantingChart } from './charts.ts';
 import { createFigures, createTableRows, summarizeTotals } from './figures.ts';
 import {
   formatArea,
+  formatCount,
   formatDate,
   formatMonth,
   formatPercent,
   formatPeriod,
   formatTreeCount,
 } from './format.ts';
-import type { PageView } from './renderPage.ts';
+import type { PageLink, PageView } from './renderPage.ts';
 import { createOutlinePoints } from './shapes.ts';
 
 const MAX_SPECIES_ROW_COUNT = 15;
 const MAX_SITE_ROW_COUNT = 100;
 
-export const HOME_LINK = { href: '/', name: 'All organizations' };
-
-export function createOrganizationLink({ slug, name }: Organization): typeof HOME_LINK {
+export function createOrganizationLink({ slug, name }: Organization): PageLink {
   return { href: `/o/${slug}`, name };
 }
 
@@ -48,7 +47,7 @@ function createTotalsTile(href: string, { name, totals }: WithTotals<NamedRow>):
     notes: [
       summarizeTotals(totals),
       ...(survival
-        ? [`${formatPercent(survival.rate)} survival, n = ${survival.remeasuredCount}`]
+        ? [`${formatPercent(survival.rate)} survival, n = ${formatCount(survival.remeasuredCount)}`]
         : []),
     ],
   };
@@ -88,7 +87,7 @@ export function createOverviewView(
   return {
     template: 'overview',
     heading: 'Restoration progress',
-    lead: 'Every tree here was registered in the field. Follow what was planted, where, and how much of it is alive.',
+    lead: 'Follow what was planted, where it stands and how much of it is alive.',
     breadcrumbs: [],
     ...describeProgress(progress),
     tiles: organizations.map((row) => createTotalsTile(createOrganizationLink(row).href, row)),
@@ -103,7 +102,7 @@ export function createOrganizationView(
     template: 'organization',
     heading: organization.name,
     lead: 'What this organization has planted, and how it is growing.',
-    breadcrumbs: [HOME_LINK],
+    breadcrumbs: [{ href: '/', name: 'All organizations' }],
     ...describeProgress(data.progress),
     ...describeActivity(createOrganizationLink(organization).href, data.activity, {}),
     tiles: data.projects.map((project) => createTotalsTile(`/p/${project.id}`, project)),
@@ -122,7 +121,7 @@ export function createProjectView(
     template: 'project',
     heading: project.name,
     lead: `${formatPeriod(period)}. Progress report of ${formatDate(today)}.`,
-    breadcrumbs: [HOME_LINK, createOrganizationLink(project.organization)],
+    breadcrumbs: [createOrganizationLink(project.organization)],
     ...describeProgress(data.progress),
     ...describeActivity(`/p/${project.id}`, data.activity, period),
     period,

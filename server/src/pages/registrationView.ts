@@ -1,6 +1,5 @@
 import { getBoundsCenter } from '../../../common/geometry.ts';
 import { findLatestRemeasurement } from '../../../common/treeState.ts';
-import type { DeathCause } from '../../../common/types.ts';
 import type { Organization } from '../db/organizations.ts';
 import {
   calculateRegistrationBounds,
@@ -12,28 +11,19 @@ import {
 import { addTotals } from '../reports/totals.ts';
 import type { ReportRegistration, ReportTree } from '../reports/types.ts';
 import { createGrowthChart } from './charts.ts';
-import { createFigures, createTableRows } from './figures.ts';
+import { createFigures, createTableRows, createTreeFigures } from './figures.ts';
 import {
   formatDate,
+  formatDeath,
   formatDiameter,
   formatHeight,
   formatPosition,
   formatTreeCount,
 } from './format.ts';
-import { createOrganizationLink, describePhoto, HOME_LINK } from './progressViews.ts';
+import { createOrganizationLink, describePhoto } from './progressViews.ts';
 import type { PageView } from './renderPage.ts';
 
 const MAX_PHOTO_COUNT = 12;
-
-const DEATH_LABELS: Record<DeathCause, string> = {
-  drought: 'Died of drought',
-  fire: 'Died in a fire',
-  flood: 'Died in a flood',
-  grazing: 'Died from grazing',
-  disease: 'Died of disease',
-  not_found: 'Not found',
-  other: 'Dead',
-};
 
 const ANSWER_LABELS = new Map([
   ['yes', 'Yes'],
@@ -51,7 +41,7 @@ function describeTree(tree: ReportTree): object {
       date: formatDate(visitDate),
       height: heightM && formatHeight(heightM),
       diameter: diameterCm && formatDiameter(diameterCm),
-      death: alive ? null : DEATH_LABELS[deathCause ?? 'other'],
+      death: alive ? null : formatDeath(deathCause),
     })),
   };
 }
@@ -80,24 +70,25 @@ export function createRegistrationView(
   const bySpecies = listSpeciesTotals(registration)
     .map((row) => ({ ...addTotals([row.totals]), key: row.species.speciesName ?? '' }))
     .sort((first, second) => second.treeCount - first.treeCount);
-  const isSingle = registration.type === 'single';
+  const singleTree = registration.type === 'single' ? plantLocations[0] : undefined;
   const planted = `Planted ${formatDate(registration.plantDate)}`;
 
   return {
     template: 'registration',
-    heading: isSingle
-      ? (plantLocations[0]?.speciesName ?? platformId)
+    heading: singleTree
+      ? (singleTree.speciesName ?? platformId)
       : `${formatTreeCount(treeCount)} · ${bySpecies.length} species`,
-    lead: [siteName, planted, platformId].filter(Boolean).join(' · '),
+    lead: [platformId, siteName, planted].filter(Boolean).join(' · '),
     breadcrumbs: [
-      HOME_LINK,
       createOrganizationLink(organization),
       ...(projectName === null ? [] : [{ href: `/p/${projectId}`, name: projectName }]),
     ],
     path: `/r/${platformId}`,
     query: '',
-    isSingle,
-    figures: createFigures(totals, bySpecies.length),
+    isSingle: singleTree !== undefined,
+    figures: singleTree
+      ? createTreeFigures(singleTree, totals)
+      : createFigures(totals, bySpecies.length),
     growthChart: createGrowthChart(listAgeTotals(registration)),
     speciesRows: createTableRows(bySpecies, bySpecies.length),
     photos: listPhotos(registration).slice(0, MAX_PHOTO_COUNT).map(describePhoto),

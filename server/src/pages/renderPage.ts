@@ -6,12 +6,17 @@ import { contentSecurityPolicy } from 'helmet';
 
 import { SERVER_DIRECTORY } from '../paths.ts';
 
+export interface PageLink {
+  href: string;
+  name: string;
+}
+
 /** What the layout needs, and whatever else the template reads. */
 export interface PageView extends Record<string, unknown> {
   template: 'overview' | 'organization' | 'project' | 'registration' | 'problem';
   heading: string;
   lead: string;
-  breadcrumbs: { href: string; name: string }[];
+  breadcrumbs: PageLink[];
 }
 
 const eta = new Eta({ views: path.join(SERVER_DIRECTORY, 'templates'), cache: true });

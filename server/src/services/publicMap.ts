@@ -7,11 +7,12 @@ import {
   selectPlantingIds,
   selectPlantings,
   selectPublicBoundaries,
+  selectSiteBoundaries,
   type MapBoundary,
   type MapCluster,
   type MapPlanting,
 } from '../db/reports/map.ts';
-import { CELL_SIZE_DEGREES, type ReportScope } from '../reports/types.ts';
+import { CELL_SIZE_DEGREES, type ReportRegistration, type ReportScope } from '../reports/types.ts';
 import { refreshReportTotals } from './reportTotals.ts';
 
 export interface MapOverview {
@@ -27,6 +28,10 @@ const MAX_SHAPE_COUNT = 300;
 const MAX_CLUSTERS_PER_SIDE = 12;
 const MIN_CLUSTER_SIZE_DEGREES = 2 ** -20;
 const WORLD: Bounds = { west: -180, south: -90, east: 180, north: 90 };
+
+function listVertices(boundaries: MapBoundary[]): Position[] {
+  return boundaries.flatMap(({ boundary }) => listBoundaryPolygons(boundary).flat(2));
+}
 
 async function findPlantings(
   { pool }: ServerContext,
@@ -49,7 +54,7 @@ export async function readMapOverview(
     : await selectClusters(context.pool, scope, WORLD, CELL_SIZE_DEGREES);
 
   const positions = [
-    ...boundaries.flatMap(({ boundary }) => listBoundaryPolygons(boundary).flat(2)),
+    ...listVertices(boundaries),
     ...(plantings ?? []).flatMap(({ polygon, point }) => polygon ?? [point]),
     ...cells.flatMap(({ point: [longitude, latitude] }) =>
       [-CELL_SIZE_DEGREES / 2, CELL_SIZE_DEGREES / 2].map((offset): Position => [
@@ -87,4 +92,13 @@ export async function readMapViewport(
   );
   const clusters = await selectClusters(context.pool, scope, viewport, clusterSize);
   return { plantings: [], clusters: clusters.slice(0, MAX_SHAPE_COUNT) };
+}
+
+/** A planted area fills the map. A single tree is shown within its site, when it has one. */
+export async function readRegistrationMap(
+  { pool }: ServerContext,
+  { siteId, polygon, point }: ReportRegistration,
+): Promise<Omit<MapOverview, 'plantings'>> {
+  const boundaries = await selectSiteBoundaries(pool, siteId);
+  return { bounds: calculateBounds(polygon ?? [point!, ...listVertices(boundaries)]), boundaries };
 }

@@ -17,7 +17,7 @@ export interface MapCluster {
 }
 
 export interface MapBoundary {
-  /** Null for a project's own boundary. */
+  /** Null for the outline of the project that the page is about. */
   name: string | null;
   boundary: Boundary;
 }
@@ -89,14 +89,29 @@ export async function selectPublicBoundaries(
 ): Promise<MapBoundary[]> {
   const { rows } = await database.query<MapBoundary>(
     `WITH scoped AS (
-       SELECT id, boundary FROM public_projects
+       SELECT id, name, boundary FROM public_projects
        WHERE organization_id = $1 AND ($2::uuid IS NULL OR id = $2)
      )
-     SELECT NULL AS name, boundary FROM scoped WHERE boundary IS NOT NULL
-     UNION ALL
-     SELECT name, sites.boundary FROM sites JOIN scoped ON scoped.id = project_id
-     ORDER BY name NULLS FIRST LIMIT $3`,
+     SELECT name, boundary FROM (
+       SELECT 1 AS layer, CASE WHEN $2 IS NULL THEN name END AS name, boundary FROM scoped
+       WHERE boundary IS NOT NULL
+       UNION ALL
+       SELECT 2, sites.name, sites.boundary FROM sites JOIN scoped ON scoped.id = project_id
+     ) AS boundaries
+     ORDER BY layer, name LIMIT $3`,
     [organizationId, projectId, limit],
+  );
+  return rows;
+}
+
+/** Returns no row for a null `siteId`. */
+export async function selectSiteBoundaries(
+  database: Queryable,
+  siteId: string | null,
+): Promise<MapBoundary[]> {
+  const { rows } = await database.query<MapBoundary>(
+    'SELECT name, boundary FROM sites WHERE id = $1',
+    [siteId],
   );
   return rows;
 }
