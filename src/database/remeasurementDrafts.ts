@@ -1,6 +1,6 @@
 import attempt from 'lodash/attempt';
 
-import { remeasurementInputSchema, type RemeasurementInput } from '@/domain/remeasurementInput';
+import { remeasurementInputSchema, type RemeasurementDrafts, type RemeasurementInput } from '@/domain/remeasurementInput';
 
 import type { Reader, Transaction } from './database';
 import { upsertRows } from './upsertRows';
@@ -24,34 +24,25 @@ export function writeRemeasurementDraft(
   ]);
 }
 
-/** Null when the tree has no draft, or an unreadable one. */
-export async function readRemeasurementDraft(
-  reader: Reader,
-  plantLocationId: string,
-): Promise<RemeasurementInput | null> {
-  const row = await reader.selectFirstRow<{ document: string }>(
-    'SELECT document FROM remeasurement_drafts WHERE plant_location_id = ?',
-    [plantLocationId],
-  );
-  return (
-    (row && remeasurementInputSchema.safeParse(attempt(JSON.parse, row.document)).data) ?? null
-  );
-}
-
-/** The trees with typed input or a photo that is not saved yet, in registered order. */
-export async function readDraftedTreeIds(
+/** The trees with input or a photo that is not saved yet. An unreadable input is null. */
+export async function readRemeasurementDrafts(
   reader: Reader,
   registrationId: string,
-): Promise<string[]> {
-  const rows = await reader.selectRows<{ id: string }>(
-    `SELECT id FROM plant_locations AS tree
-     WHERE registration_id = ? AND (
-       EXISTS (SELECT 1 FROM remeasurement_drafts WHERE plant_location_id = tree.id)
-       OR EXISTS (SELECT 1 FROM photos WHERE owner_ref = tree.id))
+): Promise<RemeasurementDrafts> {
+  const rows = await reader.selectRows<{ id: string; document: string | null }>(
+    `SELECT tree.id, document FROM plant_locations AS tree
+     LEFT JOIN remeasurement_drafts ON plant_location_id = tree.id
+     WHERE tree.registration_id = ?
+       AND (document IS NOT NULL OR EXISTS (SELECT 1 FROM photos WHERE owner_ref = tree.id))
      ORDER BY position`,
     [registrationId],
   );
-  return rows.map((row) => row.id);
+  return Object.fromEntries(
+    rows.map(({ id, document }) => [
+      id,
+      remeasurementInputSchema.safeParse(attempt(JSON.parse, document)).data ?? null,
+    ]),
+  );
 }
 
 /** Moves the draft's photos to the saved measurement and deletes the draft. */

@@ -16,6 +16,9 @@ export const remeasurementInputSchema = z.object({
 });
 export type RemeasurementInput = z.infer<typeof remeasurementInputSchema>;
 
+/** By plant location ID. Null for a tree whose draft has only photos. */
+export type RemeasurementDrafts = Record<string, RemeasurementInput | null>;
+
 export type RemeasurementValues = Pick<
   Measurement,
   'alive' | 'heightM' | 'diameterCm' | 'deathCause'

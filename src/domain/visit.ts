@@ -3,6 +3,7 @@ import sortBy from 'lodash/sortBy';
 
 import { calculateDistanceM } from '@common/geometry.ts';
 import { calculateMeanHeightM } from '@common/growth.ts';
+import { findLatestMeasurement } from '@common/treeState.ts';
 import type { CalendarDate, Position } from '@common/types.ts';
 
 import { countDaysBetween } from './calendarDate';
@@ -41,6 +42,17 @@ export function findLatestKnownDate({ plantDate, plantLocations }: Registration)
 
 export function findLatestPhoto(tree: PlantLocation): Photo | undefined {
   return tree.measurements.flatMap((measurement) => measurement.photos.slice(0, 1)).pop();
+}
+
+/** Leaves out the trees whose position is unreadable. */
+export function listTreeMarkers(
+  trees: PlantLocation[],
+): { id: string; point: Position; isAlive: boolean }[] {
+  return trees.flatMap((tree) =>
+    tree.point
+      ? [{ id: tree.id, point: tree.point, isAlive: findLatestMeasurement(tree)?.alive ?? true }]
+      : [],
+  );
 }
 
 export interface HeightPoint {

@@ -54,13 +54,12 @@ async function requireEditableMeasurement(reader: Reader, id: string): Promise<T
   return tree;
 }
 
-/** Names no topic: only the open form reads the draft, and it holds the same input. */
 export function saveRemeasurementDraft(
   { database }: Pick<ServiceContext, 'database'>,
   tree: TreeReference,
   input: RemeasurementInput,
 ): Promise<void> {
-  return database.write([], (transaction) => writeRemeasurementDraft(transaction, tree, input));
+  return database.write(['drafts'], (transaction) => writeRemeasurementDraft(transaction, tree, input));
 }
 
 /** Saves the tree's draft, with its photos, as a pending remeasurement. Returns its ID. */
@@ -70,7 +69,7 @@ export async function saveRemeasurement(
 ): Promise<string> {
   const { registrationId, plantLocationId, visitDate } = remeasurement;
   const id = device.system.createUuid();
-  await database.write(['registrations', 'photos'], async (transaction) => {
+  await database.write(['registrations', 'photos', 'drafts'], async (transaction) => {
     const takenAt = await chooseTakenAt(transaction, device.clock, plantLocationId, visitDate);
     const isInserted = await insertRemeasurement(transaction, { ...remeasurement, id, takenAt });
     if (!isInserted) throw new Error(`Plant location ${plantLocationId} does not exist`);

@@ -1,3 +1,29 @@
-export function VisitScreen(): null {
-  return null;
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { QueryState } from '@/components/base';
+import { RegistrationLoader } from '@/components/monitoring/RegistrationLoader';
+import { useRemeasurementDrafts } from '@/hooks/useRemeasurements';
+import type { RootScreenProps } from '@/navigation/types';
+
+import { Visit } from './Visit';
+
+export function VisitScreen({ route }: RootScreenProps<'Visit'>): ReactElement {
+  const { t } = useTranslation('monitoring');
+  const { registrationId, plantLocationId } = route.params;
+  const draftsQuery = useRemeasurementDrafts(registrationId);
+
+  return (
+    <RegistrationLoader registrationId={registrationId} title={t('title')}>
+      {(registration) =>
+        registration.plantLocations.length > 0 && (
+          <QueryState query={draftsQuery}>
+            {(drafts) => (
+              <Visit registration={registration} savedDrafts={drafts} requestedTreeId={plantLocationId} />
+            )}
+          </QueryState>
+        )
+      }
+    </RegistrationLoader>
+  );
 }

@@ -1,0 +1,31 @@
+import { useMemo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { calculateGrowth } from '@common/growth.ts';
+
+import { Card } from '@/components/base';
+import type { PlantLocation } from '@/domain/registration';
+import { listMeanHeightsByVisit } from '@/domain/visit';
+
+import { CardHeading } from './CardHeading';
+import { GrowthChart } from './GrowthChart';
+import { GrowthRates } from './GrowthRates';
+
+/** Renders nothing until living trees have been measured at two visits. */
+export function GrowthCard({ trees }: { trees: PlantLocation[] }): ReactElement | null {
+  const { t } = useTranslation('monitoring');
+  const points = useMemo(() => listMeanHeightsByVisit(trees), [trees]);
+  const growth = useMemo(() => calculateGrowth(trees), [trees]);
+  if (points.length < 2) return null;
+
+  return (
+    <Card>
+      <CardHeading
+        title={t('growth.title')}
+        caption={t(trees.length > 1 ? 'growth.meanHeight' : 'growth.height')}
+      />
+      <GrowthChart points={points} />
+      {growth && <GrowthRates growth={growth} />}
+    </Card>
+  );
+}

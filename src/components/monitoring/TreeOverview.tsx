@@ -1,0 +1,56 @@
+import { useMemo, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { findLatestMeasurement } from '@common/treeState.ts';
+import type { CalendarDate } from '@common/types.ts';
+
+import { Card, ListGroup, Section, StatRow } from '@/components/base';
+import type { PlantLocation } from '@/domain/registration';
+import { useFormatters } from '@/hooks/useFormatters';
+
+import { GrowthCard } from './GrowthCard';
+import { MeasurementRow } from './MeasurementRow';
+
+interface TreeOverviewProps {
+  tree: PlantLocation;
+  plantDate: CalendarDate;
+  /** Shown under the tree's current state. */
+  children?: ReactNode;
+}
+
+/** One tree's current state, growth and history, newest first. */
+export function TreeOverview({ tree, plantDate, children }: TreeOverviewProps): ReactElement | null {
+  const { t } = useTranslation(['detail', 'monitoring']);
+  const { formatDate, formatDiameter, formatHeight } = useFormatters();
+  const trees = useMemo(() => [tree], [tree]);
+  const latest = findLatestMeasurement(tree);
+  if (!latest) return null;
+
+  const { alive, deathCause, heightM, diameterCm, visitDate } = latest;
+  const deadLabel = deathCause === 'not_found' ? 'cause.not_found' : 'condition.dead';
+  const stats = [
+    ...(heightM ? [{ value: formatHeight(heightM), label: t('stats.height') }] : []),
+    ...(diameterCm ? [{ value: formatDiameter(diameterCm), label: t('stats.diameter') }] : []),
+    {
+      value: t(`monitoring:${alive ? 'condition.alive' : deadLabel}`),
+      label: t('stats.lastSeen', { date: formatDate(visitDate) }),
+    },
+  ];
+
+  return (
+    <>
+      <Card>
+        <StatRow stats={stats} />
+        {children}
+      </Card>
+      <GrowthCard trees={trees} />
+      <Section title={t('history.title')}>
+        <ListGroup>
+          {[...tree.measurements].reverse().map((measurement) => (
+            <MeasurementRow key={measurement.id} measurement={measurement} plantDate={plantDate} />
+          ))}
+        </ListGroup>
+      </Section>
+    </>
+  );
+}

@@ -1,0 +1,73 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button, Row, type IconName } from '@/components/base';
+import type { Registration } from '@/domain/registration';
+import { listRegistrationActions, type RegistrationAction } from '@/domain/registrationActions';
+import { isRemeasuredInVisit } from '@/domain/visit';
+import { useToday } from '@/hooks/useToday';
+import { createStyles } from '@/styles';
+
+/** In order of importance. */
+const FOOTER_ACTIONS = ['continueDraft', 'remeasure', 'upload', 'editPolygon'] as const;
+type FooterAction = (typeof FOOTER_ACTIONS)[number];
+
+const ACTION_ICONS: Record<FooterAction, IconName> = {
+  continueDraft: 'pencil-outline',
+  remeasure: 'ruler-square',
+  upload: 'cloud-upload-outline',
+  editPolygon: 'vector-polygon',
+};
+
+/** The primary action and at most one other. The action menu offers all of them. */
+export function listFooterActions(registration: Registration): FooterAction[] {
+  if (registration.status === 'corrupt') return [];
+  const availableActions = listRegistrationActions(registration, null);
+  // A queued registration has its upload action in the upload notice.
+  const isQueued = registration.status !== 'local';
+  return FOOTER_ACTIONS.filter(
+    (action) => availableActions.includes(action) && !(action === 'upload' && isQueued),
+  ).slice(0, 2);
+}
+
+interface DetailFooterProps {
+  registration: Registration;
+  actions: FooterAction[];
+  onAction: (action: RegistrationAction) => void;
+}
+
+export function DetailFooter({ registration, actions, onAction }: DetailFooterProps): ReactElement {
+  const { t } = useTranslation('detail');
+  const styles = useStyles();
+  const today = useToday();
+  const [primaryAction, secondaryAction] = actions;
+  const trees = registration.plantLocations;
+  const doneCount = trees.filter((tree) => isRemeasuredInVisit(tree, today)).length;
+  const isVisitOpen = primaryAction === 'remeasure' && doneCount > 0 && doneCount < trees.length;
+
+  return (
+    <Row wrap>
+      {secondaryAction && (
+        <Button
+          variant="secondary"
+          label={t(`actions.${secondaryAction}`)}
+          onPress={() => onAction(secondaryAction)}
+          style={styles.secondary}
+        />
+      )}
+      {primaryAction && (
+        <Button
+          icon={secondaryAction ? undefined : ACTION_ICONS[primaryAction]}
+          label={t(`actions.${isVisitOpen ? 'continueVisit' : primaryAction}`)}
+          onPress={() => onAction(primaryAction)}
+          style={styles.primary}
+        />
+      )}
+    </Row>
+  );
+}
+
+const useStyles = createStyles(() => ({
+  secondary: { flexGrow: 1 },
+  primary: { flexGrow: 3, flexShrink: 1 },
+}));

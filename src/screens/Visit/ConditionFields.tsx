@@ -1,0 +1,87 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { DEATH_CAUSES } from '@common/types.ts';
+
+import { Chip, Field, Row, SegmentedControl } from '@/components/base';
+import { formatChange } from '@/components/monitoring/formatChange';
+import { SizeFields } from '@/components/SizeFields';
+import type { Measurement } from '@/domain/registration';
+import type { RemeasurementInput } from '@/domain/remeasurementInput';
+import { parseDiameter, parseHeight } from '@/domain/sizeInput';
+import { useFormatters } from '@/hooks/useFormatters';
+
+interface ConditionFieldsProps {
+  input: RemeasurementInput;
+  /** The measurement that the sizes are compared with. */
+  previous: Measurement | undefined;
+  showsErrors: boolean;
+  onChange: (changes: Partial<RemeasurementInput>) => void;
+}
+
+/** Alive with sizes, or dead with a cause. */
+export function ConditionFields({
+  input,
+  previous,
+  showsErrors,
+  onChange,
+}: ConditionFieldsProps): ReactElement {
+  const { t } = useTranslation('monitoring');
+  const { formatDiameter, formatHeight, formatMonth } = useFormatters();
+  const { alive, heightText, diameterText, deathCause, units } = input;
+
+  function describeChange(
+    size: number | null,
+    previousSize: number | null | undefined,
+    formatSize: (size: number) => string,
+  ): string | undefined {
+    if (!previous || !size || !previousSize) return undefined;
+    const change = formatChange(size - previousSize, formatSize);
+    return t('change', { change, month: formatMonth(previous.visitDate) });
+  }
+
+  const heightM = parseHeight(heightText, units).value;
+  const diameterCm = parseDiameter(diameterText, units).value;
+
+  return (
+    <>
+      <Field label={t('condition.label')}>
+        <SegmentedControl
+          label={t('condition.label')}
+          value={alive}
+          options={[
+            { value: true, label: t('condition.alive'), icon: 'sprout' },
+            { value: false, label: t('condition.dead'), icon: 'leaf-off' },
+          ]}
+          onChange={(value) => onChange({ alive: value })}
+        />
+      </Field>
+      {alive ? (
+        <SizeFields
+          heightText={heightText}
+          diameterText={diameterText}
+          units={units}
+          showsErrors={showsErrors}
+          hints={{
+            height: describeChange(heightM, previous?.heightM, formatHeight),
+            diameter: describeChange(diameterCm, previous?.diameterCm, formatDiameter),
+          }}
+          onChange={onChange}
+        />
+      ) : (
+        <Field label={t('cause.label')} error={showsErrors && !deathCause ? t('cause.required') : null}>
+          <Row wrap>
+            {DEATH_CAUSES.map((cause) => (
+              <Chip
+                key={cause}
+                label={t(`cause.${cause}`)}
+                selected={cause === deathCause}
+                onPress={() => onChange({ deathCause: cause })}
+              />
+            ))}
+          </Row>
+        </Field>
+      )}
+    </>
+  );
+}
