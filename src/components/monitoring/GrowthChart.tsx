@@ -5,7 +5,7 @@ import Svg, { Circle, Line, Polygon, Polyline, Text as SvgText } from 'react-nat
 
 import type { HeightPoint } from '@/domain/visit';
 import { useFormatters } from '@/hooks/useFormatters';
-import { fontFamilies, useTheme } from '@/styles';
+import { useTheme } from '@/styles';
 
 import { BASELINE_Y, CHART_HEIGHT, TOP_Y, layOutChart } from './chartLayout';
 
@@ -15,7 +15,7 @@ const DEFAULT_WIDTH = 320;
 /** Needs at least two points. */
 export function GrowthChart({ points }: { points: HeightPoint[] }): ReactElement {
   const { t } = useTranslation('monitoring');
-  const { colors } = useTheme();
+  const { colors, fontFamilies } = useTheme();
   const { formatHeight, formatMonth } = useFormatters();
   const [width, setWidth] = useState(DEFAULT_WIDTH);
 

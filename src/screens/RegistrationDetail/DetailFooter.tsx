@@ -9,11 +9,12 @@ import { useToday } from '@/hooks/useToday';
 import { createStyles } from '@/styles';
 
 /** In order of importance. */
-const FOOTER_ACTIONS = ['continueDraft', 'remeasure', 'upload', 'editPolygon'] as const;
+const FOOTER_ACTIONS = ['continueDraft', 'fix', 'remeasure', 'upload', 'editPolygon'] as const;
 type FooterAction = (typeof FOOTER_ACTIONS)[number];
 
 const ACTION_ICONS: Record<FooterAction, IconName> = {
   continueDraft: 'pencil-outline',
+  fix: 'wrench-outline',
   remeasure: 'ruler-square',
   upload: 'cloud-upload-outline',
   editPolygon: 'vector-polygon',
@@ -21,7 +22,6 @@ const ACTION_ICONS: Record<FooterAction, IconName> = {
 
 /** The primary action and at most one other. The action menu offers all of them. */
 export function listFooterActions(registration: Registration): FooterAction[] {
-  if (registration.status === 'corrupt') return [];
   const availableActions = listRegistrationActions(registration, null);
   // A queued registration has its upload action in the upload notice.
   const isQueued = registration.status !== 'local';

@@ -1,11 +1,21 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
-import { Badge, ListGroup, Row, Section, Text } from '@/components/base';
+import { ListGroup, Section } from '@/components/base';
+import { FieldValueRow } from '@/components/form/FieldValueRow';
 import type { FieldValue } from '@/domain/registration';
-import { createStyles } from '@/styles';
 
 export function FieldValueList({ values }: { values: FieldValue[] }): ReactElement | null {
-  return null;
+  const { t } = useTranslation('detail');
+  if (values.length === 0) return null;
+
+  return (
+    <Section title={t('fieldValues')}>
+      <ListGroup>
+        {values.map((value, index) => (
+          <FieldValueRow key={index} fieldValue={value} />
+        ))}
+      </ListGroup>
+    </Section>
+  );
 }

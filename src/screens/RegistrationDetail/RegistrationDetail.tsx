@@ -1,6 +1,5 @@
 import { useMemo, type ReactElement } from 'react';
 
-import { IntegrityProblems } from '@/components/integrity/IntegrityProblems';
 import { MapDetailScreen } from '@/components/monitoring/MapDetailScreen';
 import { TreeOverview } from '@/components/monitoring/TreeOverview';
 import { useRegistrationTitle } from '@/components/registration/RegistrationTitle';
@@ -45,7 +44,6 @@ export function RegistrationDetail({
       }
     >
       <DetailHeading registration={registration} />
-      {status === 'corrupt' && <IntegrityProblems registrationId={registration.id} />}
       <UploadNotice registration={registration} />
       {type === 'multiple' && <AreaOverview registration={registration} />}
       {singleTree && (
