@@ -28,5 +28,8 @@ export function buildRemeasuredTree(
   remeasurements: MeasurementRecord[],
   overrides: Partial<PlantLocationRecord> = {},
 ): PlantLocationRecord {
-  return buildPlantLocation({ measurements: [buildMeasurement(), ...remeasurements], ...overrides });
+  return buildPlantLocation({
+    measurements: [buildMeasurement(), ...remeasurements],
+    ...overrides,
+  });
 }

@@ -1,6 +1,10 @@
 import attempt from 'lodash/attempt';
 
-import { remeasurementInputSchema, type RemeasurementDrafts, type RemeasurementInput } from '@/domain/remeasurementInput';
+import {
+  remeasurementInputSchema,
+  type RemeasurementDrafts,
+  type RemeasurementInput,
+} from '@/domain/remeasurementInput';
 
 import type { Reader, Transaction } from './database';
 import { upsertRows } from './upsertRows';

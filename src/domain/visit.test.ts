@@ -13,11 +13,15 @@ function buildTree(...remeasurements: MeasurementRecord[]): PlantLocation {
 }
 
 it('counts a remeasurement of 14 days ago as part of the visit', () => {
-  expect(isRemeasuredInVisit(buildTree(buildRemeasurement('2026-10-01', 1)), '2026-10-15')).toBe(true);
+  expect(isRemeasuredInVisit(buildTree(buildRemeasurement('2026-10-01', 1)), '2026-10-15')).toBe(
+    true,
+  );
 });
 
 it('starts a new visit after 15 days', () => {
-  expect(isRemeasuredInVisit(buildTree(buildRemeasurement('2026-10-01', 1)), '2026-10-16')).toBe(false);
+  expect(isRemeasuredInVisit(buildTree(buildRemeasurement('2026-10-01', 1)), '2026-10-16')).toBe(
+    false,
+  );
 });
 
 it('does not count the initial measurement as a remeasurement', () => {

@@ -11,7 +11,9 @@ import {
 import { useDatabaseQuery } from './useDatabaseQuery';
 import { useDependencies } from './useDependencies';
 
-export function useRemeasurementDrafts(registrationId: string): UseQueryResult<RemeasurementDrafts> {
+export function useRemeasurementDrafts(
+  registrationId: string,
+): UseQueryResult<RemeasurementDrafts> {
   return useDatabaseQuery({
     key: ['remeasurementDrafts', registrationId],
     topics: ['drafts', 'photos'],

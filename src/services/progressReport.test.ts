@@ -115,7 +115,9 @@ it('groups a synonym under its accepted species', async () => {
   const setUpSql = `INSERT INTO species (id, scientific_name, accepted_id)
     VALUES ('synonym', 'Pygeum africanum', '${PRUNUS.id}')`;
 
-  const { species } = await summarizeRecords([buildAreaRegistration({ plantedSpecies })], { setUpSql });
+  const { species } = await summarizeRecords([buildAreaRegistration({ plantedSpecies })], {
+    setUpSql,
+  });
 
   expect(species).toMatchObject([{ scientificName: 'Prunus africana', plantedCount: 12 }]);
 });

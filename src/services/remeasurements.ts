@@ -59,7 +59,9 @@ export function saveRemeasurementDraft(
   tree: TreeReference,
   input: RemeasurementInput,
 ): Promise<void> {
-  return database.write(['drafts'], (transaction) => writeRemeasurementDraft(transaction, tree, input));
+  return database.write(['drafts'], (transaction) =>
+    writeRemeasurementDraft(transaction, tree, input),
+  );
 }
 
 /** Saves the tree's draft, with its photos, as a pending remeasurement. Returns its ID. */

@@ -43,13 +43,32 @@ export function GrowthChart({ points }: { points: HeightPoint[] }): ReactElement
         <Polyline points={line} fill="none" stroke={colors.primary} strokeWidth={3} />
         {plotted.map(({ date, heightM, x, y, hasLabel }) => (
           <Fragment key={date}>
-            <Circle cx={x} cy={y} r={6} fill={colors.primary} stroke={colors.card} strokeWidth={2} />
+            <Circle
+              cx={x}
+              cy={y}
+              r={6}
+              fill={colors.primary}
+              stroke={colors.card}
+              strokeWidth={2}
+            />
             {hasLabel && (
               <>
-                <SvgText {...labelProps} x={x} y={y - 13} fill={colors.text} fontFamily={fontFamilies.strong}>
+                <SvgText
+                  {...labelProps}
+                  x={x}
+                  y={y - 13}
+                  fill={colors.text}
+                  fontFamily={fontFamilies.strong}
+                >
                   {formatHeight(heightM)}
                 </SvgText>
-                <SvgText {...labelProps} x={x} y={CHART_HEIGHT - 5} fill={colors.muted} fontFamily={fontFamilies.regular}>
+                <SvgText
+                  {...labelProps}
+                  x={x}
+                  y={CHART_HEIGHT - 5}
+                  fill={colors.muted}
+                  fontFamily={fontFamilies.regular}
+                >
                   {formatMonth(date)}
                 </SvgText>
               </>

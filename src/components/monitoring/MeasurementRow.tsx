@@ -59,7 +59,11 @@ export function MeasurementRow({ measurement, plantDate }: MeasurementRowProps):
         subtitle={status === 'initial' ? t('history.initial', { date }) : date}
         action={
           isUnsent && (
-            <IconButton icon="dots-vertical" label={t('history.actions', { date })} onPress={showActions} />
+            <IconButton
+              icon="dots-vertical"
+              label={t('history.actions', { date })}
+              onPress={showActions}
+            />
           )
         }
       >

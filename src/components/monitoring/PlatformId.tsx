@@ -18,7 +18,11 @@ export function PlatformId({ platformId }: { platformId: string }): ReactElement
   }
 
   return (
-    <Touchable aria-label={t('copyId', { platformId })} onPress={() => void copyId()} style={styles.id}>
+    <Touchable
+      aria-label={t('copyId', { platformId })}
+      onPress={() => void copyId()}
+      style={styles.id}
+    >
       <Text variant="caption" tone="muted">
         {platformId}
       </Text>

@@ -19,7 +19,11 @@ interface TreeOverviewProps {
 }
 
 /** One tree's current state, growth and history, newest first. */
-export function TreeOverview({ tree, plantDate, children }: TreeOverviewProps): ReactElement | null {
+export function TreeOverview({
+  tree,
+  plantDate,
+  children,
+}: TreeOverviewProps): ReactElement | null {
   const { t } = useTranslation(['detail', 'monitoring']);
   const { formatDate, formatDiameter, formatHeight } = useFormatters();
   const trees = useMemo(() => [tree], [tree]);

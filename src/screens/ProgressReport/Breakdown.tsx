@@ -63,7 +63,11 @@ export function Breakdown({ title, groups, renderName }: BreakdownProps): ReactE
         })}
       </ListGroup>
       {groups.length > rowCount && (
-        <Button variant="text" label={t('showMore')} onPress={() => setRowCount(rowCount + ROWS_PER_PAGE)} />
+        <Button
+          variant="text"
+          label={t('showMore')}
+          onPress={() => setRowCount(rowCount + ROWS_PER_PAGE)}
+        />
       )}
     </Section>
   );

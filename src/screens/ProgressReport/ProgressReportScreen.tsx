@@ -1,14 +1,24 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Card, EmptyState, ErrorState, ProgressBar, Screen, ScreenHeader, Text } from '@/components/base';
+import {
+  Card,
+  EmptyState,
+  ErrorState,
+  ProgressBar,
+  Screen,
+  ScreenHeader,
+  Text,
+} from '@/components/base';
 import { useProgressReport } from '@/hooks/useProgressReport';
 import type { RootScreenProps } from '@/navigation/types';
 
 import { OrganizationDownloads } from './OrganizationDownloads';
 import { Report } from './Report';
 
-export function ProgressReportScreen({ navigation }: RootScreenProps<'ProgressReport'>): ReactElement {
+export function ProgressReportScreen({
+  navigation,
+}: RootScreenProps<'ProgressReport'>): ReactElement {
   const { t } = useTranslation('report');
   const { query, fraction } = useProgressReport();
 
@@ -31,7 +41,11 @@ export function ProgressReportScreen({ navigation }: RootScreenProps<'ProgressRe
   }
 
   return (
-    <Screen header={<ScreenHeader title={t('title')} subtitle={t('subtitle')} onBack={navigation.goBack} />}>
+    <Screen
+      header={
+        <ScreenHeader title={t('title')} subtitle={t('subtitle')} onBack={navigation.goBack} />
+      }
+    >
       {renderContent()}
       <OrganizationDownloads />
     </Screen>

@@ -19,7 +19,9 @@ import { useScopeNames } from './useScopeNames';
 
 function renderSpeciesName({ scientificName, typedName, speciesKey }: ProgressGroup): ReactElement {
   return (
-    <SpeciesName species={{ speciesId: speciesKey, speciesName: typedName, scientificName, alias: null }} />
+    <SpeciesName
+      species={{ speciesId: speciesKey, speciesName: typedName, scientificName, alias: null }}
+    />
   );
 }
 
@@ -53,7 +55,11 @@ export function Report({ groups }: { groups: ProgressGroup[] }): ReactElement {
         />
       )}
       {summary.sites.length > 1 && (
-        <Breakdown title={t('bySite')} groups={summary.sites} renderName={({ siteId }) => getSiteName(siteId)} />
+        <Breakdown
+          title={t('bySite')}
+          groups={summary.sites}
+          renderName={({ siteId }) => getSiteName(siteId)}
+        />
       )}
       <Breakdown title={t('bySpecies')} groups={summary.species} renderName={renderSpeciesName} />
     </>

@@ -20,7 +20,10 @@ export function TotalsCard({ totals, speciesCount }: TotalsCardProps): ReactElem
   const stats = [
     { value: formatArea(areaM2), label: t('area') },
     { value: formatCount(speciesCount), label: t('speciesCount', { count: speciesCount }) },
-    { value: formatCount(registrationCount), label: t('registrationCount', { count: registrationCount }) },
+    {
+      value: formatCount(registrationCount),
+      label: t('registrationCount', { count: registrationCount }),
+    },
   ];
 
   return (

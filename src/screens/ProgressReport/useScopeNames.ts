@@ -13,7 +13,8 @@ export function useScopeNames(): ScopeNames {
   const sites = projects.flatMap((project) => project.sites);
 
   return {
-    getProjectName: (id) => projects.find((project) => project.id === id)?.name ?? t('scope.noProject'),
+    getProjectName: (id) =>
+      projects.find((project) => project.id === id)?.name ?? t('scope.noProject'),
     getSiteName: (id) => sites.find((site) => site.id === id)?.name ?? t('scope.noSite'),
   };
 }

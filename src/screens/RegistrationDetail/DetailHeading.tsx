@@ -40,7 +40,12 @@ export function DetailHeading({ registration }: { registration: Registration }):
           {platformId && <PlatformId platformId={platformId} />}
         </Row>
         {platformId && (
-          <IconButton icon="share-variant-outline" tone="primary" label={t('share')} onPress={sharePublicLink} />
+          <IconButton
+            icon="share-variant-outline"
+            tone="primary"
+            label={t('share')}
+            onPress={sharePublicLink}
+          />
         )}
       </Row>
     </View>

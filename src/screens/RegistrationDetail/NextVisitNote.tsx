@@ -9,7 +9,11 @@ import { findLatestKnownDate } from '@/domain/visit';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useToday } from '@/hooks/useToday';
 
-export function NextVisitNote({ registration }: { registration: Registration }): ReactElement | null {
+export function NextVisitNote({
+  registration,
+}: {
+  registration: Registration;
+}): ReactElement | null {
   const { t } = useTranslation('detail');
   const { formatDate } = useFormatters();
   const today = useToday();

@@ -14,7 +14,10 @@ interface RegistrationFactsProps {
   singleTree: PlantLocation | undefined;
 }
 
-export function RegistrationFacts({ registration, singleTree }: RegistrationFactsProps): ReactElement {
+export function RegistrationFacts({
+  registration,
+  singleTree,
+}: RegistrationFactsProps): ReactElement {
   const { t } = useTranslation('detail');
   const { units } = useSettings();
   const { formatCount, formatDateTime, formatDistance } = useFormatters();
@@ -26,12 +29,18 @@ export function RegistrationFacts({ registration, singleTree }: RegistrationFact
       tree={singleTree}
       facts={[
         // The heading shows the alias instead.
-        { label: t('facts.species'), value: singleTree?.species.alias && singleTree.species.scientificName },
+        {
+          label: t('facts.species'),
+          value: singleTree?.species.alias && singleTree.species.scientificName,
+        },
         { label: t('facts.treeId'), value: singleTree?.platformId },
         { label: t('facts.project'), value: registration.projectName },
         { label: t('facts.site'), value: registration.siteName },
         { label: t(`facts.density.${units}`), value: density ? formatCount(density) : null },
-        { label: t('facts.perimeter'), value: polygon && formatDistance(calculatePerimeterM(polygon)) },
+        {
+          label: t('facts.perimeter'),
+          value: polygon && formatDistance(calculatePerimeterM(polygon)),
+        },
         { label: t('facts.recorded'), value: t(onSite ? 'facts.onSite' : 'facts.offSite') },
         { label: t('facts.created'), value: formatDateTime(registration.createdAt) },
         { label: t('facts.upload'), value: keepLocal ? t('facts.keepLocal') : null },

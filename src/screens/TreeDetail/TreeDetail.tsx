@@ -38,7 +38,9 @@ export function TreeDetail({ registration, tree }: TreeDetailProps): ReactElemen
           <Button
             icon="ruler-square"
             label={t('actions.remeasure')}
-            onPress={() => navigation.navigate('Visit', { registrationId, plantLocationId: tree.id })}
+            onPress={() =>
+              navigation.navigate('Visit', { registrationId, plantLocationId: tree.id })
+            }
           />
         )
       }

@@ -69,7 +69,10 @@ export function ConditionFields({
           onChange={onChange}
         />
       ) : (
-        <Field label={t('cause.label')} error={showsErrors && !deathCause ? t('cause.required') : null}>
+        <Field
+          label={t('cause.label')}
+          error={showsErrors && !deathCause ? t('cause.required') : null}
+        >
           <Row wrap>
             {DEATH_CAUSES.map((cause) => (
               <Chip

@@ -89,7 +89,12 @@ export function RemeasurementForm(props: RemeasurementFormProps): ReactElement {
       )}
       <Row>
         {onSkip && (
-          <Button variant="secondary" label={t('common:actions.skip')} disabled={save.isPending} onPress={onSkip} />
+          <Button
+            variant="secondary"
+            label={t('common:actions.skip')}
+            disabled={save.isPending}
+            onPress={onSkip}
+          />
         )}
         <Button
           label={t(props.isLastTree ? 'save' : 'saveAndNext')}
@@ -110,7 +115,10 @@ export function RemeasurementForm(props: RemeasurementFormProps): ReactElement {
           tone="warning"
           icon="clock-alert-outline"
           title={t('visitDate.clockTitle')}
-          message={t('visitDate.clockMessage', { today: formatDate(today), date: formatDate(latestKnownDate) })}
+          message={t('visitDate.clockMessage', {
+            today: formatDate(today),
+            date: formatDate(latestKnownDate),
+          })}
         />
       )}
       {isClockWrong && dateField}
@@ -126,7 +134,11 @@ export function RemeasurementForm(props: RemeasurementFormProps): ReactElement {
           showsErrors={showsErrors}
           onChange={changeInput}
         />
-        <PhotoField ownerRef={tree.id} registrationId={registration.id} maxCount={MAX_PHOTOS_PER_MEASUREMENT} />
+        <PhotoField
+          ownerRef={tree.id}
+          registrationId={registration.id}
+          maxCount={MAX_PHOTOS_PER_MEASUREMENT}
+        />
         {!isClockWrong && dateField}
       </View>
     </Screen>

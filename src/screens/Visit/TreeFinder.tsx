@@ -54,7 +54,10 @@ export function TreeFinder({ registration, tree, fixState }: TreeFinderProps): R
             <SpeciesName species={tree.species} withScientificName variant="label" />
             {latest && (
               <Text variant="caption" tone="muted">
-                {t('lastTime', { state: describeMeasurement(latest), date: formatDate(latest.visitDate) })}
+                {t('lastTime', {
+                  state: describeMeasurement(latest),
+                  date: formatDate(latest.visitDate),
+                })}
               </Text>
             )}
           </View>

@@ -41,7 +41,8 @@ export function TreePicker({
 
   function renderBadge(tree: PlantLocation): ReactElement | undefined {
     if (done.includes(tree)) return <Badge tone="success" icon="check" label={t('picker.done')} />;
-    if (skipped.includes(tree)) return <Badge tone="warning" icon="redo" label={t('picker.skipped')} />;
+    if (skipped.includes(tree))
+      return <Badge tone="warning" icon="redo" label={t('picker.skipped')} />;
     return undefined;
   }
 
@@ -52,7 +53,12 @@ export function TreePicker({
       onSelect(tree.id);
     };
     return (
-      <TreeRow registration={registration} tree={tree} trailing={badge && <View>{badge}</View>} onPress={selectTree}>
+      <TreeRow
+        registration={registration}
+        tree={tree}
+        trailing={badge && <View>{badge}</View>}
+        onPress={selectTree}
+      >
         {userPosition && tree.point && (
           <Text variant="captionStrong" tone="primary">
             {getCourseText(calculateCourse(userPosition, tree.point))}
@@ -62,5 +68,12 @@ export function TreePicker({
     );
   }
 
-  return <TreeListSheet title={t('chooseTree')} trees={trees} renderTree={renderTree} onClose={onClose} />;
+  return (
+    <TreeListSheet
+      title={t('chooseTree')}
+      trees={trees}
+      renderTree={renderTree}
+      onClose={onClose}
+    />
+  );
 }

@@ -24,7 +24,9 @@ export function VisitDateField({ plantDate, ...fieldProps }: VisitDateFieldProps
       {...fieldProps}
       label={t('visitDate.label')}
       minimumDate={plantDate}
-      error={isBeforePlanting ? t('visitDate.beforePlanting', { date: formatDate(plantDate) }) : null}
+      error={
+        isBeforePlanting ? t('visitDate.beforePlanting', { date: formatDate(plantDate) }) : null
+      }
     />
   );
 }

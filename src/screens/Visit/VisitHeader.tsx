@@ -21,7 +21,9 @@ export function VisitHeader({ progress, onChooseTree }: VisitHeaderProps): React
       title={t('title')}
       subtitle={progressText}
       onBack={navigation.goBack}
-      trailing={<IconButton icon="format-list-bulleted" label={t('chooseTree')} onPress={onChooseTree} />}
+      trailing={
+        <IconButton icon="format-list-bulleted" label={t('chooseTree')} onPress={onChooseTree} />
+      }
     >
       <ProgressBar fraction={progress.doneCount / progress.count} label={progressText} />
     </ScreenHeader>

@@ -19,7 +19,11 @@ export function VisitScreen({ route }: RootScreenProps<'Visit'>): ReactElement {
         registration.plantLocations.length > 0 && (
           <QueryState query={draftsQuery}>
             {(drafts) => (
-              <Visit registration={registration} savedDrafts={drafts} requestedTreeId={plantLocationId} />
+              <Visit
+                registration={registration}
+                savedDrafts={drafts}
+                requestedTreeId={plantLocationId}
+              />
             )}
           </QueryState>
         )

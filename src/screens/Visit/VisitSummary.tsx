@@ -29,7 +29,10 @@ export function VisitSummary({
   const counts = countSurvivors(treeCount, plantLocations);
 
   return (
-    <Screen header={header} footer={<Button label={t('common:actions.done')} onPress={navigation.goBack} />}>
+    <Screen
+      header={header}
+      footer={<Button label={t('common:actions.done')} onPress={navigation.goBack} />}
+    >
       {skippedCount > 0 ? (
         <Banner
           tone="warning"
@@ -46,7 +49,10 @@ export function VisitSummary({
           message={t('summary.completeMessage')}
         />
       )}
-      <SurvivalCard survival={calculateSurvival([counts])} coverageText={t('survival.aliveOf', { ...counts })} />
+      <SurvivalCard
+        survival={calculateSurvival([counts])}
+        coverageText={t('survival.aliveOf', { ...counts })}
+      />
       <GrowthCard trees={plantLocations} />
       <Button variant="text" label={t('summary.measureAgain')} onPress={onChooseTree} />
     </Screen>
