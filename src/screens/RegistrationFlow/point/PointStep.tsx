@@ -1,16 +1,14 @@
-import { useMemo, useState, type ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { calculateBoundaryBounds } from '@common/geometry.ts';
 import type { Position } from '@common/types.ts';
 
 import { BottomPanel, FloatingHeader } from '@/components/base';
 import { GpsChip } from '@/components/location/GpsChip';
-import { WORLD_TARGET } from '@/components/map/camera';
 import { MapCanvas } from '@/components/map/MapCanvas';
-import type { CameraTarget, MapBoundary, MapMarker } from '@/components/map/types';
+import type { MapBoundary, MapMarker } from '@/components/map/types';
 import type { LocationFix } from '@/device/types';
 import { useDependencies } from '@/hooks/useDependencies';
 import { useLocationFix } from '@/hooks/useLocationFix';
@@ -20,6 +18,7 @@ import type { StepProps } from '../flow';
 import { useDraftProject } from '../useDraftProject';
 import { OffSitePanel } from './OffSitePanel';
 import { OnSitePanel } from './OnSitePanel';
+import { usePointCamera } from './usePointCamera';
 
 const HEADER_HEIGHT = 80;
 const PANEL_OVERLAP = 24;
@@ -33,14 +32,8 @@ export function PointStep({ flow }: StepProps): ReactElement {
   const { project, site } = useDraftProject(flow.draft);
   const boundary = site?.boundary ?? project?.boundary;
   const fixState = useLocationFix({ enabled: onSite });
-  // A tapped point is already in view, so only a stored or typed one moves the camera.
-  const [focusedPoint, setFocusedPoint] = useState(singleTree.point);
+  const { cameraTarget, focusPoint } = usePointCamera(singleTree.point, fixState.fix, boundary);
 
-  const center = fixState.fix?.point ?? focusedPoint;
-  const cameraTarget = useMemo<CameraTarget>(() => {
-    if (center) return { center, zoom: 18 };
-    return boundary ? { bounds: calculateBoundaryBounds(boundary) } : WORLD_TARGET;
-  }, [center, boundary]);
   const boundaries = useMemo<MapBoundary[]>(
     () => (boundary ? [{ id: 'selected', kind: 'site', boundary }] : []),
     [boundary],
@@ -61,7 +54,7 @@ export function PointStep({ flow }: StepProps): ReactElement {
 
   function placeTypedPoint(point: Position): void {
     placeTree(point);
-    setFocusedPoint(point);
+    focusPoint(point);
   }
 
   function finishWithFix({ point, accuracyM }: LocationFix): void {

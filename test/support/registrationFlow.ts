@@ -1,0 +1,84 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import type { Position } from '@common/types.ts';
+
+import { readRegistrations } from '@/database/readRegistrations';
+import type { RegistrationDraft } from '@/domain/draft/registrationDraft';
+import type { Registration } from '@/domain/registration';
+
+import { PRUNUS, seedRegistrations } from '../builders';
+import { seedDraft } from '../draftBuilders';
+import { renderApp, type RenderedApp } from './renderApp';
+import type { PhoneOptions } from './testContext';
+
+/** Waits until the control is enabled. With several matches it presses the topmost, the last. */
+export async function pressControl(name: string | RegExp, role = 'button'): Promise<void> {
+  const controls = await screen.findAllByRole(role, { name, disabled: false });
+  await act(async () => fireEvent.press(controls[controls.length - 1]));
+}
+
+export async function typeText(label: string | RegExp, text: string): Promise<void> {
+  const input = await screen.findByLabelText(label);
+  await act(async () => fireEvent.changeText(input, text));
+}
+
+export async function movePhone(app: RenderedApp, point: Position, accuracyM = 4): Promise<void> {
+  await act(async () => app.device.location.setPosition(point, accuracyM));
+}
+
+/** Opens a new registration on a phone whose catalogue holds the builders' species. */
+export async function startRegistration(options: PhoneOptions = {}): Promise<RenderedApp> {
+  const app = await renderApp({
+    ...options,
+    async seed(context) {
+      await seedRegistrations(context.database, []);
+      await options.seed?.(context);
+    },
+  });
+  app.navigate('RegistrationFlow');
+  await screen.findByText('What did you plant?');
+  return app;
+}
+
+export async function openStoredDraft(
+  draft: RegistrationDraft,
+  options: PhoneOptions = {},
+): Promise<RenderedApp> {
+  const app = await renderApp({
+    ...options,
+    async seed(context) {
+      await seedDraft(context.database, draft);
+      await options.seed?.(context);
+    },
+  });
+  app.navigate('RegistrationFlow', { registrationId: draft.id });
+  return app;
+}
+
+/** From the first step to the form of a single tree, at the phone's position. */
+export async function markTreeOnSite(): Promise<void> {
+  await pressControl('Mark the tree');
+  await pressControl('Use my position');
+}
+
+export async function fillTreeForm({ height = '1.2', diameter = '2.1' } = {}): Promise<void> {
+  await pressControl('Choose a species');
+  await typeText('Search species', PRUNUS.scientificName);
+  await pressControl(new RegExp(`^${PRUNUS.scientificName}`));
+  await typeText(/^Height/, height);
+  await typeText(/^Diameter/, diameter);
+}
+
+/** Resolves to the saved registrations, oldest first, once there are `count` of them. */
+export function waitForSavedRegistrations(app: RenderedApp, count = 1): Promise<Registration[]> {
+  return waitFor(async () => {
+    const rows = await app.database.selectRows<{ id: string }>(
+      "SELECT id FROM registrations WHERE status != 'draft' ORDER BY rowid",
+    );
+    expect(rows).toHaveLength(count);
+    return readRegistrations(
+      app.database,
+      rows.map((row) => row.id),
+    );
+  });
+}
