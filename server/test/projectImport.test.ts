@@ -13,6 +13,7 @@ import {
   type ProjectImportResult,
 } from '../src/services/projectImports.ts';
 import { startTestServer } from './support/server.ts';
+import { buildZip } from './support/wcvp.ts';
 
 const { context } = await startTestServer();
 const { slug } = await createOrganization(context, 'trust', 'Trust');
@@ -49,6 +50,11 @@ it("returns each site's name and area for KML with a byte order mark", async () 
   expect(sites).toEqual([{ name: 'Ridge', areaM2: expect.closeTo(12_309, -1), isNew: true }]);
 });
 
+it('reads the KML inside a KMZ archive', async () => {
+  const { sites } = await importContent(buildZip(buildKml({ Ridge: SQUARE }), 'layers/sites.kml'));
+  expect(sites).toMatchObject([{ name: 'Ridge' }]);
+});
+
 it('updates and keeps sites on a second import, without duplicates', async () => {
   await importContent(buildKml({ Ridge: SQUARE, Valley: SQUARE }), { name: 'Twice' });
   const result = await importContent(buildKml({ Ridge: SQUARE }), { name: 'Twice' });
@@ -75,6 +81,7 @@ it.each([
   ['with truncated JSON', '{"type":', 'not valid GeoJSON'],
   ['with truncated KML', '<kml><Placemark>', 'not valid KML'],
   ['with a damaged archive', 'PK\x03\x04', 'cannot be read'],
+  ['that is a zipped shapefile', buildZip('shapes', 'sites.shp'), 'no .kml file'],
   ['without content', '', 'empty'],
 ])('refuses a file %s', async (_, content, expectedMessage) => {
   await expect(importContent(content)).rejects.toThrow(expectedMessage);

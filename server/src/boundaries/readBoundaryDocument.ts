@@ -11,17 +11,19 @@ const ZIP_SIGNATURE = 'PK';
 
 /** Reads a GeoJSON, KML or KMZ file as unvalidated GeoJSON. The content decides the format. */
 export async function readBoundaryDocument(filePath: string): Promise<unknown> {
-  const text = decodeText(await readBytes(filePath)).trim();
-  if (text === '') throw new OperatorError('The file is empty.');
-  return text.startsWith('<') ? parseKml(text) : parseJson(text);
+  const texts = (await readContents(filePath)).map((bytes) => decodeText(bytes).trim());
+  const [firstText = ''] = texts;
+  if (firstText === '') throw new OperatorError('The file is empty.');
+  if (!firstText.startsWith('<')) return parseJson(firstText);
+  return { type: 'FeatureCollection', features: texts.flatMap(parseKmlFeatures) };
 }
 
-async function readBytes(filePath: string): Promise<Buffer> {
+async function readContents(filePath: string): Promise<Buffer[]> {
   try {
     assertSizeLimit((await stat(filePath)).size);
     const bytes = await readFile(filePath);
     const isArchive = bytes.toString('latin1', 0, ZIP_SIGNATURE.length) === ZIP_SIGNATURE;
-    return isArchive ? await extractKml(bytes) : bytes;
+    return isArchive ? await extractKmlFiles(bytes) : [bytes];
   } catch (error) {
     if (error instanceof OperatorError) throw error;
     throw new OperatorError(`The file cannot be read: ${(error as Error).message}`);
@@ -36,13 +38,18 @@ function assertSizeLimit(byteCount: number): void {
   }
 }
 
-async function extractKml(archiveBytes: Buffer): Promise<Buffer> {
+/** GDAL and QGIS write one file for each layer, beside a doc.kml that only links to them. */
+async function extractKmlFiles(archiveBytes: Buffer): Promise<Buffer[]> {
   const archive = await yauzl.fromBufferPromise(archiveBytes);
+  const contents: Buffer[] = [];
+  let byteCount = 0;
   for await (const entry of archive.eachEntry()) {
-    if (!entry.fileName.toLowerCase().endsWith('.kml')) continue;
-    assertSizeLimit(entry.uncompressedSize);
-    return buffer(await archive.openReadStreamPromise(entry));
+    if (!/\.kml$/i.test(entry.fileName) || entry.fileName.startsWith('__MACOSX/')) continue;
+    byteCount += entry.uncompressedSize;
+    assertSizeLimit(byteCount);
+    contents.push(await buffer(await archive.openReadStreamPromise(entry)));
   }
+  if (contents.length > 0) return contents;
   throw new OperatorError(
     'The archive holds no .kml file. Export a shapefile as GeoJSON or KML first.',
   );
@@ -56,9 +63,10 @@ function decodeText(bytes: Buffer): string {
   }
 }
 
-function parseKml(text: string): unknown {
+function parseKmlFeatures(text: string): unknown[] {
   try {
-    return kml(new DOMParser({ onError: onErrorStopParsing }).parseFromString(text, 'text/xml'));
+    const parser = new DOMParser({ onError: onErrorStopParsing });
+    return kml(parser.parseFromString(text, 'text/xml'), { skipNullGeometry: true }).features;
   } catch (error) {
     throw new OperatorError(`The file is not valid KML: ${(error as Error).message}`);
   }
