@@ -6,7 +6,7 @@ import { MAX_ZOOM, MIN_ZOOM } from '@/domain/map/mercator';
 import { createStyles, useTheme } from '@/styles';
 
 import { convertToPosition } from './google/coordinates';
-import { GoogleBoundaries, GoogleLine, GoogleOutline, GoogleShapes } from './google/GoogleShapes';
+import { GoogleBoundary, GoogleLine, GoogleOutline, GoogleShape } from './google/GoogleShapes';
 import { GoogleSymbols, GoogleUserPosition } from './google/GoogleSymbols';
 import { useGoogleCamera } from './google/useGoogleCamera';
 import { getGuide, type VertexDrag } from './handles';
@@ -75,8 +75,12 @@ export function GoogleMap(props: GoogleMapProps): ReactElement {
         }}
         onMarkerPress={({ nativeEvent }) => handlePress(nativeEvent.coordinate)}
       >
-        <GoogleBoundaries boundaries={props.boundaries} />
-        <GoogleShapes shapes={scene.shapes} />
+        {scene.boundaries.map(({ id, kind, boundary }) => (
+          <GoogleBoundary key={id} id={id} kind={kind} boundary={boundary} />
+        ))}
+        {scene.shapes.map(({ id, ring, status }) => (
+          <GoogleShape key={id} id={id} ring={ring} status={status} />
+        ))}
         {editableRing && (
           <GoogleOutline vertices={editableRing.vertices} isClosed={editableRing.isClosed} />
         )}

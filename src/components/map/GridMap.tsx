@@ -31,7 +31,7 @@ function getLiveTransform({ camera, size }: Projection, liveCamera: MapCamera): 
 
 /** The map that needs no tiles, key or connection. */
 export function GridMap(props: MapProps): ReactElement {
-  const { boundaries, editableRing, userPosition, isInteractive = true } = props;
+  const { editableRing, userPosition, isInteractive = true } = props;
   const theme = useTheme();
   const styles = useStyles();
   const cameraState = useMapCamera(props);
@@ -60,7 +60,6 @@ export function GridMap(props: MapProps): ReactElement {
           >
             <GridShapes
               scene={scene}
-              boundaries={boundaries}
               vertices={editableRing?.vertices}
               isClosed={editableRing?.isClosed}
             />
@@ -73,8 +72,8 @@ export function GridMap(props: MapProps): ReactElement {
                 />
               </GridSurface>
             )}
-            <GridSymbols symbols={scene.symbols} />
             {userPosition && <GridUserPosition projection={projection} position={userPosition} />}
+            <GridSymbols symbols={scene.symbols} />
             {drag && (
               <GridSymbol
                 screenPoint={projectToScreen(projection, drag.point)}

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -40,7 +40,7 @@ function ScaleBar({ camera }: { camera: MapCamera }): ReactElement {
 }
 
 /** The scale bar, and zoom buttons for a user who has one free hand. */
-export function MapControls({
+export const MapControls = memo(function MapControls({
   cameraState: { projection, padding, moveCamera },
   hasZoomButtons,
   bottomInset = 0,
@@ -75,7 +75,7 @@ export function MapControls({
       <ScaleBar camera={camera} />
     </View>
   );
-}
+});
 
 const useStyles = createStyles(({ colors, radii, shadows, spacing }) => ({
   controls: {

@@ -18,6 +18,8 @@ import type { CameraTarget, MapCamera, MapPadding, MapSize, MapViewport } from '
 export const NO_PADDING: MapPadding = { top: 0, right: 0, bottom: 0, left: 0 };
 export const WORLD_TARGET: CameraTarget = { center: [15, 10], zoom: MIN_ZOOM };
 
+export const NEIGHBORHOOD_ZOOM = 16;
+
 const DEFAULT_ZOOM = 18;
 const MIN_SPAN_DEGREES = 0.0008;
 const FIT_MARGIN = 28;
@@ -31,6 +33,13 @@ export function createSurroundingTarget(bounds: Bounds, factor: number): CameraT
   const x = getMargin(east - west);
   const y = getMargin(north - south);
   return { bounds: { west: west - x, south: south - y, east: east + x, north: north + y } };
+}
+
+function getPaddedSize({ width, height }: MapSize, padding: MapPadding): MapSize {
+  return {
+    width: width - padding.left - padding.right,
+    height: height - padding.top - padding.bottom,
+  };
 }
 
 /** The middle of the area that no floating panel covers. */
@@ -79,11 +88,10 @@ export function zoomCamera(
 function fitBounds(bounds: Bounds, size: MapSize, padding: MapPadding): MapCamera {
   const northWest = projectToWorld([bounds.west, bounds.north]);
   const southEast = projectToWorld([bounds.east, bounds.south]);
-  const width = size.width - padding.left - padding.right - 2 * FIT_MARGIN;
-  const height = size.height - padding.top - padding.bottom - 2 * FIT_MARGIN;
+  const { width, height } = getPaddedSize(size, padding);
   const worldSize = Math.min(
-    Math.max(width, MIN_FIT_LENGTH) / (southEast.x - northWest.x),
-    Math.max(height, MIN_FIT_LENGTH) / (southEast.y - northWest.y),
+    Math.max(width - 2 * FIT_MARGIN, MIN_FIT_LENGTH) / (southEast.x - northWest.x),
+    Math.max(height - 2 * FIT_MARGIN, MIN_FIT_LENGTH) / (southEast.y - northWest.y),
   );
   return {
     center: unprojectFromWorld(getPlaneMidpoint(northWest, southEast)),
@@ -108,6 +116,7 @@ export function getViewport(projection: Projection, padding: MapPadding): MapVie
   return {
     center: unprojectFromScreen(projection, getPaddedCenter(size, padding)),
     zoom: camera.zoom,
+    size: getPaddedSize(size, padding),
     bounds: { west, south, east: west + Math.min(size.width / worldSize, 1) * 360, north },
   };
 }

@@ -7,7 +7,7 @@ import { MAX_FEATURE_COUNT, type PlanePoint } from '@/domain/map/mercator';
 
 import { selectHandles, type HandleOptions } from './handles';
 import { isNearScreen, projectToScreen, type Projection } from './projection';
-import { getRingScreenBox } from './screenRings';
+import { getRingScreenBox, isRingVisible } from './screenRings';
 import type { MapBoundary, MapProps, MapShape, MapTarget, MarkerKind } from './types';
 
 /** Everything that decides how a symbol looks. */
@@ -35,6 +35,7 @@ export interface PlacedSymbol extends PointSymbol {
 /** What a map draws at one camera, apart from the user's position. */
 export interface MapScene {
   projection: Projection;
+  boundaries: MapBoundary[];
   shapes: MapShape[];
   /** In drawing order: the last one is on top. */
   symbols: PlacedSymbol[];
@@ -98,7 +99,10 @@ function placeSymbols(projection: Projection, symbols: PointSymbol[]): PlacedSym
 }
 
 export function createScene(projection: Projection, content: SceneContent): MapScene {
-  const { boundaries = [], shapes = [], markers = [], clusters = [], problemPoint } = content;
+  const { shapes = [], markers = [], clusters = [], problemPoint } = content;
+  const boundaries = (content.boundaries ?? []).filter(({ boundary }) =>
+    listBoundaryPolygons(boundary).some(([ring = []]) => isRingVisible(projection, ring)),
+  );
   const layers: PointSymbol[][] = [
     boundaries.flatMap((boundary) => createLabels(projection, boundary)),
     markers.map(({ id, point, kind }) => ({
@@ -118,6 +122,7 @@ export function createScene(projection: Projection, content: SceneContent): MapS
   ];
   return {
     projection,
+    boundaries,
     shapes: shapes.filter(isDrawable),
     symbols: layers.flatMap((symbols) => placeSymbols(projection, symbols)),
   };

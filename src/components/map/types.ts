@@ -21,8 +21,9 @@ export interface MapPadding {
   left: number;
 }
 
-/** `center` is the middle of the area inside the padding; `bounds` covers the whole map. */
+/** `center` and `size` describe the area inside the padding; `bounds` covers the whole map. */
 export interface MapViewport extends MapCamera {
+  size: MapSize;
   bounds: Bounds;
 }
 

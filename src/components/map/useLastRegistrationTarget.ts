@@ -3,7 +3,7 @@ import { useMemo } from 'react';
 import { readLastRegistrationBounds } from '@/database/mapLookups';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 
-import { createSurroundingTarget, WORLD_TARGET } from './camera';
+import { createSurroundingTarget, NEIGHBORHOOD_ZOOM, WORLD_TARGET } from './camera';
 import type { CameraTarget } from './types';
 
 const SURROUNDING_FACTOR = 3;
@@ -18,6 +18,10 @@ export function useLastRegistrationTarget(): CameraTarget | null {
 
   return useMemo(() => {
     if (isPending) return null;
-    return bounds ? createSurroundingTarget(bounds, SURROUNDING_FACTOR) : WORLD_TARGET;
+    if (!bounds) return WORLD_TARGET;
+    const isPoint = bounds.west === bounds.east;
+    return isPoint
+      ? { center: [bounds.west, bounds.south], zoom: NEIGHBORHOOD_ZOOM }
+      : createSurroundingTarget(bounds, SURROUNDING_FACTOR);
   }, [bounds, isPending]);
 }

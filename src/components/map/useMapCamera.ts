@@ -1,6 +1,5 @@
 import { useCallback, useEffect, useEffectEvent, useMemo, useState } from 'react';
-import type { LayoutChangeEvent } from 'react-native';
-import { useWindowDimensions } from 'react-native';
+import { useWindowDimensions, type LayoutChangeEvent } from 'react-native';
 
 import { getViewport, NO_PADDING, resolveCameraTarget } from './camera';
 import { createProjection, type Projection } from './projection';
@@ -40,10 +39,13 @@ export function useMapCamera(props: MapProps): MapCameraState {
     [cameraTarget],
   );
 
-  function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+  const handleLayout = useCallback(({ nativeEvent: { layout } }: LayoutChangeEvent) => {
     // A hidden tab reports an empty layout.
     if (layout.width > 0 && layout.height > 0) setSize(layout);
-  }
+  }, []);
 
-  return { projection, padding, moveCamera, handleLayout };
+  return useMemo(
+    () => ({ projection, padding, moveCamera, handleLayout }),
+    [projection, padding, moveCamera, handleLayout],
+  );
 }

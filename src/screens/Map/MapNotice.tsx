@@ -1,9 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { Banner } from '@/components/base';
 import { LocationNotice } from '@/components/location/LocationNotice';
 import { useLocationAccess } from '@/hooks/useLocationAccess';
+import { createStyles } from '@/styles';
 
 import { useSiteTotals } from './useMapQueries';
 
@@ -22,18 +24,29 @@ export function MapNotice({
   onDismissLocationNotice,
 }: MapNoticeProps): ReactElement | null {
   const { t } = useTranslation(['map', 'common']);
+  const styles = useStyles();
   const { access } = useLocationAccess();
   const isEmpty = useSiteTotals()?.length === 0;
 
-  if (hasLoadFailed) {
-    const action = { label: t('common:actions.retry'), onPress: onRetry };
-    return <Banner tone="danger" title={t('loadFailed')} action={action} />;
+  function renderBanner(): ReactElement | null {
+    if (hasLoadFailed) {
+      const action = { label: t('common:actions.retry'), onPress: onRetry };
+      return <Banner tone="danger" title={t('loadFailed')} action={action} />;
+    }
+    if (access === undefined) return null;
+    if (access !== 'granted' && !isLocationNoticeDismissed) {
+      return <LocationNotice onDismiss={onDismissLocationNotice} />;
+    }
+    if (!isEmpty) return null;
+    return (
+      <Banner tone="success" icon="sprout" title={t('empty.title')} message={t('empty.message')} />
+    );
   }
-  if (access !== 'granted' && !isLocationNoticeDismissed) {
-    return <LocationNotice onDismiss={onDismissLocationNotice} />;
-  }
-  if (!isEmpty) return null;
-  return (
-    <Banner tone="success" icon="sprout" title={t('empty.title')} message={t('empty.message')} />
-  );
+
+  const banner = renderBanner();
+  return banner && <View style={styles.floating}>{banner}</View>;
 }
+
+const useStyles = createStyles(({ radii, shadows }) => ({
+  floating: { borderRadius: radii.md, boxShadow: shadows.floating },
+}));

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton, useDialogs } from '@/components/base';
-import { createSurroundingTarget } from '@/components/map/camera';
+import { createSurroundingTarget, NEIGHBORHOOD_ZOOM } from '@/components/map/camera';
 import { MapCanvas } from '@/components/map/MapCanvas';
 import type { MapPress, MapViewport } from '@/components/map/types';
 import { SyncChip } from '@/components/sync/SyncChip';
@@ -23,7 +23,7 @@ import { PlacePicker } from './PlacePicker';
 import { listBoundaries } from './places';
 import { resolvePress } from './pressOutcome';
 import { RegistrationChoiceSheet } from './RegistrationChoiceSheet';
-import { NEIGHBORHOOD_ZOOM, useHomeCamera } from './useHomeCamera';
+import { useHomeCamera } from './useHomeCamera';
 import { useMapFeatures } from './useMapQueries';
 
 type Panel = { type: 'layers' } | { type: 'choose'; registrationIds: string[] } | null;

@@ -81,9 +81,7 @@ export function PlacePicker({
           options={places.map((each) => ({
             value: each.id,
             label: (each.site ?? each.project)?.name ?? t('places.all'),
-            description: [each.site && each.project?.name, formatTotals(each)]
-              .filter(Boolean)
-              .join(' · '),
+            description: formatTotals(each),
             icon: getPlaceIcon(each),
           }))}
           value={place.id}

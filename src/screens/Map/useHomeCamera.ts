@@ -2,6 +2,7 @@ import { useState } from 'react';
 
 import type { Position } from '@common/types.ts';
 
+import { NEIGHBORHOOD_ZOOM } from '@/components/map/camera';
 import type { CameraTarget } from '@/components/map/types';
 import { useLastRegistrationTarget } from '@/components/map/useLastRegistrationTarget';
 
@@ -12,8 +13,6 @@ interface HomeCamera {
   /** Stops the first fix from moving a map that the user has already touched. */
   keepTarget: () => void;
 }
-
-export const NEIGHBORHOOD_ZOOM = 16;
 
 /** Starts at the last registration or the world, and moves to the user at the first fix. */
 export function useHomeCamera(userPoint: Position | undefined): HomeCamera {

@@ -61,41 +61,28 @@ export function GoogleLine({
   );
 }
 
-export const GoogleBoundaries = memo(function GoogleBoundaries({
-  boundaries = [],
-}: {
-  boundaries?: MapBoundary[];
-}): ReactElement[] {
-  const theme = useTheme();
-  return boundaries.flatMap(({ id, kind, boundary }) =>
-    listBoundaryPolygons(boundary).map(([ring = [], ...holes], index) => (
-      <GooglePolygon
-        key={`${id}/${index}`}
-        testID={`boundary-${id}`}
-        ring={ring}
-        holes={holes}
-        zIndex={Z_INDEXES.boundary}
-        {...getBoundaryPaint(theme, kind)}
-      />
-    )),
-  );
-});
-
-export const GoogleShapes = memo(function GoogleShapes({
-  shapes,
-}: {
-  shapes: MapShape[];
-}): ReactElement[] {
-  const theme = useTheme();
-  return shapes.map(({ id, ring, status }) => (
+/** Memoized one by one, so that a pan does not send every vertex to the native map again. */
+export const GoogleBoundary = memo(function GoogleBoundary({
+  id,
+  kind,
+  boundary,
+}: MapBoundary): ReactElement[] {
+  const paint = getBoundaryPaint(useTheme(), kind);
+  return listBoundaryPolygons(boundary).map(([ring = [], ...holes], index) => (
     <GooglePolygon
-      key={id}
-      testID={`shape-${id}`}
+      key={index}
+      testID={`boundary-${id}`}
       ring={ring}
-      zIndex={Z_INDEXES.shape}
-      {...getShapePaint(theme, status)}
+      holes={holes}
+      zIndex={Z_INDEXES.boundary}
+      {...paint}
     />
   ));
+});
+
+export const GoogleShape = memo(function GoogleShape({ id, ring, status }: MapShape): ReactElement {
+  const paint = getShapePaint(useTheme(), status);
+  return <GooglePolygon testID={`shape-${id}`} ring={ring} zIndex={Z_INDEXES.shape} {...paint} />;
 });
 
 export const GoogleOutline = memo(function GoogleOutline({

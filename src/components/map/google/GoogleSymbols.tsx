@@ -29,10 +29,10 @@ const CENTER_ANCHOR = { x: 0.5, y: 0.5 };
 /** Long enough for the view to be laid out and captured once. */
 const CAPTURE_DURATION_MS = 400;
 const STACKING_ORDER: SymbolAppearance['type'][] = [
+  'user',
   'label',
   'marker',
   'cluster',
-  'user',
   'midpoint',
   'vertex',
   'problem',

@@ -9,14 +9,12 @@ import { useTheme } from '@/styles';
 import { getBoundaryPaint, getOutlinePaint, getShapePaint } from '../paints';
 import type { Projection } from '../projection';
 import type { MapScene } from '../scene';
-import type { MapBoundary } from '../types';
 import { getCountryRings, MAX_COUNTRY_ZOOM } from './countries';
 import { GridSurface, PaintedPath } from './GridSurface';
 import { createAreaPath, createGridPath, createLinePath } from './svgPaths';
 
 interface GridShapesProps {
   scene: MapScene;
-  boundaries?: MapBoundary[];
   vertices?: Ring;
   isClosed?: boolean;
 }
@@ -39,8 +37,7 @@ function Background({ projection }: { projection: Projection }): ReactElement {
 }
 
 export const GridShapes = memo(function GridShapes({
-  scene: { projection, shapes },
-  boundaries = [],
+  scene: { projection, boundaries, shapes },
   vertices = [],
   isClosed = false,
 }: GridShapesProps): ReactElement {

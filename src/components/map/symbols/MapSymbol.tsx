@@ -9,7 +9,7 @@ import { applyOpacity } from '../paints';
 import type { SymbolAppearance } from '../scene';
 import { MarkerSymbol } from './MarkerSymbol';
 
-export function ClusterSymbol({ count }: { count: number }): ReactElement {
+function ClusterSymbol({ count }: { count: number }): ReactElement {
   const styles = useStyles();
   const { formatCount } = useFormatters();
   return (

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Icon } from '@/components/base';
+import { STATUS_ICONS } from '@/components/registration/StatusBadge';
 import { createStyles, useTheme } from '@/styles';
 
 import { getMarkerColor } from '../paints';
@@ -27,7 +28,11 @@ export function MarkerSymbol({ kind }: { kind: MarkerKind }): ReactElement {
     default:
       return (
         <View style={[styles.circle, fill]}>
-          <Icon name="sprout" size={18} color={theme.map.markerOutline} />
+          <Icon
+            name={kind === 'uploaded' ? 'sprout' : STATUS_ICONS[kind]}
+            size={18}
+            color={theme.map.markerOutline}
+          />
         </View>
       );
   }

@@ -69,7 +69,9 @@ export function PolygonStep(props: PolygonStepProps): ReactElement {
 
   function addPosition(): void {
     if (quality === 'good') appendVertex(fix.point);
-    if (quality === 'weak') setPrompt('weakFix');
+    if (quality !== 'weak') return;
+    setPrompt('weakFix');
+    camera.centerOn(fix.point);
   }
 
   function handleMapPress(press: MapPress): void {
@@ -154,7 +156,7 @@ export function PolygonStep(props: PolygonStepProps): ReactElement {
         recording={recording}
         onBack={props.onBack}
       />
-      {prompt !== 'crosshair' && (
+      {prompt !== 'crosshair' && prompt !== 'weakFix' && (
         <OutlineToolbar
           editor={editor}
           onStep={stepHistory}

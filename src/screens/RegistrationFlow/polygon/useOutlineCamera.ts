@@ -1,10 +1,10 @@
 import { useState } from 'react';
 
-import { wrapLongitude } from '@common/coordinates.ts';
 import { calculateBoundaryBounds, calculateBounds } from '@common/geometry.ts';
 import type { Position, Ring } from '@common/types.ts';
 
 import { createSurroundingTarget, WORLD_TARGET } from '@/components/map/camera';
+import { createProjection, projectToScreen } from '@/components/map/projection';
 import type { CameraTarget, MapViewport } from '@/components/map/types';
 import { useLastRegistrationTarget } from '@/components/map/useLastRegistrationTarget';
 import type { Site } from '@/domain/project';
@@ -21,7 +21,9 @@ export interface OutlineCamera {
 
 /** Leaves room to walk on before the camera has to move again. */
 const WALKING_ROOM_FACTOR = 1.6;
-const EDITING_ROOM_FACTOR = 1.2;
+const EDITING_ROOM_FACTOR = 1.35;
+/** In points. The round buttons take 60 of them at the top and the bottom. */
+const EDGE_MARGIN = { x: 24, y: 72 };
 
 function getInitialTarget(vertices: Ring, site?: Site | null): CameraTarget | null {
   if (vertices.length > 0) {
@@ -31,11 +33,10 @@ function getInitialTarget(vertices: Ring, site?: Site | null): CameraTarget | nu
 }
 
 /** True in the middle of the map, clear of the header, the buttons and the panel. */
-function isNearCenter({ center, bounds }: MapViewport, [longitude, latitude]: Position): boolean {
-  return (
-    Math.abs(wrapLongitude(longitude - center[0])) < (bounds.east - bounds.west) * 0.42 &&
-    Math.abs(latitude - center[1]) < (bounds.north - bounds.south) * 0.24
-  );
+function isNearCenter(viewport: MapViewport, point: Position): boolean {
+  const { width, height } = viewport.size;
+  const { x, y } = projectToScreen(createProjection(viewport, viewport.size), point);
+  return Math.min(x, width - x) >= EDGE_MARGIN.x && Math.min(y, height - y) >= EDGE_MARGIN.y;
 }
 
 /** Follows a user who walks out of view, but not after they have panned away from themselves. */
