@@ -5,11 +5,11 @@ import { printTable } from './printTable.ts';
 import { runCommand } from './runCommand.ts';
 
 export function addOrganizationCommands(program: Command): void {
-  const group = program.command('organization').description('create and list organizations');
+  const group = program.command('organization').description('Create and list organizations');
 
   group
     .command('create')
-    .description('create an organization')
+    .description('Create an organization')
     .argument('<slug>', 'the name in its public address, such as green-belt')
     .requiredOption('--name <name>', 'the display name')
     .action((slug: string, options: { name: string }) =>
@@ -21,7 +21,7 @@ export function addOrganizationCommands(program: Command): void {
 
   group
     .command('list')
-    .description('list the organizations')
+    .description('List the organizations')
     .action(() =>
       runCommand(async (context) => {
         const organizations = await listOrganizations(context);

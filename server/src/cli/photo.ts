@@ -15,9 +15,9 @@ function parseDayCount(text: string): number {
 export function addPhotoCommands(program: Command): void {
   program
     .command('photo')
-    .description('maintain the photo directory')
+    .description('Maintain the photo directory')
     .command('cleanup')
-    .description('delete uploaded photos that no measurement refers to')
+    .description('Delete uploaded photos that no measurement refers to')
     .option('--older-than <days>', 'keep newer photos', parseDayCount, DEFAULT_MIN_AGE_DAYS)
     .action(({ olderThan }: { olderThan: number }) =>
       runCommand(async (context) => {

@@ -4,11 +4,11 @@ import { setWithdrawalByPlatformId } from '../services/withdrawal.ts';
 import { runCommand } from './runCommand.ts';
 
 export function addRegistrationCommands(program: Command): void {
-  const group = program.command('registration').description('withdraw and restore registrations');
+  const group = program.command('registration').description('Withdraw and restore registrations');
 
   group
     .command('withdraw')
-    .description('remove a registration from totals, public pages and phones; its rows are kept')
+    .description('Remove a registration from totals, public pages and phones; its rows are kept')
     .argument('<platform-id>', 'such as RM-7K4Q2M')
     .action((platformId: string) =>
       runCommand(async (context) => {
@@ -19,7 +19,7 @@ export function addRegistrationCommands(program: Command): void {
 
   group
     .command('restore')
-    .description('undo a withdrawal')
+    .description('Undo a withdrawal')
     .argument('<platform-id>', 'such as RM-7K4Q2M')
     .action((platformId: string) =>
       runCommand(async (context) => {

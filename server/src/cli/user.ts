@@ -17,7 +17,7 @@ async function readPassword(): Promise<string> {
 function addAccessCommands(group: Command): void {
   group
     .command('reset-password')
-    .description("set a new password and end the user's sessions")
+    .description("Set a new password and end the user's sessions")
     .argument('<email>')
     .requiredOption(PASSWORD_FLAG, PASSWORD_FLAG_DESCRIPTION)
     .action((email: string) =>
@@ -29,7 +29,7 @@ function addAccessCommands(group: Command): void {
 
   group
     .command('deactivate')
-    .description("block sign-in and end the user's sessions; their registrations stay")
+    .description("Block sign-in and end the user's sessions; their registrations stay")
     .argument('<email>')
     .action((email: string) =>
       runCommand(async (context) => {
@@ -40,7 +40,7 @@ function addAccessCommands(group: Command): void {
 
   group
     .command('activate')
-    .description('let a deactivated user sign in again')
+    .description('Let a deactivated user sign in again')
     .argument('<email>')
     .action((email: string) =>
       runCommand(async (context) => {
@@ -51,11 +51,11 @@ function addAccessCommands(group: Command): void {
 }
 
 export function addUserCommands(program: Command): void {
-  const group = program.command('user').description('manage the members of organizations');
+  const group = program.command('user').description('Manage the members of organizations');
 
   group
     .command('create')
-    .description('create a member of an organization')
+    .description('Create a member of an organization')
     .argument('<email>')
     .requiredOption('--organization <slug>', "the user's organization")
     .requiredOption(PASSWORD_FLAG, PASSWORD_FLAG_DESCRIPTION)
@@ -69,7 +69,7 @@ export function addUserCommands(program: Command): void {
 
   group
     .command('list')
-    .description('list the users')
+    .description('List the users')
     .option('--organization <slug>', 'list only the users of this organization')
     .action(({ organization }: { organization?: string }) =>
       runCommand(async (context) => {
