@@ -33,6 +33,15 @@ describe('start-up', () => {
     expect(result.stderr).toMatch(/^Cannot connect to the database .* does not exist.*\n$/);
   });
 
+  it('names a PHOTO_DIRECTORY that is not a directory', async () => {
+    const environment = { ...temporary.environment, PHOTO_DIRECTORY: import.meta.filename };
+
+    const result = await runScript(['src/main.ts'], environment);
+
+    expect(result.exitCode).toBe(1);
+    expect(result.stderr).toContain('Cannot write to PHOTO_DIRECTORY');
+  });
+
   it('says to migrate when a migration is pending', async () => {
     await temporary.context.pool.query('DROP TABLE migrations');
 

@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import { mkdir, open, rm, writeFile } from 'node:fs/promises';
+import { access, constants, mkdir, open, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
+import { getErrorCode, OperatorError } from '../errors.ts';
 import type { PhotoSize } from '../schemas/photos.ts';
 import type { EncodedPhoto } from './photoEncoding.ts';
 
@@ -10,6 +11,18 @@ const PHOTO_SIZES: PhotoSize[] = ['full', 'thumbnail'];
 /** Files are spread over 256 subdirectories, which keeps each one small. */
 export function getPhotoPath(photoDirectory: string, fileId: string, size: PhotoSize): string {
   return path.join(photoDirectory, fileId.slice(0, 2), `${fileId}-${size}.jpg`);
+}
+
+/** Reports an unusable PHOTO_DIRECTORY at start-up rather than at the first upload. */
+export async function preparePhotoDirectory(photoDirectory: string): Promise<void> {
+  try {
+    await mkdir(photoDirectory, { recursive: true });
+    await access(photoDirectory, constants.W_OK);
+  } catch (error) {
+    throw new OperatorError(
+      `Cannot write to PHOTO_DIRECTORY ${photoDirectory} (${getErrorCode(error)}).`,
+    );
+  }
 }
 
 /** A new directory entry survives a power failure only after its directory is synced. */
