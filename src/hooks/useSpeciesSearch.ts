@@ -7,6 +7,7 @@ import { splitIntoWords } from '@/domain/speciesQuery';
 import { rankByWordStarts } from '@/domain/speciesRanking';
 
 import { useDatabaseQuery } from './useDatabaseQuery';
+import { useDebouncedValue } from './useDebouncedValue';
 import { useDependencies } from './useDependencies';
 
 /** The server answers only a query with a word of this length. */
@@ -24,23 +25,24 @@ export function useCachedSpeciesSearch(query: string): UseQueryResult<SpeciesMat
   });
 }
 
-/** Asks the server only when the cached matches are few. */
-export function useServerSpeciesSearch(
-  query: string,
-  cachedMatches: SpeciesMatch[],
-): UseQueryResult<SpeciesMatch[]> {
+interface ServerSearch {
+  matches: SpeciesMatch[];
+  isSearching: boolean;
+  isError: boolean;
+}
+
+/** Asks the server once typing pauses, and only when the cached matches are few. */
+export function useServerSpeciesSearch(query: string, cachedMatches: SpeciesMatch[]): ServerSearch {
   const { api } = useDependencies();
   const words = splitIntoWords(query);
-  return useQuery({
+  const hasTypingPaused = useDebouncedValue(query, DEBOUNCE_DELAY_MS) === query;
+  const isNeeded =
+    words.some(({ length }) => length >= MIN_SERVER_WORD_LENGTH) &&
+    cachedMatches.filter(({ isSimilar }) => !isSimilar).length < SUFFICIENT_MATCH_COUNT;
+  const { data, isPending, isError } = useQuery({
     queryKey: ['serverSpeciesSearch', words],
-    enabled:
-      words.some(({ length }) => length >= MIN_SERVER_WORD_LENGTH) &&
-      cachedMatches.filter(({ isSimilar }) => !isSimilar).length < SUFFICIENT_MATCH_COUNT,
-    queryFn: async ({ signal }) => {
-      // The next keystroke changes the key, which aborts `signal` before a request is sent.
-      await new Promise((resolve) => setTimeout(resolve, DEBOUNCE_DELAY_MS));
-      if (signal.aborted) return [];
-      return rankByWordStarts(words, await fetchSpeciesCandidates(api, query));
-    },
+    enabled: isNeeded && hasTypingPaused,
+    queryFn: async () => rankByWordStarts(words, await fetchSpeciesCandidates(api, query)),
   });
+  return { matches: data ?? [], isSearching: isNeeded && isPending, isError };
 }

@@ -106,7 +106,7 @@ it('downloads the missing catalogue when the connection returns', async () => {
 
   act(() => device.network.setConnectionType('wifi'));
 
-  expect(await screen.findByText('The whole catalogue is on this phone')).toBeVisible();
+  expect(await screen.findByText('The catalogue is saved for offline use')).toBeVisible();
 });
 
 describe('a species that is not in the list', () => {

@@ -18,8 +18,8 @@ const REQUIRED_COLUMNS = [
 ] as const;
 type WcvpRow = Record<(typeof REQUIRED_COLUMNS)[number], string>;
 
-const ACCEPTED_STATUSES = ['Accepted', 'Artificial Hybrid'];
-const SYNONYM_STATUSES = ['Synonym', 'Orthographic'];
+const ACCEPTED_STATUSES = ['accepted', 'artificial hybrid'];
+const SYNONYM_STATUSES = ['synonym', 'orthographic'];
 /** Also matches "subshrub". */
 const WOODY_PATTERN = /tree|shrub|bamboo/i;
 const MAX_ROW_LENGTH = 100_000;
@@ -35,9 +35,10 @@ function selectColumns(header: string[]): (string | false)[] {
 }
 
 function classifyRow(row: WcvpRow): StagedName['kind'] | null {
-  const isSpecies = row.taxon_rank === 'Species';
-  if (ACCEPTED_STATUSES.includes(row.taxon_status)) return isSpecies ? 'accepted' : 'otherRank';
-  return isSpecies && SYNONYM_STATUSES.includes(row.taxon_status) ? 'synonym' : null;
+  const isSpecies = row.taxon_rank.toLowerCase() === 'species';
+  const status = row.taxon_status.toLowerCase();
+  if (ACCEPTED_STATUSES.includes(status)) return isSpecies ? 'accepted' : 'otherRank';
+  return isSpecies && SYNONYM_STATUSES.includes(status) ? 'synonym' : null;
 }
 
 function convertRow(row: WcvpRow, rowNumber: number): StagedName | null {

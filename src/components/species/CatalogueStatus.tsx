@@ -1,13 +1,16 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { Banner, ProgressBar } from '@/components/base';
 import { useCatalogueProgress } from '@/hooks/useCatalogueProgress';
 import { useFormatters } from '@/hooks/useFormatters';
+import { createStyles } from '@/styles';
 
 /** The download's progress, or why it is paused. It renders nothing once the catalogue is stored. */
 export function CatalogueStatus(): ReactElement | null {
   const { t } = useTranslation(['species', 'common']);
+  const styles = useStyles();
   const { formatCount } = useFormatters();
   const { status, checkpoint, retry } = useCatalogueProgress();
   if (status === 'checking' || status === 'complete' || checkpoint?.remainingCount === 0) {
@@ -39,10 +42,14 @@ export function CatalogueStatus(): ReactElement | null {
       title={t('catalogue.downloadingTitle')}
       message={checkpoint ? t('catalogue.progress', counts) : t('catalogue.starting')}
     >
-      <ProgressBar
-        fraction={downloadedCount / totalCount}
-        label={t('catalogue.downloadingTitle')}
-      />
+      <View style={styles.progress}>
+        <ProgressBar
+          fraction={downloadedCount / totalCount}
+          label={t('catalogue.downloadingTitle')}
+        />
+      </View>
     </Banner>
   );
 }
+
+const useStyles = createStyles(({ spacing }) => ({ progress: { marginTop: spacing.xs } }));

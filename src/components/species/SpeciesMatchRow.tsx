@@ -23,19 +23,20 @@ export function SpeciesMatchRow({
 }: SpeciesMatchRowProps): ReactElement {
   const { t } = useTranslation('species');
   const { species, commonName, synonym, isSimilar } = match;
-  const details = [
-    commonName && upperFirst(commonName),
-    species.family,
-    isSimilar && t('row.similar'),
-  ].filter(Boolean);
+  const details = [species.family, isSimilar && t('row.similar')].filter(Boolean).join(' · ');
 
   return (
     <ListRow
       icon="leaf-circle-outline"
-      title={<HighlightedName italic name={species.scientificName} query={query} />}
+      title={<HighlightedName italic name={species.scientificName} query={synonym ? '' : query} />}
       subtitle={
-        details.length > 0 && (
-          <HighlightedName name={details.join(' · ')} query={commonName ? query : ''} />
+        commonName ? (
+          <>
+            <HighlightedName name={upperFirst(commonName)} query={query} />
+            {details && ` · ${details}`}
+          </>
+        ) : (
+          details
         )
       }
       trailing={action === 'add' ? <Icon name="plus" tone="success" /> : null}

@@ -38,7 +38,11 @@ export function SpeciesResults({
   const { showToast } = useDialogs();
   const cacheMatch = useCacheSpeciesMatch();
   const serverSearch = useServerSpeciesSearch(query, cachedMatches);
-  const serverMatches = differenceBy(serverSearch.data, cachedMatches, ({ species }) => species.id);
+  const serverMatches = differenceBy(
+    serverSearch.matches,
+    cachedMatches,
+    ({ species }) => species.id,
+  );
   const allMatches = [...cachedMatches, ...serverMatches];
   const entries = filterUserSpecies(userSpecies, query, allMatches);
   const hasNoResult = query.trim() !== '' && entries.length + allMatches.length === 0;
@@ -88,7 +92,7 @@ export function SpeciesResults({
       )}
       {renderMatches(t('sections.catalogue'), cachedMatches, onPressMatch)}
       {renderMatches(t('sections.server'), serverMatches, pressServerMatch)}
-      {hasNoResult && !serverSearch.isFetching && (
+      {hasNoResult && !serverSearch.isSearching && (
         <Banner
           tone="neutral"
           icon="magnify"
@@ -99,7 +103,7 @@ export function SpeciesResults({
       {cachedMatches.length === MAX_SPECIES_MATCH_COUNT && (
         <Note icon="filter-outline" text={t('search.truncated')} />
       )}
-      {hasOnlyGuesses && serverSearch.isFetching && (
+      {hasOnlyGuesses && serverSearch.isSearching && (
         <Note icon="cloud-search-outline" text={t('search.serverPending')} />
       )}
       {hasOnlyGuesses && serverSearch.isError && (
