@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { searchSpecies } from '@/database/speciesSearch';
 import { readUserSpecies } from '@/database/userSpecies';
@@ -6,6 +6,7 @@ import { readUserSpecies } from '@/database/userSpecies';
 import { PRUNUS } from '../builders';
 import { startFakeServer, type FakeServer } from '../fakes/server';
 import { buildSpecies, seedCatalogue, seedUserSpecies } from '../speciesBuilders';
+import { pressControl, typeText } from '../support/registrationFlow';
 import { renderApp, type RenderedApp } from '../support/renderApp';
 
 let server: FakeServer;
@@ -30,12 +31,8 @@ async function openWithMuiri(): Promise<RenderedApp> {
   });
 }
 
-async function typeQuery(query: string): Promise<void> {
-  fireEvent.changeText(await screen.findByLabelText('Search species'), query);
-}
-
-async function pressButton(name: string | RegExp): Promise<void> {
-  fireEvent.press(await screen.findByRole('button', { name }));
+function typeQuery(query: string): Promise<void> {
+  return typeText('Search species', query);
 }
 
 function waitForEntries({ database }: RenderedApp, expectedEntries: object[]): Promise<void> {
@@ -49,7 +46,7 @@ describe('search', () => {
     const app = await openSpeciesTab();
 
     await typeQuery('pru afr');
-    await pressButton('Add Prunus africana to my species');
+    await pressControl('Add Prunus africana to my species');
 
     expect(await screen.findByText('My species')).toBeVisible();
     await waitForEntries(app, [{ speciesId: PRUNUS.id }]);
@@ -81,7 +78,7 @@ describe('search', () => {
     const app = await openSpeciesTab({ apiBaseUrl: server.baseUrl });
 
     await typeQuery('bellis');
-    await pressButton('Add Bellis perennis to my species');
+    await pressControl('Add Bellis perennis to my species');
 
     await waitForEntries(app, [{ scientificName: 'Bellis perennis' }]);
     expect(await searchSpecies(app.database, 'bel per')).toHaveLength(1);
@@ -113,14 +110,11 @@ describe('a species that is not in the list', () => {
   it('is saved with its name and picture on a phone without a catalogue', async () => {
     const app = await openSpeciesTab({ seed: undefined });
 
-    await pressButton(/Not in the list/);
-    fireEvent.changeText(await screen.findByLabelText('Species name'), ' Mukau  tree ');
-    await pressButton('Gallery');
+    await pressControl(/Not in the list/);
+    await typeText('Species name', ' Mukau  tree ');
+    await pressControl('Gallery');
     await waitFor(() => expect(screen.queryByText('Gallery')).toBeNull());
-    await waitFor(() =>
-      expect(screen.getByRole('button', { name: 'Use this name' })).toBeEnabled(),
-    );
-    await pressButton('Use this name');
+    await pressControl('Use this name');
 
     await waitForEntries(app, [{ speciesName: 'Mukau tree', photo: { id: expect.any(String) } }]);
   });
@@ -128,8 +122,8 @@ describe('a species that is not in the list', () => {
   it('is refused without a name', async () => {
     await openSpeciesTab();
 
-    await pressButton(/Not in the list/);
-    await pressButton('Use this name');
+    await pressControl(/Not in the list/);
+    await pressControl('Use this name');
 
     expect(await screen.findByText('Type a name for this species')).toBeVisible();
   });
@@ -138,7 +132,7 @@ describe('a species that is not in the list', () => {
 describe('one of my species', () => {
   async function openEntry(): Promise<RenderedApp> {
     const app = await openWithMuiri();
-    await pressButton(/Muiri/);
+    await pressControl(/Muiri/);
     await screen.findByLabelText('Your name for it');
     return app;
   }
@@ -146,8 +140,8 @@ describe('one of my species', () => {
   it('shows its new alias in the list after saving', async () => {
     await openEntry();
 
-    fireEvent.changeText(screen.getByLabelText('Your name for it'), 'Red stinkwood');
-    await pressButton('Save');
+    await typeText('Your name for it', 'Red stinkwood');
+    await pressControl('Save');
 
     expect(await screen.findByRole('button', { name: /Red stinkwood/ })).toBeVisible();
   });
@@ -156,8 +150,8 @@ describe('one of my species', () => {
     const { device } = await openEntry();
     device.disk.isFull = true;
 
-    fireEvent.changeText(screen.getByLabelText('Your name for it'), 'Red stinkwood');
-    await pressButton('Save');
+    await typeText('Your name for it', 'Red stinkwood');
+    await pressControl('Save');
 
     expect(await screen.findByText(/could not be saved/)).toBeOnTheScreen();
     expect(screen.getByDisplayValue('Red stinkwood')).toBeOnTheScreen();
@@ -166,19 +160,19 @@ describe('one of my species', () => {
   it('asks before leaving with an unsaved alias', async () => {
     await openEntry();
 
-    fireEvent.changeText(screen.getByLabelText('Your name for it'), 'Red stinkwood');
-    await pressButton('Back');
+    await typeText('Your name for it', 'Red stinkwood');
+    await pressControl('Back');
 
     expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
   });
 
   it('is removed with its picture file after a confirmation', async () => {
     const app = await openEntry();
-    await pressButton('Gallery');
+    await pressControl('Gallery');
     await waitForEntries(app, [{ photo: { id: expect.any(String) } }]);
 
-    await pressButton('Remove from my species');
-    await pressButton('Remove');
+    await pressControl('Remove from my species');
+    await pressControl('Remove');
 
     expect(await screen.findByText('Keep your species at hand')).toBeOnTheScreen();
     expect(await app.device.photoStorage.listFileNames()).toEqual([]);

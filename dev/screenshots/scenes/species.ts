@@ -2,7 +2,13 @@ import { writeCatalogueCheckpoint } from '@/database/catalogueDownload';
 import { addPhoto } from '@/services/photos';
 import { addUnlistedSpecies } from '@/services/userSpecies';
 
-import { buildUuid, GREVILLEA, PRUNUS } from '../../../test/builders';
+import {
+  buildSingleRegistration,
+  buildUuid,
+  GREVILLEA,
+  PRUNUS,
+  seedRegistrations,
+} from '../../../test/builders';
 import { startFakeServer, type FakeServer } from '../../../test/fakes/server';
 import { buildSpecies, seedCatalogue, seedUserSpecies } from '../../../test/speciesBuilders';
 import type { Phone } from '../../../test/support/browser/phone';
@@ -81,4 +87,18 @@ export const scenes: Scene[] = [
   },
   { name: 'unlisted', show: showRowTarget('Not in the list', 'Use this name') },
   { name: 'entry', seed: seedMySpecies, show: showRowTarget('Mwarobaini', 'Also known as') },
+  {
+    name: 'picker',
+    async seed(context) {
+      await seedMySpecies(context);
+      await seedRegistrations(context.database, [buildSingleRegistration()]);
+    },
+    async show({ navigate, page }) {
+      await navigate('RegistrationFlow');
+      for (const name of ['Mark the tree', 'Use my position', 'Choose a species']) {
+        await page.getByRole('button', { name }).click();
+      }
+      await page.getByText('Recently used').waitFor();
+    },
+  },
 ];
