@@ -1,9 +1,12 @@
-/* global L */
+/* global L, document, location, fetch, matchMedia, URL, AbortController */
 
 const element = document.querySelector('.map');
 const statusElement = document.querySelector('.map-status');
 const { overviewUrl, shapesUrl } = element.dataset;
 
+const BOUNDARY_STYLE = { pane: 'boundaries', className: 'shape-boundary' };
+// Sizes are in pixels.
+const MIN_VISIBLE_WIDTH = 10;
 const MIN_LABELLED_WIDTH = 60;
 const MIN_WIDTH_PER_CHARACTER = 4;
 const CLUSTER_SIZE = 44;
@@ -61,32 +64,43 @@ function drawShapes(visibleShapes) {
   for (const shape of visibleShapes) plantingLayer.addLayer(createLayer(shape));
 }
 
-/** The name shows while the boundary is wide enough for it, and otherwise on hover. */
-function addBoundaryLabel(layer, name) {
+function setLayerVisibility(layer, isVisible) {
+  if (isVisible) layer.addTo(map);
+  else layer.remove();
+}
+
+/**
+ * The name shows while the boundary is wide enough for it, and otherwise on hover. A boundary that
+ * is too small to see gets a circle, which zooms to it.
+ */
+function annotateBoundary(layer, name) {
   const box = layer.getBounds();
   const content = createTextElement('span', name);
   const anchor = [box.getNorth(), box.getCenter().lng];
-  const label = L.tooltip(anchor, { content, permanent: true, direction: 'top', offset: [0, 8] });
+  const label = L.tooltip(anchor, { content, permanent: true, direction: 'top', offset: [0, 4] });
+  const circle = L.circleMarker(box.getCenter(), { ...BOUNDARY_STYLE, radius: MIN_VISIBLE_WIDTH });
+  circle.on('click', () => map.fitBounds(box));
 
-  function updateLabel() {
+  function updateAnnotations() {
     const width = map.project(box.getNorthEast()).x - map.project(box.getNorthWest()).x;
-    const minWidth = Math.max(MIN_LABELLED_WIDTH, name.length * MIN_WIDTH_PER_CHARACTER);
-    if (width >= minWidth) label.addTo(map);
-    else label.remove();
+    const minLabelledWidth = Math.max(MIN_LABELLED_WIDTH, name.length * MIN_WIDTH_PER_CHARACTER);
+    setLayerVisibility(label, width >= minLabelledWidth);
+    setLayerVisibility(circle, width < MIN_VISIBLE_WIDTH);
   }
-  layer.on({ mouseover: () => label.addTo(map), mouseout: updateLabel });
-  map.on('zoomend', updateLabel);
-  updateLabel();
+  for (const target of [layer, circle]) {
+    target.on({ mouseover: () => label.addTo(map), mouseout: updateAnnotations });
+  }
+  map.on('zoomend', updateAnnotations);
+  updateAnnotations();
 }
 
 function drawBoundaries(boundaries) {
   for (const { name, boundary } of boundaries) {
     const layer = L.geoJSON(boundary, {
-      pane: 'boundaries',
-      className: 'shape-boundary',
+      ...BOUNDARY_STYLE,
       coordsToLatLng: convertToLatLng,
     }).addTo(map);
-    if (name !== null) addBoundaryLabel(layer, name);
+    if (name !== null) annotateBoundary(layer, name);
   }
 }
 

@@ -55,7 +55,7 @@ a {
   padding: 0;
 }
 
-.card:not(:has(table)),
+.card,
 .columns,
 tr {
   break-inside: avoid;

@@ -1,1 +1,3 @@
+/* global document, window */
+
 document.querySelector('[data-print]').addEventListener('click', () => window.print());

@@ -101,7 +101,7 @@ export function createTreeFigures(tree: ReportTree, totals: Totals): Figure[] {
     state,
     { label: 'Height', value: formatHeight(heightM), notes: [] },
     { label: 'Diameter', value: formatDiameter(diameterCm), notes: [] },
-    createGrowthFigure(totals),
+    { ...createGrowthFigure(totals), notes: [] },
   ];
 }
 

@@ -86,6 +86,7 @@ export function createRegistrationView(
     path: `/r/${platformId}`,
     query: '',
     isSingle: singleTree !== undefined,
+    hasSite: siteName !== null,
     figures: singleTree
       ? createTreeFigures(singleTree, totals)
       : createFigures(totals, bySpecies.length),
