@@ -4,14 +4,15 @@ import { readRegistration } from '@/database/readRegistrations';
 
 import { buildAreaRegistration, SQUARE } from '../builders';
 import { dragOnMap, findSymbolPoint, tapMap } from '../support/map';
-import { openNewOutline, openSavedOutline, pressButton } from '../support/outline';
+import { openNewOutline, openSavedOutline } from '../support/outline';
+import { pressControl } from '../support/registrationFlow';
 
 it('acceptance check 3: saving a polygon of 2 vertices is blocked with "At least 3 points"', async () => {
   await openNewOutline('Off site');
   await tapMap({ x: 300, y: 600 });
   await tapMap({ x: 400, y: 600 });
 
-  await pressButton('Save');
+  await pressControl('Save');
 
   expect(await screen.findByText('At least 3 points')).toBeOnTheScreen();
   expect(screen.getByLabelText('Point 2')).toBeOnTheScreen();
@@ -25,10 +26,10 @@ it('acceptance check 4: drag, undo, redo and save stores the dragged position', 
   const middle = { x: (first.x + second.x) / 2, y: first.y };
 
   await dragOnMap(second, middle);
-  await pressButton('Undo');
+  await pressControl('Undo');
   expect(await findSymbolPoint('Point 2')).toEqual(second);
-  await pressButton('Redo');
-  await pressButton('Save');
+  await pressControl('Redo');
+  await pressControl('Save');
 
   await waitFor(async () =>
     expect(await readRegistration(database, area.id)).toMatchObject({

@@ -16,8 +16,8 @@ import {
 } from '../builders';
 import { FAKE_SITES } from '../fakes/server/fixtures';
 import { findSymbolPoint, tapMap, tapSymbol } from '../support/map';
-import { pressButton } from '../support/outline';
 import { seedProjects } from '../support/projects';
+import { pressControl } from '../support/registrationFlow';
 import { renderApp, type RenderedApp } from '../support/renderApp';
 
 const LOCAL_MARKER = 'Registration on this device';
@@ -185,10 +185,10 @@ describe('with a Google Maps key', () => {
 
   it('switches to the grid when the user chooses it', async () => {
     await renderApp({ GoogleMap: ReadyMap });
-    await pressButton('Layers and legend');
+    await pressControl('Layers and legend');
 
     fireEvent.press(await screen.findByRole('radio', { name: 'Grid' }));
-    await pressButton('Close');
+    await pressControl('Close');
 
     expect(await screen.findByTestId('grid-map')).toBeOnTheScreen();
   });

@@ -1,10 +1,11 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import type { Position, Ring } from '@common/types.ts';
 
 import { buildAreaRegistration, buildPlantLocation, buildSquare, SQUARE } from '../builders';
 import { dragOnMap, dragSymbol, findSymbolPoint, tapMap, tapSymbol } from '../support/map';
-import { openNewOutline, openSavedOutline, pressButton, walkTo } from '../support/outline';
+import { openNewOutline, openSavedOutline } from '../support/outline';
+import { movePhone, pressControl, typeText } from '../support/registrationFlow';
 import type { RenderedApp } from '../support/renderApp';
 
 const FAR_POINT: Position = [36.8003, -1.3];
@@ -15,16 +16,16 @@ function countVertices(): number {
 
 async function addPositions(app: RenderedApp, points: Ring): Promise<void> {
   for (const point of points) {
-    await walkTo(app, point);
-    await pressButton('Add my position');
+    await movePhone(app, point);
+    await pressControl('Add my position');
   }
 }
 
 async function typeCoordinates(latitude: string, longitude?: string): Promise<void> {
-  await pressButton('Type coordinates');
-  fireEvent.changeText(await screen.findByLabelText('Latitude'), latitude);
-  if (longitude) fireEvent.changeText(screen.getByLabelText('Longitude'), longitude);
-  await pressButton('Use these coordinates');
+  await pressControl('Type coordinates');
+  await typeText('Latitude', latitude);
+  if (longitude) await typeText('Longitude', longitude);
+  await pressControl('Use these coordinates');
 }
 
 describe('on site', () => {
@@ -46,10 +47,10 @@ describe('on site', () => {
     ['Use this position', 1],
     ['Try again', 0],
   ])('after a weak fix and "%s", has %d vertices', async (choice, expectedCount) => {
-    await walkTo(await openNewOutline('On site'), FAR_POINT, 48);
-    await pressButton('Add my position');
+    await movePhone(await openNewOutline('On site'), FAR_POINT, 48);
+    await pressControl('Add my position');
 
-    await pressButton(choice);
+    await pressControl(choice);
 
     expect(countVertices()).toBe(expectedCount);
   });
@@ -73,29 +74,39 @@ describe('on site', () => {
 
   it('records a walk without its weak and repeated fixes', async () => {
     const app = await openNewOutline('On site');
-    await pressButton('Record while walking');
+    await pressControl('Record while walking');
 
-    await walkTo(app, [36.8002, -1.3002], 60);
-    await walkTo(app, FAR_POINT);
-    await walkTo(app, FAR_POINT);
+    await movePhone(app, [36.8002, -1.3002], 60);
+    await movePhone(app, FAR_POINT);
+    await movePhone(app, FAR_POINT);
 
     expect(countVertices()).toBe(2);
   });
 
   it('records nothing while paused, and continues on resume', async () => {
     const app = await openNewOutline('On site');
-    await pressButton('Record while walking');
-    await pressButton('Pause recording');
+    await pressControl('Record while walking');
+    await pressControl('Pause recording');
 
-    await walkTo(app, [36.8002, -1.3002]);
-    await walkTo(app, FAR_POINT);
-    await pressButton('Resume recording');
+    await movePhone(app, [36.8002, -1.3002]);
+    await movePhone(app, FAR_POINT);
+    await pressControl('Resume recording');
 
     expect(countVertices()).toBe(2);
   });
 });
 
 describe('off site', () => {
+  it('zooms in and adds no vertex when the world map is tapped', async () => {
+    await openNewOutline('Off site', []);
+    await screen.findByText('Find the area');
+
+    for (let tapCount = 0; tapCount < 3; tapCount += 1) await tapMap({ x: 375, y: 700 });
+
+    expect(await screen.findByText('Draw the area')).toBeOnTheScreen();
+    expect(countVertices()).toBe(0);
+  });
+
   it('closes the outline when its first vertex is tapped', async () => {
     await openNewOutline('Off site');
     await tapMap({ x: 300, y: 600 });
@@ -142,7 +153,7 @@ describe('editing', () => {
     await openSavedOutline(buildAreaRegistration());
     await tapSymbol('Point 3');
 
-    await pressButton('Delete');
+    await pressControl('Delete');
 
     expect(countVertices()).toBe(3);
   });
@@ -150,11 +161,11 @@ describe('editing', () => {
   it('places the selected vertex under the crosshair', async () => {
     await openSavedOutline(buildAreaRegistration());
     await tapSymbol('Point 3');
-    await pressButton('Move');
+    await pressControl('Move');
     const crosshair = await findSymbolPoint('Point 3');
 
     await dragOnMap(crosshair, { x: crosshair.x - 40, y: crosshair.y });
-    await pressButton('Place here');
+    await pressControl('Place here');
 
     expect(await findSymbolPoint('Point 3')).toEqual({
       x: expect.closeTo(crosshair.x),
@@ -166,7 +177,7 @@ describe('editing', () => {
     await openSavedOutline(buildAreaRegistration());
     await dragSymbol('Point 2', { x: -250, y: -700 });
 
-    await pressButton('Save');
+    await pressControl('Save');
 
     expect(await screen.findByText('The edges cross')).toBeOnTheScreen();
     expect(screen.getByLabelText('The problem is here')).toBeOnTheScreen();
@@ -176,9 +187,9 @@ describe('editing', () => {
     const plantLocations = [buildPlantLocation({ point: [36.8009, -1.2999], tag: 'A-101' })];
     await openSavedOutline(buildAreaRegistration({ plantLocations }));
     await tapSymbol('Point 2');
-    await pressButton('Delete');
+    await pressControl('Delete');
 
-    await pressButton('Save');
+    await pressControl('Save');
 
     expect(
       await screen.findByText('Move the outline so that it includes A-101.'),

@@ -1,22 +1,22 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
-
-import type { Position } from '@common/types.ts';
+import { screen } from '@testing-library/react-native';
 
 import type { RegistrationRecord } from '@/domain/registrationRecord';
 
-import { seedRegistrations } from '../builders';
+import { buildSingleRegistration, seedRegistrations } from '../builders';
+import { pressControl, startRegistration } from './registrationFlow';
 import { renderApp, type RenderedApp } from './renderApp';
 
-export async function pressButton(name: string): Promise<void> {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
-
-export async function openNewOutline(mode: 'On site' | 'Off site'): Promise<RenderedApp> {
-  const app = await renderApp();
-  await pressButton('New registration');
-  fireEvent.press(await screen.findByRole('radio', { name: /Many trees/ }));
-  fireEvent.press(await screen.findByRole('radio', { name: mode }));
-  await pressButton('Outline the area');
+/** Off site, the map opens on the last of `records`, or on the world when there is none. */
+export async function openNewOutline(
+  mode: 'On site' | 'Off site',
+  records = [buildSingleRegistration()],
+): Promise<RenderedApp> {
+  const app = await startRegistration({
+    seed: ({ database }) => seedRegistrations(database, records),
+  });
+  await pressControl(/Many trees/, 'radio');
+  await pressControl(mode, 'radio');
+  await pressControl('Outline the area');
   await screen.findByRole('button', {
     name: mode === 'On site' ? 'Add my position' : 'Type coordinates',
   });
@@ -28,8 +28,4 @@ export async function openSavedOutline(record: RegistrationRecord): Promise<Rend
   app.navigate('RegistrationFlow', { registrationId: record.id, step: 'polygon' });
   await screen.findByText('Adjust the outline');
   return app;
-}
-
-export function walkTo({ device }: RenderedApp, point: Position, accuracyM = 4): Promise<void> {
-  return act(async () => device.location.setPosition(point, accuracyM));
 }

@@ -10,7 +10,7 @@ import { useLocationAccess } from '@/hooks/useLocationAccess';
 import type { WalkRecording } from './useWalkRecording';
 
 interface OutlineHeaderProps {
-  mode: 'walk' | 'draw' | 'edit';
+  mode: 'walk' | 'find' | 'draw' | 'edit';
   fixState: FixState;
   recording: WalkRecording;
   onBack: () => void;

@@ -4,7 +4,6 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Position } from '@common/types.ts';
 
-import { Icon } from '@/components/base';
 import { MapCanvas } from '@/components/map/MapCanvas';
 import type {
   MapBoundary,
@@ -15,6 +14,7 @@ import type {
 } from '@/components/map/types';
 import type { OutlineProblem, SampleTreePoint } from '@/domain/outline';
 import type { Site } from '@/domain/project';
+import { createStyles } from '@/styles';
 
 import type { OutlineCamera } from './useOutlineCamera';
 import type { OutlineEditor } from './useOutlineEditor';
@@ -29,6 +29,8 @@ interface OutlineMapProps {
   isAiming: boolean;
   onPress: (press: MapPress) => void;
 }
+
+const CROSSHAIR_SIZE = 72;
 
 export function getProblemPoint(problem: OutlineProblem | null): Position | undefined {
   if (problem?.code === 'edges_cross') return problem.position;
@@ -46,6 +48,7 @@ export function OutlineMap({
   onPress,
 }: OutlineMapProps): ReactElement {
   const { t } = useTranslation('polygon');
+  const styles = useStyles();
   const boundaries = useMemo<MapBoundary[]>(
     () => (site ? [{ ...site, kind: 'site' }] : []),
     [site],
@@ -82,13 +85,15 @@ export function OutlineMap({
       />
       {isAiming && (
         <View style={[StyleSheet.absoluteFill, styles.crosshair, { top, bottom }]}>
-          <Icon name="crosshairs-gps" size={56} tone="heading" />
+          <View style={[styles.line, { width: 2, height: CROSSHAIR_SIZE }]} />
+          <View style={[styles.line, { width: CROSSHAIR_SIZE, height: 2 }]} />
         </View>
       )}
     </View>
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyles(({ colors }) => ({
   crosshair: { alignItems: 'center', justifyContent: 'center', pointerEvents: 'none' },
-});
+  line: { position: 'absolute', backgroundColor: colors.text },
+}));

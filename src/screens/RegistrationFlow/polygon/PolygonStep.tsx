@@ -38,6 +38,7 @@ interface PolygonStepProps extends OutlineEditorOptions {
 type Prompt = 'weakFix' | 'coordinates' | 'crosshair' | null;
 
 const HEADER_HEIGHT = 76;
+const TAP_ZOOM_CHANGE = 3;
 
 export function PolygonStep(props: PolygonStepProps): ReactElement {
   const { onSite, site, sampleTrees } = props;
@@ -76,6 +77,9 @@ export function PolygonStep(props: PolygonStepProps): ReactElement {
 
   function handleMapPress(press: MapPress): void {
     const action = getPressAction(press, editor, onSite);
+    if (action.type === 'append' && camera.isTooFarOut) {
+      return camera.centerOn(press.point, TAP_ZOOM_CHANGE);
+    }
     if (action.type !== 'select') system.playSuccessHaptic();
     else if (action.vertexIndex !== null) recording.pause();
     dispatch(action);
@@ -135,7 +139,8 @@ export function PolygonStep(props: PolygonStepProps): ReactElement {
     );
   }
 
-  const openMode = onSite ? 'walk' : 'draw';
+  const offSiteMode = camera.isTooFarOut ? 'find' : 'draw';
+  const openMode = onSite ? 'walk' : offSiteMode;
   const hasContent = vertices.length > 0 || fix !== null;
 
   return (
