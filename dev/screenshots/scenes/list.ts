@@ -1,5 +1,7 @@
 import type { Ring } from '@common/types.ts';
 
+import { readAccount } from '@/database/account';
+import { writeProjects } from '@/database/writeProjects';
 import { signIn } from '@/services/signIn';
 
 import {
@@ -11,7 +13,12 @@ import {
   PRUNUS,
   seedRegistrations,
 } from '../../../test/builders';
-import { FAKE_ACCOUNTS, FAKE_SITES, startFakeServer } from '../../../test/fakes/server';
+import {
+  FAKE_ACCOUNTS,
+  FAKE_PROJECTS,
+  FAKE_SITES,
+  startFakeServer,
+} from '../../../test/fakes/server';
 import type { Phone } from '../../../test/support/browser/phone';
 import type { TestContext } from '../../../test/support/testContext';
 import type { Scene } from '../scene';
@@ -29,11 +36,12 @@ const NORTH_RIDGE = {
   siteId: FAKE_SITES.northRidge.id,
 };
 
-function buildCreationTime(ageHours: number): { createdAt: string } {
-  return { createdAt: new Date(Date.now() - ageHours * MS_PER_HOUR).toISOString() };
-}
-
-function seedList({ database }: TestContext): Promise<void> {
+async function seedList({ database, device }: TestContext): Promise<void> {
+  const ownerId = (await readAccount(database))?.userId ?? null;
+  const buildOrigin = (ageHours: number) => ({
+    ownerId,
+    createdAt: new Date(device.clock.getTimeMs() - ageHours * MS_PER_HOUR).toISOString(),
+  });
   const plantedSpecies = [PRUNUS, GREVILLEA].map(({ id }) => ({
     speciesId: id,
     speciesName: null,
@@ -46,7 +54,7 @@ function seedList({ database }: TestContext): Promise<void> {
   };
   return seedRegistrations(database, [
     buildAreaRegistration({
-      ...buildCreationTime(0),
+      ...buildOrigin(0),
       ...NORTH_RIDGE,
       status: 'pending',
       polygon: PENTAGON,
@@ -54,28 +62,28 @@ function seedList({ database }: TestContext): Promise<void> {
       plantLocations: [buildPlantLocation(), buildPlantLocation()],
     }),
     buildSingleRegistration({
-      ...buildCreationTime(0.5),
+      ...buildOrigin(0.5),
       plantLocations: [buildPlantLocation({ tag: 'A-114', measurements })],
     }),
     buildSingleRegistration({
-      ...buildCreationTime(24),
+      ...buildOrigin(24),
       status: 'corrupt',
       plantLocations: [buildPlantLocation({ speciesId: null })],
     }),
     buildAreaRegistration({
-      ...buildCreationTime(24.5),
+      ...buildOrigin(24.5),
       ...NORTH_RIDGE,
       status: 'uploaded',
       platformId: 'RM-7K4Q2M',
-      plantDate: '2025-04-12',
+      plantDate: '2025-05-20',
       plantLocations: [buildPlantLocation()],
     }),
     buildSingleRegistration({
-      ...buildCreationTime(96),
+      ...buildOrigin(96),
       keepLocal: true,
       plantLocations: [buildPlantLocation(unlistedSpecies)],
     }),
-    buildAreaRegistration({ ...buildCreationTime(97), status: 'draft', plantedSpecies: [] }),
+    buildAreaRegistration({ ...buildOrigin(97), status: 'draft', plantedSpecies: [] }),
   ]);
 }
 
@@ -116,6 +124,12 @@ export const scenes: Scene[] = [
     startServer: startFakeServer,
     seed: async (context) => {
       await signIn(context, FAKE_ACCOUNTS.amina);
+      await context.database.write(['projects'], (transaction) =>
+        writeProjects(transaction, {
+          projects: [FAKE_PROJECTS.kijabe],
+          sites: [FAKE_SITES.northRidge],
+        }),
+      );
       await seedList(context);
       context.device.network.setConnectionType('none');
     },

@@ -26,6 +26,8 @@ interface BannerProps {
   message?: string;
   action?: { label: string; onPress: () => void };
   onDismiss?: () => void;
+  /** Makes the whole banner a button. Not to be combined with `action` or `onDismiss`. */
+  onPress?: () => void;
   children?: ReactNode;
   style?: StyleProp<ViewStyle>;
 }
@@ -37,6 +39,7 @@ export function Banner({
   message,
   action,
   onDismiss,
+  onPress,
   children,
   style,
 }: BannerProps): ReactElement {
@@ -44,7 +47,7 @@ export function Banner({
   const styles = useStyles();
   const { tones } = useTheme();
 
-  return (
+  const banner = (
     <View
       aria-live="polite"
       style={[styles.banner, { backgroundColor: tones[tone].background }, style]}
@@ -75,8 +78,10 @@ export function Banner({
           style={styles.dismissButton}
         />
       )}
+      {onPress && <Icon name="chevron-right" size={20} tone={tone} />}
     </View>
   );
+  return onPress ? <Touchable onPress={() => onPress()}>{banner}</Touchable> : banner;
 }
 
 const useStyles = createStyles(({ radii, sizes, spacing }) => ({

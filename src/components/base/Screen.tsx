@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { createStyles } from '@/styles';
+import { createStyles, useTheme } from '@/styles';
 
 import { ScreenBody, type ScreenBodyProps } from './ScreenBody';
 
@@ -22,6 +22,7 @@ export function Screen({
   ...bodyProps
 }: ScreenProps): ReactElement {
   const styles = useStyles();
+  const { spacing } = useTheme();
   const insets = useSafeAreaInsets();
 
   return (
@@ -32,9 +33,10 @@ export function Screen({
       style={[styles.screen, !extendsUnderStatusBar && { paddingTop: insets.top }]}
     >
       {header}
-      <ScreenBody {...bodyProps} />
-      {footer ? <View style={styles.footer}>{footer}</View> : null}
-      <View style={[{ height: insets.bottom }, footer ? styles.footerInset : null]} />
+      <ScreenBody {...bodyProps} bottomInset={footer ? 0 : insets.bottom} />
+      {footer ? (
+        <View style={[styles.footer, { paddingBottom: spacing.md + insets.bottom }]}>{footer}</View>
+      ) : null}
     </KeyboardAvoidingView>
   );
 }
@@ -44,10 +46,9 @@ const useStyles = createStyles(({ colors, spacing }) => ({
   footer: {
     gap: spacing.sm,
     paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.md,
+    paddingTop: spacing.md,
     backgroundColor: colors.card,
     borderTopWidth: 1,
     borderTopColor: colors.border,
   },
-  footerInset: { backgroundColor: colors.card },
 }));

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode, Ref } from 'react';
 import { ScrollView, View } from 'react-native';
 
-import { createStyles } from '@/styles';
+import { createStyles, useTheme } from '@/styles';
 
 export interface ScreenBodyProps {
   children?: ReactNode;
@@ -14,14 +14,17 @@ export function ScreenBody({
   children,
   scrollable = true,
   scrollRef,
-}: ScreenBodyProps): ReactElement {
+  bottomInset = 0,
+}: ScreenBodyProps & { bottomInset?: number }): ReactElement {
   const styles = useStyles();
-  if (!scrollable) return <View style={styles.body}>{children}</View>;
+  const { spacing } = useTheme();
+  if (!scrollable)
+    return <View style={[styles.body, { marginBottom: bottomInset }]}>{children}</View>;
   return (
     <ScrollView
       ref={scrollRef}
       style={styles.body}
-      contentContainerStyle={styles.content}
+      contentContainerStyle={[styles.content, { paddingBottom: spacing.lg + bottomInset }]}
       keyboardShouldPersistTaps="handled"
     >
       {children}

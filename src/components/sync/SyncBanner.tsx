@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-import { Banner, Touchable } from '@/components/base';
+import { Banner } from '@/components/base';
 
 import { SyncProgressCard } from './SyncProgressCard';
 import { useSyncSummary } from './useSyncSummary';
@@ -17,9 +17,5 @@ export function SyncBanner(): ReactElement | null {
     return <SyncProgressCard summary={summary} onPress={openUploads} />;
   }
   const { icon, tone, title, message } = summary;
-  return (
-    <Touchable onPress={openUploads}>
-      <Banner icon={icon} tone={tone} title={title} message={message} />
-    </Touchable>
-  );
+  return <Banner icon={icon} tone={tone} title={title} message={message} onPress={openUploads} />;
 }

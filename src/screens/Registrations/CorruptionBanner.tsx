@@ -15,7 +15,7 @@ export function CorruptionBanner(): ReactElement | null {
     <Banner
       tone="attention"
       title={t('needsFixing', { count })}
-      action={{ label: t('reviewProblems'), onPress: () => navigation.navigate('IntegrityCheck') }}
+      onPress={() => navigation.navigate('IntegrityCheck')}
     />
   );
 }

@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Text } from '@/components/base';
-import { countDaysBetween, toCalendarDate } from '@/domain/calendarDate';
-import { useDependencies } from '@/hooks/useDependencies';
+import { countDaysBetween } from '@/domain/calendarDate';
 import { useFormatters } from '@/hooks/useFormatters';
+import { useToday } from '@/hooks/useToday';
 import { createStyles } from '@/styles';
 
 import type { DayItem } from './listItems';
@@ -12,11 +12,11 @@ import type { DayItem } from './listItems';
 export function DayHeader({ day: { date, isDueDate } }: { day: DayItem }): ReactElement {
   const { t } = useTranslation('list');
   const styles = useStyles();
-  const { clock } = useDependencies().device;
+  const today = useToday();
   const { formatDate } = useFormatters();
 
   function getLabel(): string {
-    const ageDays = countDaysBetween(date, toCalendarDate(clock.getTimeMs()));
+    const ageDays = countDaysBetween(date, today);
     if (isDueDate)
       return ageDays === 0 ? t('days.dueToday') : t('days.dueSince', { date: formatDate(date) });
     if (ageDays === 0) return t('days.today');

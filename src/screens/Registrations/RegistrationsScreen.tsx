@@ -53,8 +53,8 @@ export function RegistrationsScreen(): ReactElement {
 
   const listHeader = (
     <View style={styles.header}>
-      <SyncBanner />
-      <CorruptionBanner />
+      {!isSearchOpen && <SyncBanner />}
+      {!isSearchOpen && <CorruptionBanner />}
       <FilterBar filter={filter} onChange={changeFilter} />
     </View>
   );
@@ -94,6 +94,8 @@ export function RegistrationsScreen(): ReactElement {
       <QueryState query={query}>
         {(entries) => (
           <RegistrationList
+            // A new search starts at the top of the list.
+            key={debouncedText}
             entries={entries}
             header={listHeader}
             emptyState={noMatchState}
