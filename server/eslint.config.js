@@ -41,6 +41,7 @@ export default defineConfig(
     ['**/services/**', '**/routes/**', '**/cli/**', 'express'],
     'src/db must not depend on a higher layer.',
   ),
+  restrictImports(['src/routes/**'], ['**/db/**'], 'A route reaches src/db through a service.'),
   restrictImports(
     ['src/services/**'],
     ['**/routes/**', '**/cli/**', '**/http/**', 'express'],
