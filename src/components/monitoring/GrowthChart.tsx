@@ -7,7 +7,7 @@ import type { HeightPoint } from '@/domain/visit';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useTheme } from '@/styles';
 
-import { BASELINE_Y, CHART_HEIGHT, TOP_Y, layOutChart } from './chartLayout';
+import { BASELINE_Y, CHART_HEIGHT, layOutChart } from './chartLayout';
 
 /** Used until the first layout. */
 const DEFAULT_WIDTH = 320;
@@ -37,9 +37,7 @@ export function GrowthChart({ points }: { points: HeightPoint[] }): ReactElement
     >
       <Svg width="100%" height={CHART_HEIGHT}>
         <Polygon points={area} fill={colors.tint} />
-        {[(BASELINE_Y + TOP_Y) / 2, BASELINE_Y].map((y) => (
-          <Line key={y} x1={0} x2={width} y1={y} y2={y} stroke={colors.border} />
-        ))}
+        <Line x1={0} x2={width} y1={BASELINE_Y} y2={BASELINE_Y} stroke={colors.border} />
         <Polyline points={line} fill="none" stroke={colors.primary} strokeWidth={3} />
         {plotted.map(({ date, heightM, x, y, hasLabel }) => (
           <Fragment key={date}>

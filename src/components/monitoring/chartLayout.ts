@@ -3,11 +3,11 @@ import type { HeightPoint } from '@/domain/visit';
 
 export const CHART_HEIGHT = 132;
 export const BASELINE_Y = 108;
-export const TOP_Y = 26;
+const TOP_Y = 26;
 /** The room that one label needs. Half of it is the margin on each side. */
 const LABEL_WIDTH = 62;
 
-export interface PlottedPoint extends HeightPoint {
+interface PlottedPoint extends HeightPoint {
   x: number;
   y: number;
   hasLabel: boolean;

@@ -44,17 +44,18 @@ export function Breakdown({ title, groups, renderName }: BreakdownProps): ReactE
         {groups.slice(0, rowCount).map((group, index) => {
           const count = group.plantedCount;
           const share = count / totalCount || 0;
+const shareText = t('share', { share: formatPercent(share) });
           return (
             <View key={index} style={styles.row}>
               <Row>
-                <Text variant="bodyStrong" style={styles.name}>
+                <Text variant="bodyStrong" style={styles.fill}>
                   {renderName(group)}
                 </Text>
                 <Text variant="label">
                   {t('common:treeCount', { count, formattedCount: formatCount(count) })}
                 </Text>
               </Row>
-              <ProgressBar fraction={share} label={t('share', { share: formatPercent(share) })} />
+              <Row gap="md"><View style={styles.fill}><ProgressBar fraction={share} label={shareText} /></View><Text aria-hidden variant="caption" tone="muted" align="right" style={styles.share}>{shareText}</Text></Row>
               <Text variant="caption" tone="muted">
                 {describeSurvival(group)}
               </Text>
@@ -74,6 +75,7 @@ export function Breakdown({ title, groups, renderName }: BreakdownProps): ReactE
 }
 
 const useStyles = createStyles(({ spacing }) => ({
-  row: { gap: spacing.sm, padding: spacing.md },
-  name: { flex: 1 },
+  row: { gap: spacing.xs, padding: spacing.md },
+  fill: { flex: 1 },
+  share: { minWidth: 108 },
 }));

@@ -54,7 +54,7 @@ export function Report({ groups }: { groups: ProgressGroup[] }): ReactElement {
           renderName={({ projectId }) => getProjectName(projectId)}
         />
       )}
-      {summary.sites.length > 1 && (
+      {summary.projects.length === 1 && summary.sites.length > 1 && (
         <Breakdown
           title={t('bySite')}
           groups={summary.sites}

@@ -9,7 +9,7 @@ import { useToday } from '@/hooks/useToday';
 import { createStyles } from '@/styles';
 
 /** In order of importance. */
-const FOOTER_ACTIONS = ['continueDraft', 'fix', 'remeasure', 'upload', 'editPolygon'] as const;
+const FOOTER_ACTIONS = ['continueDraft', 'fix', 'upload', 'remeasure', 'editPolygon'] as const;
 type FooterAction = (typeof FOOTER_ACTIONS)[number];
 
 const ACTION_ICONS: Record<FooterAction, IconName> = {
@@ -43,14 +43,15 @@ export function DetailFooter({ registration, actions, onAction }: DetailFooterPr
   const [primaryAction, secondaryAction] = actions;
   const trees = registration.plantLocations;
   const doneCount = trees.filter((tree) => isRemeasuredInVisit(tree, today)).length;
-  const isVisitOpen = primaryAction === 'remeasure' && doneCount > 0 && doneCount < trees.length;
+  const isVisitOpen = doneCount > 0 && doneCount < trees.length;
+const getLabel = (action: FooterAction) => t(`actions.${action === 'remeasure' && isVisitOpen ? 'continueVisit' : action}`);
 
   return (
     <Row wrap>
       {secondaryAction && (
         <Button
           variant="secondary"
-          label={t(`actions.${secondaryAction}`)}
+          label={getLabel(secondaryAction)}
           onPress={() => onAction(secondaryAction)}
           style={styles.secondary}
         />
@@ -58,7 +59,7 @@ export function DetailFooter({ registration, actions, onAction }: DetailFooterPr
       {primaryAction && (
         <Button
           icon={secondaryAction ? undefined : ACTION_ICONS[primaryAction]}
-          label={t(`actions.${isVisitOpen ? 'continueVisit' : primaryAction}`)}
+          label={getLabel(primaryAction)}
           onPress={() => onAction(primaryAction)}
           style={styles.primary}
         />
