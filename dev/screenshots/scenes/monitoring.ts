@@ -63,7 +63,9 @@ function buildArea(visitedCount = 0, overrides: Partial<RegistrationRecord> = {}
       { speciesId: GREVILLEA.id, speciesName: null, treeCount: 380 },
       { speciesId: null, speciesName: 'Mukinduri', treeCount: 120 },
     ],
-    plantLocations: Array.from({ length: 12 }, (_, index) => buildSample(index, index < visitedCount)),
+    plantLocations: Array.from({ length: 12 }, (_, index) =>
+      buildSample(index, index < visitedCount),
+    ),
     fieldValues: [
       buildFieldValue(),
       buildFieldValue({ label: 'Landowner', value: 'J. Kamau', isPrivate: true }),
@@ -116,7 +118,10 @@ const pressButton = (name: string | RegExp) => (phone: Phone) =>
   phone.page.getByRole('button', { name }).first().click();
 
 const scrollToText = (text: string) => (phone: Phone) =>
-  phone.page.getByText(text, { exact: true }).first().evaluate((element) => element.scrollIntoView({ block: 'center' }));
+  phone.page
+    .getByText(text, { exact: true })
+    .first()
+    .evaluate((element) => element.scrollIntoView({ block: 'center' }));
 
 const typeSizes = (height: string, diameter: string) => async (phone: Phone) => {
   await phone.page.getByRole('textbox', { name: /Height/ }).fill(height);
@@ -124,7 +129,11 @@ const typeSizes = (height: string, diameter: string) => async (phone: Phone) => 
 };
 
 function createReportScene(name: string, interact?: (phone: Phone) => Promise<unknown>): Scene {
-  const records = [AREA, buildArea(0, { siteId: FAKE_SITES.riverBend.id, plantLocations: [] }), SINGLE_TREE];
+  const records = [
+    AREA,
+    buildArea(0, { siteId: FAKE_SITES.riverBend.id, plantLocations: [] }),
+    SINGLE_TREE,
+  ];
   return {
     name,
     startServer: startFakeServer,
@@ -142,7 +151,11 @@ export const scenes: Scene[] = [
   createScene('detail-trees', AREA, 'RegistrationDetail', scrollToText('Sample trees')),
   createScene('detail-data', AREA, 'RegistrationDetail', scrollToText('Form answers')),
   createScene('detail-single', SINGLE_TREE, 'RegistrationDetail'),
-  createScene('detail-no-samples', buildArea(0, { ...UNSENT, plantLocations: [] }), 'RegistrationDetail'),
+  createScene(
+    'detail-no-samples',
+    buildArea(0, { ...UNSENT, plantLocations: [] }),
+    'RegistrationDetail',
+  ),
   createScene('detail-local', buildArea(0, UNSENT), 'RegistrationDetail'),
   createScene(
     'detail-damaged',
@@ -150,7 +163,9 @@ export const scenes: Scene[] = [
     'RegistrationDetail',
     undefined,
     ({ database }) =>
-      database.write([], (writer) => writer.executeScript(`UPDATE registrations SET polygon = '[['`)),
+      database.write([], (writer) =>
+        writer.executeScript(`UPDATE registrations SET polygon = '[['`),
+      ),
   ),
   {
     name: 'detail-missing',

@@ -10,9 +10,9 @@ import { StatusBadge } from '@/components/registration/StatusBadge';
 import type { Measurement } from '@/domain/registration';
 import { useDependencies } from '@/hooks/useDependencies';
 import { useFormatters } from '@/hooks/useFormatters';
-import { useMeasurementActions } from '@/hooks/useMeasurementActions';
 import { createStyles } from '@/styles';
 
+import { useMeasurementActions } from './useMeasurementActions';
 import { useTreeText } from './useTreeText';
 
 interface MeasurementRowProps {

@@ -44,7 +44,7 @@ export function Breakdown({ title, groups, renderName }: BreakdownProps): ReactE
         {groups.slice(0, rowCount).map((group, index) => {
           const count = group.plantedCount;
           const share = count / totalCount || 0;
-const shareText = t('share', { share: formatPercent(share) });
+          const shareText = t('share', { share: formatPercent(share) });
           return (
             <View key={index} style={styles.row}>
               <Row>
@@ -55,7 +55,14 @@ const shareText = t('share', { share: formatPercent(share) });
                   {t('common:treeCount', { count, formattedCount: formatCount(count) })}
                 </Text>
               </Row>
-              <Row gap="md"><View style={styles.fill}><ProgressBar fraction={share} label={shareText} /></View><Text aria-hidden variant="caption" tone="muted" align="right" style={styles.share}>{shareText}</Text></Row>
+              <Row gap="md">
+                <View style={styles.fill}>
+                  <ProgressBar fraction={share} label={shareText} />
+                </View>
+                <Text aria-hidden variant="caption" tone="muted" align="right" style={styles.share}>
+                  {shareText}
+                </Text>
+              </Row>
               <Text variant="caption" tone="muted">
                 {describeSurvival(group)}
               </Text>

@@ -44,7 +44,8 @@ export function DetailFooter({ registration, actions, onAction }: DetailFooterPr
   const trees = registration.plantLocations;
   const doneCount = trees.filter((tree) => isRemeasuredInVisit(tree, today)).length;
   const isVisitOpen = doneCount > 0 && doneCount < trees.length;
-const getLabel = (action: FooterAction) => t(`actions.${action === 'remeasure' && isVisitOpen ? 'continueVisit' : action}`);
+  const getLabel = (action: FooterAction) =>
+    t(`actions.${action === 'remeasure' && isVisitOpen ? 'continueVisit' : action}`);
 
   return (
     <Row wrap>

@@ -8,7 +8,7 @@ import type { QueueItem } from '@/database/uploadQueue';
 import { toCalendarDate } from '@/domain/calendarDate';
 import { useDependencies } from '@/hooks/useDependencies';
 import { useFormatters } from '@/hooks/useFormatters';
-import { useMeasurementActions } from '@/hooks/useMeasurementActions';
+import { useMeasurementActions } from '@/components/monitoring/useMeasurementActions';
 import { useSyncErrorText } from '@/hooks/useSyncErrorText';
 import { useDropUnsentPhotos, useQueuedRemeasurement } from '@/hooks/useUploadQueue';
 

@@ -9,7 +9,7 @@ import {
   deleteUnsentMeasurement,
 } from '@/services/remeasurements';
 
-import { useDependencies } from './useDependencies';
+import { useDependencies } from '@/hooks/useDependencies';
 
 interface MeasurementActions {
   correctDate: (id: string, visitDate: CalendarDate) => Promise<void>;
