@@ -1,0 +1,59 @@
+import { readAccount } from '@/database/account';
+import { queueRegistration, readUploadQueue, requeueFailedItems } from '@/database/uploadQueue';
+import { correctMeasurementDate } from '@/services/remeasurements';
+import { signIn } from '@/services/signIn';
+
+import type { AppProcess, SimulatedPhone } from './simulatedPhone';
+import type { World } from './world';
+
+/** Does what a user would: uploads everything, retries, and corrects a date that was refused. */
+async function uploadEverything(app: AppProcess): Promise<void> {
+  const { database, sync } = app;
+  // A request that met a fault before the recovery can still be in flight.
+  await sync.refresh();
+  await database.write([], async (transaction) => {
+    const rows = await transaction.selectRows<{ id: string }>(
+      'SELECT id FROM visible_registrations WHERE platform_id IS NULL',
+    );
+    for (const { id } of rows) await queueRegistration(transaction, id);
+    await requeueFailedItems(transaction);
+  });
+  await sync.uploadNow();
+
+  for (const { id, errorCode } of await readUploadQueue(database)) {
+    if (errorCode === 'taken_at_in_future') await correctMeasurementDate(app, id, '2026-06-15');
+  }
+  await sync.uploadNow();
+}
+
+/** Ends all faults. The phone keeps its account, and so its feed cursor, when it has one. */
+export async function recoverCurrentAccount(world: World, phone: SimulatedPhone): Promise<void> {
+  phone.scheduleKill(Infinity);
+  phone.device.network.setConnectionType('wifi');
+  const app = await phone.getApp();
+  await app.sync.refresh();
+  const account = await readAccount(app.database);
+  if (!account?.hasToken) {
+    await signIn(app, world.members.find(({ id }) => id === account?.userId) ?? world.members[0]!);
+  }
+  await uploadEverything(app);
+}
+
+/** Signs in as each member who has kept items that can be uploaded, until none has. */
+export async function recoverKeptItems({ members }: World, phone: SimulatedPhone): Promise<void> {
+  const app = await phone.getApp();
+  // One member's remeasurement can wait for another member's registration.
+  for (const member of [...members, ...members]) {
+    const keptItem = await app.database.selectFirstRow(
+      `SELECT id FROM registrations WHERE owner_id = ?1 AND platform_id IS NULL AND NOT keep_local
+       UNION ALL
+       SELECT id FROM measurements WHERE owner_id = ?1
+         AND coalesce(error_code, '') NOT IN ('registration_withdrawn', 'plant_location_not_found')
+         AND registration_id NOT IN (SELECT id FROM registrations WHERE keep_local)`,
+      [member.id],
+    );
+    if (!keptItem) continue;
+    await signIn(app, member);
+    await uploadEverything(app);
+  }
+}
