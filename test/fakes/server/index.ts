@@ -8,7 +8,7 @@ import { createServerState, RouteError, type ServerState } from './state';
 
 export { FAKE_ACCOUNTS, FAKE_PROJECTS, FAKE_SITES, FAKE_SPECIES } from './fixtures';
 
-interface Fault {
+export interface Fault {
   /**
    * `slow` processes the request and holds its reply until `clearFaults`. `lostReply` processes
    * it and closes the connection. The others do not process it.

@@ -1,0 +1,127 @@
+import { act, screen, waitFor } from '@testing-library/react-native';
+
+import { signIn } from '@/services/signIn';
+import { withdrawRegistration } from '@/services/withdrawRegistration';
+
+import { FAKE_ACCOUNTS, FAKE_PROJECTS, type FakeServer, startFakeServer } from '../fakes/server';
+import { saveQueuedRegistration, saveQueuedRemeasurement } from '../support/queuedItems';
+import { pressControl } from '../support/registrationFlow';
+import { renderApp } from '../support/renderApp';
+import type { PhoneOptions } from '../support/testContext';
+import { seedTreeOfColleague, seedUploadedTree, seedWaitForWifi } from '../support/uploadSeeds';
+
+const IDLE_TEXT = 'Nothing is waiting to upload';
+let server: FakeServer;
+
+beforeEach(async () => {
+  server = await startFakeServer();
+});
+afterEach(() => server.stop());
+
+async function openUploads(seed: PhoneOptions['seed']) {
+  const app = await renderApp({ apiBaseUrl: server.baseUrl, seed });
+  app.navigate('Uploads');
+  return app;
+}
+
+describe('Uploads', () => {
+  it('says that a registration waits for a sign-in', async () => {
+    await openUploads(saveQueuedRegistration);
+
+    expect(await screen.findByText('Waiting for sign-in')).toBeOnTheScreen();
+  });
+
+  it('shows the retry time after a 500, and uploads on "Retry now"', async () => {
+    server.addFault({ type: 'serverError', route: 'POST /registrations', count: 1 });
+    await openUploads(async (context) => {
+      await signIn(context, FAKE_ACCOUNTS.amina);
+      await saveQueuedRegistration(context);
+    });
+    await screen.findByText(/^Next try at \d+:01/);
+
+    await pressControl('Retry now');
+
+    expect(await screen.findByText(IDLE_TEXT)).toBeOnTheScreen();
+  });
+
+  it('uploads on mobile data when asked, although it waits for Wi-Fi', async () => {
+    await openUploads(seedWaitForWifi);
+    await screen.findByText('Waiting for Wi-Fi');
+
+    await pressControl('Upload now');
+
+    expect(await screen.findByText(IDLE_TEXT)).toBeOnTheScreen();
+  });
+
+  it('uploads a remeasurement from the future after its date is corrected', async () => {
+    const { device } = await openUploads(async (context) =>
+      saveQueuedRemeasurement(context, await seedUploadedTree(context), {
+        visitDate: '2999-01-01',
+      }),
+    );
+
+    await pressControl(/The date is in the future/);
+    await pressControl('Correct the date');
+    const picker = await waitFor(device.getOpenDatePicker);
+    act(() => picker.onSelect('2026-06-14'));
+
+    expect(await screen.findByText(IDLE_TEXT)).toBeOnTheScreen();
+  });
+
+  it('names the tree of a remeasurement whose registration was withdrawn', async () => {
+    await openUploads(async (context) => {
+      const record = await seedUploadedTree(context);
+      await saveQueuedRemeasurement(context, record);
+      await withdrawRegistration(context, record.id);
+    });
+
+    expect(await screen.findByText(/registration was withdrawn/)).toBeOnTheScreen();
+    expect(await screen.findByText('RM-TEST01-1 · Prunus africana')).toBeOnTheScreen();
+  });
+
+  it("downloads a site's photos", async () => {
+    const { device } = await openUploads(seedTreeOfColleague);
+    await screen.findByText('0 of 1 photo is on this phone');
+
+    await pressControl('Download photos');
+
+    await screen.findByText('1 of 1 photo is on this phone');
+    expect(device.photoStorage.files.size).toBe(1);
+  });
+});
+
+describe('the other screens', () => {
+  it('say in the list row that it waits for Wi-Fi', async () => {
+    const app = await renderApp({ apiBaseUrl: server.baseUrl, seed: seedWaitForWifi });
+
+    app.navigate('Tabs', { screen: 'Registrations' });
+
+    expect(await screen.findByText('Waiting for Wi-Fi')).toBeOnTheScreen();
+  });
+
+  it("load a colleague's photo as a thumbnail", async () => {
+    let registrationId = '';
+    const app = await renderApp({
+      apiBaseUrl: server.baseUrl,
+      seed: async (context) => (registrationId = await seedTreeOfColleague(context)),
+    });
+    await app.sync.refresh();
+
+    app.navigate('RegistrationDetail', { registrationId });
+
+    await waitFor(() => expect(server.requests.at(-1)?.query.get('size')).toBe('thumbnail'));
+  });
+
+  it('offer to edit a registration whose project is refused', async () => {
+    const app = await renderApp({
+      apiBaseUrl: server.baseUrl,
+      seed: (context) => signIn(context, FAKE_ACCOUNTS.amina),
+    });
+    const { id } = await saveQueuedRegistration(app, { projectId: FAKE_PROJECTS.gazi.id });
+
+    app.navigate('RegistrationDetail', { registrationId: id });
+
+    expect(await screen.findByText(/Choose another project/)).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Edit details' })).toBeOnTheScreen();
+  });
+});
