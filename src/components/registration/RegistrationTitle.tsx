@@ -1,3 +1,4 @@
+import truncate from 'lodash/truncate';
 import type { ComponentProps, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -7,6 +8,9 @@ import { useFormatters } from '@/hooks/useFormatters';
 
 import { getSpeciesLabel, SpeciesName } from './SpeciesName';
 
+/** A typed species name can be long enough to push a dialog's buttons off a small screen. */
+const MAX_TITLE_LENGTH = 60;
+
 /** Returns a function for the plain-text title: a species, or "1,200 trees · 3 species". */
 export function useRegistrationTitle(): (registration: Registration) => string {
   const { t } = useTranslation('common');
@@ -15,7 +19,7 @@ export function useRegistrationTitle(): (registration: Registration) => string {
   return ({ type, status, treeCount, plantedSpecies, plantLocations: [tree] }) => {
     if (type === 'single') {
       const label = tree && getSpeciesLabel(tree.species);
-      if (label) return label;
+      if (label) return truncate(label, { length: MAX_TITLE_LENGTH, omission: '…' });
       if (status === 'draft') return t('type.single');
       return t(tree?.species.speciesId ? 'species.unknown' : 'species.missing');
     }

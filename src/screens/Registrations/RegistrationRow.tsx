@@ -49,7 +49,7 @@ export function RegistrationRow({
           />
         }
       >
-        <Row wrap style={styles.status}>
+        <Row wrap gap="sm" style={styles.status}>
           <StatusBadge status={registration.status} />
           <Text variant="caption" tone="muted">
             {uploadNote ?? statusNote}
@@ -62,5 +62,5 @@ export function RegistrationRow({
 
 const useStyles = createStyles(({ spacing }) => ({
   card: { marginHorizontal: spacing.lg, marginBottom: spacing.sm },
-  status: { columnGap: spacing.sm, rowGap: 2, marginTop: spacing.xs },
+  status: { marginTop: spacing.xs },
 }));

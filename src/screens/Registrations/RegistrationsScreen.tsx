@@ -99,7 +99,9 @@ export function RegistrationsScreen(): ReactElement {
             entries={entries}
             header={listHeader}
             emptyState={noMatchState}
-            onEndReached={() => void query.fetchNextPage({ cancelRefetch: false })}
+            onEndReached={() => {
+              if (query.hasNextPage) void query.fetchNextPage({ cancelRefetch: false });
+            }}
           />
         )}
       </QueryState>
