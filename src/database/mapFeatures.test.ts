@@ -172,3 +172,16 @@ it('counts every registration once, in at most 300 features, at any zoom that sh
     expect(sumBy(Object.values(features), 'length')).toBeLessThanOrEqual(300);
   }
 });
+
+it('finds the polygons through the extent index, without reading every one of them', async () => {
+  const database = await createSeededDatabase([]);
+  const selectRows = jest.spyOn(database, 'selectRows');
+  await readAround(database, POINT_INSIDE_SQUARE, 12);
+  const [sql, parameters] = selectRows.mock.calls.find(([text]) => text.includes('polygon')) ?? [];
+
+  const plan = await database.selectRows(`EXPLAIN QUERY PLAN ${sql}`, parameters);
+
+  expect(plan).toContainEqual(
+    expect.objectContaining({ detail: expect.stringMatching(/^SEARCH .* polygons_by_extent/) }),
+  );
+});

@@ -61,7 +61,7 @@ async function readShapes(
   const minExtentDegrees = (MIN_SHAPE_EXTENT / getWorldSize(zoom)) * 360;
   const rows = await reader.selectRows<CenterRow & { polygon: string | null }>(
     `SELECT ${CENTER_COLUMNS}, polygon FROM visible_registrations
-    WHERE type = 'multiple' AND max(east - west, north - south) >= ?1
+    WHERE east > west AND max(east - west, north - south) >= ?1
       AND north >= ?2 AND south <= ?3
       AND (east >= ?4 AND west <= ?5 OR east - 360 >= ?4 OR west + 360 <= ?5)
     ORDER BY max(east - west, north - south) DESC LIMIT ?6`,

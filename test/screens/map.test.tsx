@@ -161,7 +161,8 @@ describe('with a Google Maps key', () => {
   }
 
   function ReadyMap(props: GoogleMapProps): ReactElement {
-    useEffect(props.onReady, [props.onReady]);
+    const { onReady } = props;
+    useEffect(() => onReady(), [onReady]);
     return <UnreadyMap {...props} />;
   }
 

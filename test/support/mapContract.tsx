@@ -32,7 +32,7 @@ const CAMERA = { center: POINT_INSIDE_SQUARE, zoom: 18 };
 export const CONTRACT_PROJECTION = createProjection(CAMERA, SIZE);
 const FIRST_VERTEX: Position = [36.8, -1.3];
 
-export function expectNear([longitude, latitude]: Position): Position {
+function expectNear([longitude, latitude]: Position): Position {
   return [expect.closeTo(longitude, 6), expect.closeTo(latitude, 6)];
 }
 

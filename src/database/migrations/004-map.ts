@@ -24,7 +24,7 @@ CREATE INDEX registrations_by_center ON registrations (center_latitude, center_l
 
 CREATE INDEX polygons_by_extent
   ON registrations (max(east - west, north - south), south, north, west, east, owner_id)
-  WHERE type = 'multiple';
+  WHERE east > west;
 
 CREATE INDEX registration_totals_by_site
   ON registrations (project_id, site_id, owner_id, tree_count, area_m2)

@@ -33,7 +33,7 @@ const MAX_CELL_COUNT = 240;
 /** Nearer symbols, in screen points, would cover each other. */
 const MIN_GROUP_SPACING = 40;
 
-export function getCellIndexes([longitude, latitude]: Position, level: number): PlanePoint {
+function getCellIndexes([longitude, latitude]: Position, level: number): PlanePoint {
   return {
     x: Math.floor(((longitude + 180) / 360) * 2 ** level),
     y: Math.floor(((latitude + 90) / 360) * 2 ** level),
