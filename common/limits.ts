@@ -13,6 +13,8 @@ export const MAX_TREES_PER_SPECIES = 100_000_000;
 export const MAX_PHOTOS_PER_MEASUREMENT = 5;
 
 export const MAX_FORM_FIELD_COUNT = 200;
+export const MAX_FIELD_KEY_LENGTH = 40;
+export const FIELD_KEY_PATTERN = new RegExp(`^[a-z0-9_]{1,${MAX_FIELD_KEY_LENGTH}}$`);
 export const MAX_TEXT_VALUE_LENGTH = 5000;
 /** Applies to labels, tags and typed species names. */
 export const MAX_LABEL_LENGTH = 200;

@@ -1,4 +1,4 @@
-import type { RegistrationStatus } from '@/domain/registration';
+import type { Registration, RegistrationStatus } from '@/domain/registration';
 
 import type { Transaction } from './database';
 
@@ -18,4 +18,18 @@ export async function writeRegistrationState(
      WHERE id = ? AND status = 'local'`,
     [id],
   );
+}
+
+/** Does nothing when the record was edited, claimed or sent after `registration` was read. */
+export async function writeStatusIfUnchanged(
+  transaction: Transaction,
+  registration: Pick<Registration, 'id' | 'status' | 'updatedAt'>,
+  status: RegistrationStatus,
+): Promise<void> {
+  const unchangedRow = await transaction.selectFirstRow(
+    `SELECT 1 FROM registrations
+     WHERE id = ? AND status = ? AND updated_at = ? AND sent_payload IS NULL`,
+    [registration.id, registration.status, registration.updatedAt],
+  );
+  if (unchangedRow) await writeRegistrationState(transaction, registration.id, { status });
 }

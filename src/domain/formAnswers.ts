@@ -14,14 +14,16 @@ export function getAnswerText(field: FormField, answers: FormAnswers): string {
   return answers[field.id] ?? (field.isStatic ? field.staticValue : field.defaultValue) ?? '';
 }
 
-function isValidValue({ type, options }: FormField, value: string): boolean {
+type AnswerRules = Pick<FormField, 'type' | 'required' | 'options'>;
+
+function isValidValue({ type, options }: AnswerRules, value: string): boolean {
   if (type === 'number') return parseDecimal(value).error === null;
   if (type === 'yesno') return value === 'yes' || value === 'no';
   if (type === 'date') return isCalendarDate(value);
   return type !== 'dropdown' || options.includes(value);
 }
 
-export function findAnswerError(field: FormField, text: string): AnswerError | null {
+export function findAnswerError(field: AnswerRules, text: string): AnswerError | null {
   const value = cleanText(text);
   if (field.type === 'gap') return null;
   if (value === '') return field.required ? 'required' : null;

@@ -1,36 +1,92 @@
 import { MIN_VERTEX_COUNT } from '@common/limits.ts';
+import { isDiameterInRange, isHeightInRange } from '@common/measurementRules.ts';
 
+import { isCalendarDate } from './calendarDate';
+import type { FlowStep } from './flowSteps';
 import { isKnownSpecies } from './namedSpecies';
-import type { PlantLocation, Registration } from './registration';
+import type { NamedSpecies, PlantLocation, Registration } from './registration';
 
-export type IntegrityProblem =
-  | { code: 'unreadableGeometry' | 'tooFewVertices' | 'missingTree' | 'missingPlantedSpecies' }
-  | { code: 'unknownPlantedSpecies' }
-  | { code: 'unknownSpecies' | 'missingSizes' | 'unreadableTreePosition'; treeId: string }
-  | { code: 'emptyFieldValue'; fieldId: string }
-  | { code: 'missingPhoto'; treeId: string; photoId: string };
-
-function findGeometryProblems({ type, point, polygon }: Registration): IntegrityProblem[] {
-  if (type === 'single') return point ? [] : [{ code: 'unreadableGeometry' }];
-  if (!polygon) return [{ code: 'unreadableGeometry' }];
-  return polygon.length < MIN_VERTEX_COUNT ? [{ code: 'tooFewVertices' }] : [];
+export interface IntegrityProblem {
+  code:
+    | 'unreadableGeometry'
+    | 'tooFewVertices'
+    | 'missingPlantDate'
+    | 'missingTree'
+    | 'missingPlantedSpecies'
+    | 'unknownPlantedSpecies'
+    | 'unknownSpecies'
+    | 'missingSizes'
+    | 'unreadableTreePosition'
+    | 'missingRequiredValue'
+    | 'emptyValue'
+    | 'missingPhoto';
+  /** The step of the registration flow that repairs it. */
+  step: FlowStep;
+  treeId?: string;
+  fieldLabel?: string;
+  photoId?: string;
 }
 
-function findPlantingProblems(registration: Registration): IntegrityProblem[] {
-  const { type, plantLocations, plantedSpecies } = registration;
-  if (type === 'single') return plantLocations.length === 1 ? [] : [{ code: 'missingTree' }];
-  if (plantedSpecies.length === 0) return [{ code: 'missingPlantedSpecies' }];
-  const areAllKnown = plantedSpecies.every((planted) => isKnownSpecies(planted.species));
-  return areAllKnown ? [] : [{ code: 'unknownPlantedSpecies' }];
+/** The server has accepted an uploaded record's species, which the cache may not hold yet. */
+function isValidSpecies(registration: Registration, species: NamedSpecies): boolean {
+  return (
+    isKnownSpecies(species) || (registration.platformId !== null && species.speciesId !== null)
+  );
 }
 
-function findTreeProblems(tree: PlantLocation): IntegrityProblem[] {
-  const [initial] = tree.measurements;
+function findSingleTreeProblems({ point, plantLocations }: Registration): IntegrityProblem[] {
   const problems: IntegrityProblem[] = [];
-  if (!tree.point) problems.push({ code: 'unreadableTreePosition', treeId: tree.id });
-  if (!isKnownSpecies(tree.species)) problems.push({ code: 'unknownSpecies', treeId: tree.id });
-  if (initial?.status !== 'initial' || !initial.heightM || !initial.diameterCm) {
-    problems.push({ code: 'missingSizes', treeId: tree.id });
+  if (!point) problems.push({ code: 'unreadableGeometry', step: 'point' });
+  if (plantLocations.length !== 1) problems.push({ code: 'missingTree', step: 'tree' });
+  return problems;
+}
+
+function findAreaProblems(registration: Registration): IntegrityProblem[] {
+  const { polygon, plantedSpecies } = registration;
+  const problems: IntegrityProblem[] = [];
+  if (!polygon) problems.push({ code: 'unreadableGeometry', step: 'polygon' });
+  else if (polygon.length < MIN_VERTEX_COUNT) {
+    problems.push({ code: 'tooFewVertices', step: 'polygon' });
+  }
+  if (plantedSpecies.length === 0 || !plantedSpecies.every(({ treeCount }) => treeCount >= 1)) {
+    problems.push({ code: 'missingPlantedSpecies', step: 'planted' });
+  }
+  if (!plantedSpecies.every(({ species }) => isValidSpecies(registration, species))) {
+    problems.push({ code: 'unknownPlantedSpecies', step: 'planted' });
+  }
+  return problems;
+}
+
+export function getTreeStep({ type }: Registration): FlowStep {
+  return type === 'single' ? 'tree' : 'samples';
+}
+
+function findTreeProblems(registration: Registration, tree: PlantLocation): IntegrityProblem[] {
+  const location = { step: getTreeStep(registration), treeId: tree.id };
+  const [initial] = tree.measurements;
+  const hasSizes =
+    initial?.status === 'initial' &&
+    (!initial.alive ||
+      (isHeightInRange(initial.heightM ?? 0) && isDiameterInRange(initial.diameterCm ?? 0)));
+  const problems: IntegrityProblem[] = [];
+  if (!tree.point) problems.push({ ...location, code: 'unreadableTreePosition' });
+  if (!isValidSpecies(registration, tree.species)) {
+    problems.push({ ...location, code: 'unknownSpecies' });
+  }
+  if (!hasSizes) problems.push({ ...location, code: 'missingSizes' });
+  return problems;
+}
+
+function findValueProblems({ type, plantDate, fieldValues }: Registration): IntegrityProblem[] {
+  const problems: IntegrityProblem[] = fieldValues
+    .filter(({ value }) => value.trim() === '')
+    .map(({ label, isRequired }) => ({
+      code: isRequired ? 'missingRequiredValue' : 'emptyValue',
+      step: 'form',
+      fieldLabel: label,
+    }));
+  if (!isCalendarDate(plantDate)) {
+    problems.push({ code: 'missingPlantDate', step: type === 'single' ? 'tree' : 'planted' });
   }
   return problems;
 }
@@ -38,11 +94,8 @@ function findTreeProblems(tree: PlantLocation): IntegrityProblem[] {
 /** The problems that the stored values show. Missing photo files need the file system. */
 export function findRecordProblems(registration: Registration): IntegrityProblem[] {
   return [
-    ...findGeometryProblems(registration),
-    ...findPlantingProblems(registration),
-    ...registration.plantLocations.flatMap(findTreeProblems),
-    ...registration.fieldValues
-      .filter((fieldValue) => fieldValue.value.trim() === '')
-      .map(({ fieldId }) => ({ code: 'emptyFieldValue' as const, fieldId })),
+    ...(registration.type === 'single' ? findSingleTreeProblems : findAreaProblems)(registration),
+    ...registration.plantLocations.flatMap((tree) => findTreeProblems(registration, tree)),
+    ...findValueProblems(registration),
   ];
 }

@@ -1,9 +1,13 @@
+import { deleteRegistrationRows } from '@/database/deleteRegistrationRows';
 import { readRegistration } from '@/database/readRegistrations';
-import { writeRegistrationState } from '@/database/registrationState';
-import { findRecordProblems, type IntegrityProblem } from '@/domain/integrity';
-import type { Registration } from '@/domain/registration';
+import { scanRegistrations, type ScanOptions } from '@/database/registrationChunks';
+import { writeStatusIfUnchanged } from '@/database/registrationState';
+import { writeFeedCursor } from '@/database/session';
+import { findRecordProblems, getTreeStep, type IntegrityProblem } from '@/domain/integrity';
+import type { Registration, RegistrationStatus } from '@/domain/registration';
 
 import type { ServiceContext } from './context';
+import { deletePhotoFiles } from './photos';
 
 type IntegrityContext = Pick<ServiceContext, 'device' | 'database'>;
 
@@ -12,32 +16,77 @@ async function findMissingPhotos(
   { device }: IntegrityContext,
   registration: Registration,
 ): Promise<IntegrityProblem[]> {
+  const step = getTreeStep(registration);
   const problems: IntegrityProblem[] = [];
   for (const tree of registration.plantLocations) {
     for (const photo of tree.measurements[0]?.photos ?? []) {
       if (photo.remoteKey !== null) continue;
       if (photo.fileName !== null && (await device.photoStorage.hasFile(photo.fileName))) continue;
-      problems.push({ code: 'missingPhoto', treeId: tree.id, photoId: photo.id });
+      problems.push({ code: 'missingPhoto', step, treeId: tree.id, photoId: photo.id });
     }
   }
   return problems;
 }
 
-/** Marks the registration corrupt when it has a problem. Drafts and sent records are exempt. */
+/** A draft is unfinished, not damaged; a sent record is resent from its stored payload. */
+export async function findIntegrityProblems(
+  context: IntegrityContext,
+  registration: Registration,
+): Promise<IntegrityProblem[]> {
+  if (registration.status === 'draft' || registration.isAwaitingReply) return [];
+  return [...findRecordProblems(registration), ...(await findMissingPhotos(context, registration))];
+}
+
+function getCheckedStatus(registration: Registration, isDamaged: boolean): RegistrationStatus {
+  if (isDamaged) return 'corrupt';
+  if (registration.status !== 'corrupt') return registration.status;
+  return registration.platformId === null ? 'local' : 'uploaded';
+}
+
+async function updateIntegrityStatus(
+  context: IntegrityContext,
+  registration: Registration,
+): Promise<IntegrityProblem[]> {
+  const problems = await findIntegrityProblems(context, registration);
+  const status = getCheckedStatus(registration, problems.length > 0);
+  if (status !== registration.status) {
+    await context.database.write(['registrations'], (transaction) =>
+      writeStatusIfUnchanged(transaction, registration, status),
+    );
+  }
+  return problems;
+}
+
+/** Marks a damaged registration corrupt, and a repaired one local or uploaded. */
 export async function checkRegistrationIntegrity(
   context: IntegrityContext,
   id: string,
 ): Promise<IntegrityProblem[]> {
   const registration = await readRegistration(context.database, id);
-  if (!registration || registration.status === 'draft' || registration.isAwaitingReply) return [];
-  const problems = [
-    ...findRecordProblems(registration),
-    ...(await findMissingPhotos(context, registration)),
-  ];
-  if (problems.length > 0) {
-    await context.database.write(['registrations'], (transaction) =>
-      writeRegistrationState(transaction, id, { status: 'corrupt' }),
-    );
-  }
-  return problems;
+  return registration ? updateIntegrityStatus(context, registration) : [];
+}
+
+/** Checks every registration in the same way, and returns how many it checked. */
+export async function checkAllRegistrations(
+  context: IntegrityContext,
+  options: ScanOptions = {},
+): Promise<number> {
+  let checkedCount = 0;
+  await scanRegistrations(context.database, options, async (registrations) => {
+    for (const registration of registrations) await updateIntegrityStatus(context, registration);
+    checkedCount += registrations.length;
+  });
+  return checkedCount;
+}
+
+/** Deletes the phone's copy of an uploaded registration, which the next download restores. */
+export async function discardDamagedCopy(context: IntegrityContext, id: string): Promise<void> {
+  const fileNames = await context.database.write(
+    ['registrations', 'photos'],
+    async (transaction) => {
+      await writeFeedCursor(transaction, null);
+      return deleteRegistrationRows(transaction, [id], { keepsUnsentRemeasurements: true });
+    },
+  );
+  await deletePhotoFiles(context, fileNames);
 }

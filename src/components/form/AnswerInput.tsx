@@ -11,7 +11,7 @@ import type { FormField } from '@/domain/formField';
 import { useTheme } from '@/styles';
 
 interface AnswerInputProps {
-  field: FormField;
+  field: Pick<FormField, 'type' | 'label' | 'required' | 'isPublic' | 'options'>;
   text: string;
   onChange: (text: string) => void;
   showsError: boolean;

@@ -3,7 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { Badge, ListRow } from '@/components/base';
 import type { FieldValue } from '@/domain/registration';
-import { useFormatters } from '@/hooks/useFormatters';
+
+import { useValueFormatter } from './useValueFormatter';
 
 interface FieldValueRowProps {
   fieldValue: FieldValue;
@@ -12,18 +13,12 @@ interface FieldValueRowProps {
 
 export function FieldValueRow({ fieldValue, onPress }: FieldValueRowProps): ReactElement {
   const { t } = useTranslation('forms');
-  const { formatDate } = useFormatters();
+  const formatValue = useValueFormatter();
   const { label, type, value, isPrivate } = fieldValue;
-
-  function formatValue(): string {
-    if (type === 'date') return formatDate(value);
-    if (type === 'yesno' && (value === 'yes' || value === 'no')) return t(`answer.${value}`);
-    return value;
-  }
 
   return (
     <ListRow
-      title={formatValue()}
+      title={formatValue(type, value)}
       subtitle={label}
       trailing={isPrivate ? <Badge icon="lock-outline" label={t('answer.private')} /> : undefined}
       onPress={onPress}

@@ -5,7 +5,6 @@ import { createMapIndexes } from './004-map';
 import { createListIndexes } from './005-list';
 import { createMonitoringTables } from './006-monitoring';
 import { createSyncTables } from './007-sync';
-import { createIntegrityTables } from './008-integrity';
 
 /** `PRAGMA user_version` counts the applied entries. Append only: a released entry never changes. */
 export const MIGRATIONS: readonly string[] = [
@@ -16,5 +15,4 @@ export const MIGRATIONS: readonly string[] = [
   createListIndexes,
   createMonitoringTables,
   createSyncTables,
-  createIntegrityTables,
 ];

@@ -1,3 +1,128 @@
-export function FormBuilderScreen(): null {
-  return null;
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { MAX_FORM_FIELD_COUNT } from '@common/limits.ts';
+
+import {
+  Button,
+  EmptyState,
+  ListGroup,
+  QueryState,
+  Row,
+  Screen,
+  SegmentedControl,
+  SwitchRow,
+  useDialogs,
+} from '@/components/base';
+import type { FormField } from '@/domain/formField';
+import { useFormFields } from '@/hooks/useFormFields';
+import { useSettings, useUpdateSetting } from '@/hooks/useSettings';
+import type { RootScreenProps } from '@/navigation/types';
+import { createStyles } from '@/styles';
+
+import { BuilderHeader } from './BuilderHeader';
+import { FieldList } from './FieldList';
+import { PageHeading } from './PageHeading';
+import { useBuilderRows } from './useBuilderRows';
+
+const NO_FIELDS: FormField[] = [];
+
+export function FormBuilderScreen({ navigation }: RootScreenProps<'FormBuilder'>): ReactElement {
+  const { t } = useTranslation('forms');
+  const styles = useStyles();
+  const { showToast } = useDialogs();
+  const { isAdvancedFormMode } = useSettings();
+  const updateSetting = useUpdateSetting();
+  const query = useFormFields();
+  const fields = query.data ?? NO_FIELDS;
+  const [tab, setTab] = useState<'asked' | 'static'>('asked');
+  const isStatic = tab === 'static';
+  const { rows, pageCount, addPage, arrangeRows } = useBuilderRows(fields, isStatic);
+  const emptyKey = isStatic ? 'builder.emptyStatic' : 'builder.emptyAsked';
+
+  function addField(): void {
+    if (fields.length >= MAX_FORM_FIELD_COUNT) {
+      showToast(t('builder.limit', { max: MAX_FORM_FIELD_COUNT }), 'danger');
+    } else {
+      navigation.navigate('FieldEditor', { page: pageCount - 1, isStatic });
+    }
+  }
+
+  const listHeader = (
+    <View style={[styles.header, (isStatic || rows.length === 0) && styles.spaced]}>
+      <SegmentedControl
+        label={t('builder.title')}
+        options={[
+          { value: 'asked', label: t('builder.asked') },
+          { value: 'static', label: t('builder.static') },
+        ]}
+        value={tab}
+        onChange={setTab}
+      />
+      {rows.length === 0 && (
+        <EmptyState
+          icon={isStatic ? 'pin-outline' : 'form-select'}
+          title={t(`${emptyKey}.title`)}
+          message={t(`${emptyKey}.message`)}
+        />
+      )}
+      {rows.length > 0 && !isStatic && (
+        <PageHeading
+          page={0}
+          onRemove={rows[0]?.kind === 'page' ? () => arrangeRows(rows.slice(1)) : undefined}
+        />
+      )}
+    </View>
+  );
+
+  const listFooter = (
+    <ListGroup>
+      <SwitchRow
+        icon="tune-variant"
+        title={t('builder.advanced')}
+        subtitle={t('builder.advancedHint')}
+        value={isAdvancedFormMode}
+        onValueChange={(value) => updateSetting.mutate({ isAdvancedFormMode: value })}
+      />
+    </ListGroup>
+  );
+
+  return (
+    <Screen
+      scrollable={false}
+      header={<BuilderHeader fields={fields} />}
+      footer={
+        <Row gap="md">
+          {!isStatic && rows.at(-1)?.kind === 'field' && (
+            <Button variant="secondary" label={t('builder.addPage')} onPress={addPage} />
+          )}
+          <Button
+            icon="plus"
+            label={t('builder.addField')}
+            style={styles.fill}
+            onPress={addField}
+          />
+        </Row>
+      }
+    >
+      <QueryState query={query}>
+        {() => (
+          <FieldList
+            rows={rows}
+            header={listHeader}
+            footer={listFooter}
+            onArrange={arrangeRows}
+            onOpenField={(field) => navigation.navigate('FieldEditor', { fieldId: field.id })}
+          />
+        )}
+      </QueryState>
+    </Screen>
+  );
 }
+
+const useStyles = createStyles(({ spacing }) => ({
+  header: { gap: spacing.lg },
+  spaced: { marginBottom: spacing.lg },
+  fill: { flex: 1 },
+}));

@@ -1,3 +1,56 @@
-export function IntegrityCheckScreen(): null {
-  return null;
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { EmptyState, ErrorState, QueryState, Screen, ScreenHeader, Text } from '@/components/base';
+import { ProgressCard } from '@/components/ProgressCard';
+import type { Registration } from '@/domain/registration';
+import { useFormatters } from '@/hooks/useFormatters';
+import { useCorruptRegistrations, useIntegrityCheck } from '@/hooks/useIntegrity';
+import type { RootScreenProps } from '@/navigation/types';
+
+import { DamagedRegistration } from './DamagedRegistration';
+
+export function IntegrityCheckScreen({
+  navigation,
+  route,
+}: RootScreenProps<'IntegrityCheck'>): ReactElement {
+  const { t } = useTranslation(['integrity', 'common']);
+  const { formatCount } = useFormatters();
+  const registrationId = route.params?.registrationId;
+  const { query: check, fraction } = useIntegrityCheck(registrationId);
+  const corruptQuery = useCorruptRegistrations(registrationId);
+
+  function renderResult(registrations: Registration[], checkedCount: number): ReactElement {
+    if (registrations.length > 0) {
+      return (
+        <>
+          <Text tone="muted">{t('damaged')}</Text>
+          {registrations.map((registration) => (
+            <DamagedRegistration key={registration.id} registration={registration} />
+          ))}
+        </>
+      );
+    }
+    const counts = { count: checkedCount, formattedCount: formatCount(checkedCount) };
+    return (
+      <EmptyState
+        icon="shield-check-outline"
+        title={t(checkedCount > 0 ? 'intact.title' : 'empty.title')}
+        message={checkedCount > 0 ? t('intact.message', counts) : t('empty.message')}
+        action={{ label: t('common:actions.done'), onPress: navigation.goBack }}
+      />
+    );
+  }
+
+  return (
+    <Screen header={<ScreenHeader title={t('title')} onBack={navigation.goBack} />}>
+      {check.isPending && <ProgressCard label={t('checking')} fraction={fraction} />}
+      {check.isError && <ErrorState onRetry={() => void check.refetch()} />}
+      {check.isSuccess && (
+        <QueryState query={corruptQuery}>
+          {(registrations) => renderResult(registrations, check.data)}
+        </QueryState>
+      )}
+    </Screen>
+  );
 }

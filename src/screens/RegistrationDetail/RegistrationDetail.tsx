@@ -1,5 +1,6 @@
 import { useMemo, type ReactElement } from 'react';
 
+import { IntegrityProblems } from '@/components/integrity/IntegrityProblems';
 import { MapDetailScreen } from '@/components/monitoring/MapDetailScreen';
 import { TreeOverview } from '@/components/monitoring/TreeOverview';
 import { useRegistrationTitle } from '@/components/registration/RegistrationTitle';
@@ -44,6 +45,7 @@ export function RegistrationDetail({
       }
     >
       <DetailHeading registration={registration} />
+      {status === 'corrupt' && <IntegrityProblems registration={registration} />}
       <UploadNotice registration={registration} />
       {type === 'multiple' && <AreaOverview registration={registration} />}
       {singleTree && (

@@ -13,6 +13,7 @@ import { hasDifferentEntries, type RegistrationDraft } from '@/domain/draft/regi
 import { buildFieldValues } from '@/domain/formAnswers';
 import type { RegistrationStatus } from '@/domain/registration';
 
+import { checkRegistrationIntegrity } from '../integrity';
 import { deletePhotoFiles } from '../photos';
 import { readEditableRegistration } from '../registrations';
 import type { DraftContext, OpenedDraft } from './openDraft';
@@ -81,6 +82,8 @@ export function createDraftSession(context: DraftContext, opened: OpenedDraft): 
       throw error;
     });
     await deletePhotoFiles(context, fileNames ?? []);
+    // A repair can leave a problem that no step shows, such as a missing photo file.
+    if (previousStatus === 'corrupt') await checkRegistrationIntegrity(context, id);
   }
 
   return {

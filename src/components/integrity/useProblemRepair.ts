@@ -1,0 +1,41 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { useDialogs } from '@/components/base';
+import type { IntegrityProblem } from '@/domain/integrity';
+import { useDownloadAgain, useDropMissingPhoto } from '@/hooks/useIntegrity';
+
+interface ProblemRepair {
+  repairProblem: (problem: IntegrityProblem) => Promise<void>;
+  downloadAgain: () => Promise<void>;
+}
+
+export function useProblemRepair(registrationId: string): ProblemRepair {
+  const { t } = useTranslation(['integrity', 'common']);
+  const navigation = useNavigation();
+  const { confirm, showToast } = useDialogs();
+  const dropMissingPhoto = useDropMissingPhoto(registrationId);
+  const download = useDownloadAgain();
+  const onError = () => showToast(t('common:saveFailed'), 'danger');
+
+  async function repairProblem({ step, treeId, photoId }: IntegrityProblem): Promise<void> {
+    if (!photoId) return navigation.navigate('RegistrationFlow', { registrationId, step, treeId });
+    const isConfirmed = await confirm({
+      title: t('problems.missingPhoto'),
+      message: t('missingPhoto.message'),
+      confirmLabel: t('missingPhoto.confirm'),
+    });
+    if (isConfirmed) dropMissingPhoto.mutate(photoId, { onError });
+  }
+
+  async function downloadAgain(): Promise<void> {
+    const isConfirmed = await confirm({
+      title: t('uploadedCopy.title'),
+      message: t('uploadedCopy.confirmMessage'),
+      confirmLabel: t('uploadedCopy.action'),
+    });
+    if (isConfirmed) download.mutate(registrationId, { onError });
+  }
+
+  return { repairProblem, downloadAgain };
+}

@@ -1,0 +1,21 @@
+import snakeCase from 'lodash/snakeCase';
+
+import { MAX_FIELD_KEY_LENGTH } from '@common/limits.ts';
+
+const FALLBACK_KEY = 'field';
+
+/** Appends `_2`, `_3` and so on to a key that is taken, shortening it to stay within the limit. */
+export function makeKeyUnique(key: string, takenKeys: ReadonlySet<string>): string {
+  let candidate = key;
+  for (let number = 2; takenKeys.has(candidate); number += 1) {
+    const suffix = `_${number}`;
+    candidate = key.slice(0, MAX_FIELD_KEY_LENGTH - suffix.length) + suffix;
+  }
+  return candidate;
+}
+
+export function createKeyFromLabel(label: string, takenKeys: ReadonlySet<string>): string {
+  // snakeCase removes accents, but keeps the letters of other scripts.
+  const words = snakeCase(label).match(/[a-z0-9]+/g) ?? [FALLBACK_KEY];
+  return makeKeyUnique(words.join('_').slice(0, MAX_FIELD_KEY_LENGTH), takenKeys);
+}

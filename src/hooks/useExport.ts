@@ -1,0 +1,45 @@
+import { useMutation, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
+import { useEffect, useRef, useState } from 'react';
+
+import { countSavedRegistrations } from '@/database/registrationChunks';
+import type { ExportFormat } from '@/domain/exportFormats';
+import { exportRegistrations } from '@/services/exportRegistrations';
+
+import { useDatabaseQuery } from './useDatabaseQuery';
+import { useDependencies } from './useDependencies';
+
+interface ExportChoice {
+  format: ExportFormat;
+  destination: 'share' | 'directory';
+}
+
+export function useSavedRegistrationCount(): UseQueryResult<number> {
+  return useDatabaseQuery({
+    key: ['savedRegistrationCount'],
+    topics: ['registrations'],
+    read: countSavedRegistrations,
+  });
+}
+
+/** The mutation's data is true when the file was saved to a directory. Unmounting aborts it. */
+export function useExport(registrationId: string | undefined): {
+  mutation: UseMutationResult<boolean, Error, ExportChoice>;
+  fraction: number;
+} {
+  const dependencies = useDependencies();
+  const [fraction, setFraction] = useState(0);
+  const controller = useRef<AbortController>(null);
+  useEffect(() => () => controller.current?.abort(), []);
+
+  const mutation = useMutation({
+    async mutationFn({ format, destination }: ExportChoice) {
+      setFraction(0);
+      controller.current = new AbortController();
+      const { signal } = controller.current;
+      const request = { format, registrationId, signal, onProgress: setFraction };
+      const file = await exportRegistrations(dependencies, request);
+      return destination === 'directory' ? file.saveToDirectory() : file.share().then(() => false);
+    },
+  });
+  return { mutation, fraction };
+}

@@ -1,0 +1,69 @@
+import { useMutation, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
+
+import {
+  deleteFormFieldRow,
+  readFormFields,
+  readTakenKeys,
+  writeFormFields,
+} from '@/database/formFields';
+import type { ExportFile } from '@/device/types';
+import type { FieldDefinition } from '@/domain/form/fieldRules';
+import type { FormField } from '@/domain/formField';
+import { exportFieldSet, importFieldSet, saveFormField } from '@/services/formFields';
+
+import { useDatabaseQuery } from './useDatabaseQuery';
+import { useDependencies } from './useDependencies';
+
+export function useFormFields(): UseQueryResult<FormField[]> {
+  return useDatabaseQuery({ key: ['formFields'], topics: ['forms'], read: readFormFields });
+}
+
+export interface EditableField {
+  /** Undefined for a new field. */
+  field: FormField | undefined;
+  takenKeys: Set<string>;
+}
+
+export function useEditableField(fieldId: string | undefined): UseQueryResult<EditableField> {
+  return useDatabaseQuery({
+    key: ['editableField', fieldId],
+    topics: ['forms'],
+    read: async (reader) => ({
+      field: (await readFormFields(reader)).find((field) => field.id === fieldId),
+      takenKeys: await readTakenKeys(reader, fieldId),
+    }),
+  });
+}
+
+export function useSaveFormField(
+  fieldId: string | undefined,
+): UseMutationResult<void, Error, FieldDefinition> {
+  const dependencies = useDependencies();
+  return useMutation({ mutationFn: (field) => saveFormField(dependencies, field, fieldId) });
+}
+
+export function useArrangeFormFields(): UseMutationResult<void, Error, FormField[]> {
+  const { database } = useDependencies();
+  return useMutation({
+    mutationFn: (fields) =>
+      database.write(['forms'], (transaction) => writeFormFields(transaction, fields)),
+  });
+}
+
+export function useDeleteFormField(): UseMutationResult<void, Error, string> {
+  const { database } = useDependencies();
+  return useMutation({
+    mutationFn: (id) =>
+      database.write(['forms'], (transaction) => deleteFormFieldRow(transaction, id)),
+  });
+}
+
+export function useExportFieldSet(): UseMutationResult<ExportFile, Error, void> {
+  const dependencies = useDependencies();
+  return useMutation({ mutationFn: () => exportFieldSet(dependencies) });
+}
+
+export function useImportFieldSet(): UseMutationResult<number, Error, void> {
+  const dependencies = useDependencies();
+  return useMutation({ mutationFn: () => importFieldSet(dependencies) });
+}

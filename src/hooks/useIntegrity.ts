@@ -1,0 +1,82 @@
+import {
+  useMutation,
+  useQuery,
+  type UseMutationResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import { useState } from 'react';
+
+import { readCorruptRegistrations } from '@/database/corruptRegistrations';
+import type { IntegrityProblem } from '@/domain/integrity';
+import type { Registration } from '@/domain/registration';
+import {
+  checkAllRegistrations,
+  checkRegistrationIntegrity,
+  discardDamagedCopy,
+  findIntegrityProblems,
+} from '@/services/integrity';
+import { deletePhoto } from '@/services/photos';
+
+import { useDatabaseQuery } from './useDatabaseQuery';
+import { useDependencies } from './useDependencies';
+
+const MAX_LISTED_COUNT = 50;
+
+/** Checks one registration or all, once per mount. The data is the number checked. */
+export function useIntegrityCheck(registrationId: string | undefined): {
+  query: UseQueryResult<number>;
+  fraction: number;
+} {
+  const dependencies = useDependencies();
+  const [fraction, setFraction] = useState(0);
+  const query = useQuery({
+    queryKey: ['integrityCheck', registrationId],
+    gcTime: 0,
+    queryFn: ({ signal }) =>
+      registrationId
+        ? checkRegistrationIntegrity(dependencies, registrationId).then(() => 1)
+        : checkAllRegistrations(dependencies, { signal, onProgress: setFraction }),
+  });
+  return { query, fraction };
+}
+
+export function useCorruptRegistrations(
+  registrationId: string | undefined,
+): UseQueryResult<Registration[]> {
+  return useDatabaseQuery({
+    key: ['corruptRegistrations', registrationId],
+    topics: ['registrations', 'photos', 'species'],
+    read: (reader) => readCorruptRegistrations(reader, MAX_LISTED_COUNT, registrationId),
+  });
+}
+
+export function useIntegrityProblems(registration: Registration): IntegrityProblem[] {
+  const dependencies = useDependencies();
+  const query = useQuery({
+    queryKey: ['integrityProblems', registration],
+    gcTime: 0,
+    queryFn: () => findIntegrityProblems(dependencies, registration),
+  });
+  return query.data ?? [];
+}
+
+/** Lets a registration go without a photo whose file is gone. Takes the photo's ID. */
+export function useDropMissingPhoto(
+  registrationId: string,
+): UseMutationResult<void, Error, string> {
+  const dependencies = useDependencies();
+  return useMutation({
+    async mutationFn(photoId) {
+      await deletePhoto(dependencies, photoId);
+      await checkRegistrationIntegrity(dependencies, registrationId);
+    },
+  });
+}
+
+export function useDownloadAgain(): UseMutationResult<void, Error, string> {
+  const dependencies = useDependencies();
+  return useMutation({
+    mutationFn: (id) => discardDamagedCopy(dependencies, id),
+    onSuccess: () => void dependencies.sync.refresh(),
+  });
+}

@@ -1,0 +1,99 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import isEmpty from 'lodash/isEmpty';
+import isEqual from 'lodash/isEqual';
+import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useDialogs } from '@/components/base';
+import {
+  findFieldErrors,
+  normalizeField,
+  type FieldDefinition,
+  type FieldErrors,
+} from '@/domain/form/fieldRules';
+import { useDeleteFormField, useSaveFormField } from '@/hooks/useFormFields';
+
+export interface FieldEditorOptions {
+  fieldId: string | undefined;
+  initialField: FieldDefinition;
+  takenKeys: Set<string>;
+}
+
+export interface FieldEditorState {
+  field: FieldDefinition;
+  normalizedField: FieldDefinition;
+  /** Empty until the first attempt to save. */
+  errors: FieldErrors;
+  isSaving: boolean;
+  updateField: (changes: Partial<FieldDefinition>) => void;
+  saveField: () => Promise<void>;
+  deleteField: (id: string) => Promise<void>;
+}
+
+export function useFieldEditor(options: FieldEditorOptions): FieldEditorState {
+  const { t } = useTranslation(['forms', 'common']);
+  const navigation = useNavigation();
+  const { confirm, showToast } = useDialogs();
+  const saving = useSaveFormField(options.fieldId);
+  const deletion = useDeleteFormField();
+  const [initialField] = useState(options.initialField);
+  const [field, setField] = useState(initialField);
+  const [showsErrors, setShowsErrors] = useState(false);
+  const isStored = useRef(false);
+  const normalizedField = normalizeField(field, options.takenKeys);
+  const errors = findFieldErrors(normalizedField, options.takenKeys);
+
+  async function confirmDiscard(): Promise<boolean> {
+    if (isStored.current) return true;
+    return confirm({
+      title: t('editor.confirmDiscard.title'),
+      confirmLabel: t('editor.confirmDiscard.confirm'),
+      cancelLabel: t('editor.confirmDiscard.cancel'),
+      destructive: true,
+    });
+  }
+
+  usePreventRemove(!isEqual(field, initialField), ({ data }) => {
+    void confirmDiscard().then((isConfirmed) => isConfirmed && navigation.dispatch(data.action));
+  });
+
+  const callbacks = {
+    onSuccess() {
+      isStored.current = true;
+      navigation.goBack();
+    },
+    onError: () => showToast(t('common:saveFailed'), 'danger'),
+  };
+
+  async function saveField(): Promise<void> {
+    if (!isEmpty(errors)) return setShowsErrors(true);
+    const isConfirmed =
+      !(initialField.isPublic && !field.isPublic) ||
+      (await confirm({
+        title: t('editor.confirmPrivate.title'),
+        message: t('editor.confirmPrivate.message'),
+        confirmLabel: t('editor.confirmPrivate.confirm'),
+      }));
+    if (isConfirmed) saving.mutate(normalizedField, callbacks);
+  }
+
+  async function deleteField(id: string): Promise<void> {
+    const isConfirmed = await confirm({
+      title: t('editor.confirmDelete.title'),
+      message: t('editor.confirmDelete.message'),
+      confirmLabel: t('common:actions.delete'),
+      destructive: true,
+    });
+    if (isConfirmed) deletion.mutate(id, callbacks);
+  }
+
+  return {
+    field,
+    normalizedField,
+    errors: showsErrors && !saving.isSuccess ? errors : {},
+    isSaving: saving.isPending || saving.isSuccess,
+    updateField: (changes) => setField({ ...field, ...changes }),
+    saveField,
+    deleteField,
+  };
+}

@@ -1,0 +1,44 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { IconButton, ScreenHeader, useActionMenu } from '@/components/base';
+import type { FormField } from '@/domain/formField';
+
+import { useFieldSetTransfer } from './useFieldSetTransfer';
+
+export function BuilderHeader({ fields }: { fields: FormField[] }): ReactElement {
+  const { t } = useTranslation(['forms', 'common']);
+  const navigation = useNavigation();
+  const showActionMenu = useActionMenu();
+  const { importFields, exportFields } = useFieldSetTransfer(fields);
+
+  function showActions(): void {
+    const importAction = {
+      label: t('builder.import'),
+      icon: 'import' as const,
+      onSelect: () => void importFields(),
+    };
+    if (fields.length === 0) return showActionMenu(t('builder.title'), [importAction]);
+    showActionMenu(t('builder.title'), [
+      {
+        label: t('builder.preview'),
+        icon: 'eye-outline',
+        onSelect: () => navigation.navigate('FormPreview'),
+      },
+      importAction,
+      { label: t('builder.export'), icon: 'export-variant', onSelect: () => void exportFields() },
+    ]);
+  }
+
+  return (
+    <ScreenHeader
+      title={t('builder.title')}
+      subtitle={t('builder.subtitle')}
+      onBack={navigation.goBack}
+      trailing={
+        <IconButton icon="dots-vertical" label={t('common:actions.more')} onPress={showActions} />
+      }
+    />
+  );
+}

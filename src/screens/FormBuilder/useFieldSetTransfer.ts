@@ -1,0 +1,61 @@
+import { useTranslation } from 'react-i18next';
+
+import { useDialogs } from '@/components/base';
+import { FieldSetError } from '@/domain/form/fieldSetFile';
+import type { FormField } from '@/domain/formField';
+import { useExportFieldSet, useImportFieldSet } from '@/hooks/useFormFields';
+
+interface FieldSetTransfer {
+  importFields: () => Promise<void>;
+  exportFields: () => Promise<void>;
+}
+
+export function useFieldSetTransfer(fields: FormField[]): FieldSetTransfer {
+  const { t } = useTranslation(['forms', 'export']);
+  const { choose, showMessage, showToast } = useDialogs();
+  const fieldSetImport = useImportFieldSet();
+  const fieldSetExport = useExportFieldSet();
+
+  function describeImportFailure(error: unknown): string {
+    if (!(error instanceof FieldSetError)) return t('transfer.problems.unreadable');
+    const { problem } = error;
+    const cause = problem.code === 'invalidField' ? t(`errors.${problem.error}`) : undefined;
+    return t(`transfer.problems.${problem.code}`, { replace: { ...problem, cause } });
+  }
+
+  async function importFields(): Promise<void> {
+    try {
+      const count = await fieldSetImport.mutateAsync();
+      if (count > 0) showToast(t('transfer.imported', { count }));
+    } catch (error) {
+      await showMessage({
+        title: t('transfer.importFailed'),
+        message: describeImportFailure(error),
+      });
+    }
+  }
+
+  async function exportFields(): Promise<void> {
+    const hasPrivateValue = fields.some(
+      (field) => !field.isPublic && (field.staticValue ?? field.defaultValue) !== null,
+    );
+    const destination = await choose({
+      title: t('transfer.exportTitle'),
+      message: t(hasPrivateValue ? 'transfer.exportPrivateMessage' : 'transfer.exportMessage'),
+      choices: [
+        { value: 'share', label: t('export:share') },
+        { value: 'directory', label: t('export:saveToDevice') },
+      ],
+    });
+    if (!destination) return;
+    try {
+      const file = await fieldSetExport.mutateAsync();
+      if (destination === 'share') await file.share();
+      else if (await file.saveToDirectory()) showToast(t('export:saved'));
+    } catch {
+      showToast(t('export:failed'), 'danger');
+    }
+  }
+
+  return { importFields, exportFields };
+}

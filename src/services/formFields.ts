@@ -1,0 +1,70 @@
+import { makeFieldValuesPrivate } from '@/database/fieldValues';
+import { readFormFields, readTakenKeys, writeFormFields } from '@/database/formFields';
+import type { ExportFile } from '@/device/types';
+import { countPages } from '@/domain/form/builderRows';
+import type { FieldDefinition } from '@/domain/form/fieldRules';
+import {
+  FieldSetError,
+  MAX_FIELD_SET_BYTES,
+  parseFieldSet,
+  serializeFieldSet,
+} from '@/domain/form/fieldSetFile';
+import type { FormField } from '@/domain/formField';
+
+import type { ServiceContext } from './context';
+
+type FormContext = Pick<ServiceContext, 'device' | 'database'>;
+
+function getNextOrder(fields: FormField[]): number {
+  return Math.max(-1, ...fields.map((field) => field.order)) + 1;
+}
+
+/** Appends a field, or replaces the one with `id`. Making it private hides its saved values. */
+export function saveFormField(
+  { database, device }: FormContext,
+  definition: FieldDefinition,
+  id = device.system.createUuid(),
+): Promise<void> {
+  return database.write(['forms', 'registrations'], async (transaction) => {
+    const fields = await readFormFields(transaction);
+    const previous = fields.find((field) => field.id === id);
+    const order = previous?.order ?? getNextOrder(fields);
+    await writeFormFields(transaction, [{ ...definition, id, order }]);
+    if (previous?.isPublic && !definition.isPublic) {
+      await makeFieldValuesPrivate(transaction, previous);
+    }
+  });
+}
+
+export async function exportFieldSet({ database, device }: FormContext): Promise<ExportFile> {
+  const file = await device.documents.createExportFile('rootmark-fields.json', 'application/json');
+  await file.appendText(serializeFieldSet(await readFormFields(database)));
+  return file;
+}
+
+/**
+ * Appends a picked file's pages to the form, and resolves to the number of fields added: 0 when
+ * the user cancels. It rejects with a `FieldSetError`, and changes nothing, for a bad file.
+ */
+export async function importFieldSet({ database, device }: FormContext): Promise<number> {
+  const document = await device.documents.pickDocument();
+  if (!document) return 0;
+  if (document.sizeBytes > MAX_FIELD_SET_BYTES) throw new FieldSetError({ code: 'tooLarge' });
+  const text = await document.readText();
+
+  return database.write(['forms'], async (transaction) => {
+    const definitions = parseFieldSet(text, await readTakenKeys(transaction));
+    const existingFields = await readFormFields(transaction);
+    const askedFields = existingFields.filter((field) => !field.isStatic);
+    const firstPage = askedFields.length > 0 ? countPages(askedFields) : 0;
+    const firstOrder = getNextOrder(existingFields);
+    const fields = definitions.map((definition, index) => ({
+      ...definition,
+      id: device.system.createUuid(),
+      page: firstPage + definition.page,
+      order: firstOrder + index,
+    }));
+    await writeFormFields(transaction, fields);
+    return fields.length;
+  });
+}
