@@ -1,4 +1,5 @@
 import { writeDraft } from '@/database/drafts';
+import { writeFormFields } from '@/database/formFields';
 import type { Database } from '@/database/database';
 import { buildRecord } from '@/domain/draft/draftRecord';
 import { createDraft, type RegistrationDraft } from '@/domain/draft/registrationDraft';
@@ -68,7 +69,18 @@ export function buildFormField(overrides: Partial<FormField> = {}): FormField {
 }
 
 export async function seedDraft(database: Database, draft: RegistrationDraft): Promise<void> {
-  const options = { ownerId: null, status: 'draft' as const, fieldValues: [], now: draft.createdAt };
+  const options = {
+    ownerId: null,
+    status: 'draft' as const,
+    fieldValues: [],
+    now: draft.createdAt,
+  };
   await seedRegistrations(database, [buildRecord(draft, options)]);
   await database.write(['drafts'], (transaction) => writeDraft(transaction, draft));
+}
+
+/** Stores `fields` in the given order. */
+export function seedFormFields(database: Database, fields: FormField[]): Promise<void> {
+  const orderedFields = fields.map((field, order) => ({ ...field, order }));
+  return database.write(['forms'], (transaction) => writeFormFields(transaction, orderedFields));
 }

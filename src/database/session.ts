@@ -37,6 +37,9 @@ export async function readFeedCursor(reader: Reader): Promise<string | undefined
   return row?.cursor ?? undefined;
 }
 
-export async function writeFeedCursor(transaction: Transaction, cursor: string): Promise<void> {
+export async function writeFeedCursor(
+  transaction: Transaction,
+  cursor: string | null,
+): Promise<void> {
   await transaction.runStatement('UPDATE account SET feed_cursor = ?', [cursor]);
 }

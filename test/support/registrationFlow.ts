@@ -14,7 +14,7 @@ import type { PhoneOptions } from './testContext';
 /** Waits until the control is enabled. With several matches it presses the topmost, the last. */
 export async function pressControl(name: string | RegExp, role = 'button'): Promise<void> {
   const controls = await screen.findAllByRole(role, { name, disabled: false });
-  await act(async () => fireEvent.press(controls[controls.length - 1]));
+  await act(async () => fireEvent.press(controls.at(-1)!));
 }
 
 export async function typeText(label: string | RegExp, text: string): Promise<void> {
@@ -70,8 +70,11 @@ export async function fillTreeForm({ height = '1.2', diameter = '2.1' } = {}): P
 }
 
 /** Resolves to the saved registrations, oldest first, once there are `count` of them. */
-export function waitForSavedRegistrations(app: RenderedApp, count = 1): Promise<Registration[]> {
-  return waitFor(async () => {
+export async function waitForSavedRegistrations(
+  app: RenderedApp,
+  count = 1,
+): Promise<Registration[]> {
+  return await waitFor(async () => {
     const rows = await app.database.selectRows<{ id: string }>(
       "SELECT id FROM registrations WHERE status != 'draft' ORDER BY rowid",
     );

@@ -2,6 +2,7 @@ import type { RouteConfig } from '@asteasolutions/zod-to-openapi';
 import { z } from 'zod';
 
 import {
+  FIELD_KEY_PATTERN,
   MAX_FORM_FIELD_COUNT,
   MAX_PLANTED_SPECIES_COUNT,
   MAX_SAMPLE_TREE_COUNT,
@@ -48,7 +49,7 @@ const plantLocationUploadSchema = z
 export const fieldValueSchema = z
   .object({
     fieldId: uuidSchema,
-    key: z.string().regex(/^[a-z0-9_]{1,40}$/),
+    key: z.string().regex(FIELD_KEY_PATTERN),
     label: labelSchema,
     type: z.enum(FIELD_VALUE_TYPES),
     value: createTextSchema(MAX_TEXT_VALUE_LENGTH),

@@ -1,0 +1,89 @@
+import Papa from 'papaparse';
+
+import {
+  buildAreaRegistration,
+  buildFieldValue,
+  buildPlantLocation,
+  buildSingleRegistration,
+  seedRegistrations,
+} from '../../test/builders';
+import { buildFormField, seedFormFields } from '../../test/draftBuilders';
+import { createTestContext } from '../../test/support/testContext';
+import { exportRegistrations } from './exportRegistrations';
+import { saveFormField } from './formFields';
+
+async function createContext(records) {
+  const context = await createTestContext();
+  await seedRegistrations(context.database, records);
+  return context;
+}
+
+async function exportText(context, request) {
+  await (await exportRegistrations(context, request)).share();
+  return context.device.documents.exportedFiles.at(-1).text;
+}
+
+async function exportFeatures(context, registrationId?) {
+  return JSON.parse(await exportText(context, { format: 'geojson', registrationId })).features;
+}
+
+it('writes one valid collection across several chunks', async () => {
+  const context = await createContext(Array.from({ length: 250 }, () => buildSingleRegistration()));
+  expect(await exportFeatures(context)).toHaveLength(250);
+});
+
+it('exports only the requested registration', async () => {
+  const records = [buildSingleRegistration(), buildAreaRegistration()];
+  const context = await createContext(records);
+  expect(await exportFeatures(context, records[1].id)).toMatchObject([{ id: records[1].id }]);
+});
+
+it("leaves out drafts and another account's registrations", async () => {
+  const context = await createContext([
+    buildSingleRegistration({ status: 'draft' }),
+    buildSingleRegistration({ ownerId: 'another-user' }),
+  ]);
+  expect(await exportFeatures(context)).toEqual([]);
+});
+
+it.each(['geojson', 'registrations', 'measurements'])(
+  'writes the intact registration to %s although another is damaged',
+  async (format) => {
+    const damaged = buildAreaRegistration({ plantLocations: [buildPlantLocation()] });
+    const intact = buildSingleRegistration();
+    const context = await createContext([damaged, intact]);
+    await context.database.write([], (transaction) =>
+      transaction.executeScript(`
+        UPDATE registrations SET polygon = '[[0,', plant_date = '' WHERE type = 'multiple';
+        UPDATE plant_locations SET point = '' WHERE registration_id = '${damaged.id}';
+        UPDATE measurements SET height_m = 'x', taken_at = '' WHERE registration_id = '${damaged.id}'`),
+    );
+
+    expect(await exportText(context, { format })).toContain(intact.id);
+  },
+);
+
+it('drops the saved values of a field that is made private', async () => {
+  const field = buildFormField();
+  const fieldValues = [buildFieldValue({ fieldId: field.id })];
+  const context = await createContext([buildSingleRegistration({ fieldValues })]);
+  await seedFormFields(context.database, [field]);
+
+  await saveFormField(context, { ...field, isPublic: false }, field.id);
+
+  expect(await exportText(context, { format: 'registrations' })).not.toMatch(/soil|clay/);
+});
+
+it.each([
+  ['=1+1', "'=1+1"],
+  ['<b>x</b>', '<b>x</b>'],
+  ['\'; --, "é"\nnext', '\'; --, "é"\nnext'],
+])('keeps the value %p as text in one CSV cell', async (value, expectedCell) => {
+  const fieldValues = [buildFieldValue({ value })];
+  const context = await createContext([buildSingleRegistration({ fieldValues })]);
+
+  const text = await exportText(context, { format: 'measurements' });
+
+  const { data } = Papa.parse(text, { header: true, skipEmptyLines: true });
+  expect(data).toMatchObject([{ field_soil: expectedCell }]);
+});

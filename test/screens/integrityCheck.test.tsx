@@ -1,0 +1,59 @@
+import { screen } from '@testing-library/react-native';
+
+import { insertPhoto } from '@/database/photos';
+
+import {
+  buildFieldValue,
+  buildPlantLocation,
+  buildSingleRegistration,
+  seedRegistrations,
+} from '../builders';
+import { pressControl, typeText, waitForSavedRegistrations } from '../support/registrationFlow';
+import { renderApp } from '../support/renderApp';
+
+async function checkRecord(record, damageRecord?) {
+  const app = await renderApp({
+    async seed({ database }) {
+      await seedRegistrations(database, [record]);
+      if (damageRecord) await database.write([], damageRecord);
+    },
+  });
+  app.navigate('IntegrityCheck');
+  return app;
+}
+
+it('returns a registration to local once its empty required answer is filled in', async () => {
+  const fieldValues = [buildFieldValue({ value: '', isRequired: true })];
+  const app = await checkRecord(buildSingleRegistration({ status: 'pending', fieldValues }));
+  await pressControl(/A required answer is missing/);
+  await typeText('Soil', 'loam');
+
+  await pressControl('Save');
+
+  expect(await screen.findByText('Everything is in order')).toBeOnTheScreen();
+  expect(await waitForSavedRegistrations(app)).toMatchObject([{ status: 'local' }]);
+});
+
+it('lets a registration go without a photo whose file was deleted', async () => {
+  const record = buildSingleRegistration();
+  const ownerRef = record.plantLocations[0].measurements[0].id;
+  const photo = { id: 'photo', fileName: 'deleted.jpg', width: 1, height: 1 };
+  await checkRecord(record, (transaction) =>
+    insertPhoto(transaction, { ...photo, ownerRef, registrationId: record.id }),
+  );
+  await pressControl(/A photo is no longer on this phone/);
+
+  await pressControl('Go without this photo');
+
+  expect(await screen.findByText('Everything is in order')).toBeOnTheScreen();
+});
+
+it('deletes a damaged registration after a confirmation', async () => {
+  const plantLocations = [buildPlantLocation({ speciesId: 'unlisted' })];
+  const app = await checkRecord(buildSingleRegistration({ plantLocations }));
+  await pressControl('Delete');
+
+  await pressControl('Delete');
+
+  expect(await waitForSavedRegistrations(app, 0)).toEqual([]);
+});
