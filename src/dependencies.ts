@@ -38,13 +38,15 @@ export async function createDependencies({
   const context = { device, database, api };
   // A photo that cannot be recovered must not keep the app from opening.
   await recoverPendingPhoto(context).catch((error: unknown) => console.warn(error));
+  const catalogue = createCatalogueDownloader(context);
 
   return {
     ...context,
     apiBaseUrl,
     GoogleMap,
     queryClient: createQueryClient(database),
-    catalogue: createCatalogueDownloader(context),
-    sync: createSyncEngine(context),
+    catalogue,
+    // A downloaded registration can name a species that has just joined the phones' catalogue.
+    sync: createSyncEngine(context, { onChangesDownloaded: () => void catalogue.download() }),
   };
 }

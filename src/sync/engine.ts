@@ -22,12 +22,15 @@ export interface SyncEngine {
   syncProjects(): Promise<boolean>;
 }
 
-export function createSyncEngine(context: ServiceContext): SyncEngine {
+export function createSyncEngine(
+  context: ServiceContext,
+  { onChangesDownloaded }: { onChangesDownloaded?: () => void } = {},
+): SyncEngine {
   const { database, device } = context;
   const store = createSyncStore();
   const uploadTask = createUploadTask(context, store);
   const projectsTask = createProjectsTask(context, store);
-  const feedTask = createFeedTask(context, store);
+  const feedTask = createFeedTask(context, store, onChangesDownloaded);
   const tasks = [uploadTask, projectsTask, feedTask];
   let subscriptions: Unsubscribe[] = [];
 

@@ -20,6 +20,7 @@ const EDITABLE_ERROR_CODES = [
   'invalid_photo',
   'invalid_measurement',
   'payload_too_large',
+  'taken_at_in_future',
 ];
 
 /** Says why a queued registration has not uploaded, with the next step. Otherwise empty. */

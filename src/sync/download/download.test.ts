@@ -12,6 +12,7 @@ import {
   saveQueuedRemeasurement,
 } from '../../../test/support/queuedItems';
 import { setUpSyncEnvironment } from '../../../test/support/syncPhones';
+import { createSyncEngine } from '../engine';
 
 const FEED_ROUTE = 'GET /registrations';
 const environment = setUpSyncEnvironment();
@@ -56,6 +57,17 @@ describe('the registration download', () => {
     const feedRequests = server.requests.filter(({ route }) => route === FEED_ROUTE);
     expect(results).toEqual([false, true]);
     expect(feedRequests.map(({ query }) => query.get('cursor'))).toEqual([null, '1', '1']);
+  });
+
+  it('tells its listener only when it stored changes', async () => {
+    const { colleague } = await setUpColleagues();
+    const onChangesDownloaded = jest.fn();
+    const sync = createSyncEngine(colleague, { onChangesDownloaded });
+
+    await sync.downloadNow();
+    await sync.downloadNow();
+
+    expect(onChangesDownloaded).toHaveBeenCalledTimes(1);
   });
 
   it('starts again when the server refuses the stored cursor', async () => {

@@ -35,20 +35,21 @@ async function storePage(context: SessionContext, page: Schemas['FeedPage']): Pr
   await deletePhotoFiles(context, fileNames);
 }
 
-/** Stores the organization's changes since the last download. */
+/** Stores the organization's changes since the last download, and returns their number. */
 export async function downloadRegistrations(
   context: SessionContext,
   { onProgress, isStopped }: DownloadOptions,
-): Promise<void> {
+): Promise<number> {
   let cursor = await readFeedCursor(context.database);
   let doneCount = 0;
 
   while (!isStopped()) {
     const page = await fetchPage(context, cursor);
     if (page.items.length > 0 || page.resumeCursor !== cursor) await storePage(context, page);
-    if (page.nextCursor === null) return;
     doneCount += page.items.length;
+    if (page.nextCursor === null) break;
     onProgress({ doneCount, totalCount: doneCount + page.remainingCount });
     cursor = page.nextCursor;
   }
+  return doneCount;
 }

@@ -74,14 +74,21 @@ function createDownloadTask(
   };
 }
 
-export function createFeedTask(context: ServiceContext, store: SyncStore): DownloadTask {
+export function createFeedTask(
+  context: ServiceContext,
+  store: SyncStore,
+  onChangesDownloaded?: () => void,
+): DownloadTask {
   return createDownloadTask(context, store, {
     intervalMs: FEED_INTERVAL_MS,
-    download: (sessionContext, { isStopped }) =>
-      downloadRegistrations(sessionContext, {
+    async download(sessionContext, { isStopped }) {
+      const changeCount = await downloadRegistrations(sessionContext, {
         isStopped,
         onProgress: (downloadProgress) => store.setState({ downloadProgress }),
-      }),
+      });
+      store.setState({ isServerUnreachable: false });
+      if (changeCount > 0 && !isStopped()) onChangesDownloaded?.();
+    },
     onEnd: (downloadErrorCode) => store.setState({ downloadProgress: null, downloadErrorCode }),
   });
 }

@@ -6,7 +6,7 @@ import { createListeners } from '../listeners';
 import { type FakeRequest, handleRequest, type ReplyBody } from './routes';
 import { createServerState, RouteError, type ServerState } from './state';
 
-export { FAKE_ACCOUNTS, FAKE_PROJECTS, FAKE_SITES, FAKE_SPECIES } from './fixtures';
+export { FAKE_ACCOUNTS, FAKE_PROJECTS, FAKE_SITES } from './fixtures';
 
 export interface Fault {
   /**
