@@ -4,12 +4,13 @@ import { useTranslation } from 'react-i18next';
 import type { IconName } from '@/components/base';
 import { findMainWaitReason, type WaitReason } from '@/domain/waitReason';
 import { useFormatters } from '@/hooks/useFormatters';
+import { useProjects } from '@/hooks/useProjects';
 import { useSyncState } from '@/hooks/useSyncState';
 import { useUploadConditions } from '@/hooks/useUploadConditions';
 import { useUploadQueue } from '@/hooks/useUploadQueue';
 import type { Tone } from '@/styles';
 
-type SyncActivity = WaitReason | 'uploading' | 'downloading' | 'expired' | 'idle';
+type SyncActivity = WaitReason | 'uploading' | 'downloading' | 'expired' | 'noProjects' | 'idle';
 
 export const ACTIVITY_STYLES: Record<SyncActivity, { icon: IconName; tone: Tone }> = {
   uploading: { icon: 'cloud-upload-outline', tone: 'info' },
@@ -24,6 +25,7 @@ export const ACTIVITY_STYLES: Record<SyncActivity, { icon: IconName; tone: Tone 
   server: { icon: 'cloud-alert-outline', tone: 'warning' },
   retryAt: { icon: 'clock-alert-outline', tone: 'danger' },
   queued: { icon: 'clock-outline', tone: 'warning' },
+  noProjects: { icon: 'map-marker-alert-outline', tone: 'warning' },
   idle: { icon: 'cloud-check-outline', tone: 'success' },
 };
 
@@ -44,6 +46,8 @@ export function useSyncSummary(): SyncSummary {
   const conditions = useUploadConditions();
   const upload = useSyncState('uploadProgress');
   const download = useSyncState('downloadProgress');
+  const projectsErrorCode = useSyncState('projectsErrorCode');
+  const hasProjects = useProjects().length > 0;
   const queue = useUploadQueue().data ?? [];
 
   function describe(activity: SyncActivity, title: string, progressFraction?: number): SyncSummary {
@@ -74,6 +78,8 @@ export function useSyncSummary(): SyncSummary {
       t(reason === 'offline' ? 'status.offline' : 'status.waiting', { count }),
     );
   }
-  const activity = conditions.account?.hasToken === false ? 'expired' : 'idle';
-  return describe(activity, t(`status.${activity}`));
+  if (conditions.account?.hasToken === false) return describe('expired', t('status.expired'));
+  // With cached projects, a failed sync is reported only beside "Sync projects".
+  if (projectsErrorCode && !hasProjects) return describe('noProjects', t('status.noProjects'));
+  return describe('idle', t('status.idle'));
 }

@@ -8,6 +8,14 @@ import { useAccount } from '@/hooks/useAccount';
 import { useSyncState } from '@/hooks/useSyncState';
 import { useRetryUploads } from '@/hooks/useUploadQueue';
 
+const RETRYABLE_ACTIVITIES: SyncSummary['activity'][] = [
+  'storage',
+  'manual',
+  'wifi',
+  'server',
+  'retryAt',
+];
+
 interface UploadsAction {
   label: string;
   onPress: () => void;
@@ -33,7 +41,7 @@ export function useUploadsAction({ activity }: SyncSummary): UploadsAction | nul
   if (activity === 'confirmation') {
     return { label: t('adoption.review'), onPress: () => void showAdoptionDialog() };
   }
-  if (isOffline || ['idle', 'uploading', 'downloading', 'queued'].includes(activity)) return null;
+  if (isOffline || !RETRYABLE_ACTIVITIES.includes(activity)) return null;
   const label = t(activity === 'wifi' ? 'uploadNow' : 'retryNow');
   return { label, busy: retry.isPending, onPress: retryUploads };
 }
