@@ -7,11 +7,19 @@ import { App } from '@/App';
 import { createDependencies, type Dependencies } from '@/dependencies';
 import { navigationRef } from '@/navigation/navigationRef';
 
+import { ignoreWarnings } from '../../test/support/ignoreWarnings';
 import { ControlPanel } from './ControlPanel';
 import { startWalkSimulation, useControls } from './controls';
 import { createPreviewDevice } from './device';
 
 const MAX_PHONE_WIDTH_PX = 600;
+
+ignoreWarnings([
+  // React Navigation objects to minified component names.
+  'Got a component with the name',
+  // The preview saves its own snapshots and does not use this file system driver.
+  'Ignoring inability to install OPFS',
+]);
 
 const options = window.previewOptions ?? {
   apiBaseUrl: process.env.EXPO_PUBLIC_PREVIEW_API_URL ?? '',

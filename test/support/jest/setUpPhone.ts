@@ -1,5 +1,7 @@
 import { configure } from '@testing-library/react-native';
 
+import { ignoreWarnings } from '../ignoreWarnings';
+
 // Screens query a real SQLite database, which exceeds the 1 s default on a loaded machine.
 configure({ asyncUtilTimeout: 15_000 });
 
@@ -10,10 +12,7 @@ beforeAll(() => {
 });
 
 // @react-navigation/stack triggers this warning when it is imported, so once per test file.
-const printWarning = console.warn;
-console.warn = (...args) => {
-  if (!String(args[0]).startsWith('InteractionManager has been deprecated')) printWarning(...args);
-};
+ignoreWarnings(['InteractionManager has been deprecated']);
 
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
 
