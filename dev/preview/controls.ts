@@ -1,16 +1,20 @@
 import { create } from 'zustand';
 import { persist } from 'zustand/middleware';
 
-import { DEFAULT_POINT } from '../../test/fakes/location';
+import { DEMO_PROJECT_PLANS } from '../demo/demoProjects';
+import { offsetPosition } from '../demo/shapes';
 import type { PreviewControls } from './types';
 
 const WALK_STEP_DEGREES = 0.00003;
 const WALK_TURN_RADIANS = (2 * Math.PI) / 60;
 
+const demoProject = DEMO_PROJECT_PLANS[0]!;
+const DEMO_SITE_CENTER = offsetPosition(demoProject.center, ...demoProject.sites[0]!.offsetM);
+
 export const useControls = create<PreviewControls>()(
   persist(
     (): PreviewControls => ({
-      point: DEFAULT_POINT,
+      point: DEMO_SITE_CENTER,
       accuracyM: 5,
       hasSignal: true,
       isWalking: false,

@@ -16,7 +16,7 @@ export interface FakeLocation extends LocationDevice {
   getWatcherCount(): number;
 }
 
-export const DEFAULT_POINT: Position = [36.8, -1.3];
+const DEFAULT_POINT: Position = [36.8, -1.3];
 const FIX_INTERVAL_MS = 1000;
 
 /** A watcher receives a fix right after it subscribes, then one per second of `clock`. */

@@ -1,3 +1,0 @@
-import type { Scene } from '../scene';
-
-export const scenes: Scene[] = [{ name: 'first-screen' }];
