@@ -1,0 +1,85 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import times from 'lodash/times';
+
+import { signIn } from '@/services/signIn';
+
+import { PRUNUS, buildAreaRegistration, seedRegistrations } from '../builders';
+import { FAKE_ACCOUNTS, FAKE_SITES, startFakeServer } from '../fakes/server';
+import { buildRemeasuredTree, buildRemeasurement } from '../monitoringBuilders';
+import { pressControl } from '../support/registrationFlow';
+import { renderApp, type RenderedApp } from '../support/renderApp';
+
+let server: Awaited<ReturnType<typeof startFakeServer>>;
+beforeEach(async () => {
+  server = await startFakeServer();
+});
+afterEach(() => server.stop());
+
+function buildSiteArea(site: { id: string; projectId: string }, treeCount: number, aliveCount: number) {
+  return buildAreaRegistration({
+    projectId: site.projectId,
+    siteId: site.id,
+    plantedSpecies: [{ speciesId: PRUNUS.id, speciesName: null, treeCount }],
+    plantLocations: times(10, (index) =>
+      buildRemeasuredTree([buildRemeasurement('2026-06-01', index < aliveCount ? 0.6 : 'drought')]),
+    ),
+  });
+}
+
+async function openMemberReport(): Promise<RenderedApp> {
+  const app = await renderApp({
+    apiBaseUrl: server.baseUrl,
+    seed: (context) => signIn(context, FAKE_ACCOUNTS.amina),
+  });
+  await app.sync.refresh();
+  await seedRegistrations(app.database, [
+    buildSiteArea(FAKE_SITES.northRidge, 9000, 9),
+    buildSiteArea(FAKE_SITES.riverBend, 1000, 5),
+  ]);
+  app.navigate('ProgressReport');
+  return app;
+}
+
+it('shows an empty state and no download when signed out', async () => {
+  (await renderApp()).navigate('ProgressReport');
+
+  expect(await screen.findByText('Nothing to report yet')).toBeOnTheScreen();
+  expect(screen.queryByText('Download registrations')).toBeNull();
+});
+
+it('weights survival by planted count', async () => {
+  await openMemberReport();
+
+  expect(await screen.findByText('86%')).toBeOnTheScreen();
+});
+
+it('narrows the figures to the chosen site', async () => {
+  await openMemberReport();
+
+  await pressControl(/^Site/);
+  await pressControl('River bend', 'radio');
+
+  expect(await screen.findByText('Covers 1,000 of 1,000 planted trees')).toBeOnTheScreen();
+});
+
+it('saves the downloaded CSV with a byte order mark', async () => {
+  const { device } = await openMemberReport();
+
+  await pressControl(/^Download measurements/);
+  await pressControl('Save to device');
+
+  await waitFor(() =>
+    expect(device.documents.exportedFiles).toMatchObject([
+      { text: '\ufeffplatform_id\r\n', destination: 'directory' },
+    ]),
+  );
+});
+
+it('says why the download failed when offline', async () => {
+  const { device } = await openMemberReport();
+  device.network.setConnectionType('none');
+
+  await pressControl(/^Download registrations/);
+
+  expect(await screen.findByText('There is no connection to the platform.')).toBeOnTheScreen();
+});
