@@ -34,7 +34,12 @@ it('acceptance check 5: an uploaded registration does not offer Edit polygon', a
 
   await pressControl('More actions');
 
-  expect(sheet.listOptions()).toEqual(['Add remeasurement', 'Export GeoJSON', 'Withdraw', 'Cancel']);
+  expect(sheet.listOptions()).toEqual([
+    'Add remeasurement',
+    'Export GeoJSON',
+    'Withdraw',
+    'Cancel',
+  ]);
   expect(screen.queryByText('Edit polygon')).toBeNull();
 });
 

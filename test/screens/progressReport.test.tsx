@@ -15,7 +15,11 @@ beforeEach(async () => {
 });
 afterEach(() => server.stop());
 
-function buildSiteArea(site: { id: string; projectId: string }, treeCount: number, aliveCount: number) {
+function buildSiteArea(
+  site: { id: string; projectId: string },
+  treeCount: number,
+  aliveCount: number,
+) {
   return buildAreaRegistration({
     projectId: site.projectId,
     siteId: site.id,

@@ -59,7 +59,9 @@ describe('a planted area', () => {
   it('describes the growth chart to screen readers', async () => {
     await openDetail(buildSampledArea());
 
-    expect(await screen.findByLabelText('0.42 m in Apr 2026, 0.80 m in May 2026')).toBeOnTheScreen();
+    expect(
+      await screen.findByLabelText('0.42 m in Apr 2026, 0.80 m in May 2026'),
+    ).toBeOnTheScreen();
   });
 
   it('opens the last of 1,000 sample trees through the search', async () => {
@@ -121,7 +123,9 @@ describe('an unsent remeasurement', () => {
 });
 
 it('marks a private answer', async () => {
-  await openDetail(buildSingleRegistration({ fieldValues: [buildFieldValue({ isPrivate: true })] }));
+  await openDetail(
+    buildSingleRegistration({ fieldValues: [buildFieldValue({ isPrivate: true })] }),
+  );
 
   expect(await screen.findByText('Private')).toBeOnTheScreen();
 });
