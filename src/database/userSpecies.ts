@@ -2,7 +2,7 @@ import type { NamedSpecies, SpeciesReference } from '@/domain/registration';
 import type { UserSpecies, UserSpeciesNames } from '@/domain/species';
 
 import type { Reader, Transaction } from './database';
-import { deletePhotoRow, readPhotos } from './photos';
+import { deletePhotosWhere, readPhotos } from './photos';
 
 const RECENT_REGISTRATION_COUNT = 20;
 const RECENT_SPECIES_COUNT = 5;
@@ -91,15 +91,7 @@ export async function deleteUserSpeciesRows(
   id: string,
 ): Promise<string[]> {
   await transaction.runStatement('DELETE FROM user_species WHERE id = ?', [id]);
-  return deletePhotoRowsOfOwner(transaction, id);
-}
-
-async function deletePhotoRowsOfOwner(transaction: Transaction, ownerRef: string) {
-  const fileNames: string[] = [];
-  for (const photo of await readPhotos(transaction, ownerRef)) {
-    fileNames.push(...(await deletePhotoRow(transaction, photo.id)));
-  }
-  return fileNames;
+  return deletePhotosWhere(transaction, 'owner_ref = ?', [id]);
 }
 
 /** Gives the picture of `sourceId`, if it has one, to `targetId`. Resolves to the replaced files. */
@@ -108,7 +100,7 @@ export async function moveUserSpeciesPhoto(
   { sourceId, targetId }: { sourceId: string; targetId: string },
 ): Promise<string[]> {
   if (sourceId === targetId || (await readPhotos(transaction, sourceId)).length === 0) return [];
-  const replacedFileNames = await deletePhotoRowsOfOwner(transaction, targetId);
+  const replacedFileNames = await deletePhotosWhere(transaction, 'owner_ref = ?', [targetId]);
   await transaction.runStatement('UPDATE photos SET owner_ref = ? WHERE owner_ref = ?', [
     targetId,
     sourceId,

@@ -2,6 +2,7 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { searchSpecies } from '@/database/speciesSearch';
 import { readUserSpecies } from '@/database/userSpecies';
+import { addUnlistedSpecies } from '@/services/userSpecies';
 
 import { PRUNUS } from '../builders';
 import { startFakeServer, type FakeServer } from '../fakes/server';
@@ -117,6 +118,20 @@ describe('a species that is not in the list', () => {
     await pressControl('Use this name');
 
     await waitForEntries(app, [{ speciesName: 'Mukau tree', photo: { id: expect.any(String) } }]);
+  });
+
+  it('keeps one entry, with the new picture, when its name is typed again', async () => {
+    const app = await openSpeciesTab({
+      seed: (context) => addUnlistedSpecies(context, { id: 'first', speciesName: 'Mukau' }),
+    });
+
+    await pressControl(/Not in the list/);
+    await typeText('Species name', 'mukau');
+    await pressControl('Gallery');
+    await waitFor(() => expect(screen.queryByText('Gallery')).toBeNull());
+    await pressControl('Use this name');
+
+    await waitForEntries(app, [{ id: 'first', photo: { id: expect.any(String) } }]);
   });
 
   it('is refused without a name', async () => {

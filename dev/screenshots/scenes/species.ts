@@ -59,6 +59,19 @@ function showRowTarget(rowName: string, expectedText: string): Scene['show'] {
   };
 }
 
+async function seedRecentSpecies(context: TestContext): Promise<void> {
+  await seedMySpecies(context);
+  await seedRegistrations(context.database, [buildSingleRegistration()]);
+}
+
+async function showPicker({ navigate, page }: Phone): Promise<void> {
+  await navigate('RegistrationFlow');
+  for (const name of ['Mark the tree', 'Use my position', 'Choose a species']) {
+    await page.getByRole('button', { name }).click();
+  }
+  await page.getByText('Recently used').waitFor();
+}
+
 export const scenes: Scene[] = [
   { name: 'empty', seed: seedCompleteCatalogue, show: showTab('Keep your species at hand') },
   { name: 'mine', seed: seedMySpecies, show: showTab('Muiri') },
@@ -87,18 +100,5 @@ export const scenes: Scene[] = [
   },
   { name: 'unlisted', show: showRowTarget('Not in the list', 'Use this name') },
   { name: 'entry', seed: seedMySpecies, show: showRowTarget('Mwarobaini', 'Also known as') },
-  {
-    name: 'picker',
-    async seed(context) {
-      await seedMySpecies(context);
-      await seedRegistrations(context.database, [buildSingleRegistration()]);
-    },
-    async show({ navigate, page }) {
-      await navigate('RegistrationFlow');
-      for (const name of ['Mark the tree', 'Use my position', 'Choose a species']) {
-        await page.getByRole('button', { name }).click();
-      }
-      await page.getByText('Recently used').waitFor();
-    },
-  },
+  { name: 'picker', seed: seedRecentSpecies, show: showPicker },
 ];
