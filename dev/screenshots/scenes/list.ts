@@ -107,7 +107,7 @@ export const scenes: Scene[] = [
   { name: 'empty', show: showList() },
   {
     name: 'loading',
-    show: async (phone) => {
+    show: async (phone: Phone): Promise<void> => {
       await phone.blockDatabase();
       await showList()(phone);
     },
@@ -122,7 +122,7 @@ export const scenes: Scene[] = [
   {
     name: 'offline',
     startServer: startFakeServer,
-    seed: async (context) => {
+    seed: async (context: TestContext): Promise<void> => {
       await signIn(context, FAKE_ACCOUNTS.amina);
       await context.database.write(['projects'], (transaction) =>
         writeProjects(transaction, {

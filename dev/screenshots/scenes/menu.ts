@@ -12,7 +12,7 @@ export const scenes: Scene[] = [
   { name: 'top', show: ({ navigate }) => navigate('Tabs', { screen: 'Menu' }) },
   {
     name: 'settings',
-    show: async ({ page, navigate }) => {
+    show: async ({ page, navigate }: Phone): Promise<void> => {
       await navigate('Tabs', { screen: 'Menu' });
       await page.getByRole('button', { name: 'About' }).scrollIntoViewIfNeeded();
     },
