@@ -49,6 +49,7 @@ export function FieldCard({
         onAccessibilityAction={(event) =>
           onMove(event.nativeEvent.actionName === 'moveUp' ? -1 : 1)
         }
+        aria-selected={isDragging}
         onPressIn={onDragStart}
         style={styles.handle}
       >
