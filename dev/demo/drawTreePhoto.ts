@@ -7,7 +7,7 @@ export interface DemoPhoto {
   heightM: number | null;
 }
 
-export const DEMO_PHOTO_SIZE = { width: 1200, height: 900 };
+const DEMO_PHOTO_SIZE = { width: 1200, height: 900 };
 
 const GROUND_Y = 790;
 const STEM_X = 570;

@@ -64,19 +64,20 @@ CREATE TABLE report_totals (
   UNIQUE NULLS NOT DISTINCT (dimension, organization_id, project_id, plant_date, key)
 ) WITH (fillfactor = 70);
 
--- The public routes read only through these views.
+-- The public routes read only through these views. They avoid NOT EXISTS, because the planner
+-- expects that anti-join to leave no row and then sorts a whole project instead of using its index.
 CREATE VIEW public_projects AS SELECT * FROM projects WHERE NOT is_hidden;
 
 CREATE VIEW public_registrations AS
   SELECT * FROM registrations
   WHERE withdrawn_at IS NULL
-    AND NOT EXISTS (SELECT FROM projects WHERE projects.id = project_id AND is_hidden);
+    AND (project_id IN (SELECT id FROM projects WHERE is_hidden)) IS NOT TRUE;
 
 CREATE VIEW public_report_entries AS
   SELECT * FROM report_entries
-  WHERE NOT EXISTS (SELECT FROM projects WHERE projects.id = project_id AND is_hidden);
+  WHERE (project_id IN (SELECT id FROM projects WHERE is_hidden)) IS NOT TRUE;
 
 CREATE VIEW public_report_totals AS
   SELECT * FROM report_totals
   WHERE registration_count > 0
-    AND NOT EXISTS (SELECT FROM projects WHERE projects.id = project_id AND is_hidden);
+    AND (project_id IN (SELECT id FROM projects WHERE is_hidden)) IS NOT TRUE;

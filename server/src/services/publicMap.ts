@@ -4,7 +4,6 @@ import type { Bounds, Position } from '../../../common/types.ts';
 import type { ServerContext } from '../context.ts';
 import {
   selectClusters,
-  selectPlantingIds,
   selectPlantings,
   selectPublicBoundaries,
   selectSiteBoundaries,
@@ -12,6 +11,7 @@ import {
   type MapCluster,
   type MapPlanting,
 } from '../db/reports/map.ts';
+import { addTotals } from '../reports/totals.ts';
 import { CELL_SIZE_DEGREES, type ReportRegistration, type ReportScope } from '../reports/types.ts';
 import { refreshReportTotals } from './reportTotals.ts';
 
@@ -21,6 +21,12 @@ export interface MapOverview {
   boundaries: MapBoundary[];
   /** Null when there are too many to draw at once. */
   plantings: MapPlanting[] | null;
+}
+
+/** One of the two lists is empty. */
+interface MapContent {
+  plantings: MapPlanting[];
+  clusters: MapCluster[];
 }
 
 const MAX_SHAPE_COUNT = 300;
@@ -33,29 +39,31 @@ function listVertices(boundaries: MapBoundary[]): Position[] {
   return boundaries.flatMap(({ boundary }) => listBoundaryPolygons(boundary).flat(2));
 }
 
-async function findPlantings(
-  { pool }: ServerContext,
+/** The clusters are cheap to read, and tell whether the registrations are few enough to draw. */
+async function readPlantingsOrClusters(
+  context: ServerContext,
   scope: ReportScope,
   viewport: Bounds,
-): Promise<MapPlanting[] | null> {
-  const ids = await selectPlantingIds(pool, scope, viewport, MAX_SHAPE_COUNT + 1);
-  return ids.length > MAX_SHAPE_COUNT ? null : selectPlantings(pool, ids);
+  clusterSize: number,
+): Promise<MapContent> {
+  await refreshReportTotals(context);
+  const clusters = await selectClusters(context.pool, scope, viewport, clusterSize);
+  if (addTotals(clusters).registrationCount > MAX_SHAPE_COUNT) return { plantings: [], clusters };
+  const plantings = await selectPlantings(context.pool, scope, viewport, MAX_SHAPE_COUNT);
+  return { plantings, clusters: [] };
 }
 
 export async function readMapOverview(
   context: ServerContext,
   scope: ReportScope,
 ): Promise<MapOverview> {
-  await refreshReportTotals(context);
   const boundaries = await selectPublicBoundaries(context.pool, scope, MAX_SHAPE_COUNT);
-  const plantings = await findPlantings(context, scope, WORLD);
-  const cells = plantings
-    ? []
-    : await selectClusters(context.pool, scope, WORLD, CELL_SIZE_DEGREES);
+  const content = await readPlantingsOrClusters(context, scope, WORLD, CELL_SIZE_DEGREES);
+  const { plantings, clusters: cells } = content;
 
   const positions = [
     ...listVertices(boundaries),
-    ...(plantings ?? []).flatMap(({ polygon, point }) => polygon ?? [point]),
+    ...plantings.flatMap(({ polygon, point }) => polygon ?? [point]),
     ...cells.flatMap(({ point: [longitude, latitude] }) =>
       [-CELL_SIZE_DEGREES / 2, CELL_SIZE_DEGREES / 2].map((offset): Position => [
         longitude + offset,
@@ -66,7 +74,7 @@ export async function readMapOverview(
   return {
     bounds: positions.length > 0 ? calculateBounds(positions) : null,
     boundaries,
-    plantings,
+    plantings: cells.length > 0 ? null : plantings,
   };
 }
 
@@ -75,14 +83,10 @@ export async function readMapViewport(
   context: ServerContext,
   scope: ReportScope,
   bounds: Bounds,
-): Promise<{ plantings: MapPlanting[]; clusters: MapCluster[] }> {
-  await refreshReportTotals(context);
+): Promise<MapContent> {
   // A map that was panned around the world reports longitudes beyond 180.
   const west = wrapLongitude(bounds.west);
   const viewport = { ...bounds, west, east: west + bounds.east - bounds.west };
-
-  const plantings = await findPlantings(context, scope, viewport);
-  if (plantings) return { plantings, clusters: [] };
 
   const span = Math.max(bounds.east - bounds.west, bounds.north - bounds.south);
   // A power of two keeps the clusters in place while the map is panned.
@@ -90,8 +94,8 @@ export async function readMapViewport(
     MIN_CLUSTER_SIZE_DEGREES,
     2 ** Math.ceil(Math.log2(span / MAX_CLUSTERS_PER_SIDE)),
   );
-  const clusters = await selectClusters(context.pool, scope, viewport, clusterSize);
-  return { plantings: [], clusters: clusters.slice(0, MAX_SHAPE_COUNT) };
+  const content = await readPlantingsOrClusters(context, scope, viewport, clusterSize);
+  return { ...content, clusters: content.clusters.slice(0, MAX_SHAPE_COUNT) };
 }
 
 /** A planted area fills the map. A single tree is shown within its site, when it has one. */

@@ -14,6 +14,7 @@ export interface MapPlanting {
 export interface MapCluster {
   point: Position;
   treeCount: number;
+  registrationCount: number;
 }
 
 export interface MapBoundary {
@@ -29,37 +30,33 @@ const VIEWPORT_CONDITION = `bounds && ANY (ARRAY[
   box(point($5 + 360, $6), point($7 + 360, $8))])`;
 
 const REGISTRATION_BOUNDS = `
-  SELECT bounds, tree_count FROM public_report_entries WHERE ${SCOPE_CONDITION}`;
+  SELECT bounds, tree_count, 1 AS registration_count
+  FROM public_report_entries WHERE ${SCOPE_CONDITION}`;
 
 const CELL_BOUNDS = `
   SELECT box(key::point, key::point + point(1, 1)) * point(${CELL_SIZE_DEGREES}, 0) AS bounds,
-    sum(tree_count) AS tree_count
+    sum(tree_count) AS tree_count, sum(registration_count) AS registration_count
   FROM public_report_totals WHERE dimension = 'cell' AND ${SCOPE_CONDITION} GROUP BY key`;
 
 function listViewportValues(scope: ReportScope, viewport: Bounds): unknown[] {
   return [...listScopeValues(scope), viewport.west, viewport.south, viewport.east, viewport.north];
 }
 
-export async function selectPlantingIds(
+/** Large areas come first, so that they are drawn below small ones and below single trees. */
+export async function selectPlantings(
   database: Queryable,
   scope: ReportScope,
   viewport: Bounds,
   limit: number,
-): Promise<string[]> {
-  const { rows } = await database.query<{ id: string }>(
-    `SELECT registration_id AS id FROM public_report_entries
-     WHERE ${SCOPE_CONDITION} AND ${VIEWPORT_CONDITION} LIMIT $9`,
-    [...listViewportValues(scope, viewport), limit],
-  );
-  return rows.map((row) => row.id);
-}
-
-export async function selectPlantings(database: Queryable, ids: string[]): Promise<MapPlanting[]> {
+): Promise<MapPlanting[]> {
   const { rows } = await database.query<MapPlanting>(
     `SELECT platform_id AS "platformId", ARRAY[longitude, latitude] AS point, polygon,
        tree_count AS "treeCount", remeasured_count > 0 AND alive_count = 0 AS "isDead"
-     FROM public_registrations WHERE id = ANY ($1) ORDER BY area_m2 DESC NULLS LAST`,
-    [ids],
+     FROM registrations WHERE id = ANY (ARRAY(
+       SELECT registration_id FROM public_report_entries
+       WHERE ${SCOPE_CONDITION} AND ${VIEWPORT_CONDITION} LIMIT $9))
+     ORDER BY area_m2 DESC NULLS LAST`,
+    [...listViewportValues(scope, viewport), limit],
   );
   return rows;
 }
@@ -73,7 +70,8 @@ export async function selectClusters(
 ): Promise<MapCluster[]> {
   const source = clusterSize >= CELL_SIZE_DEGREES ? CELL_BOUNDS : REGISTRATION_BOUNDS;
   const { rows } = await database.query<MapCluster>(
-    `SELECT ARRAY[avg(center[0]), avg(center[1])] AS point, sum(tree_count) AS "treeCount"
+    `SELECT ARRAY[avg(center[0]), avg(center[1])] AS point, sum(tree_count) AS "treeCount",
+       sum(registration_count) AS "registrationCount"
      FROM (${source}) AS source, center(bounds) WHERE ${VIEWPORT_CONDITION}
      GROUP BY floor(center[0] / $9), floor(center[1] / $9) ORDER BY 2 DESC`,
     [...listViewportValues(scope, viewport), clusterSize],
