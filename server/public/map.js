@@ -23,7 +23,7 @@ const map = L.map(element, {
   maxZoom: 22,
 });
 L.control.zoom({ position: 'bottomright' }).addTo(map);
-L.control.scale({ imperial: false }).addTo(map);
+L.control.scale({ imperial: false, maxWidth: 140 }).addTo(map);
 map.createPane('boundaries').style.zIndex = '350';
 const plantingLayer = L.layerGroup().addTo(map);
 
@@ -130,7 +130,9 @@ function fitToBounds() {
     [bounds.north, bounds.east],
   ];
   map.invalidateSize({ animate: false });
-  map.fitBounds(corners, { padding: [28, 28], maxZoom: 20, animate: false });
+  // The wider margin keeps shapes clear of the zoom buttons.
+  const margins = { paddingTopLeft: [28, 28], paddingBottomRight: [76, 28] };
+  map.fitBounds(corners, { ...margins, maxZoom: 20, animate: false });
 }
 
 function drawOverview(overview) {

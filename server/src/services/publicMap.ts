@@ -31,7 +31,7 @@ interface MapContent {
 
 const MAX_SHAPE_COUNT = 300;
 /** Along the longer side of the viewport. */
-const MAX_CLUSTERS_PER_SIDE = 12;
+const MAX_CLUSTERS_PER_SIDE = 8;
 const MIN_CLUSTER_SIZE_DEGREES = 2 ** -20;
 const WORLD: Bounds = { west: -180, south: -90, east: 180, north: 90 };
 
