@@ -76,7 +76,7 @@ export const scenes: Scene[] = [
   {
     name: 'same-position',
     seed: seedSite,
-    show: async (phone) => {
+    async show(phone: Phone): Promise<void> {
       await showSite(phone);
       await phone.page.getByRole('img', { name: '3 registrations' }).click({ force: true });
       await phone.page.getByText('3 registrations here').waitFor();
@@ -85,7 +85,7 @@ export const scenes: Scene[] = [
   {
     name: 'region',
     seed: seedSite,
-    show: async ({ page }) => {
+    async show({ page }: Phone): Promise<void> {
       await page.getByRole('img', { name: 'Your position' }).waitFor();
       for (let step = 0; step < 12; step += 1) {
         await page.getByRole('button', { name: 'Zoom out' }).click();
@@ -95,7 +95,7 @@ export const scenes: Scene[] = [
   { name: 'permission-prompt', seed: ({ device }) => (device.location.access = 'undetermined') },
   {
     name: 'denied',
-    seed: async (context) => {
+    async seed(context: TestContext): Promise<void> {
       await seedSite(context);
       context.device.location.access = 'blocked';
     },

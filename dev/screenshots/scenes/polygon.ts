@@ -54,7 +54,7 @@ function createEditScene(name: string, polygon: Ring, show?: Scene['show']): Sce
       seedRegistrations(database, [
         buildAreaRegistration({ id: REGISTRATION_ID, polygon, plantLocations }),
       ]),
-    show: async (phone) => {
+    async show(phone: Phone): Promise<void> {
       await phone.navigate('RegistrationFlow', {
         registrationId: REGISTRATION_ID,
         step: 'polygon',
@@ -73,14 +73,14 @@ async function selectVertex({ page }: Phone): Promise<void> {
 export const scenes: Scene[] = [
   {
     name: 'walking',
-    show: async (phone) => {
+    async show(phone: Phone): Promise<void> {
       await walkCorners(phone, CORNERS);
       await walkTo(phone, LAST_POSITION, 4);
     },
   },
   {
     name: 'recording',
-    show: async (phone) => {
+    async show(phone: Phone): Promise<void> {
       await startOutline(phone, 'On site');
       await pressButton(phone, 'Record while walking');
       for (const [index, corner] of CORNERS.entries()) await walkTo(phone, corner, 6 + index);
@@ -89,7 +89,7 @@ export const scenes: Scene[] = [
   },
   {
     name: 'weak-fix',
-    show: async (phone) => {
+    async show(phone: Phone): Promise<void> {
       await startOutline(phone, 'On site');
       await walkTo(phone, LAST_POSITION, 48);
       await pressButton(phone, 'Add my position');
@@ -102,7 +102,7 @@ export const scenes: Scene[] = [
   },
   {
     name: 'too-few-points',
-    show: async (phone) => {
+    async show(phone: Phone): Promise<void> {
       await walkCorners(phone, CORNERS.slice(0, 2));
       await pressButton(phone, 'Save');
     },
@@ -110,7 +110,7 @@ export const scenes: Scene[] = [
   { name: 'off-site', show: (phone) => startOutline(phone, 'Off site') },
   {
     name: 'coordinates',
-    show: async (phone) => {
+    async show(phone: Phone): Promise<void> {
       await startOutline(phone, 'Off site');
       await pressButton(phone, 'Type coordinates');
       await phone.page.getByRole('textbox', { name: 'Latitude' }).fill('95');

@@ -8,12 +8,14 @@ import { useFormatters } from '@/hooks/useFormatters';
 import { useSettings } from '@/hooks/useSettings';
 import { createStyles } from '@/styles';
 
-import { getPaddedCenter, zoomCamera } from './camera';
+import { getPaddedCenter, getPaddedSize, zoomCamera } from './camera';
 import { chooseScaleLength } from './scale';
 import type { MapCamera } from './types';
 import type { MapCameraState } from './useMapCamera';
 
 const MAX_SCALE_WIDTH = 96;
+/** The free height, in points, below which the zoom buttons would run into the header. */
+const MIN_HEIGHT_FOR_ZOOM_BUTTONS = 200;
 
 interface MapControlsProps {
   cameraState: MapCameraState;
@@ -48,6 +50,8 @@ export const MapControls = memo(function MapControls({
   const { t } = useTranslation('map');
   const styles = useStyles();
   const { camera, size } = projection;
+  const hasRoom =
+    padding.top === 0 || getPaddedSize(size, padding).height >= MIN_HEIGHT_FOR_ZOOM_BUTTONS;
 
   function changeZoom(zoomChange: number): void {
     moveCamera(zoomCamera(projection, getPaddedCenter(size, padding), zoomChange));
@@ -55,7 +59,7 @@ export const MapControls = memo(function MapControls({
 
   return (
     <View style={[styles.controls, { left: padding.left, bottom: padding.bottom + bottomInset }]}>
-      {hasZoomButtons && (
+      {hasZoomButtons && hasRoom && (
         <View style={styles.zoomButtons}>
           <IconButton
             icon="plus"

@@ -35,7 +35,7 @@ export function createSurroundingTarget(bounds: Bounds, factor: number): CameraT
   return { bounds: { west: west - x, south: south - y, east: east + x, north: north + y } };
 }
 
-function getPaddedSize({ width, height }: MapSize, padding: MapPadding): MapSize {
+export function getPaddedSize({ width, height }: MapSize, padding: MapPadding): MapSize {
   return {
     width: width - padding.left - padding.right,
     height: height - padding.top - padding.bottom,

@@ -11,17 +11,17 @@ import { useSiteTotals } from './useMapQueries';
 
 interface MapNoticeProps {
   hasLoadFailed: boolean;
-  isLocationNoticeDismissed: boolean;
+  isDismissed: boolean;
   onRetry: () => void;
-  onDismissLocationNotice: () => void;
+  onDismiss: () => void;
 }
 
 /** One banner at a time, the most pressing first, so that a small phone still shows its map. */
 export function MapNotice({
   hasLoadFailed,
-  isLocationNoticeDismissed,
+  isDismissed,
   onRetry,
-  onDismissLocationNotice,
+  onDismiss,
 }: MapNoticeProps): ReactElement | null {
   const { t } = useTranslation(['map', 'common']);
   const styles = useStyles();
@@ -33,13 +33,19 @@ export function MapNotice({
       const action = { label: t('common:actions.retry'), onPress: onRetry };
       return <Banner tone="danger" title={t('loadFailed')} action={action} />;
     }
-    if (access === undefined) return null;
-    if (access !== 'granted' && !isLocationNoticeDismissed) {
-      return <LocationNotice onDismiss={onDismissLocationNotice} />;
+    if (access === undefined || isDismissed) return null;
+    if (access !== 'granted') {
+      return <LocationNotice onDismiss={onDismiss} />;
     }
     if (!isEmpty) return null;
     return (
-      <Banner tone="success" icon="sprout" title={t('empty.title')} message={t('empty.message')} />
+      <Banner
+        tone="success"
+        icon="sprout"
+        title={t('empty.title')}
+        message={t('empty.message')}
+        onDismiss={onDismiss}
+      />
     );
   }
 

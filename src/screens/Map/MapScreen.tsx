@@ -28,8 +28,6 @@ import { useMapFeatures } from './useMapQueries';
 
 type Panel = { type: 'layers' } | { type: 'choose'; registrationIds: string[] } | null;
 
-const TOP_BAR_HEIGHT = 80;
-
 export function MapScreen(): ReactElement {
   const { t } = useTranslation(['map', 'common']);
   const styles = useStyles();
@@ -39,7 +37,8 @@ export function MapScreen(): ReactElement {
   const { database } = useDependencies();
   const [panel, setPanel] = useState<Panel>(null);
   const [viewport, setViewport] = useState<MapViewport | null>(null);
-  const [isLocationNoticeDismissed, setIsLocationNoticeDismissed] = useState(false);
+  const [topHeight, setTopHeight] = useState(0);
+  const [isNoticeDismissed, setIsNoticeDismissed] = useState(false);
 
   const { access } = useLocationAccess();
   const { fix } = useLocationFix();
@@ -67,7 +66,7 @@ export function MapScreen(): ReactElement {
   }
 
   function showUserPosition(): void {
-    if (!canReceiveFixes(access)) return setIsLocationNoticeDismissed(false);
+    if (!canReceiveFixes(access)) return setIsNoticeDismissed(false);
     if (!fix) return showToast(t('findingPosition'));
     camera.setTarget({ center: fix.point, zoom: Math.max(viewport?.zoom ?? 0, NEIGHBORHOOD_ZOOM) });
   }
@@ -79,7 +78,7 @@ export function MapScreen(): ReactElement {
           <MapCanvas
             accessibilityLabel={t('homeMap')}
             cameraTarget={camera.target}
-            padding={{ top: insets.top + TOP_BAR_HEIGHT, right: 0, bottom: 0, left: 0 }}
+            padding={{ top: insets.top + topHeight, right: 0, bottom: 0, left: 0 }}
             boundaries={boundaries}
             shapes={features?.shapes}
             markers={features?.markers}
@@ -90,16 +89,19 @@ export function MapScreen(): ReactElement {
           />
         </View>
       )}
-      <View style={[styles.top, { marginTop: insets.top }]}>
+      <View
+        style={[styles.top, { marginTop: insets.top }]}
+        onLayout={({ nativeEvent }) => setTopHeight(nativeEvent.layout.height)}
+      >
         <PlacePicker
           onShowBounds={(bounds) => camera.setTarget(createSurroundingTarget(bounds, 1))}
         />
         <SyncChip />
         <MapNotice
           hasLoadFailed={isError}
-          isLocationNoticeDismissed={isLocationNoticeDismissed}
+          isDismissed={isNoticeDismissed}
           onRetry={() => void refetch()}
-          onDismissLocationNotice={() => setIsLocationNoticeDismissed(true)}
+          onDismiss={() => setIsNoticeDismissed(true)}
         />
       </View>
       <View style={styles.buttons}>

@@ -1,13 +1,24 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import type { Bounds } from '@common/types.ts';
 
-import { Card, Icon, ListRow, OptionSheet, useDialogs, type IconName } from '@/components/base';
+import {
+  Card,
+  Icon,
+  IconTile,
+  OptionSheet,
+  Text,
+  Touchable,
+  useDialogs,
+  type IconName,
+} from '@/components/base';
 import { readProjectExtent, readTotalExtent } from '@/database/mapLookups';
 import { useDependencies } from '@/hooks/useDependencies';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useProjects } from '@/hooks/useProjects';
+import { createStyles } from '@/styles';
 
 import { ALL_PLACES, getPlaceBounds, listPlaces, sumPlaceTotals, type Place } from './places';
 import { useSiteTotals } from './useMapQueries';
@@ -25,6 +36,7 @@ export function PlacePicker({
 }): ReactElement {
   const { t } = useTranslation(['map', 'common']);
   const { formatArea, formatCount } = useFormatters();
+  const styles = useStyles();
   const { showToast } = useDialogs();
   const { database } = useDependencies();
   const places = listPlaces(useProjects());
@@ -66,14 +78,22 @@ export function PlacePicker({
 
   return (
     <Card variant="floating" padded={false}>
-      <ListRow
-        icon={getPlaceIcon(place)}
-        title={name}
-        subtitle={details}
-        accessibilityLabel={t('places.label', { name, details })}
-        trailing={<Icon name="chevron-down" />}
+      <Touchable
+        aria-label={t('places.label', { name, details })}
+        style={styles.bar}
         onPress={() => setIsOpen(true)}
-      />
+      >
+        <IconTile icon={getPlaceIcon(place)} />
+        <View style={styles.texts}>
+          <Text variant="bodyStrong" numberOfLines={1}>
+            {name}
+          </Text>
+          <Text variant="caption" tone="muted" numberOfLines={2}>
+            {details}
+          </Text>
+        </View>
+        <Icon name="chevron-down" />
+      </Touchable>
       {isOpen && (
         <OptionSheet
           visible
@@ -92,3 +112,8 @@ export function PlacePicker({
     </Card>
   );
 }
+
+const useStyles = createStyles(({ spacing }) => ({
+  bar: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, padding: spacing.md },
+  texts: { flex: 1 },
+}));

@@ -15,9 +15,9 @@ export const lightMapColors = {
 export type MapColors = typeof lightMapColors;
 
 export const darkMapColors: MapColors = {
-  background: '#131B15',
-  gridLine: '#212D24',
-  land: '#1D2A20',
+  background: '#090E0A',
+  gridLine: '#172019',
+  land: '#141E17',
   landBorder: '#41553F',
   boundary: '#B9D8BB',
   label: '#DCF0DD',
