@@ -83,6 +83,15 @@ describe('on site', () => {
     expect(countVertices()).toBe(2);
   });
 
+  it('keeps the walker on the screen during a long walk', async () => {
+    const app = await openNewOutline('On site');
+    await pressControl('Record while walking');
+
+    for (let step = 1; step <= 10; step += 1) await movePhone(app, [36.8 + step * 0.0003, -1.3]);
+
+    expect((await findSymbolPoint('Your position')).x).toBeLessThan(750);
+  });
+
   it('records nothing while paused, and continues on resume', async () => {
     const app = await openNewOutline('On site');
     await pressControl('Record while walking');

@@ -25,8 +25,8 @@ const MIN_DRAWING_ZOOM = 9;
 /** Leaves room to walk on before the camera has to move again. */
 const WALKING_ROOM_FACTOR = 1.6;
 const EDITING_ROOM_FACTOR = 1.35;
-/** In points. The round buttons take 60 of them at the top and the bottom. */
-const EDGE_MARGIN = { x: 24, y: 72 };
+/** Fractions of the view. They stay within the room that a fit leaves, or following would stop. */
+const EDGE_MARGIN = { x: 0.06, y: 0.18 };
 
 function getInitialTarget(vertices: Ring, site?: Site | null): CameraTarget | null {
   if (vertices.length > 0) {
@@ -39,7 +39,10 @@ function getInitialTarget(vertices: Ring, site?: Site | null): CameraTarget | nu
 function isNearCenter(viewport: MapViewport, point: Position): boolean {
   const { width, height } = viewport.size;
   const { x, y } = projectToScreen(createProjection(viewport, viewport.size), point);
-  return Math.min(x, width - x) >= EDGE_MARGIN.x && Math.min(y, height - y) >= EDGE_MARGIN.y;
+  return (
+    Math.min(x, width - x) >= width * EDGE_MARGIN.x &&
+    Math.min(y, height - y) >= height * EDGE_MARGIN.y
+  );
 }
 
 /** Follows a user who walks out of view, but not after they have panned away from themselves. */
