@@ -93,7 +93,7 @@
 
 .map .leaflet-control-scale-line {
   border-color: var(--muted);
-  background: none;
+  background: var(--map);
   color: var(--muted);
   font-size: 0.75rem;
   text-shadow: none;
