@@ -4,7 +4,7 @@ import type { Database } from '@/database/database';
 import { buildRecord } from '@/domain/draft/draftRecord';
 import { createDraft, type RegistrationDraft } from '@/domain/draft/registrationDraft';
 import { createTreeDraft, type TreeDraft } from '@/domain/draft/treeDraft';
-import type { FormField } from '@/domain/formField';
+import type { FormField } from '@/domain/form/formField';
 import type { NamedSpecies } from '@/domain/registration';
 
 import { buildUuid, POINT_INSIDE_SQUARE, PRUNUS, seedRegistrations, SQUARE } from './builders';

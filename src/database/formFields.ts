@@ -1,4 +1,4 @@
-import type { FormField } from '@/domain/formField';
+import type { FormField } from '@/domain/form/formField';
 
 import { readAccount } from './account';
 import type { Reader, Transaction } from './database';

@@ -8,7 +8,7 @@ import {
 } from '@/database/formFields';
 import type { ExportFile } from '@/device/types';
 import type { FieldDefinition } from '@/domain/form/fieldRules';
-import type { FormField } from '@/domain/formField';
+import type { FormField } from '@/domain/form/formField';
 import { exportFieldSet, importFieldSet, saveFormField } from '@/services/formFields';
 
 import { useDatabaseQuery } from './useDatabaseQuery';

@@ -9,7 +9,7 @@ import {
   parseFieldSet,
   serializeFieldSet,
 } from '@/domain/form/fieldSetFile';
-import type { FormField } from '@/domain/formField';
+import type { FormField } from '@/domain/form/formField';
 
 import type { ServiceContext } from './context';
 

@@ -6,8 +6,8 @@ import { MAX_TEXT_VALUE_LENGTH } from '@common/limits.ts';
 
 import { Field, SegmentedControl, SelectField, TextField } from '@/components/base';
 import { DateField } from '@/components/DateField';
-import { findAnswerError } from '@/domain/formAnswers';
-import type { FormField } from '@/domain/formField';
+import { findAnswerError } from '@/domain/form/formAnswers';
+import type { FormField } from '@/domain/form/formField';
 import { useTheme } from '@/styles';
 
 interface AnswerInputProps {

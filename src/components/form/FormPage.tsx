@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { getAnswerText } from '@/domain/formAnswers';
-import type { FormAnswers, FormField } from '@/domain/formField';
+import { getAnswerText } from '@/domain/form/formAnswers';
+import type { FormAnswers, FormField } from '@/domain/form/formField';
 
 import { AnswerInput } from './AnswerInput';
 

@@ -1,5 +1,5 @@
 import type { IconName } from '@/components/base';
-import type { FormFieldType } from '@/domain/formField';
+import type { FormFieldType } from '@/domain/form/formField';
 
 export const FIELD_ICONS: Record<FormFieldType, IconName> = {
   text: 'format-text',

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import type { FormFieldType } from '@/domain/formField';
+import type { FormFieldType } from '@/domain/form/formField';
 import { useFormatters } from '@/hooks/useFormatters';
 
 export function useValueFormatter(): (type: FormFieldType, value: string) => string {

@@ -2,8 +2,8 @@ import { MIN_VERTEX_COUNT } from '@common/limits.ts';
 
 import { isCalendarDate } from '../calendarDate';
 import type { FlowStep } from '../flowSteps';
-import { areAnswersValid, listFormPages } from '../formAnswers';
-import type { FormField } from '../formField';
+import { areAnswersValid, listFormPages } from '../form/formAnswers';
+import type { FormField } from '../form/formField';
 import { findPolygonProblem, isPointInRing } from '../geometry';
 import { isKnownSpecies } from '../namedSpecies';
 import { parseTreeCount } from '../numberParsing';

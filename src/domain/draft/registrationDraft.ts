@@ -6,7 +6,7 @@ import type { CalendarDate, Instant, RegistrationType, Ring } from '@common/type
 
 import { toCalendarDate } from '../calendarDate';
 import type { FlowStep } from '../flowSteps';
-import type { FormAnswers } from '../formField';
+import type { FormAnswers } from '../form/formField';
 import { parseTreeCount } from '../numberParsing';
 import type { NamedSpecies, Registration, RegistrationStatus } from '../registration';
 import { suggestNextTag } from '../tags';

@@ -1,6 +1,6 @@
 import range from 'lodash/range';
 
-import type { FormField } from '../formField';
+import type { FormField } from './formField';
 
 /** The builder shows one flat list, so that a field can be dragged past a page break. */
 export type BuilderRow =

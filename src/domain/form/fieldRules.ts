@@ -1,8 +1,8 @@
 import { FIELD_KEY_PATTERN, MAX_LABEL_LENGTH } from '@common/limits.ts';
 import { FIELD_VALUE_TYPES } from '@common/types.ts';
 
-import { findAnswerError } from '../formAnswers';
-import type { FormField } from '../formField';
+import { findAnswerError } from './formAnswers';
+import type { FormField } from './formField';
 import { cleanText } from '../text';
 import { createKeyFromLabel } from './fieldKeys';
 

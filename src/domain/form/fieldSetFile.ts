@@ -4,7 +4,7 @@ import { z } from 'zod';
 
 import { MAX_FORM_FIELD_COUNT } from '@common/limits.ts';
 
-import type { FormField } from '../formField';
+import type { FormField } from './formField';
 import { makeKeyUnique } from './fieldKeys';
 import {
   findFieldErrors,

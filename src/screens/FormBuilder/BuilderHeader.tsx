@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { IconButton, ScreenHeader, useActionMenu } from '@/components/base';
-import type { FormField } from '@/domain/formField';
+import type { FormField } from '@/domain/form/formField';
 
 import { useFieldSetTransfer } from './useFieldSetTransfer';
 

@@ -5,7 +5,7 @@ import { Pressable, View } from 'react-native';
 import { Badge, Icon, ListRow } from '@/components/base';
 import { FIELD_ICONS } from '@/components/form/fieldIcons';
 import { useValueFormatter } from '@/components/form/useValueFormatter';
-import type { FormField } from '@/domain/formField';
+import type { FormField } from '@/domain/form/formField';
 import { createStyles } from '@/styles';
 
 interface FieldCardProps {

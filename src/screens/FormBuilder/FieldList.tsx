@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import DraggableFlatList, { type RenderItemParams } from 'react-native-draggable-flatlist';
 
 import { moveRow, type BuilderRow } from '@/domain/form/builderRows';
-import type { FormField } from '@/domain/formField';
+import type { FormField } from '@/domain/form/formField';
 import { createStyles } from '@/styles';
 
 import { FieldCard } from './FieldCard';

@@ -15,7 +15,7 @@ import {
   SwitchRow,
   useDialogs,
 } from '@/components/base';
-import type { FormField } from '@/domain/formField';
+import type { FormField } from '@/domain/form/formField';
 import { useFormFields } from '@/hooks/useFormFields';
 import { useSettings, useUpdateSetting } from '@/hooks/useSettings';
 import type { RootScreenProps } from '@/navigation/types';

@@ -8,7 +8,7 @@ import {
   listBuilderRows,
   type BuilderRow,
 } from '@/domain/form/builderRows';
-import type { FormField } from '@/domain/formField';
+import type { FormField } from '@/domain/form/formField';
 import { useArrangeFormFields } from '@/hooks/useFormFields';
 
 interface BuilderRows {

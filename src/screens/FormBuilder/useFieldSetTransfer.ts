@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useDialogs } from '@/components/base';
 import { FieldSetError } from '@/domain/form/fieldSetFile';
-import type { FormField } from '@/domain/formField';
+import type { FormField } from '@/domain/form/formField';
 import { useExportFieldSet, useImportFieldSet } from '@/hooks/useFormFields';
 
 interface FieldSetTransfer {

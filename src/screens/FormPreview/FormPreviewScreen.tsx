@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { Banner, Button, EmptyState, QueryState, Screen, ScreenHeader } from '@/components/base';
 import { FormPage } from '@/components/form/FormPage';
-import { listFormPages } from '@/domain/formAnswers';
-import type { FormAnswers } from '@/domain/formField';
+import { listFormPages } from '@/domain/form/formAnswers';
+import type { FormAnswers } from '@/domain/form/formField';
 import { useFormFields } from '@/hooks/useFormFields';
 import type { RootScreenProps } from '@/navigation/types';
 

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Note, Screen } from '@/components/base';
 import { FormPage } from '@/components/form/FormPage';
-import { areAnswersValid, listFormPages } from '@/domain/formAnswers';
+import { areAnswersValid, listFormPages } from '@/domain/form/formAnswers';
 
 import { ContinueButton } from './ContinueButton';
 import type { StepProps } from './flow';

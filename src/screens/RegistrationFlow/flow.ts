@@ -1,6 +1,6 @@
 import type { RegistrationDraft } from '@/domain/draft/registrationDraft';
 import type { FlowStep } from '@/domain/flowSteps';
-import type { FormField } from '@/domain/formField';
+import type { FormField } from '@/domain/form/formField';
 
 /** What every step receives. */
 export interface Flow {

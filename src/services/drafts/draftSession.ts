@@ -10,7 +10,7 @@ import { writeRegistrations } from '@/database/writeRegistrations';
 import { buildRecord } from '@/domain/draft/draftRecord';
 import { findIncompleteStep } from '@/domain/draft/draftSteps';
 import { hasDifferentEntries, type RegistrationDraft } from '@/domain/draft/registrationDraft';
-import { buildFieldValues } from '@/domain/formAnswers';
+import { buildFieldValues } from '@/domain/form/formAnswers';
 import type { RegistrationStatus } from '@/domain/registration';
 
 import { checkRegistrationIntegrity } from '../integrity';

@@ -12,8 +12,8 @@ import {
   type RegistrationDraft,
 } from '@/domain/draft/registrationDraft';
 import type { FlowStep } from '@/domain/flowSteps';
-import { listFieldsForEditing } from '@/domain/formAnswers';
-import type { FormField } from '@/domain/formField';
+import { listFieldsForEditing } from '@/domain/form/formAnswers';
+import type { FormField } from '@/domain/form/formField';
 
 import type { ServiceContext } from '../context';
 import { readEditableRegistration } from '../registrations';

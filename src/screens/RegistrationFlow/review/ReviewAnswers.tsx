@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ListGroup, Section } from '@/components/base';
 import { FieldValueRow } from '@/components/form/FieldValueRow';
-import { areAnswersValid, buildFieldValues, listFormPages } from '@/domain/formAnswers';
+import { areAnswersValid, buildFieldValues, listFormPages } from '@/domain/form/formAnswers';
 
 import type { StepProps } from '../flow';
 import { StepRow } from './StepRow';

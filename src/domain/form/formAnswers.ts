@@ -2,11 +2,11 @@ import groupBy from 'lodash/groupBy';
 
 import { MAX_FORM_FIELD_COUNT, MAX_TEXT_VALUE_LENGTH } from '@common/limits.ts';
 
-import { isCalendarDate } from './calendarDate';
+import { isCalendarDate } from '../calendarDate';
 import type { FormAnswers, FormField } from './formField';
-import { parseDecimal } from './numberParsing';
-import type { FieldValue } from './registration';
-import { cleanText } from './text';
+import { parseDecimal } from '../numberParsing';
+import type { FieldValue } from '../registration';
+import { cleanText } from '../text';
 
 export type AnswerError = 'required' | 'invalid' | 'tooLong';
 

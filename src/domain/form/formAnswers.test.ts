@@ -1,5 +1,5 @@
-import { buildFieldValue } from '../../test/builders';
-import { buildFormField } from '../../test/draftBuilders';
+import { buildFieldValue } from '../../../test/builders';
+import { buildFormField } from '../../../test/draftBuilders';
 import {
   areAnswersValid,
   buildFieldValues,
