@@ -3,6 +3,7 @@ import { findLatestMeasurement } from '../treeState.ts';
 import type { Boundary, Position } from '../types.ts';
 import { createPolygonGeometry } from './polygonGeometry.ts';
 import {
+  MEASUREMENT_PROPERTIES,
   createFieldRecord,
   createMeasurementRecord,
   createRegistrationRecord,
@@ -29,20 +30,27 @@ function createPointGeometry(point: Position | null): ExportFeature['geometry'] 
   return point && { type: 'Point', coordinates: point };
 }
 
-/** The latest state, then the history as `heightM_1`, `heightM_2` and so on. */
-function createTreeProperties(tree: ExportTree): ExportRecord {
+/** Cached, because a property name built at run time is hashed again on every assignment. */
+const historyNames: string[][] = [];
+
+function getHistoryNames(measurementIndex: number): string[] {
+  return (historyNames[measurementIndex] ??= MEASUREMENT_PROPERTIES.map(
+    (name) => `${name}_${measurementIndex + 1}`,
+  ));
+}
+
+/** Adds the latest state, then the history as `heightM_1`, `heightM_2` and so on. */
+function addTreeProperties(properties: ExportRecord, tree: ExportTree): void {
   const latest = findLatestMeasurement(tree);
-  const properties: ExportRecord = {
-    ...createTreeRecord(tree),
-    ...(latest && createMeasurementRecord(latest)),
-    measurementCount: tree.measurements.length,
-  };
-  tree.measurements.forEach((measurement, index) => {
-    for (const [name, value] of Object.entries(createMeasurementRecord(measurement))) {
-      properties[`${name}_${index + 1}`] = value;
-    }
+  Object.assign(properties, createTreeRecord(tree), latest && createMeasurementRecord(latest));
+  properties.measurementCount = tree.measurements.length;
+  tree.measurements.forEach((measurement, measurementIndex) => {
+    const record = createMeasurementRecord(measurement);
+    const names = getHistoryNames(measurementIndex);
+    MEASUREMENT_PROPERTIES.forEach((name, nameIndex) => {
+      properties[names[nameIndex]!] = record[name];
+    });
   });
-  return properties;
 }
 
 /** One point for a single tree; or a polygon and a point for each sample tree. No private value. */
@@ -53,8 +61,8 @@ export function createFeatures(registration: ExportRegistration): ExportFeature[
 
   if (registration.type === 'single') {
     const [tree] = plantLocations;
-    const treeProperties = tree && createTreeProperties(tree);
-    const properties = { kind: 'single_tree', ...record, ...treeProperties, ...fields };
+    const properties = { kind: 'single_tree', ...record, ...fields };
+    if (tree) addTreeProperties(properties, tree);
     return [{ type: 'Feature', id, geometry: createPointGeometry(registration.point), properties }];
   }
 
@@ -67,18 +75,16 @@ export function createFeatures(registration: ExportRegistration): ExportFeature[
   // Counts and the area stay on the polygon, so that summing a column counts nothing twice.
   const { platformId, type, status, onSite, project, site, plantDate, createdAt } = record;
   const inherited = { platformId, type, status, onSite, project, site, plantDate, createdAt };
-  const sampleTrees = plantLocations.map((tree): ExportFeature => ({
-    type: 'Feature',
-    id: tree.id,
-    geometry: createPointGeometry(tree.point),
-    properties: {
+  const sampleTrees = plantLocations.map((tree): ExportFeature => {
+    const properties = {
       kind: 'sample_tree',
       id: tree.id,
       registrationId: id,
       ...inherited,
-      ...createTreeProperties(tree),
       ...fields,
-    },
-  }));
+    };
+    addTreeProperties(properties, tree);
+    return { type: 'Feature', id: tree.id, geometry: createPointGeometry(tree.point), properties };
+  });
   return [area, ...sampleTrees];
 }
