@@ -1,6 +1,6 @@
 import type { Position } from './types.ts';
 
-export const MAX_LATITUDE = 90;
+const MAX_LATITUDE = 90;
 export const MAX_LONGITUDE = 180;
 
 export function isLatitudeInRange(latitude: number): boolean {

@@ -41,7 +41,7 @@ export interface Survival {
 
 const Z_95 = 1.959963984540054;
 
-export function calculateWilsonInterval(rate: number, sampleSize: number): Interval {
+function calculateWilsonInterval(rate: number, sampleSize: number): Interval {
   const correction = Z_95 ** 2 / sampleSize;
   const center = (rate + correction / 2) / (1 + correction);
   const margin =

@@ -2,7 +2,7 @@ import { MS_PER_DAY } from './growth.ts';
 import type { CalendarDate } from './types.ts';
 
 /** A visit up to this many days before a due date counts for it. */
-export const EARLY_VISIT_DAYS = 30;
+const EARLY_VISIT_DAYS = 30;
 
 /** Clamps to the end of a shorter month: 31 August plus 6 months is the last day of February. */
 function addMonths(date: CalendarDate, monthCount: number): Date {

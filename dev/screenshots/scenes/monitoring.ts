@@ -169,7 +169,7 @@ export const scenes: Scene[] = [
   ),
   {
     name: 'detail-missing',
-    async show({ navigate, page }) {
+    show: async ({ navigate, page }: Phone): Promise<void> => {
       await navigate('RegistrationDetail', { registrationId: 'missing' });
       await page.getByText('This is no longer on this phone').waitFor();
     },
@@ -211,14 +211,14 @@ export const scenes: Scene[] = [
   }),
   {
     name: 'report-empty',
-    async show({ navigate, page }) {
+    show: async ({ navigate, page }: Phone): Promise<void> => {
       await navigate('ProgressReport');
       await page.getByText('Nothing to report yet').waitFor();
     },
   },
   {
     name: 'report-loading',
-    async show({ blockDatabase, navigate }) {
+    show: async ({ blockDatabase, navigate }: Phone): Promise<void> => {
       await blockDatabase();
       await navigate('ProgressReport');
     },

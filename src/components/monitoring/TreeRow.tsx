@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 
 import { findLatestMeasurement } from '@common/treeState.ts';
 
-import { ListRow } from '@/components/base';
+import { ListRow, Row, Text } from '@/components/base';
 import { PhotoImage } from '@/components/photos/PhotoImage';
 import { SpeciesName } from '@/components/registration/SpeciesName';
 import type { PlantLocation, Registration } from '@/domain/registration';
@@ -20,7 +20,7 @@ interface TreeRowProps {
   trailing?: ReactNode;
 }
 
-export function TreeRow({ registration, tree, ...rowProps }: TreeRowProps): ReactElement {
+export function TreeRow({ registration, tree, children, ...rowProps }: TreeRowProps): ReactElement {
   const styles = useStyles();
   const { getTreeLabel, describeMeasurement } = useTreeText();
   const latest = findLatestMeasurement(tree);
@@ -40,11 +40,24 @@ export function TreeRow({ registration, tree, ...rowProps }: TreeRowProps): Reac
           <SpeciesName species={tree.species} />
         </>
       }
-      subtitle={[describeMeasurement(latest), tree.platformId].filter(Boolean).join(' · ')}
-    />
+    >
+      {/* Separate texts wrap as wholes, so that a narrow row does not break the ID at a hyphen. */}
+      <Row wrap gap="md" style={styles.facts}>
+        <Text variant="caption" tone="muted">
+          {describeMeasurement(latest)}
+        </Text>
+        {tree.platformId && (
+          <Text variant="caption" tone="muted">
+            {tree.platformId}
+          </Text>
+        )}
+      </Row>
+      {children}
+    </ListRow>
   );
 }
 
 const useStyles = createStyles(({ radii }) => ({
+  facts: { rowGap: 0 },
   photo: { width: 40, height: 40, borderRadius: radii.sm },
 }));

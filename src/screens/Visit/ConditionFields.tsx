@@ -10,6 +10,7 @@ import type { Measurement } from '@/domain/registration';
 import type { RemeasurementInput } from '@/domain/remeasurementInput';
 import { parseDiameter, parseHeight } from '@/domain/sizeInput';
 import { useFormatters } from '@/hooks/useFormatters';
+import { createStyles } from '@/styles';
 
 interface ConditionFieldsProps {
   input: RemeasurementInput;
@@ -27,6 +28,7 @@ export function ConditionFields({
   onChange,
 }: ConditionFieldsProps): ReactElement {
   const { t } = useTranslation('monitoring');
+  const styles = useStyles();
   const { formatDiameter, formatHeight, formatMonth } = useFormatters();
   const { alive, heightText, diameterText, deathCause, units } = input;
 
@@ -73,7 +75,7 @@ export function ConditionFields({
           label={t('cause.label')}
           error={showsErrors && !deathCause ? t('cause.required') : null}
         >
-          <Row wrap>
+          <Row wrap style={styles.causes}>
             {DEATH_CAUSES.map((cause) => (
               <Chip
                 key={cause}
@@ -88,3 +90,6 @@ export function ConditionFields({
     </>
   );
 }
+
+// A chip's touch target already spaces the rows.
+const useStyles = createStyles(() => ({ causes: { rowGap: 0 } }));
