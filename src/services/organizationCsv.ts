@@ -1,6 +1,5 @@
 import type { ExportFile } from '@/device/types';
 import { toCalendarDate } from '@/domain/calendarDate';
-import { BYTE_ORDER_MARK } from '@/domain/exportFormats';
 import { BYTE_ORDER_MARK, CSV_MIME_TYPE } from '@/domain/exportFormats';
 
 import type { ServiceContext } from './context';
