@@ -2,6 +2,7 @@ import type { ExpoConfig } from 'expo/config';
 
 import { version } from './package.json';
 import type { BuildSettings } from './src/config/buildSettings';
+import { ios as permissionTexts } from './src/i18n/native/en.json';
 
 const {
   API_BASE_URL,
@@ -25,6 +26,13 @@ const buildSettings: BuildSettings = {
   },
 };
 
+const locales = {
+  en: './src/i18n/native/en.json',
+  es: './src/i18n/native/es.json',
+  fr: './src/i18n/native/fr.json',
+  pt: './src/i18n/native/pt.json',
+};
+
 const config: ExpoConfig = {
   name: 'Rootmark',
   slug: 'rootmark',
@@ -33,8 +41,10 @@ const config: ExpoConfig = {
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
+  locales,
   ios: {
     bundleIdentifier: APP_IDENTIFIER,
+    infoPlist: { CFBundleAllowMixedLocalizations: true },
     config: { usesNonExemptEncryption: false },
   },
   android: {
@@ -50,8 +60,7 @@ const config: ExpoConfig = {
     [
       'expo-location',
       {
-        locationWhenInUsePermission:
-          'Rootmark uses your location to record where trees stand and to guide you back to them.',
+        locationWhenInUsePermission: permissionTexts.NSLocationWhenInUseUsageDescription,
         locationAlwaysPermission: false,
         locationAlwaysAndWhenInUsePermission: false,
         motionUsagePermission: false,
@@ -60,8 +69,8 @@ const config: ExpoConfig = {
     [
       'expo-image-picker',
       {
-        cameraPermission: 'Rootmark uses the camera to photograph the trees that you register.',
-        photosPermission: 'Rootmark adds the photos that you choose to a tree or a species.',
+        cameraPermission: permissionTexts.NSCameraUsageDescription,
+        photosPermission: permissionTexts.NSPhotoLibraryUsageDescription,
         microphonePermission: false,
       },
     ],
@@ -82,7 +91,7 @@ const config: ExpoConfig = {
         dark: { backgroundColor: '#0F1511' },
       },
     ],
-    ['expo-localization', { supportedLocales: ['en', 'es', 'fr', 'pt'] }],
+    ['expo-localization', { supportedLocales: Object.keys(locales) }],
   ],
   extra: buildSettings,
 };

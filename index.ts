@@ -6,6 +6,7 @@ import { GoogleMap } from '@/components/map/GoogleMap';
 import { getApiBaseUrl, hasGoogleMapsKey } from '@/config/buildSettings';
 import { createDependencies, type Dependencies } from '@/dependencies';
 import { createExpoDevice } from '@/device/expo/createExpoDevice';
+import { system } from '@/device/expo/system';
 
 function startApp(): Promise<Dependencies> {
   return createDependencies({
@@ -17,4 +18,6 @@ function startApp(): Promise<Dependencies> {
   });
 }
 
-registerRootComponent(() => createElement(App, { startApp }));
+registerRootComponent(() =>
+  createElement(App, { startApp, languageTags: system.getLanguageTags() }),
+);

@@ -7,7 +7,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { ErrorBoundary, ErrorState, LoadingState, Screen } from '@/components/base';
 import type { Dependencies } from '@/dependencies';
-import { createI18n } from '@/i18n/createI18n';
+import { createI18n, findPreferredLanguage } from '@/i18n/createI18n';
 import { fontAssets } from '@/styles/fonts';
 
 import { RunningApp } from './RunningApp';
@@ -15,13 +15,15 @@ import { RunningApp } from './RunningApp';
 interface AppProps {
   /** Called at launch, and again when the user retries after a failure. */
   startApp: () => Promise<Dependencies>;
+  /** The phone's languages, for the screens that show before the settings are readable. */
+  languageTags?: string[];
 }
 
 type Startup =
   { state: 'starting' } | { state: 'failed' } | { state: 'running'; dependencies: Dependencies };
 
-export function App({ startApp }: AppProps): ReactElement {
-  const [i18n] = useState(() => createI18n('en'));
+export function App({ startApp, languageTags = [] }: AppProps): ReactElement {
+  const [i18n] = useState(() => createI18n(findPreferredLanguage(languageTags)));
   const [areFontsLoaded, fontError] = useFonts(fontAssets);
   const [startup, setStartup] = useState<Startup>({ state: 'starting' });
 

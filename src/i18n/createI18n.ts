@@ -6,6 +6,9 @@ import { createInstance, type i18n } from 'i18next';
 import { LANGUAGES, type Language } from '@/domain/settings';
 
 import { en } from './en';
+import { es } from './es';
+import { fr } from './fr';
+import { pt } from './pt';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
@@ -28,7 +31,7 @@ export function createI18n(language: Language): i18n {
     lng: language,
     fallbackLng: 'en',
     defaultNS: 'common',
-    resources: { en },
+    resources: { en, es, fr, pt },
     initAsync: false,
     // React Native renders strings as text, so HTML escaping would only garble names.
     interpolation: { escapeValue: false },

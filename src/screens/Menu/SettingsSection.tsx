@@ -42,7 +42,11 @@ export function SettingsSection(): ReactElement {
           title={t('language.title')}
           options={[
             { value: null, label: t('language.system') },
-            ...LANGUAGES.map((language) => ({ value: language, label: LANGUAGE_NAMES[language] })),
+            ...LANGUAGES.map((language) => ({
+              value: language,
+              label: LANGUAGE_NAMES[language],
+              description: language === 'en' ? undefined : t('language.machineTranslated'),
+            })),
           ]}
           value={settings.language}
           onChange={(language) => saveSettings({ language })}
