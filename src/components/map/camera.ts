@@ -24,6 +24,9 @@ const DEFAULT_ZOOM = 18;
 const MIN_SPAN_DEGREES = 0.0008;
 const FIT_MARGIN = 28;
 const MIN_FIT_LENGTH = 48;
+/** A square of the largest allowed area, 10 km wide, still fits a small phone at this zoom. */
+const MIN_PLACING_ZOOM = 12;
+const TAP_ZOOM_CHANGE = 3;
 
 /** A target that shows `bounds` with its surroundings: `factor` times its size, at least 90 m. */
 export function createSurroundingTarget(bounds: Bounds, factor: number): CameraTarget {
@@ -119,4 +122,18 @@ export function getViewport(projection: Projection, padding: MapPadding): MapVie
     size: getPaddedSize(size, padding),
     bounds: { west, south, east: west + Math.min(size.width / worldSize, 1) * 360, north },
   };
+}
+
+/** True when a fingertip covers kilometers, so that a tap cannot mean a position. */
+export function isTooFarOut(viewport: MapViewport | null): boolean {
+  return viewport !== null && viewport.zoom < MIN_PLACING_ZOOM;
+}
+
+/** Where a tap on `point` moves the camera, or null when the tap can place something. */
+export function findZoomInTarget(
+  viewport: MapViewport | null,
+  point: Position,
+): CameraTarget | null {
+  if (!viewport || !isTooFarOut(viewport)) return null;
+  return { center: point, zoom: viewport.zoom + TAP_ZOOM_CHANGE };
 }

@@ -7,6 +7,7 @@ import type { Position, Ring } from '@common/types.ts';
 
 import { BottomPanel, Button } from '@/components/base';
 import { WeakFixPanel } from '@/components/location/WeakFixPanel';
+import { findZoomInTarget, isTooFarOut } from '@/components/map/camera';
 import { CoordinateSheet } from '@/components/map/CoordinateSheet';
 import type { MapPress } from '@/components/map/types';
 import { findOutlineProblem } from '@/domain/outline';
@@ -38,7 +39,6 @@ interface PolygonStepProps extends OutlineEditorOptions {
 type Prompt = 'weakFix' | 'coordinates' | 'crosshair' | null;
 
 const HEADER_HEIGHT = 76;
-const TAP_ZOOM_CHANGE = 3;
 
 export function PolygonStep(props: PolygonStepProps): ReactElement {
   const { onSite, site, sampleTrees } = props;
@@ -77,9 +77,8 @@ export function PolygonStep(props: PolygonStepProps): ReactElement {
 
   function handleMapPress(press: MapPress): void {
     const action = getPressAction(press, editor, onSite);
-    if (action.type === 'append' && camera.isTooFarOut) {
-      return camera.centerOn(press.point, TAP_ZOOM_CHANGE);
-    }
+    const zoomInTarget = findZoomInTarget(camera.viewport, press.point);
+    if (action.type === 'append' && zoomInTarget) return camera.setTarget(zoomInTarget);
     if (action.type !== 'select') system.playSuccessHaptic();
     else if (action.vertexIndex !== null) recording.pause();
     dispatch(action);
@@ -139,7 +138,7 @@ export function PolygonStep(props: PolygonStepProps): ReactElement {
     );
   }
 
-  const offSiteMode = camera.isTooFarOut ? 'find' : 'draw';
+  const offSiteMode = isTooFarOut(camera.viewport) ? 'find' : 'draw';
   const openMode = onSite ? 'walk' : offSiteMode;
   const hasContent = vertices.length > 0 || fix !== null;
 

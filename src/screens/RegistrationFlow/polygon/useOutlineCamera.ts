@@ -13,15 +13,13 @@ export interface OutlineCamera {
   target: CameraTarget;
   viewport: MapViewport | null;
   setViewport: (viewport: MapViewport) => void;
-  /** True when the largest allowed area would be smaller than a fingertip. */
-  isTooFarOut: boolean;
-  centerOn: (point: Position, zoomChange?: number) => void;
+  setTarget: (target: CameraTarget) => void;
+  centerOn: (point: Position) => void;
   /** Fits the outline and `point`. */
   showWithOutline: (point?: Position) => void;
   isInView: (point: Position) => boolean;
 }
 
-const MIN_DRAWING_ZOOM = 9;
 /** Leaves room to walk on before the camera has to move again. */
 const WALKING_ROOM_FACTOR = 1.6;
 const EDITING_ROOM_FACTOR = 1.35;
@@ -75,9 +73,8 @@ export function useOutlineCamera(
     target: target ?? WORLD_TARGET,
     viewport,
     setViewport,
-    isTooFarOut: viewport !== null && viewport.zoom < MIN_DRAWING_ZOOM,
-    centerOn: (point, zoomChange = 0) =>
-      setTarget({ center: point, zoom: viewport ? viewport.zoom + zoomChange : undefined }),
+    setTarget,
+    centerOn: (point) => setTarget({ center: point, zoom: viewport?.zoom }),
     showWithOutline,
     isInView,
   };
