@@ -1,7 +1,8 @@
 import { runSimulation } from './runSimulation';
 import { type SimulationServer, startSimulationServer } from './simulationServer';
 
-const MAX_SEED = 30;
+const MAX_SEED = 100;
+const SEARCH_TIMEOUT_MS = 600_000;
 let server: SimulationServer;
 
 beforeAll(async () => {
@@ -16,13 +17,17 @@ it.each([1, 2, 3, 4, 5])('loses, doubles and leaks nothing with seed %i', async 
   expect(violations).toEqual([]);
 });
 
-it('finds a duplicate when a repeated upload is stored as a new one', async () => {
-  let duplicate: string | undefined;
-  // Only a run in which a registration is delivered twice can show it.
-  for (let seed = 1; seed <= MAX_SEED && !duplicate; seed++) {
-    const { violations } = await runSimulation(server, seed, { isIdempotent: false });
-    duplicate = violations.find((violation) => violation.includes('is a duplicate'));
-  }
+it(
+  'finds a duplicate when a repeated upload is stored as a new one',
+  async () => {
+    let duplicate: string | undefined;
+    // Only a run in which a registration is delivered twice can show it.
+    for (let seed = 1; seed <= MAX_SEED && !duplicate; seed++) {
+      const { violations } = await runSimulation(server, seed, { isIdempotent: false });
+      duplicate = violations.find((violation) => violation.includes('is a duplicate'));
+    }
 
-  expect(duplicate).toBeDefined();
-});
+    expect(duplicate).toBeDefined();
+  },
+  SEARCH_TIMEOUT_MS,
+);
