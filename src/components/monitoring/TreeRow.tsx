@@ -1,8 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
 
 import { findLatestMeasurement } from '@common/treeState.ts';
 
-import { ListRow, Row, Text } from '@/components/base';
+import { ListRow, Text } from '@/components/base';
 import { PhotoImage } from '@/components/photos/PhotoImage';
 import { SpeciesName } from '@/components/registration/SpeciesName';
 import type { PlantLocation, Registration } from '@/domain/registration';
@@ -42,7 +43,7 @@ export function TreeRow({ registration, tree, children, ...rowProps }: TreeRowPr
       }
     >
       {/* Separate texts wrap as wholes, so that a narrow row does not break the ID at a hyphen. */}
-      <Row wrap gap="md" style={styles.facts}>
+      <View style={styles.facts}>
         <Text variant="caption" tone="muted">
           {describeMeasurement(latest)}
         </Text>
@@ -51,13 +52,13 @@ export function TreeRow({ registration, tree, children, ...rowProps }: TreeRowPr
             {tree.platformId}
           </Text>
         )}
-      </Row>
+      </View>
       {children}
     </ListRow>
   );
 }
 
-const useStyles = createStyles(({ radii }) => ({
-  facts: { rowGap: 0 },
+const useStyles = createStyles(({ radii, spacing }) => ({
+  facts: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md },
   photo: { width: 40, height: 40, borderRadius: radii.sm },
 }));

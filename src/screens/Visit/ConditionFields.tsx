@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { DEATH_CAUSES } from '@common/types.ts';
 
-import { Chip, Field, Row, SegmentedControl } from '@/components/base';
+import { Chip, Field, SegmentedControl } from '@/components/base';
 import { formatChange } from '@/components/monitoring/formatChange';
 import { SizeFields } from '@/components/SizeFields';
 import type { Measurement } from '@/domain/registration';
@@ -75,7 +76,7 @@ export function ConditionFields({
           label={t('cause.label')}
           error={showsErrors && !deathCause ? t('cause.required') : null}
         >
-          <Row wrap style={styles.causes}>
+          <View style={styles.causes}>
             {DEATH_CAUSES.map((cause) => (
               <Chip
                 key={cause}
@@ -84,7 +85,7 @@ export function ConditionFields({
                 onPress={() => onChange({ deathCause: cause })}
               />
             ))}
-          </Row>
+          </View>
         </Field>
       )}
     </>
@@ -92,4 +93,6 @@ export function ConditionFields({
 }
 
 // A chip's touch target already spaces the rows.
-const useStyles = createStyles(() => ({ causes: { rowGap: 0 } }));
+const useStyles = createStyles(({ spacing }) => ({
+  causes: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
+}));
