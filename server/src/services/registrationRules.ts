@@ -4,7 +4,7 @@ import turfPointInPolygon from '@turf/boolean-point-in-polygon';
 import { isPointInRing } from '../../../common/containment.ts';
 import { arePositionsEqual } from '../../../common/coordinates.ts';
 import { findPolygonProblem } from '../../../common/polygonRules.ts';
-import type { RegistrationContent } from '../db/registrationWrites.ts';
+import type { RegistrationContent } from '../db/registrationInsert.ts';
 import { ApiError } from '../errors.ts';
 import type { RegistrationUpload } from '../schemas/registrations.ts';
 import { normalizeMeasurement } from './measurementRules.ts';

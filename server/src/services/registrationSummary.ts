@@ -3,9 +3,12 @@ import turfArea from '@turf/area';
 import { calculateAreaM2 } from '../../../common/area.ts';
 import { calculateBounds, getBoundsCenter } from '../../../common/geometry.ts';
 import { countSurvivors } from '../../../common/survival.ts';
-import type { RegistrationContent, RegistrationSummary } from '../db/registrationWrites.ts';
+import type { RegistrationContent, RegistrationSummary } from '../db/registrationInsert.ts';
 
-export function summarizeRegistration(content: RegistrationContent): RegistrationSummary {
+export function summarizeRegistration(
+  content: RegistrationContent,
+  byteCount: number,
+): RegistrationSummary {
   const { polygon, plantLocations } = content;
   const speciesCounts = polygon
     ? content.plantedSpecies
@@ -15,11 +18,15 @@ export function summarizeRegistration(content: RegistrationContent): Registratio
         treeCount: 1,
       }));
   const treeCount = speciesCounts.reduce((sum, species) => sum + species.treeCount, 0);
+  const speciesIds = [...speciesCounts, ...plantLocations].flatMap((item) => item.speciesId ?? []);
+  const measurements = plantLocations.flatMap((tree) => tree.measurements);
   return {
     center: getBoundsCenter(calculateBounds(polygon ?? plantLocations.map((tree) => tree.point))),
     areaM2: polygon && calculateAreaM2(turfArea, polygon),
     speciesCounts,
-    byteCount: JSON.stringify(content).length,
+    byteCount,
+    speciesIds: [...new Set(speciesIds)],
+    photoKeys: [...new Set(measurements.flatMap((measurement) => measurement.photoKeys))],
     ...countSurvivors(treeCount, plantLocations),
   };
 }

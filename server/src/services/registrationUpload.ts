@@ -1,12 +1,12 @@
 import type { ServerContext } from '../context.ts';
 import { getViolatedConstraint } from '../db/failures.ts';
 import { runTransaction } from '../db/pool.ts';
+import { findRegistration, type StoredRegistration } from '../db/registrationLookup.ts';
 import {
-  findRegistration,
-  inspectUpload,
-  type StoredRegistration,
-} from '../db/registrationLookup.ts';
-import { insertRegistration, type RegistrationContent } from '../db/registrationWrites.ts';
+  insertRegistration,
+  type RegistrationContent,
+  type RegistrationSummary,
+} from '../db/registrationInsert.ts';
 import type { Member } from '../db/sessions.ts';
 import { ApiError } from '../errors.ts';
 import type { RegistrationReceipt, RegistrationUpload } from '../schemas/registrations.ts';
@@ -14,7 +14,7 @@ import { markSpeciesReferenced } from './catalogue.ts';
 import { computeSha256 } from './hashing.ts';
 import { assertSameUpload } from './idempotency.ts';
 import { generatePlatformId } from './platformIds.ts';
-import { assertReferencesExist, listReferences } from './registrationReferences.ts';
+import { assertReferencesExist } from './registrationReferences.ts';
 import { normalizeRegistration } from './registrationRules.ts';
 import { summarizeRegistration } from './registrationSummary.ts';
 
@@ -24,7 +24,7 @@ function rethrowViolation(error: unknown): never {
     const message = 'An ID in plantLocations belongs to another registration.';
     throw new ApiError('id_conflict', message, 'plantLocations');
   }
-  // The photo cleanup ran between the inspection and the insert.
+  // The photo cleanup committed while the insert ran.
   if (constraint === 'measurement_photos_photo_id_fkey') {
     const message = 'A photo in plantLocations was deleted. Upload the photos again.';
     throw new ApiError('photo_not_found', message, 'plantLocations');
@@ -32,24 +32,29 @@ function rethrowViolation(error: unknown): never {
   throw error;
 }
 
-/** Returns false, having stored nothing, when the ID or the platform ID is taken. */
+/** Returns the stored registration, which is an earlier one when the ID is taken. */
 async function storeRegistration(
-  { pool }: ServerContext,
-  identity: StoredRegistration,
+  context: ServerContext,
+  upload: Omit<StoredRegistration, 'platformId'>,
   content: RegistrationContent,
-): Promise<boolean> {
-  const references = listReferences(content);
-  const inspection = await inspectUpload(pool, identity, references);
-  if (inspection.isIdTaken) return false;
-  assertReferencesExist(content, inspection);
+  summary: RegistrationSummary,
+): Promise<StoredRegistration> {
+  const { pool } = context;
+  const identity = { ...upload, platformId: generatePlatformId() };
+  const outcome = await insertRegistration(pool, identity, content, summary).catch(
+    rethrowViolation,
+  );
+  const stored = outcome.isInserted ? identity : await findRegistration(pool, content.id);
+  if (stored) return stored;
 
-  if (inspection.hasSpeciesOutsideFeed) {
+  assertReferencesExist(content, outcome);
+  // Two causes remain: a species that phones do not receive yet, or a platform ID collision.
+  if (!outcome.areSpeciesInFeed) {
     await runTransaction(pool, (transaction) =>
-      markSpeciesReferenced(transaction, references.speciesIds),
+      markSpeciesReferenced(transaction, summary.speciesIds),
     );
   }
-  const summary = summarizeRegistration(content);
-  return insertRegistration(pool, identity, content, summary).catch(rethrowViolation);
+  return storeRegistration(context, upload, content, summary);
 }
 
 /** Stores the registration once. A repeat, even a simultaneous one, gets the same receipt. */
@@ -59,18 +64,15 @@ export async function uploadRegistration(
   upload: RegistrationUpload,
 ): Promise<RegistrationReceipt> {
   const content = normalizeRegistration(upload);
+  const contentJson = JSON.stringify(content);
   const identity = {
     id: content.id,
-    platformId: generatePlatformId(),
     organizationId: member.organizationId,
     authorId: member.userId,
-    contentHash: computeSha256(JSON.stringify(content)),
+    contentHash: computeSha256(contentJson),
   };
-  const isInserted = await storeRegistration(context, identity, content);
-  const stored = isInserted ? identity : await findRegistration(context.pool, content.id);
-  // The ID is free, so the random platform ID was the one taken.
-  if (!stored) return uploadRegistration(context, member, upload);
-
+  const summary = summarizeRegistration(content, contentJson.length);
+  const stored = await storeRegistration(context, identity, content, summary);
   assertSameUpload(stored, identity);
   return {
     platformId: stored.platformId,

@@ -11,7 +11,7 @@ import {
 } from '../db/measurements.ts';
 import { lockPhotos } from '../db/photos.ts';
 import { runTransaction, type Transaction } from '../db/pool.ts';
-import { updateSurvivalCounts } from '../db/registrationWrites.ts';
+import { updateSurvivalCounts } from '../db/registrationUpdates.ts';
 import type { Member } from '../db/sessions.ts';
 import { ApiError } from '../errors.ts';
 import {

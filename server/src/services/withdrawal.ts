@@ -2,7 +2,7 @@ import type { ServerContext } from '../context.ts';
 import { recordChanges } from '../db/changeFeed.ts';
 import { runTransaction } from '../db/pool.ts';
 import { findRegistration, findRegistrationByPlatformId } from '../db/registrationLookup.ts';
-import { updateWithdrawal } from '../db/registrationWrites.ts';
+import { updateWithdrawal } from '../db/registrationUpdates.ts';
 import type { Member } from '../db/sessions.ts';
 import { ApiError, OperatorError } from '../errors.ts';
 

@@ -2,7 +2,7 @@ import type { SurvivalCounts } from '../../../common/survival.ts';
 import type { Position } from '../../../common/types.ts';
 import type { FeedPlantLocation, FeedRegistration } from '../schemas/changeFeed.ts';
 import { createMeasurementInsertSql } from './measurements.ts';
-import type { Queryable, Transaction } from './pool.ts';
+import type { Queryable } from './pool.ts';
 import type { StoredRegistration } from './registrationLookup.ts';
 
 /** A validated upload, without the values that the server assigns. */
@@ -19,15 +19,52 @@ export interface RegistrationSummary extends SurvivalCounts {
   speciesCounts: RegistrationContent['plantedSpecies'];
   /** The approximate size of the feed item. */
   byteCount: number;
+  /** The distinct species and photos that the content refers to. */
+  speciesIds: string[];
+  photoKeys: string[];
 }
 
+/** Whether the registration was inserted, and the facts that explain a refusal. */
+export interface InsertOutcome {
+  isInserted: boolean;
+  /** True for a null project, and for one of the organization. */
+  isProjectValid: boolean;
+  /** True for a null site, and for one of the project. */
+  isSiteValid: boolean;
+  knownSpeciesIds: string[];
+  /** Whether phones already receive every known species in the catalogue feed. */
+  areSpeciesInFeed: boolean;
+  knownPhotoKeys: string[];
+}
+
+// The arrays are read through subqueries, or PostgreSQL would plan again for every array length.
 const INSERT_REGISTRATION = `
-  WITH registration AS (
+  WITH known_species AS (
+    SELECT id, feed_position FROM species WHERE id = ANY ((SELECT $25::text[])::text[])
+  ), checks AS (
+    SELECT
+      $8::uuid IS NULL OR EXISTS (
+        SELECT FROM projects WHERE id = $8 AND organization_id = $3
+      ) AS "isProjectValid",
+      $9::uuid IS NULL OR EXISTS (
+        SELECT FROM sites WHERE id = $9 AND project_id = $8
+      ) AS "isSiteValid",
+      ARRAY (SELECT id FROM known_species) AS "knownSpeciesIds",
+      NOT EXISTS (SELECT FROM known_species WHERE feed_position IS NULL) AS "areSpeciesInFeed",
+      ARRAY (
+        SELECT id FROM photos WHERE id = ANY ((SELECT $26::uuid[])::uuid[]) AND organization_id = $3
+      ) AS "knownPhotoKeys"
+  ), registration AS (
     INSERT INTO registrations (
       id, platform_id, organization_id, author_id, content_hash, type, on_site, project_id, site_id,
       plant_date, created_at, polygon, longitude, latitude, area_m2, tree_count,
       plant_location_count, remeasured_count, alive_count
-    ) VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13, $14, $15, $16, $17, $18, $19)
+    )
+    SELECT $1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13, $14, $15, $16, $17, $18, $19
+    FROM checks
+    WHERE "isProjectValid" AND "isSiteValid" AND "areSpeciesInFeed"
+      AND cardinality("knownSpeciesIds") = cardinality($25)
+      AND cardinality("knownPhotoKeys") = cardinality($26)
     ON CONFLICT DO NOTHING
     RETURNING id, organization_id
   ), feed_entry AS (
@@ -58,19 +95,19 @@ const INSERT_REGISTRATION = `
       )
     ) WITH ORDINALITY AS item
   ), ${createMeasurementInsertSql('(SELECT $24::json FROM registration)')}
-  SELECT FROM registration`;
+  SELECT checks.*, EXISTS (SELECT FROM registration) AS "isInserted" FROM checks`;
 
 /**
- * Inserts the registration and its child rows in one atomic statement. Returns false, having
- * inserted nothing, when the ID or the platform ID is taken; it first waits for a simultaneous
- * insert of the same ID to end.
+ * Inserts the registration and its child rows in one atomic statement. It inserts nothing when a
+ * check fails or when the ID or the platform ID is taken; it first waits for a simultaneous insert
+ * of the same ID to end.
  */
 export async function insertRegistration(
   database: Queryable,
   identity: StoredRegistration,
   content: RegistrationContent,
   summary: RegistrationSummary,
-): Promise<boolean> {
+): Promise<InsertOutcome> {
   const trees = content.plantLocations.map(
     ({ id, point: [longitude, latitude], accuracyM, speciesId, speciesName, tag }) => ({
       id,
@@ -89,7 +126,7 @@ export async function insertRegistration(
       ...measurement,
     })),
   );
-  const { rowCount } = await database.query({
+  const { rows } = await database.query({
     name: 'insertRegistration',
     text: INSERT_REGISTRATION,
     values: [
@@ -116,40 +153,9 @@ export async function insertRegistration(
       JSON.stringify(trees),
       JSON.stringify(content.fieldValues),
       JSON.stringify(measurements),
+      summary.speciesIds,
+      summary.photoKeys,
     ],
   });
-  return rowCount === 1;
-}
-
-/** Recounts survivors after a remeasurement, as `countSurvivors` in common/ does. */
-export async function updateSurvivalCounts(
-  transaction: Transaction,
-  registrationIds: string[],
-): Promise<void> {
-  await transaction.query(
-    `UPDATE registrations SET (remeasured_count, alive_count) = (
-       SELECT count(*), count(*) FILTER (WHERE latest.alive)
-       FROM plant_locations, LATERAL (
-         SELECT alive FROM measurements
-         WHERE plant_location_id = plant_locations.id AND NOT is_initial
-         ORDER BY taken_at DESC, id DESC LIMIT 1
-       ) AS latest
-       WHERE registration_id = registrations.id
-     ) WHERE id = ANY ($1)`,
-    [registrationIds],
-  );
-}
-
-/** Returns false when the registration is already in that state. */
-export async function updateWithdrawal(
-  transaction: Transaction,
-  id: string,
-  isWithdrawn: boolean,
-): Promise<boolean> {
-  const { rowCount } = await transaction.query(
-    `UPDATE registrations SET withdrawn_at = CASE WHEN $2 THEN now() END
-     WHERE id = $1 AND (withdrawn_at IS NOT NULL) <> $2`,
-    [id, isWithdrawn],
-  );
-  return rowCount === 1;
+  return rows[0];
 }
