@@ -19,6 +19,28 @@ export interface FakeSqlite {
 
 let fileCount = 0;
 
+/** Like expo-sqlite, it runs only the first statement of `sql`. */
+function runPreparedStatement(
+  { capi }: Sqlite3Static,
+  database: Database,
+  sql: string,
+  parameters: SqlValue[],
+): object[] {
+  const statement = database.prepare(sql);
+  try {
+    parameters.forEach((value, index) => {
+      // iOS binds every number as a double, which changes division and the conversion to text.
+      if (typeof value === 'number') capi.sqlite3_bind_double(statement, index + 1, value);
+      else statement.bind(index + 1, value);
+    });
+    const rows: object[] = [];
+    while (statement.step()) rows.push(statement.get({}));
+    return rows;
+  } finally {
+    statement.finalize();
+  }
+}
+
 export function createFakeSqlite(
   loadSqlite: () => Promise<Sqlite3Static>,
   disk: FakeDisk,
@@ -26,8 +48,8 @@ export function createFakeSqlite(
   const filePath = `/database-${++fileCount}.db`;
   let current: { sqlite3: Sqlite3Static; database: Database } | null = null;
 
-  function createConnection(database: Database): SqliteConnection {
-    async function execute(sql: string, parameters: SqlValue[] = []): Promise<object[]> {
+  function createConnection(sqlite3: Sqlite3Static, database: Database): SqliteConnection {
+    async function execute(sql: string, parameters?: SqlValue[]): Promise<object[]> {
       // Every call crosses the bridge on a phone, so other work can run between two statements.
       await Promise.resolve();
       fakeSqlite.onBeforeStatement?.(sql);
@@ -37,11 +59,12 @@ export function createFakeSqlite(
         database.exec('ROLLBACK');
         throw new Error('Error code 13: database or disk is full');
       }
-      const bind = parameters.length > 0 ? parameters : undefined;
       try {
-        // Rows and errors come from outside Jest's realm, so both are recreated here.
-        return Array.from(database.selectObjects(sql, bind), (row) => ({ ...row }));
+        if (parameters) return runPreparedStatement(sqlite3, database, sql, parameters);
+        database.exec(sql);
+        return [];
       } catch (error) {
+        // Errors come from outside Jest's realm, so they are recreated here.
         throw new Error(`${(error as Error).message}\n${sql}`);
       }
     }
@@ -64,7 +87,7 @@ export function createFakeSqlite(
       const sqlite3 = await loadSqlite();
       fakeSqlite.disconnect();
       current = { sqlite3, database: new sqlite3.oo1.DB(filePath, 'c') };
-      return createConnection(current.database);
+      return createConnection(sqlite3, current.database);
     },
     disconnect: () => current?.database.close(),
     exportFile() {
