@@ -44,6 +44,16 @@ it('numbers the file when the directory already holds its name', async () => {
   });
 });
 
+it('numbers the file when only the copy reveals that its name is taken', async () => {
+  const directory = mockPickedDirectory();
+  const error = Object.assign(new Error('Exists'), { code: 'ERR_DESTINATION_ALREADY_EXISTS' });
+  jest.spyOn(File.prototype, 'copy').mockRejectedValueOnce(error);
+
+  await saveExport('tag');
+
+  expect(directory.list().map(({ name }) => name)).toEqual(['trees-2.csv']);
+});
+
 it.each(['ERR_PICKER_CANCELLED', 'ERR_FILE_PICKING_CANCELLED'])(
   'reports an unsaved file when the directory picker rejects with %s',
   async (code) => {

@@ -7,24 +7,37 @@ import type { DocumentDevice } from '../types';
 /** Android's and iOS's error codes for a cancelled directory picker. */
 const CANCELLATION_CODES = ['ERR_PICKER_CANCELLED', 'ERR_FILE_PICKING_CANCELLED'];
 
+function getErrorCode(error: unknown): string {
+  return (error as { code: string }).code;
+}
+
 async function pickDirectory(): Promise<Directory | null> {
   try {
     return await Directory.pickDirectoryAsync();
   } catch (error) {
-    if (CANCELLATION_CODES.includes((error as { code: string }).code)) return null;
+    if (CANCELLATION_CODES.includes(getErrorCode(error))) return null;
     throw error;
   }
 }
 
 /** Numbers the name, as in `trees-2.csv`, so that an earlier export is not overwritten. */
-function findUnusedName(directory: Directory, file: File): string {
+async function copyUnderUnusedName(file: File, directory: Directory): Promise<void> {
   const usedNames = new Set(directory.list().map(({ name }) => name));
   const stem = Paths.basename(file.name, file.extension);
-  let name = file.name;
-  for (let copyNumber = 2; usedNames.has(name); copyNumber += 1) {
-    name = `${stem}-${copyNumber}${file.extension}`;
+  for (let copyNumber = 1; ; copyNumber += 1) {
+    const name = `${stem}${copyNumber > 1 ? `-${copyNumber}` : ''}${file.extension}`;
+    if (usedNames.has(name)) continue;
+    // Android addresses a picked directory by content URI, so a copy cannot choose its name.
+    if (name !== file.name) {
+      await file.move(new File(file.parentDirectory, name), { overwrite: true });
+    }
+    try {
+      return await file.copy(directory);
+    } catch (error) {
+      // Android's Downloads and Drive providers list opaque IDs in place of names.
+      if (getErrorCode(error) !== 'ERR_DESTINATION_ALREADY_EXISTS') throw error;
+    }
   }
-  return name;
 }
 
 export const documents: DocumentDevice = {
@@ -37,11 +50,7 @@ export const documents: DocumentDevice = {
       async saveToDirectory() {
         const directory = await pickDirectory();
         if (!directory) return false;
-        const name = findUnusedName(directory, file);
-        // Android addresses a picked directory by content URI, so a copy cannot choose its name.
-        if (name !== file.name)
-          await file.move(new File(file.parentDirectory, name), { overwrite: true });
-        await file.copy(directory);
+        await copyUnderUnusedName(file, directory);
         return true;
       },
     };

@@ -21,10 +21,10 @@ function startWatching() {
   const [listener, remove] = [jest.fn(), jest.fn()];
   mockedLocation.watchPositionAsync.mockReset().mockResolvedValue({ remove });
   const stopWatching = location.watchPosition(listener);
-  const [options, callback] = mockedLocation.watchPositionAsync.mock.calls[0];
+  const [options, callback, emitError] = mockedLocation.watchPositionAsync.mock.calls[0];
   const emitPosition = (accuracy: number | null) =>
     callback({ coords: { longitude: 36.8, latitude: -1.3, accuracy }, timestamp: 7 } as never);
-  return { listener, remove, stopWatching, options, emitPosition };
+  return { listener, remove, stopWatching, options, emitPosition, emitError };
 }
 
 const DENIED = { status: PermissionStatus.DENIED, granted: false };
@@ -87,4 +87,27 @@ it('delivers no fix after the watch is stopped', () => {
   emitPosition(4);
 
   expect(listener).not.toHaveBeenCalled();
+});
+
+describe('after the platform ends the watch with an error', () => {
+  beforeEach(() => jest.useFakeTimers());
+  afterEach(() => jest.useRealTimers());
+
+  it('starts a new watch', async () => {
+    startWatching().emitError?.('Location services are disabled');
+
+    await jest.runAllTimersAsync();
+
+    expect(mockedLocation.watchPositionAsync).toHaveBeenCalledTimes(2);
+  });
+
+  it('starts no new watch once it is stopped', async () => {
+    const { emitError, stopWatching } = startWatching();
+    emitError?.('Location services are disabled');
+
+    stopWatching();
+    await jest.runAllTimersAsync();
+
+    expect(mockedLocation.watchPositionAsync).toHaveBeenCalledTimes(1);
+  });
 });

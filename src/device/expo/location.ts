@@ -1,8 +1,9 @@
 import * as Location from 'expo-location';
 
-import type { LocationAccess, LocationDevice, LocationFix } from '../types';
+import type { LocationAccess, LocationDevice, LocationFix, Unsubscribe } from '../types';
 import { getPermissionAccess } from './permission';
 
+const RESTART_DELAY_MS = 3000;
 const WATCH_OPTIONS: Location.LocationOptions = {
   accuracy: Location.Accuracy.BestForNavigation,
   // Android's default filter of 25 to 100 m would give a walker the previous corner again.
@@ -30,21 +31,40 @@ function convertToFix({ coords, timestamp }: Location.LocationObject): LocationF
   };
 }
 
+function watchPosition(listener: (fix: LocationFix) => void): Unsubscribe {
+  let isWatching = true;
+  let subscription: Promise<Location.LocationSubscription | void>;
+  let restartTimer: ReturnType<typeof setTimeout> | undefined;
+
+  function startWatch(): void {
+    subscription = Location.watchPositionAsync(
+      WATCH_OPTIONS,
+      (position) => isWatching && listener(convertToFix(position)),
+      scheduleRestart,
+    ).catch(scheduleRestart);
+  }
+
+  function removeWatch(): void {
+    clearTimeout(restartTimer);
+    void subscription.then((startedSubscription) => startedSubscription?.remove());
+  }
+
+  // iOS ends a watch for good at its first error, such as location being off for a moment.
+  function scheduleRestart(): void {
+    if (!isWatching) return;
+    removeWatch();
+    restartTimer = setTimeout(startWatch, RESTART_DELAY_MS);
+  }
+
+  startWatch();
+  return () => {
+    isWatching = false;
+    removeWatch();
+  };
+}
+
 export const location: LocationDevice = {
   getAccess: async () => resolveAccess(await Location.getForegroundPermissionsAsync()),
   requestAccess: async () => resolveAccess(await Location.requestForegroundPermissionsAsync()),
-  watchPosition(listener) {
-    let isWatching = true;
-    const subscription = Location.watchPositionAsync(WATCH_OPTIONS, (position) => {
-      if (isWatching) listener(convertToFix(position));
-    }).catch((error: unknown) => {
-      // The caller sees no fix and applies its own timeout.
-      console.warn('watchPositionAsync failed', error);
-      return null;
-    });
-    return () => {
-      isWatching = false;
-      void subscription.then((startedSubscription) => startedSubscription?.remove());
-    };
-  },
+  watchPosition,
 };

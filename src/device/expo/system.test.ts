@@ -5,10 +5,24 @@ import { system } from './system';
 
 jest.mock('expo-keep-awake');
 
+function findAppStateHandler(eventName: string) {
+  const { calls } = jest.mocked(AppState.addEventListener).mock;
+  return calls.findLast(([name]) => name === eventName)?.[1];
+}
+
+it('notifies the foreground listener on Android when the quick settings close', () => {
+  const listener = jest.fn();
+  system.watchForeground(listener);
+
+  findAppStateHandler('focus')?.('active');
+
+  expect(listener).toHaveBeenCalledTimes(Platform.OS === 'android' ? 1 : 0);
+});
+
 it('notifies the foreground listener only when the app becomes active', () => {
   const listener = jest.fn();
   system.watchForeground(listener);
-  const [, handleChange] = jest.mocked(AppState.addEventListener).mock.lastCall!;
+  const handleChange = findAppStateHandler('change')!;
 
   (['inactive', 'background', 'active'] as const).forEach((state) => handleChange(state));
 

@@ -14,10 +14,14 @@ export const system: SystemDevice = {
   getLanguageTags: () => getLocales().map(({ languageTag }) => languageTag),
   getAppVersion: () => Constants.expoConfig?.version ?? '',
   watchForeground(listener) {
-    const subscription = AppState.addEventListener('change', (state) => {
-      if (state === 'active') listener();
-    });
-    return () => subscription.remove();
+    const subscriptions = [
+      AppState.addEventListener('change', (state) => {
+        if (state === 'active') listener();
+      }),
+    ];
+    // Android stays active under its quick settings, where the user switches location on.
+    if (Platform.OS === 'android') subscriptions.push(AppState.addEventListener('focus', listener));
+    return () => subscriptions.forEach((subscription) => subscription.remove());
   },
   openSettings: () => Linking.openSettings(),
   async copyText(text) {
