@@ -175,6 +175,18 @@ describe('with a Google Maps key', () => {
     expect(await screen.findByTestId('grid-map')).toBeOnTheScreen();
   });
 
+  it('tries Google again when the user chooses another layer after a timeout', async () => {
+    const { device } = await renderApp({ GoogleMap: UnreadyMap });
+    await screen.findByText('Google standard');
+    await act(async () => device.clock.advanceTime(READY_TIMEOUT_MS));
+
+    await pressControl('Layers and legend');
+    await pressControl('Satellite', 'radio');
+    await pressControl('Close');
+
+    expect(await screen.findByText('Google satellite')).toBeOnTheScreen();
+  });
+
   it('stays on Google once it is ready', async () => {
     const { device } = await renderApp({ GoogleMap: ReadyMap });
     await screen.findByText('Google standard');

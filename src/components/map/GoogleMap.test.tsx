@@ -96,6 +96,34 @@ it('remounts a polygon when one of its vertices moves', async () => {
   expect(screen.UNSAFE_getByType(maps.Polygon).instance).not.toBe(instance);
 });
 
+it('remounts a marker when its status changes', async () => {
+  const marker = { id: 'tree', point: POINT_INSIDE_SQUARE };
+  const changeProps = await renderMap(driver, { markers: [{ ...marker, kind: 'pending' }] });
+  const { instance } = screen.UNSAFE_getByType(maps.Marker);
+
+  changeProps({ markers: [{ ...marker, kind: 'uploaded' }] });
+
+  expect(screen.UNSAFE_getByType(maps.Marker).instance).not.toBe(instance);
+});
+
+it('draws the guide line of an open outline without dashes', async () => {
+  await renderMap(driver, { editableRing: buildEditableRing({ isClosed: false }) });
+
+  const lines = screen.UNSAFE_getAllByType(maps.Polyline);
+
+  expect(lines.map(({ props }) => props.lineDashPattern)).toEqual([undefined, undefined]);
+});
+
+it('keeps its target when the native camera rests before the map is ready', async () => {
+  const onViewportChange = jest.fn();
+  await renderMap({ ...driver, finishLoading: undefined }, { onViewportChange });
+  onViewportChange.mockClear();
+
+  await driver.panTo([10, 10]);
+
+  expect(onViewportChange).not.toHaveBeenCalled();
+});
+
 it('moves the camera only once the map is ready, with a pitch and a heading', async () => {
   await renderMap({ ...driver, finishLoading: undefined }, {});
   expect(animateCamera).not.toHaveBeenCalled();

@@ -49,7 +49,6 @@ export function GoogleMap(props: GoogleMapProps): ReactElement {
         accessibilityLabel={props.accessibilityLabel}
         style={StyleSheet.absoluteFill}
         mapType={props.layer === 'satellite' ? 'hybrid' : 'standard'}
-        userInterfaceStyle={theme.isDark ? 'dark' : 'light'}
         initialCamera={initialCamera}
         mapPadding={cameraState.padding}
         paddingAdjustmentBehavior="never"
@@ -67,7 +66,7 @@ export function GoogleMap(props: GoogleMapProps): ReactElement {
           handleReady();
           props.onReady();
         }}
-        onRegionChangeComplete={() => void handleIdle()}
+        onRegionChangeComplete={isInteractive ? () => void handleIdle() : undefined}
         onPress={({ nativeEvent }) => {
           // Presses on markers and overlays bubble to this handler with other actions.
           const action: string | undefined = nativeEvent.action;

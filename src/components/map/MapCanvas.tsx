@@ -15,15 +15,18 @@ interface GoogleMapWithFallbackProps extends Omit<GoogleMapProps, 'onReady'> {
 /** Google never becomes ready without Play services, or on a first start offline. */
 function GoogleMapWithFallback({ GoogleMap, ...props }: GoogleMapWithFallbackProps): ReactElement {
   const { clock } = useDependencies().device;
-  const [status, setStatus] = useState<'loading' | 'ready' | 'timedOut'>('loading');
+  const { layer } = props;
+  const [isReady, setIsReady] = useState(false);
+  // Choosing another layer tries Google again.
+  const [failedLayer, setFailedLayer] = useState<GoogleMapProps['layer'] | null>(null);
+  if (failedLayer && failedLayer !== layer) setFailedLayer(null);
 
   useEffect(() => {
-    if (status !== 'loading') return;
-    return clock.startTimer(() => setStatus('timedOut'), READY_TIMEOUT_MS);
-  }, [clock, status]);
+    if (!isReady) return clock.startTimer(() => setFailedLayer(layer), READY_TIMEOUT_MS);
+  }, [clock, isReady, layer]);
 
-  if (status === 'timedOut') return <GridMap {...props} />;
-  return <GoogleMap {...props} onReady={() => setStatus('ready')} />;
+  if (failedLayer) return <GridMap {...props} />;
+  return <GoogleMap {...props} onReady={() => setIsReady(true)} />;
 }
 
 /** Fills its parent with Google's map where that works and the user allows it, else the grid. */

@@ -69,7 +69,7 @@ export interface VertexDrag {
   point: Position;
 }
 
-/** The dashed line that shows what the ring is about to become; empty when nothing is pending. */
+/** The line that shows what the ring is about to become; empty when nothing is pending. */
 export function getGuide(
   ring: Pick<EditableRing, 'vertices' | 'isClosed'>,
   drag: VertexDrag | null,

@@ -2,7 +2,7 @@ import { STATUS_TONES, type Theme, type Tone } from '@/styles';
 
 import type { MapBoundary, MarkerKind } from './types';
 
-/** The prop names are those of react-native-maps; the grid maps them to SVG. */
+/** The prop names are those of react-native-maps. Only the grid draws dashes. */
 export interface Paint {
   strokeColor: string;
   strokeWidth: number;
@@ -55,7 +55,7 @@ export function getOutlinePaint({ colors }: Theme): Paint {
 }
 
 export function getGuidePaint(theme: Theme): Paint {
-  return { ...getOutlinePaint(theme), strokeWidth: 2, lineDashPattern: [6, 6] };
+  return { ...getOutlinePaint(theme), strokeWidth: 1.5, lineDashPattern: [6, 6] };
 }
 
 export function getAccuracyColor({ map }: Theme): string {

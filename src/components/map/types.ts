@@ -66,7 +66,7 @@ export interface UserPosition {
 /** The polygon that is being captured or edited. */
 export interface EditableRing {
   vertices: Ring;
-  /** An open ring draws its closing edge dashed. */
+  /** An open ring draws its closing edge as a thin guide line. */
   isClosed: boolean;
   selectedIndex: number | null;
   /** Draws a handle in the middle of each edge that is long enough on screen. */

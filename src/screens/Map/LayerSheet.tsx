@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { Note, Row, Section, SegmentedControl, Sheet, Text, useDialogs } from '@/components/base';
 import { getBoundaryPaint } from '@/components/map/paints';
 import { MapSymbol } from '@/components/map/symbols/MapSymbol';
+import { useMapLayer } from '@/components/map/useMapLayer';
 import { REGISTRATION_STATUSES } from '@/domain/registration';
 import { useDependencies } from '@/hooks/useDependencies';
 import { useSettings, useUpdateSetting } from '@/hooks/useSettings';
@@ -57,6 +58,7 @@ function LayerChoice(): ReactElement {
 export function LayerSheet({ onClose }: { onClose: () => void }): ReactElement {
   const { t } = useTranslation(['map', 'common']);
   const theme = useTheme();
+  const layer = useMapLayer();
   const styles = useStyles();
 
   return (
@@ -81,7 +83,7 @@ export function LayerSheet({ onClose }: { onClose: () => void }): ReactElement {
           </LegendEntry>
           {BOUNDARY_KINDS.map((kind) => {
             const { strokeColor, strokeWidth, lineDashPattern } = getBoundaryPaint(theme, kind);
-            const borderStyle = lineDashPattern ? 'dashed' : 'solid';
+            const borderStyle = lineDashPattern && layer === 'grid' ? 'dashed' : 'solid';
             return (
               <LegendEntry key={kind} label={t(`legend.${kind}`)}>
                 <View

@@ -42,6 +42,7 @@ function GooglePolygon({ ring, holes, ...props }: GooglePolygonProps): ReactElem
   );
 }
 
+/** Always solid: iOS measures dashes in meters, so a long line would have millions of them. */
 export function GoogleLine({
   points,
   paint,
@@ -55,7 +56,6 @@ export function GoogleLine({
       coordinates={points.map(convertToLatLng)}
       strokeColor={paint.strokeColor}
       strokeWidth={paint.strokeWidth}
-      lineDashPattern={paint.lineDashPattern}
       zIndex={Z_INDEXES.outline}
     />
   );

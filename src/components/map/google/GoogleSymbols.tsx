@@ -51,6 +51,8 @@ function GoogleSymbol({ point, appearance, ...dragProps }: GoogleSymbolProps): R
 
   return (
     <Marker
+      // Android captures a view again only when its size changes, not its color or text.
+      key={appearanceKey}
       {...dragProps}
       coordinate={convertToLatLng(point)}
       anchor={CENTER_ANCHOR}

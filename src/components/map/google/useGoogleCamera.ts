@@ -1,6 +1,7 @@
 import { useEffect, useRef, useState, type RefObject } from 'react';
 import type MapView from 'react-native-maps';
 import type { Camera } from 'react-native-maps';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import { getPlaneDistance } from '@/domain/map/mercator';
 
@@ -33,6 +34,7 @@ export function useGoogleCamera({ projection, padding, moveCamera }: MapCameraSt
   const [initialCamera] = useState(() => convertToGoogleCamera(projection, padding));
   // Android reports readiness again after it reattaches the view, and the camera is then set again.
   const [readyCount, setReadyCount] = useState(0);
+  const isMotionReduced = useReducedMotion();
 
   useEffect(() => {
     // Animating to a camera that the map reported itself would cut off the user's next gesture.
@@ -40,10 +42,13 @@ export function useGoogleCamera({ projection, padding, moveCamera }: MapCameraSt
     const isReported = reported?.camera === projection.camera && reported.padding === padding;
     if (readyCount === 0 || isReported) return;
     const camera = convertToGoogleCamera(projection, padding);
-    mapRef.current?.animateCamera(camera, { duration: ANIMATION_DURATION_MS });
-  }, [readyCount, projection, padding]);
+    if (isMotionReduced) mapRef.current?.setCamera(camera);
+    else mapRef.current?.animateCamera(camera, { duration: ANIMATION_DURATION_MS });
+  }, [readyCount, projection, padding, isMotionReduced]);
 
   async function handleIdle(): Promise<void> {
+    // Until it is ready, the map rests on `initialCamera`, which was computed before the layout.
+    if (readyCount === 0) return;
     // getCamera rejects when the native view has gone in the meantime.
     const googleCamera = await mapRef.current?.getCamera().catch(() => undefined);
     if (!googleCamera) return;

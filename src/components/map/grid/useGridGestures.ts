@@ -25,7 +25,8 @@ interface Touch {
   grab: { vertexIndex: number; offset: PlanePoint } | null;
 }
 
-const PAN_THRESHOLD = 6;
+/** Above Android's touch slop of 8, so that a tap made while walking does not move a vertex. */
+const PAN_THRESHOLD = 10;
 const MAX_TAP_DISTANCE = 12;
 const DOUBLE_TAP_DELAY_MS = 220;
 
