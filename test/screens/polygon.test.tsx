@@ -3,6 +3,7 @@ import { act, screen } from '@testing-library/react-native';
 import type { Position, Ring } from '@common/types.ts';
 
 import { buildAreaRegistration, buildPlantLocation, buildSquare, SQUARE } from '../builders';
+import { spyOnBackButton } from '../support/backButton';
 import { dragOnMap, dragSymbol, findSymbolPoint, tapMap, tapSymbol } from '../support/map';
 import { openNewOutline, openSavedOutline } from '../support/outline';
 import { movePhone, pressControl, typeText } from '../support/registrationFlow';
@@ -92,6 +93,18 @@ describe('on site', () => {
     expect((await findSymbolPoint('Your position')).x).toBeLessThan(750);
   });
 
+  it('hides the crosshair when a recorded fix ends the selection', async () => {
+    const app = await openNewOutline('On site');
+    await addPositions(app, [FAR_POINT]);
+    await tapSymbol('Point 1');
+    await pressControl('Move');
+
+    await pressControl('Record while walking');
+    await movePhone(app, [36.8006, -1.3]);
+
+    expect(await screen.findByRole('button', { name: 'Undo' })).toBeOnTheScreen();
+  });
+
   it('records nothing while paused, and continues on resume', async () => {
     const app = await openNewOutline('On site');
     await pressControl('Record while walking');
@@ -110,7 +123,7 @@ describe('off site', () => {
     await openNewOutline('Off site', []);
     await screen.findByText('Find the area');
 
-    for (let tapCount = 0; tapCount < 3; tapCount += 1) await tapMap({ x: 375, y: 700 });
+    for (let tapCount = 0; tapCount < 4; tapCount += 1) await tapMap({ x: 375, y: 700 });
 
     expect(await screen.findByText('Draw the area')).toBeOnTheScreen();
     expect(countVertices()).toBe(0);
@@ -165,6 +178,16 @@ describe('editing', () => {
     await pressControl('Delete');
 
     expect(countVertices()).toBe(3);
+  });
+
+  it("stays in the editor when Android's back button ends a selection", async () => {
+    const pressBackButton = spyOnBackButton();
+    await openSavedOutline(buildAreaRegistration());
+    await tapSymbol('Point 3');
+
+    await pressBackButton();
+
+    expect(await screen.findByRole('button', { name: 'Add points' })).toBeOnTheScreen();
   });
 
   it('places the selected vertex under the crosshair', async () => {

@@ -34,6 +34,7 @@ export function BottomPanel({ children, onLayout, style }: BottomPanelProps): Re
 
 const useStyles = createStyles(({ colors, radii, shadows, spacing }) => ({
   panel: {
+    flexShrink: 1,
     marginTop: -radii.xl,
     borderTopLeftRadius: radii.xl,
     borderTopRightRadius: radii.xl,

@@ -1,10 +1,10 @@
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { fireEvent, render, screen } from '@testing-library/react-native';
 import { useImperativeHandle, useState, createRef, type ReactNode, type Ref } from 'react';
 import { I18nextProvider } from 'react-i18next';
-import { BackHandler } from 'react-native';
 
 import { createI18n } from '@/i18n/createI18n';
 
+import { spyOnBackButton } from '../../../test/support/backButton';
 import { DialogProvider, Sheet, Text, TextField, useDialogs } from '.';
 import type { Dialogs } from './useDialogs';
 
@@ -84,12 +84,11 @@ it('hides the screen from screen readers while a sheet is open', () => {
 });
 
 it('closes only the dialog above a sheet on the back button', async () => {
-  const addListener = jest.spyOn(BackHandler, 'addEventListener');
+  const pressBackButton = spyOnBackButton();
   const answer = renderDialogs(<TagSheet />).confirm(QUESTION);
   await screen.findByText(QUESTION.title);
 
-  // Android calls the most recently added handler first.
-  act(() => void Reflect.apply(addListener.mock.lastCall?.[1] ?? jest.fn(), null, []));
+  await pressBackButton();
 
   expect(await answer).toBe(false);
   expect(screen.getByText('Edit tag')).toBeOnTheScreen();

@@ -1,15 +1,9 @@
 import { NavigationContext, NavigationRouteContext } from '@react-navigation/native';
-import {
-  useContext,
-  useEffect,
-  useEffectEvent,
-  useId,
-  useLayoutEffect,
-  type ReactNode,
-} from 'react';
-import { BackHandler, Keyboard, StyleSheet, View } from 'react-native';
+import { useContext, useId, useLayoutEffect, type ReactNode } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { SetLayersContext } from './OverlayHost';
+import { useBackButton } from './useBackButton';
 
 interface OverlayProps {
   /** Called for Android's back button and the VoiceOver escape gesture. */
@@ -45,15 +39,7 @@ export function Overlay({ onClose, children }: OverlayProps): null {
     setLayers((layers) => new Map(layers).set(id, layer));
   }, [children, id, navigation, onClose, route, setLayers]);
 
-  // Subscribing once keeps the handlers in opening order, so the top overlay closes first.
-  const handleBackPress = useEffectEvent(() => {
-    onClose();
-    return true;
-  });
-  useEffect(() => {
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => handleBackPress());
-    return () => subscription.remove();
-  }, []);
+  useBackButton(true, onClose);
 
   return null;
 }

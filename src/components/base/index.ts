@@ -39,4 +39,5 @@ export { Text } from './Text';
 export { TextField } from './TextField';
 export { Touchable } from './Touchable';
 export { useActionMenu } from './useActionMenu';
+export { useBackButton } from './useBackButton';
 export { useDialogs } from './useDialogs';

@@ -1,10 +1,12 @@
 import { useActionSheet } from '@expo/react-native-action-sheet';
 import { useTranslation } from 'react-i18next';
+import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useTheme } from '@/styles';
 
 import { Icon, type IconName } from './Icon';
+import { useDialogs } from './useDialogs';
 
 export interface MenuAction {
   label: string;
@@ -19,8 +21,24 @@ export function useActionMenu(): (title: string, actions: MenuAction[]) => void 
   const { showActionSheetWithOptions } = useActionSheet();
   const { colors, isDark, radii, spacing, textVariants } = useTheme();
   const insets = useSafeAreaInsets();
+  const { choose } = useDialogs();
+  const isMotionReduced = useReducedMotion();
+
+  async function showDialog(title: string, actions: MenuAction[]): Promise<void> {
+    const selectedLabel = await choose({
+      title,
+      choices: actions.map(({ label, destructive }) => ({
+        value: label,
+        label,
+        variant: destructive ? 'danger' : 'secondary',
+      })),
+    });
+    actions.find(({ label }) => label === selectedLabel)?.onSelect();
+  }
 
   return (title, actions) => {
+    // On Android the library slides its sheet in, and has no option to turn that off.
+    if (isMotionReduced) return void showDialog(title, actions);
     const items: Omit<MenuAction, 'onSelect'>[] = [
       ...actions,
       { label: t('actions.cancel'), icon: 'close' },

@@ -1,8 +1,16 @@
-import { useEffect, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, View } from 'react-native';
+import { View } from 'react-native';
 
-import { Button, Screen, ScreenHeader, StepProgress, Text, useDialogs } from '@/components/base';
+import {
+  Button,
+  Screen,
+  ScreenHeader,
+  StepProgress,
+  Text,
+  useBackButton,
+  useDialogs,
+} from '@/components/base';
 import { useUpdateSetting } from '@/hooks/useSettings';
 import { createStyles } from '@/styles';
 
@@ -23,14 +31,7 @@ export function IntroductionScreen(): ReactElement {
   const { name, PageDrawing } = PAGES[pageIndex] ?? PAGES[0];
   const isLastPage = pageIndex === PAGES.length - 1;
 
-  useEffect(() => {
-    if (pageIndex === 0) return;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      setPageIndex(pageIndex - 1);
-      return true;
-    });
-    return () => subscription.remove();
-  }, [pageIndex]);
+  useBackButton(pageIndex > 0, () => setPageIndex(pageIndex - 1));
 
   // The navigator swaps this screen for the tabs once the setting is stored.
   const finishIntroduction = () =>

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { ScrollView } from 'react-native';
 
 import { Banner } from '@/components/base';
 import { LocationNotice } from '@/components/location/LocationNotice';
@@ -50,9 +50,16 @@ export function MapNotice({
   }
 
   const banner = renderBanner();
-  return banner && <View style={styles.floating}>{banner}</View>;
+  // It scrolls only when large text makes it taller than the map.
+  return (
+    banner && (
+      <ScrollView alwaysBounceVertical={false} style={styles.floating}>
+        {banner}
+      </ScrollView>
+    )
+  );
 }
 
 const useStyles = createStyles(({ radii, shadows }) => ({
-  floating: { borderRadius: radii.md, boxShadow: shadows.floating },
+  floating: { flexGrow: 0, borderRadius: radii.md, boxShadow: shadows.floating },
 }));

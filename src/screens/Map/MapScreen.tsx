@@ -28,6 +28,9 @@ import { useMapFeatures } from './useMapQueries';
 
 type Panel = { type: 'layers' } | { type: 'choose'; registrationIds: string[] } | null;
 
+/** The free height, in points, that the buttons need as a column. With less they form a row. */
+const BUTTON_COLUMN_HEIGHT = 204;
+
 export function MapScreen(): ReactElement {
   const { t } = useTranslation(['map', 'common']);
   const styles = useStyles();
@@ -46,6 +49,7 @@ export function MapScreen(): ReactElement {
   const { data: features, isError, refetch } = useMapFeatures(viewport);
   const projects = useProjects();
   const boundaries = useMemo(() => listBoundaries(projects), [projects]);
+  const isCrowded = viewport !== null && viewport.size.height < BUTTON_COLUMN_HEIGHT;
 
   function openRegistration({ id, status }: Pick<Registration, 'id' | 'status'>): void {
     setPanel(null);
@@ -104,7 +108,7 @@ export function MapScreen(): ReactElement {
           onDismiss={() => setIsNoticeDismissed(true)}
         />
       </View>
-      <View style={styles.buttons}>
+      <View style={[styles.buttons, isCrowded && styles.buttonRow]}>
         <IconButton
           variant="floating"
           icon="layers-outline"
@@ -136,9 +140,11 @@ export function MapScreen(): ReactElement {
   );
 }
 
-const useStyles = createStyles(({ map, spacing }) => ({
+const useStyles = createStyles(({ map, sizes, spacing }) => ({
   screen: { flex: 1, backgroundColor: map.background },
   top: {
+    flexShrink: 1,
+    marginBottom: sizes.floatingAction + spacing.xl,
     gap: spacing.sm,
     paddingHorizontal: spacing.lg,
     paddingTop: spacing.sm,
@@ -152,4 +158,5 @@ const useStyles = createStyles(({ map, spacing }) => ({
     gap: spacing.md,
     pointerEvents: 'box-none',
   },
+  buttonRow: { flexDirection: 'row' },
 }));

@@ -14,13 +14,14 @@ interface OutlineHeaderProps {
   fixState: FixState;
   recording: WalkRecording;
   onBack: () => void;
+  onBottomChange: (bottom: number) => void;
 }
 
 export function OutlineHeader({
   mode,
   fixState,
   recording,
-  onBack,
+  ...headerProps
 }: OutlineHeaderProps): ReactElement {
   const { t } = useTranslation('polygon');
   const layer = useMapLayer();
@@ -40,7 +41,7 @@ export function OutlineHeader({
       title={t(`header.${mode}.title`)}
       subtitle={getSubtitle()}
       trailing={hasGps && <GpsChip fixState={fixState} />}
-      onBack={onBack}
+      {...headerProps}
     >
       {hasGps && !isRecording && (
         <Row style={{ pointerEvents: 'box-none' }}>

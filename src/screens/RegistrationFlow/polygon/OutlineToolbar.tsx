@@ -49,6 +49,7 @@ export function OutlineToolbar({ editor, onStep, onShowAll }: OutlineToolbarProp
 const useStyles = createStyles(({ radii, spacing }) => ({
   toolbar: {
     alignSelf: 'flex-end',
+    marginTop: spacing.sm,
     marginRight: spacing.lg,
     // The panel below reaches up by its radius.
     marginBottom: radii.xl + spacing.md,

@@ -1,11 +1,10 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { Position, Ring } from '@common/types.ts';
 
-import { BottomPanel, Button } from '@/components/base';
+import { BottomPanel, Button, useBackButton } from '@/components/base';
 import { WeakFixPanel } from '@/components/location/WeakFixPanel';
 import { findZoomInTarget, isTooFarOut } from '@/components/map/camera';
 import { CoordinateSheet } from '@/components/map/CoordinateSheet';
@@ -38,15 +37,13 @@ interface PolygonStepProps extends OutlineEditorOptions {
 /** What temporarily takes over from the usual panel. */
 type Prompt = 'weakFix' | 'coordinates' | 'crosshair' | null;
 
-const HEADER_HEIGHT = 76;
-
 export function PolygonStep(props: PolygonStepProps): ReactElement {
   const { onSite, site, sampleTrees } = props;
   const { t } = useTranslation('polygon');
   const { system } = useDependencies().device;
   const styles = useStyles();
-  const insets = useSafeAreaInsets();
   const [prompt, setPrompt] = useState<Prompt>(null);
+  const [headerBottom, setHeaderBottom] = useState(0);
   const [panelHeight, setPanelHeight] = useState(0);
 
   const editor = useOutlineEditor(props);
@@ -60,6 +57,14 @@ export function PolygonStep(props: PolygonStepProps): ReactElement {
   // The position stops updating when the screen locks.
   useEffect(() => (isWalking ? system.keepScreenAwake() : undefined), [isWalking, system]);
   if (prompt === 'weakFix' && quality !== 'weak') setPrompt(null);
+  // A recorded fix ends the selection.
+  if (prompt === 'crosshair' && selectedIndex === null) setPrompt(null);
+
+  // Leaving the step would discard the undo history, so the open panel closes first.
+  useBackButton(prompt !== null || selectedIndex !== null, () => {
+    if (prompt) setPrompt(null);
+    else dispatch({ type: 'select', vertexIndex: null });
+  });
 
   function appendVertex(point: Position): void {
     setPrompt(null);
@@ -143,11 +148,11 @@ export function PolygonStep(props: PolygonStepProps): ReactElement {
   const hasContent = vertices.length > 0 || fix !== null;
 
   return (
-    <View style={styles.screen}>
+    <View style={[styles.screen, { paddingTop: headerBottom }]}>
       <OutlineMap
         editor={editor}
         camera={camera}
-        padding={{ top: insets.top + HEADER_HEIGHT, right: 0, bottom: panelHeight, left: 0 }}
+        padding={{ top: headerBottom, right: 0, bottom: panelHeight, left: 0 }}
         sampleTrees={sampleTrees}
         site={site}
         userPosition={fix}
@@ -159,6 +164,7 @@ export function PolygonStep(props: PolygonStepProps): ReactElement {
         fixState={fixState}
         recording={recording}
         onBack={props.onBack}
+        onBottomChange={setHeaderBottom}
       />
       {prompt !== 'crosshair' && prompt !== 'weakFix' && (
         <OutlineToolbar
