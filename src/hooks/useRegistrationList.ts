@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import {
   keepPreviousData,
   useInfiniteQuery,
@@ -32,6 +33,8 @@ export function useRegistrationList(
     getNextPageParam: (page) => page.nextCursor,
     select: flattenPages,
     placeholderData: keepPreviousData,
+    // The tab stays mounted, and would read all its loaded pages again after every commit.
+    enabled: useIsFocused(),
     meta: { topics: ['registrations', 'photos', 'projects', 'species'] },
   });
 }
