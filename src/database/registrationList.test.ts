@@ -1,7 +1,7 @@
 import times from 'lodash/times';
 
 import { EMPTY_FILTER, type RegistrationFilter } from '@/domain/registrationFilter';
-import type { RegistrationRecord } from '@/domain/registrationRecord';
+import type { PlantLocationRecord, RegistrationRecord } from '@/domain/registrationRecord';
 
 import {
   buildAreaRegistration,
@@ -13,6 +13,7 @@ import {
 import { createTestContext } from '../../test/support/testContext';
 import type { Database, Reader } from './database';
 import { LIST_PAGE_SIZE, readListPage, type ListCursor } from './registrationList';
+import { BROAD_MATCH_COUNT } from './registrationSearch';
 
 async function createSeededDatabase(records: RegistrationRecord[]): Promise<Database> {
   const { database } = await createTestContext();
@@ -128,6 +129,25 @@ describe('readListPage with searchText', () => {
     const database = await createSeededDatabase([tagged, area, unlisted]);
 
     expect(await readAllIds(database, { searchText })).toEqual([expected.id]);
+  });
+
+  it('lists every kind of match, and nothing else, when a search is broad', async () => {
+    const buildTree = (overrides: Partial<PlantLocationRecord>) =>
+      buildSingleRegistration({ plantLocations: [buildPlantLocation(overrides)] });
+    const matches = [
+      area,
+      buildSingleRegistration({ platformId: 'RM-GREV11' }),
+      buildTree({ speciesId: GREVILLEA.id }),
+      buildTree({ speciesId: null, speciesName: 'Red grevillea' }),
+      buildTree({ tag: 'GREV-1' }),
+    ];
+    const older = { createdAt: '2026-01-01T09:00:00.000Z', plantedSpecies: area.plantedSpecies };
+    const olderMatches = times(BROAD_MATCH_COUNT, () => buildAreaRegistration(older));
+    const database = await createSeededDatabase([tagged, unlisted, ...matches, ...olderMatches]);
+
+    expect(await readAllIds(database, { searchText: 'grev' })).toEqual(
+      [...olderMatches, ...matches].map(({ id }) => id).reverse(),
+    );
   });
 
   it("finds a species by the user's alias", async () => {

@@ -3,7 +3,7 @@ import type { RegistrationFilter } from '@/domain/registrationFilter';
 
 import type { Reader } from './database';
 import { readRegistrations } from './readRegistrations';
-import { buildSearchCondition, type SqlCondition } from './registrationSearch';
+import { readSearchCondition, type SearchCondition, type SqlCondition } from './registrationSearch';
 
 export const LIST_PAGE_SIZE = 20;
 
@@ -24,16 +24,19 @@ export interface ListPage {
 }
 
 /** The column whose index narrows the list most. SQLite has no statistics to choose it from. */
-function chooseIndexedColumn(filter: RegistrationFilter): string {
-  if (filter.searchText.trim() !== '') return 'id';
+function chooseIndexedColumn(filter: RegistrationFilter, search: SearchCondition | null): string {
+  if (search && !search.isBroad) return 'id';
   if (filter.status !== null && filter.status !== 'uploaded') return 'status';
   if (filter.visitDueBy !== null) return 'next_visit_date';
   if (filter.projectId !== null) return 'project_id';
   return filter.status === null ? 'type' : 'status';
 }
 
-function listConditions(filter: RegistrationFilter): SqlCondition[] {
-  const indexedColumn = chooseIndexedColumn(filter);
+function listConditions(
+  filter: RegistrationFilter,
+  search: SearchCondition | null,
+): SqlCondition[] {
+  const indexedColumn = chooseIndexedColumn(filter, search);
   const comparisons = [
     ['status', '=', filter.status],
     ['type', '=', filter.type],
@@ -49,8 +52,7 @@ function listConditions(filter: RegistrationFilter): SqlCondition[] {
     }));
 
   if (filter.visitDueBy !== null) conditions.push({ sql: "status != 'draft'", parameters: [] });
-  const searchText = filter.searchText.trim();
-  if (searchText !== '') conditions.push(buildSearchCondition(searchText));
+  if (search) conditions.push(search);
   return conditions;
 }
 
@@ -62,7 +64,9 @@ export async function readListPage(
 ): Promise<ListPage> {
   const [sortColumn, direction, operator] =
     filter.visitDueBy === null ? ['created_at', 'DESC', '<'] : ['next_visit_date', 'ASC', '>'];
-  const conditions = listConditions(filter);
+  const searchText = filter.searchText.trim();
+  const search = searchText === '' ? null : await readSearchCondition(reader, searchText);
+  const conditions = listConditions(filter, search);
   if (cursor) {
     conditions.push({
       sql: `(${sortColumn}, id) ${operator} (?, ?)`,
