@@ -1,15 +1,30 @@
 import type { Reader, Transaction } from './database';
 
+/** Seeks from one distinct key to the next, where DISTINCT would read every value. */
+const ALL_PUBLIC_KEYS_SQL = `
+  WITH RECURSIVE candidates (key) AS (
+    SELECT min(key) FROM field_values WHERE is_private = 0
+    UNION ALL
+    SELECT (SELECT min(key) FROM field_values WHERE is_private = 0 AND key > candidates.key)
+    FROM candidates WHERE key IS NOT NULL
+  )
+  SELECT key FROM candidates WHERE EXISTS (
+    SELECT 1 FROM field_values CROSS JOIN visible_registrations ON id = registration_id
+    WHERE is_private = 0 AND key = candidates.key
+  )`;
+
+const REGISTRATION_PUBLIC_KEYS_SQL = `
+  SELECT DISTINCT key FROM visible_registrations CROSS JOIN field_values ON registration_id = id
+  WHERE id = ? AND +is_private = 0`;
+
 /** The keys that have a public value, in all visible registrations or in the given one. */
 export async function readPublicFieldKeys(
   reader: Reader,
   registrationId?: string,
 ): Promise<string[]> {
-  const rows = await reader.selectRows<{ key: string }>(
-    `SELECT DISTINCT key FROM field_values JOIN visible_registrations ON id = registration_id
-     WHERE is_private = 0 ${registrationId ? 'AND id = ?' : ''}`,
-    registrationId ? [registrationId] : [],
-  );
+  const rows = await (registrationId
+    ? reader.selectRows<{ key: string }>(REGISTRATION_PUBLIC_KEYS_SQL, [registrationId])
+    : reader.selectRows<{ key: string }>(ALL_PUBLIC_KEYS_SQL));
   return rows.map((row) => row.key);
 }
 

@@ -63,8 +63,8 @@ export interface SiteTotals {
 /** One row per project and site that has a saved registration. */
 export function readSiteTotals(reader: Reader): Promise<SiteTotals[]> {
   return reader.selectRows<SiteTotals>(
-    `SELECT project_id AS projectId, site_id AS siteId,
-      sum(tree_count) AS treeCount, total(area_m2) AS areaM2
-    FROM visible_registrations WHERE status <> 'draft' GROUP BY project_id, site_id`,
+    `SELECT nullif(project_id, '') AS projectId, nullif(site_id, '') AS siteId,
+      sum(tree_count) AS treeCount, total(area_cm2) / 1e4 AS areaM2
+    FROM visible_site_totals GROUP BY project_id, site_id`,
   );
 }

@@ -18,7 +18,7 @@ interface KeyRow {
 
 export async function countSavedRegistrations(reader: Reader): Promise<number> {
   const row = await reader.selectFirstRow<{ count: number }>(
-    "SELECT count(*) AS count FROM visible_registrations WHERE status != 'draft'",
+    'SELECT sum(registration_count) AS count FROM visible_site_totals',
   );
   return row?.count ?? 0;
 }

@@ -77,6 +77,7 @@ CREATE TABLE registrations (
 );
 CREATE INDEX registrations_by_creation ON registrations (created_at, id);
 CREATE INDEX registrations_by_status ON registrations (status, created_at, id);
+CREATE INDEX registrations_by_site ON registrations (site_id);
 
 CREATE VIEW visible_registrations AS
   SELECT * FROM registrations
@@ -168,4 +169,5 @@ CREATE TABLE field_values (
   PRIMARY KEY (registration_id, position)
 ) WITHOUT ROWID;
 CREATE INDEX field_values_by_field ON field_values (field_id);
+CREATE INDEX public_field_values ON field_values (key) WHERE is_private = 0;
 `;
