@@ -69,7 +69,7 @@ module.exports = defineConfig(
     rules: { '@typescript-eslint/no-explicit-any': 'error', 'max-lines': ['error', 300] },
   },
   {
-    files: ['index.ts', '{src,common,dev,test}/**/*.{ts,tsx}'],
+    files: ['index.ts', '{src,common,bench,dev,test}/**/*.{ts,tsx}'],
     ignores: TEST_FILES,
     languageOptions: {
       parser: typescriptEslint.parser,
