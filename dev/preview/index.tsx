@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { createRoot } from 'react-dom/client';
 
 import { App } from '@/App';
+import { writeSettings } from '@/database/settings';
 import { createDependencies, type Dependencies } from '@/dependencies';
 import { navigationRef } from '@/navigation/navigationRef';
 
@@ -38,6 +39,10 @@ async function startApp(): Promise<Dependencies> {
     navigation: navigationRef,
     flushStorage,
     setControls: useControls.setState,
+    setLanguage: (language) =>
+      dependencies.database.write(['settings'], (transaction) =>
+        writeSettings(transaction, { language }),
+      ),
   };
   return dependencies;
 }

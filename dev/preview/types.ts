@@ -5,6 +5,7 @@ import type { Position } from '@common/types.ts';
 
 import type { Dependencies } from '@/dependencies';
 import type { CameraAccess, ConnectionType, LocationAccess } from '@/device/types';
+import type { Language } from '@/domain/settings';
 import type { RootStackParamList } from '@/navigation/types';
 
 /** The simulated conditions. They survive a reload. */
@@ -41,6 +42,8 @@ export interface PreviewHandle {
   dependencies: Dependencies;
   navigation: NavigationContainerRefWithCurrent<RootStackParamList>;
   setControls(changes: Partial<PreviewControls>): void;
+  /** Stores the same setting as the Menu. */
+  setLanguage(language: Language): Promise<void>;
   /** Resolves when every commit so far would survive a reload. */
   flushStorage(): Promise<void>;
 }

@@ -1,5 +1,7 @@
 import type { Browser, Page } from 'playwright-core';
 
+import type { Language } from '@/domain/settings';
+
 import { DEFAULT_DISPLAY, openPhone, type PhoneDisplay } from '../../test/support/browser/phone';
 import type { Scene } from './scene';
 
@@ -35,6 +37,7 @@ export async function captureScene(
   scene: Scene,
   display: PhoneDisplay,
   path: string,
+  language?: Language,
 ): Promise<void> {
   const server = await scene.startServer?.();
   try {
@@ -42,6 +45,10 @@ export async function captureScene(
     phone.page.setDefaultTimeout(ACTION_TIMEOUT_MS);
     try {
       await scene.show?.(phone);
+      // Scenes find controls by their English names, so the language changes last. An open dialog
+      // stays in English, and a scene that blocks the database cannot store the setting.
+      if (language)
+        await phone.page.evaluate((value) => void window.preview.setLanguage(value), language);
     } finally {
       await saveSettledScreenshot(phone.page, path);
       await phone.close();

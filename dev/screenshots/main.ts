@@ -3,13 +3,16 @@ import path from 'node:path';
 import { pathToFileURL } from 'node:url';
 import { parseArgs } from 'node:util';
 
+import { LANGUAGES } from '@/domain/settings';
+
 import { launchChromium } from '../../test/support/browser/chromium';
 import { exportPreview } from '../../test/support/browser/previewExport';
 import { ROOT_DIRECTORY } from '../../test/support/commands';
 import { captureScene, VARIANTS } from './captureScene';
 import type { Scene } from './scene';
 
-// Usage: npm run screenshots -- [name prefix...] [--variant light|dark|small] [--scale 2] [--reuse-preview]
+// Usage: npm run screenshots -- [name prefix...] [--variant light|dark|small]
+//   [--language es|fr|pt] [--scale 2] [--reuse-preview]
 
 const SCENE_DIRECTORY = path.join(__dirname, 'scenes');
 
@@ -31,6 +34,7 @@ async function captureScreenshots(): Promise<void> {
     allowPositionals: true,
     options: {
       variant: { type: 'string', multiple: true, default: Object.keys(VARIANTS) },
+      language: { type: 'string' },
       scale: { type: 'string', default: '1' },
       'reuse-preview': { type: 'boolean' },
     },
@@ -40,6 +44,9 @@ async function captureScreenshots(): Promise<void> {
     if (!display) throw new Error(`--variant must be one of ${Object.keys(VARIANTS).join(', ')}`);
     return { variant, display: { ...display, deviceScaleFactor: Number(values.scale) } };
   });
+  const language = LANGUAGES.find((candidate) => candidate === values.language);
+  if (values.language && !language)
+    throw new Error(`--language must be one of ${LANGUAGES.join(', ')}`);
   const scenes = await loadScenes(positionals.length > 0 ? positionals : ['']);
   if (scenes.length === 0) throw new Error(`No scene name starts with ${positionals.join(', ')}`);
 
@@ -48,8 +55,9 @@ async function captureScreenshots(): Promise<void> {
   for (const scene of scenes) {
     try {
       for (const { variant, display } of displays) {
-        const filePath = path.join('screenshots', `${scene.name}-${variant}.png`);
-        await captureScene(browser, scene, display, path.join(ROOT_DIRECTORY, filePath));
+        const baseName = [scene.name, variant, language].filter(Boolean).join('-');
+        const filePath = path.join('screenshots', `${baseName}.png`);
+        await captureScene(browser, scene, display, path.join(ROOT_DIRECTORY, filePath), language);
         console.log(filePath);
       }
     } catch (error) {
