@@ -28,14 +28,26 @@ export async function readPublicFieldKeys(
   return rows.map((row) => row.key);
 }
 
-/** Also matches by key, because a field that was imported again has a new ID. */
-export async function makeFieldValuesPrivate(
+/**
+ * Makes the field's values private, now and whenever they are downloaded again. It also matches
+ * by key, because a field that was imported again has a new ID.
+ */
+export async function concealFieldValues(
   transaction: Transaction,
   field: { id: string; key: string },
 ): Promise<void> {
   await transaction.runStatement(
-    `UPDATE field_values SET is_private = 1
-     WHERE field_id = ? OR (key = ? AND registration_id IN (SELECT id FROM visible_registrations))`,
+    `INSERT OR IGNORE INTO concealed_fields (field_id)
+     SELECT ? UNION SELECT field_id FROM field_values
+     WHERE key = ? AND registration_id IN (SELECT id FROM visible_registrations)`,
     [field.id, field.key],
   );
+  await transaction.runStatement(
+    'UPDATE field_values SET is_private = 1 WHERE field_id IN (SELECT field_id FROM concealed_fields)',
+  );
+}
+
+/** Lets the field's future values be public. Its saved values stay private. */
+export async function stopConcealingField(transaction: Transaction, id: string): Promise<void> {
+  await transaction.runStatement('DELETE FROM concealed_fields WHERE field_id = ?', [id]);
 }

@@ -1,4 +1,6 @@
 import { useMutation, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
+import sortBy from 'lodash/sortBy';
+import unionBy from 'lodash/unionBy';
 
 import {
   deleteFormFieldRow,
@@ -14,8 +16,10 @@ import { exportFieldSet, importFieldSet, saveFormField } from '@/services/formFi
 import { useDatabaseQuery } from './useDatabaseQuery';
 import { useDependencies } from './useDependencies';
 
+const FORM_FIELDS_KEY = ['formFields'];
+
 export function useFormFields(): UseQueryResult<FormField[]> {
-  return useDatabaseQuery({ key: ['formFields'], topics: ['forms'], read: readFormFields });
+  return useDatabaseQuery({ key: FORM_FIELDS_KEY, topics: ['forms'], read: readFormFields });
 }
 
 export interface EditableField {
@@ -42,9 +46,16 @@ export function useSaveFormField(
   return useMutation({ mutationFn: (field) => saveFormField(dependencies, field, fieldId) });
 }
 
+/** The update is optimistic, so that a dropped row does not jump back until the commit. */
 export function useArrangeFormFields(): UseMutationResult<void, Error, FormField[]> {
-  const { database } = useDependencies();
+  const { database, queryClient } = useDependencies();
   return useMutation({
+    onMutate(fields) {
+      queryClient.setQueryData<FormField[]>(FORM_FIELDS_KEY, (storedFields) =>
+        sortBy(unionBy(fields, storedFields, 'id'), 'page', 'order'),
+      );
+    },
+    onError: () => queryClient.invalidateQueries({ queryKey: FORM_FIELDS_KEY }),
     mutationFn: (fields) =>
       database.write(['forms'], (transaction) => writeFormFields(transaction, fields)),
   });

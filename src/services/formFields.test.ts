@@ -61,3 +61,34 @@ it("hides another account's fields", async () => {
 
   expect(await readFormFields(context.database)).toEqual([]);
 });
+
+describe('a public field that was made private', () => {
+  const field = buildFormField({ isPublic: true });
+
+  async function concealField() {
+    const context = await createContext([field]);
+    await saveFormField(context, { ...field, isPublic: false }, field.id);
+    return context;
+  }
+
+  async function storePublicValue({ database }) {
+    const fieldValues = [buildFieldValue({ fieldId: field.id, isPrivate: false })];
+    const record = buildSingleRegistration({ fieldValues });
+    await seedRegistrations(database, [record]);
+    return (await readRegistration(database, record.id)).fieldValues[0];
+  }
+
+  it('keeps a value private that the server sends again as public', async () => {
+    const context = await concealField();
+
+    expect(await storePublicValue(context)).toMatchObject({ isPrivate: true });
+  });
+
+  it('stores public values once it is public again', async () => {
+    const context = await concealField();
+
+    await saveFormField(context, field, field.id);
+
+    expect(await storePublicValue(context)).toMatchObject({ isPrivate: false });
+  });
+});

@@ -1,4 +1,4 @@
-import { makeFieldValuesPrivate } from '@/database/fieldValues';
+import { concealFieldValues, stopConcealingField } from '@/database/fieldValues';
 import { readFormFields, readTakenKeys, writeFormFields } from '@/database/formFields';
 import type { ExportFile } from '@/device/types';
 import { countPages } from '@/domain/form/builderRows';
@@ -30,9 +30,8 @@ export function saveFormField(
     const previous = fields.find((field) => field.id === id);
     const order = previous?.order ?? getNextOrder(fields);
     await writeFormFields(transaction, [{ ...definition, id, order }]);
-    if (previous?.isPublic && !definition.isPublic) {
-      await makeFieldValuesPrivate(transaction, previous);
-    }
+    if (definition.isPublic) await stopConcealingField(transaction, id);
+    else if (previous?.isPublic) await concealFieldValues(transaction, previous);
   });
 }
 

@@ -4,7 +4,12 @@ import { readFormFields } from '@/database/formFields';
 
 import { buildFormField, buildSingleDraft, seedFormFields } from '../draftBuilders';
 import { spyOnActionSheet } from '../support/actionSheet';
-import { openStoredDraft, pressControl, typeText } from '../support/registrationFlow';
+import {
+  openStoredDraft,
+  pressControl,
+  typeText,
+  waitForSavedRegistrations,
+} from '../support/registrationFlow';
 import { renderApp } from '../support/renderApp';
 
 async function openBuilder(fields = []) {
@@ -17,6 +22,14 @@ async function openBuilder(fields = []) {
 function waitForFields(app, expectedFields) {
   return waitFor(async () =>
     expect(await readFormFields(app.database)).toMatchObject(expectedFields),
+  );
+}
+
+async function moveFieldDown(label) {
+  await act(async () =>
+    fireEvent(screen.getByLabelText(`Move ${label}`), 'accessibilityAction', {
+      nativeEvent: { actionName: 'moveDown' },
+    }),
   );
 }
 
@@ -55,11 +68,7 @@ it('asks before it discards a typed label', async () => {
 it('moves a field to the next page with the screen reader action', async () => {
   const app = await openBuilder([buildFormField(), buildFormField({ label: 'Crew', page: 1 })]);
 
-  await act(async () =>
-    fireEvent(screen.getByLabelText('Move Soil'), 'accessibilityAction', {
-      nativeEvent: { actionName: 'moveDown' },
-    }),
-  );
+  await moveFieldDown('Soil');
 
   await waitForFields(app, [{ label: 'Soil', page: 1 }, { label: 'Crew' }]);
 });
@@ -83,4 +92,68 @@ it('keeps a registration on the page that has an unanswered required field', asy
   await pressControl('Continue');
 
   expect(screen.getByText('This needs an answer')).toBeOnTheScreen();
+});
+
+it.each([
+  ['date', '2026-04-12'],
+  ['dropdown', 'Clay'],
+  ['yesno', 'no'],
+])('clears the default value of a %s field', async (type, defaultValue) => {
+  const app = await openBuilder([buildFormField({ type, defaultValue, options: ['Clay'] })]);
+  await pressControl(/Advanced mode/, 'switch');
+  await pressControl(/^Soil/);
+
+  await pressControl('Clear Default value');
+  await pressControl('Save');
+
+  await waitForFields(app, [{ defaultValue: null }]);
+});
+
+it('saves no value for an optional answer that was cleared', async () => {
+  const field = buildFormField({ type: 'yesno', defaultValue: 'yes' });
+  const app = await openStoredDraft(buildSingleDraft({ step: 'form' }), {
+    seed: ({ database }) => seedFormFields(database, [field]),
+  });
+
+  await pressControl('Clear Soil');
+  await pressControl('Continue');
+  await pressControl('Save');
+
+  expect(await waitForSavedRegistrations(app)).toMatchObject([{ fieldValues: [] }]);
+});
+
+it('ends the drag when the handle is only tapped', async () => {
+  await openBuilder([buildFormField()]);
+  await act(async () => fireEvent(screen.getByLabelText('Move Soil'), 'pressIn'));
+
+  // fireEvent skips a dragged row, which takes no new touches. The touch that began it still ends.
+  await act(async () => screen.getByLabelText('Move Soil').props.onClick({}));
+
+  expect(screen.getByLabelText('Move Soil')).not.toBeSelected();
+});
+
+it('restores the order when a move cannot be saved', async () => {
+  const app = await openBuilder([buildFormField(), buildFormField({ label: 'Crew' })]);
+  app.device.disk.isFull = true;
+
+  await moveFieldDown('Soil');
+
+  await screen.findByText(/could not be saved/);
+  await waitFor(() => expect(screen.getAllByLabelText(/^Move /)[0]).toHaveAccessibleName(/Soil/));
+});
+
+it('opens the preview from the header', async () => {
+  await openBuilder([buildFormField()]);
+
+  await pressControl('Preview');
+
+  expect(await screen.findByLabelText('Soil (optional)')).toBeOnTheScreen();
+});
+
+it('counts the fields and pages in the Menu', async () => {
+  const app = await openBuilder([buildFormField(), buildFormField({ page: 1 })]);
+
+  app.navigate('Tabs', { screen: 'Menu' });
+
+  expect(await screen.findByText('2 fields on 2 pages')).toBeOnTheScreen();
 });

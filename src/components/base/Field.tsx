@@ -13,6 +13,8 @@ export interface FieldProps {
   hintTone?: TextTone;
   /** Replaces the hint. */
   error?: string | null;
+  /** A control at the end of the label's line. */
+  labelAction?: ReactNode;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -22,15 +24,19 @@ export function Field({
   hint,
   hintTone = 'muted',
   error,
+  labelAction,
   style,
   children,
 }: FieldProps & { children: ReactNode }): ReactElement {
   const styles = useStyles();
   return (
     <View style={[styles.field, style]}>
-      <Text variant="label" tone="heading">
-        {label}
-      </Text>
+      <View style={styles.labelRow}>
+        <Text variant="label" tone="heading" style={styles.label}>
+          {label}
+        </Text>
+        {labelAction}
+      </View>
       {children}
       {error ? <Note icon="alert-circle-outline" tone="danger" text={error} /> : null}
       {hint && !error ? (
@@ -42,4 +48,8 @@ export function Field({
   );
 }
 
-const useStyles = createStyles(({ spacing }) => ({ field: { gap: spacing.xs } }));
+const useStyles = createStyles(({ spacing }) => ({
+  field: { gap: spacing.xs },
+  labelRow: { flexDirection: 'row', alignItems: 'flex-end' },
+  label: { flex: 1 },
+}));

@@ -10,6 +10,8 @@ import { findAnswerError } from '@/domain/form/formAnswers';
 import type { FormField } from '@/domain/form/formField';
 import { useTheme } from '@/styles';
 
+import { ClearAnswerButton } from './ClearAnswerButton';
+
 interface AnswerInputProps {
   field: Pick<FormField, 'type' | 'label' | 'required' | 'isPublic' | 'options'>;
   text: string;
@@ -25,6 +27,13 @@ export function AnswerInput({ field, text, onChange, showsError }: AnswerInputPr
     label: field.required ? field.label : t('answer.optionalLabel', { label: field.label }),
     hint: field.isPublic ? undefined : t('answer.privateHint'),
     error: errorCode && t(`answer.errors.${errorCode}`, { max: MAX_TEXT_VALUE_LENGTH }),
+  };
+  // A picker can change its value, but not remove it.
+  const pickerProps = {
+    ...fieldProps,
+    labelAction: !field.required && text !== '' && (
+      <ClearAnswerButton fieldLabel={field.label} onPress={() => onChange('')} />
+    ),
   };
 
   switch (field.type) {
@@ -43,11 +52,11 @@ export function AnswerInput({ field, text, onChange, showsError }: AnswerInputPr
         />
       );
     case 'date':
-      return <DateField {...fieldProps} value={text} onChange={onChange} />;
+      return <DateField {...pickerProps} value={text} onChange={onChange} />;
     case 'dropdown':
       return (
         <SelectField
-          {...fieldProps}
+          {...pickerProps}
           options={field.options.map((option) => ({ value: option, label: option }))}
           value={text}
           onChange={onChange}
@@ -55,7 +64,7 @@ export function AnswerInput({ field, text, onChange, showsError }: AnswerInputPr
       );
     case 'yesno':
       return (
-        <Field {...fieldProps}>
+        <Field {...pickerProps}>
           <SegmentedControl
             label={field.label}
             options={[

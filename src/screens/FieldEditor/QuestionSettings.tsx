@@ -38,7 +38,7 @@ export function QuestionSettings({ editor }: { editor: FieldEditorState }): Reac
           field={{
             ...normalizedField,
             label: t(`editor.${valueName}`),
-            required: field.isStatic,
+            required: false,
             isPublic: true,
           }}
           text={field[valueName] ?? ''}

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { IconButton, ScreenHeader, useActionMenu } from '@/components/base';
+import { IconButton, Row, ScreenHeader, useActionMenu } from '@/components/base';
 import type { FormField } from '@/domain/form/formField';
 
 import { useFieldSetTransfer } from './useFieldSetTransfer';
@@ -21,11 +21,6 @@ export function BuilderHeader({ fields }: { fields: FormField[] }): ReactElement
     };
     if (fields.length === 0) return showActionMenu(t('builder.title'), [importAction]);
     showActionMenu(t('builder.title'), [
-      {
-        label: t('builder.preview'),
-        icon: 'eye-outline',
-        onSelect: () => navigation.navigate('FormPreview'),
-      },
       importAction,
       { label: t('builder.export'), icon: 'export-variant', onSelect: () => void exportFields() },
     ]);
@@ -37,7 +32,16 @@ export function BuilderHeader({ fields }: { fields: FormField[] }): ReactElement
       subtitle={t('builder.subtitle')}
       onBack={navigation.goBack}
       trailing={
-        <IconButton icon="dots-vertical" label={t('common:actions.more')} onPress={showActions} />
+        <Row gap="xs">
+          {fields.length > 0 && (
+            <IconButton
+              icon="eye-outline"
+              label={t('builder.preview')}
+              onPress={() => navigation.navigate('FormPreview')}
+            />
+          )}
+          <IconButton icon="dots-vertical" label={t('common:actions.more')} onPress={showActions} />
+        </Row>
       }
     />
   );

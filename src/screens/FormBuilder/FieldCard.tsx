@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { Pressable, useWindowDimensions, View } from 'react-native';
 
 import { Badge, Icon, ListRow } from '@/components/base';
 import { FIELD_ICONS } from '@/components/form/fieldIcons';
@@ -8,10 +8,14 @@ import { useValueFormatter } from '@/components/form/useValueFormatter';
 import type { FormField } from '@/domain/form/formField';
 import { createStyles } from '@/styles';
 
+/** In points at the default text size. Below it, a badge beside the label leaves too little room. */
+const MIN_WIDE_LAYOUT_WIDTH = 360;
+
 interface FieldCardProps {
   field: FormField;
   isDragging: boolean;
   onDragStart: () => void;
+  onHandleTap: () => void;
   /** The screen reader's alternative to dragging. */
   onMove: (offset: -1 | 1) => void;
   onPress: () => void;
@@ -21,6 +25,7 @@ export function FieldCard({
   field,
   isDragging,
   onDragStart,
+  onHandleTap,
   onMove,
   onPress,
 }: FieldCardProps): ReactElement {
@@ -30,6 +35,14 @@ export function FieldCard({
   const { type, staticValue, isPublic } = field;
   const typeName = t(`types.${type}`);
   const label = field.label || typeName;
+  const { width, fontScale } = useWindowDimensions();
+  const isWide = width / fontScale >= MIN_WIDE_LAYOUT_WIDTH;
+  const badge = type !== 'gap' && (
+    <Badge
+      icon={isPublic ? 'earth' : 'lock-outline'}
+      label={t(isPublic ? 'builder.public' : 'answer.private')}
+    />
+  );
 
   function getSubtitle(): string | undefined {
     if (type === 'gap') return undefined;
@@ -51,6 +64,7 @@ export function FieldCard({
         }
         aria-selected={isDragging}
         onPressIn={onDragStart}
+        onPress={onHandleTap}
         style={styles.handle}
       >
         <Icon name="drag-vertical" tone="muted" />
@@ -60,17 +74,11 @@ export function FieldCard({
           icon={FIELD_ICONS[type]}
           title={label}
           subtitle={getSubtitle()}
-          trailing={
-            type === 'gap' ? null : (
-              <Badge
-                icon={isPublic ? 'earth' : 'lock-outline'}
-                tone="muted"
-                label={t(isPublic ? 'builder.public' : 'answer.private')}
-              />
-            )
-          }
+          trailing={isWide ? badge : null}
           onPress={onPress}
-        />
+        >
+          {!isWide && badge}
+        </ListRow>
       </View>
     </View>
   );

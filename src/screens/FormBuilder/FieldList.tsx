@@ -7,9 +7,15 @@ import { createStyles } from '@/styles';
 
 import { FieldCard } from './FieldCard';
 import { PageHeading } from './PageHeading';
+import { useDragReset } from './useDragReset';
 
 /** Without a distance, the drag gesture claims every touch and the list cannot scroll. */
 const DRAG_ACTIVATION_DISTANCE = 8;
+
+interface ListItem {
+  key: string;
+  row: BuilderRow;
+}
 
 interface FieldListProps {
   rows: BuilderRow[];
@@ -27,30 +33,40 @@ export function FieldList({
   onOpenField,
 }: FieldListProps): ReactElement {
   const styles = useStyles();
+  const { resetCount, resetDrag, onDragBegin, onRelease, onHandleTap } = useDragReset();
+  const items = rows.map((row) => ({
+    key: `${resetCount}-${row.kind === 'page' ? row.page : row.field.id}`,
+    row,
+  }));
 
-  function renderRow({ item, drag, isActive }: RenderItemParams<BuilderRow>): ReactElement {
-    if (item.kind === 'page') {
-      const removePage = () => onArrange(rows.filter((row) => row !== item));
-      return <PageHeading page={item.page} onRemove={item.isEmpty ? removePage : undefined} />;
+  function renderRow({ item: { row }, drag, isActive }: RenderItemParams<ListItem>): ReactElement {
+    if (row.kind === 'page') {
+      const removePage = () => onArrange(rows.filter((other) => other !== row));
+      return <PageHeading page={row.page} onRemove={row.isEmpty ? removePage : undefined} />;
     }
-    const index = rows.indexOf(item);
+    const index = rows.indexOf(row);
     return (
       <FieldCard
-        field={item.field}
+        field={row.field}
         isDragging={isActive}
         onDragStart={drag}
+        onHandleTap={onHandleTap}
         onMove={(offset) => onArrange(moveRow(rows, index, index + offset))}
-        onPress={() => onOpenField(item.field)}
+        onPress={() => onOpenField(row.field)}
       />
     );
   }
 
   return (
     <DraggableFlatList
-      data={rows}
-      keyExtractor={(row) => (row.kind === 'page' ? `page-${row.page}` : row.field.id)}
+      data={items}
+      keyExtractor={(item) => item.key}
       renderItem={renderRow}
-      onDragEnd={({ data }) => onArrange(data)}
+      onDragBegin={onDragBegin}
+      onRelease={onRelease}
+      onDragEnd={({ data, from, to }) =>
+        from === to ? resetDrag() : onArrange(data.map(({ row }) => row))
+      }
       activationDistance={DRAG_ACTIVATION_DISTANCE}
       ListHeaderComponent={header}
       ListFooterComponent={footer}

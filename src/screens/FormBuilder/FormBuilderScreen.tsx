@@ -15,7 +15,6 @@ import {
   SwitchRow,
   useDialogs,
 } from '@/components/base';
-import type { FormField } from '@/domain/form/formField';
 import { useFormFields } from '@/hooks/useFormFields';
 import { useSettings, useUpdateSetting } from '@/hooks/useSettings';
 import type { RootScreenProps } from '@/navigation/types';
@@ -26,8 +25,6 @@ import { FieldList } from './FieldList';
 import { PageHeading } from './PageHeading';
 import { useBuilderRows } from './useBuilderRows';
 
-const NO_FIELDS: FormField[] = [];
-
 export function FormBuilderScreen({ navigation }: RootScreenProps<'FormBuilder'>): ReactElement {
   const { t } = useTranslation('forms');
   const styles = useStyles();
@@ -35,7 +32,7 @@ export function FormBuilderScreen({ navigation }: RootScreenProps<'FormBuilder'>
   const { isAdvancedFormMode } = useSettings();
   const updateSetting = useUpdateSetting();
   const query = useFormFields();
-  const fields = query.data ?? NO_FIELDS;
+  const fields = query.data ?? [];
   const [tab, setTab] = useState<'asked' | 'static'>('asked');
   const isStatic = tab === 'static';
   const { rows, pageCount, addPage, arrangeRows } = useBuilderRows(fields, isStatic);

@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useDialogs } from '@/components/base';
@@ -19,33 +19,21 @@ interface BuilderRows {
 }
 
 /** A trailing empty page is not stored, so it lasts only while the builder is open. */
-export function useBuilderRows(storedFields: FormField[], isStatic: boolean): BuilderRows {
+export function useBuilderRows(allFields: FormField[], isStatic: boolean): BuilderRows {
   const { t } = useTranslation('common');
   const { showToast } = useDialogs();
   const arrangement = useArrangeFormFields();
   const [minPageCount, setMinPageCount] = useState(1);
-  // Shown until the stored fields change, so that a dropped row does not jump back meanwhile.
-  const [pending, setPending] = useState<{ base: FormField[]; fields: FormField[] } | null>(null);
-
-  const fields = useMemo(() => {
-    const arrangedFields = pending?.base === storedFields ? pending.fields : [];
-    const isArranged = arrangedFields[0]?.isStatic === isStatic;
-    if (isArranged) return arrangedFields;
-    const shownFields = storedFields.filter((field) => field.isStatic === isStatic);
-    return isStatic ? shownFields.map((field) => ({ ...field, page: 0 })) : shownFields;
-  }, [isStatic, pending, storedFields]);
+  const fields = allFields.filter((field) => field.isStatic === isStatic);
   const pageCount = isStatic ? 1 : Math.max(countPages(fields), minPageCount);
-  const rows = useMemo(() => listBuilderRows(fields, pageCount), [fields, pageCount]);
+  const rows: BuilderRow[] = isStatic
+    ? fields.map((field) => ({ kind: 'field', field }))
+    : listBuilderRows(fields, pageCount);
 
   function arrangeRows(arrangedRows: BuilderRow[]): void {
-    const arrangedFields = arrangeFields(arrangedRows);
-    if (!isStatic) setMinPageCount(arrangedRows.length - arrangedFields.length + 1);
-    setPending({ base: storedFields, fields: arrangedFields });
-    arrangement.mutate(arrangedFields, {
-      onError() {
-        setPending(null);
-        showToast(t('saveFailed'), 'danger');
-      },
+    if (!isStatic) setMinPageCount(arrangedRows.filter(({ kind }) => kind === 'page').length + 1);
+    arrangement.mutate(arrangeFields(arrangedRows), {
+      onError: () => showToast(t('saveFailed'), 'danger'),
     });
   }
 

@@ -8,6 +8,7 @@ import { ProjectSyncRow } from '@/components/sync/ProjectSyncRow';
 import { UploadsRow } from '@/components/sync/UploadsRow';
 import { useCorruptRegistrationCount } from '@/hooks/useRegistrationList';
 
+import { FormBuilderRow } from './FormBuilderRow';
 import { SettingsSection } from './SettingsSection';
 
 export function MenuScreen(): ReactElement {
@@ -26,12 +27,7 @@ export function MenuScreen(): ReactElement {
             subtitle={t('report.subtitle')}
             onPress={() => navigation.navigate('ProgressReport')}
           />
-          <ListRow
-            icon="form-select"
-            title={t('forms.title')}
-            subtitle={t('forms.subtitle')}
-            onPress={() => navigation.navigate('FormBuilder')}
-          />
+          <FormBuilderRow />
           <ListRow
             icon={corruptCount > 0 ? 'wrench-outline' : 'shield-check-outline'}
             iconTone={corruptCount > 0 ? 'attention' : 'success'}
