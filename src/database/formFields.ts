@@ -13,7 +13,7 @@ export async function readFormFields(reader: Reader): Promise<FormField[]> {
   const rows = await reader.selectRows<FormFieldRow>(
     `SELECT id, page, position AS "order", type, label, key, default_value AS defaultValue,
        is_required AS required, is_public AS isPublic, is_static AS isStatic,
-       static_value AS staticValue, options
+       static_value AS staticValue, iif(json_valid(options), options, '[]') AS options
      FROM visible_form_fields ORDER BY page, position`,
   );
   return rows.map((row) => ({

@@ -13,6 +13,7 @@ import { getWorldSize, MAX_FEATURE_COUNT } from '@/domain/map/mercator';
 import type { RegistrationStatus } from '@/domain/registration';
 
 import type { Reader } from './database';
+import { parseStoredStatus } from './storedChoices';
 import { parseStoredRing } from './storedGeometry';
 
 export interface MapFeatures {
@@ -23,7 +24,7 @@ export interface MapFeatures {
 
 interface CenterRow {
   id: string;
-  status: RegistrationStatus;
+  status: string;
   longitude: number;
   latitude: number;
 }
@@ -70,7 +71,9 @@ async function readShapes(
   return rows.flatMap(({ id, status, longitude, latitude, polygon }) => {
     const ring = parseStoredRing(polygon);
     const isDrawable = ring !== null && ring.length >= MIN_VERTEX_COUNT;
-    return isDrawable ? [{ id, status, ring, center: [longitude, latitude] }] : [];
+    return isDrawable
+      ? [{ id, status: parseStoredStatus(status), ring, center: [longitude, latitude] }]
+      : [];
   });
 }
 
@@ -93,7 +96,7 @@ async function readMarkers(
   );
   return rows.map(({ id, status, longitude, latitude }) => ({
     id,
-    kind: status,
+    kind: parseStoredStatus(status),
     point: [longitude, latitude],
   }));
 }

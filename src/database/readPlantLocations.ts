@@ -1,9 +1,12 @@
 import groupBy from 'lodash/groupBy';
 
+import { DEATH_CAUSES } from '@common/types.ts';
+
 import type { Measurement, NamedSpecies, Photo, PlantLocation } from '@/domain/registration';
 
 import type { Reader } from './database';
 import { NAMED_SPECIES_COLUMNS, NAMED_SPECIES_JOINS, pickNamedSpecies } from './namedSpecies';
+import { parseStoredChoice } from './storedChoices';
 import { parseStoredPoint } from './storedGeometry';
 
 type PlantLocationRow = NamedSpecies &
@@ -41,10 +44,10 @@ async function readMeasurementsByTree(
       id: row.id,
       takenAt: row.takenAt,
       visitDate: row.visitDate,
-      alive: row.alive === 1,
+      alive: row.alive !== 0,
       heightM: row.heightM,
       diameterCm: row.diameterCm,
-      deathCause: row.deathCause,
+      deathCause: row.deathCause && parseStoredChoice(row.deathCause, DEATH_CAUSES, 'other'),
       status: row.status,
       photos: (photosByOwner[row.id] ?? []).map(({ id, fileName, remoteKey }) => ({
         id,

@@ -1,10 +1,15 @@
 import groupBy from 'lodash/groupBy';
 
+import { FIELD_KEY_PATTERN } from '@common/limits.ts';
+import { FIELD_VALUE_TYPES, REGISTRATION_TYPES } from '@common/types.ts';
+
+import { createKeyFromLabel } from '@/domain/form/fieldKeys';
 import type { FieldValue, NamedSpecies, Registration } from '@/domain/registration';
 
 import type { Reader } from './database';
 import { NAMED_SPECIES_COLUMNS, NAMED_SPECIES_JOINS, pickNamedSpecies } from './namedSpecies';
 import { readPlantLocations } from './readPlantLocations';
+import { parseStoredChoice, parseStoredStatus } from './storedChoices';
 import { parseStoredPoint, parseStoredRing } from './storedGeometry';
 
 type FlagName = 'onSite' | 'keepLocal' | 'isAwaitingReply';
@@ -47,13 +52,14 @@ const FIELD_VALUES_SQL = `
   FROM field_values
   WHERE registration_id IN (SELECT value FROM json_each(?)) ORDER BY position`;
 
+/** No step edits a saved value's definition, so a damaged one is derived from what is left. */
 function toFieldValue(row: FieldValueRow): FieldValue {
   const { fieldId, key, label, type, value } = row;
   return {
     fieldId,
-    key,
-    label,
-    type,
+    key: FIELD_KEY_PATTERN.test(key) ? key : createKeyFromLabel(label, new Set()),
+    label: label || key,
+    type: parseStoredChoice(type, FIELD_VALUE_TYPES, 'text'),
     value,
     isPrivate: row.isPrivate !== 0,
     isRequired: row.isRequired === 1,
@@ -72,8 +78,10 @@ export async function readRegistrations(reader: Reader, ids: string[]): Promise<
 
   return rows.map((row) => ({
     ...row,
-    onSite: row.onSite === 1,
-    keepLocal: row.keepLocal === 1,
+    type: parseStoredChoice(row.type, REGISTRATION_TYPES, row.polygon ? 'multiple' : 'single'),
+    status: parseStoredStatus(row.status),
+    onSite: row.onSite !== 0,
+    keepLocal: row.keepLocal !== 0,
     isAwaitingReply: row.isAwaitingReply === 1,
     point: parseStoredPoint(row.point),
     polygon: parseStoredRing(row.polygon),

@@ -1,6 +1,7 @@
 import type { Registration, RegistrationStatus } from '@/domain/registration';
 
 import type { Transaction } from './database';
+import { parseStoredStatus } from './storedChoices';
 
 /** A move to `local` also clears the failed attempts, which no longer apply. */
 export async function writeRegistrationState(
@@ -26,10 +27,11 @@ export async function writeStatusIfUnchanged(
   registration: Pick<Registration, 'id' | 'status' | 'updatedAt'>,
   status: RegistrationStatus,
 ): Promise<void> {
-  const unchangedRow = await transaction.selectFirstRow(
-    `SELECT 1 FROM registrations
-     WHERE id = ? AND status = ? AND updated_at = ? AND sent_payload IS NULL`,
-    [registration.id, registration.status, registration.updatedAt],
+  const row = await transaction.selectFirstRow<{ status: string }>(
+    'SELECT status FROM registrations WHERE id = ? AND updated_at = ? AND sent_payload IS NULL',
+    [registration.id, registration.updatedAt],
   );
-  if (unchangedRow) await writeRegistrationState(transaction, registration.id, { status });
+  if (row && parseStoredStatus(row.status) === registration.status) {
+    await writeRegistrationState(transaction, registration.id, { status });
+  }
 }

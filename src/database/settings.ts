@@ -4,7 +4,7 @@ import type { Reader, Transaction } from './database';
 
 export async function readSettings(reader: Reader): Promise<Settings> {
   const rows = await reader.selectRows<{ key: string; value: string }>(
-    'SELECT key, value FROM settings WHERE key IN (SELECT value FROM json_each(?))',
+    'SELECT key, value FROM settings WHERE key IN (SELECT value FROM json_each(?)) AND json_valid(value)',
     [JSON.stringify(Object.keys(DEFAULT_SETTINGS))],
   );
   const stored = Object.fromEntries(rows.map((row) => [row.key, JSON.parse(row.value)]));

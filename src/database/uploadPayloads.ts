@@ -8,6 +8,7 @@ const UPLOADED_ASSIGNMENTS = `status = 'uploaded', sent_payload = NULL, ${NO_ATT
 /**
  * Returns the body to send for each of `payloads` that is still uploading. A body is stored before
  * its first request, and later attempts send the stored one, so the server never sees two versions.
+ * A damaged one is replaced, because the item cannot have changed since.
  */
 export async function freezePayloads<Payload extends { id: string }>(
   transaction: Transaction,
@@ -15,7 +16,9 @@ export async function freezePayloads<Payload extends { id: string }>(
   payloads: Payload[],
 ): Promise<Payload[]> {
   const rows = await transaction.selectRows<{ payload: string }>(
-    `UPDATE ${tableName} SET sent_payload = coalesce(sent_payload, current.value)
+    `UPDATE ${tableName} SET sent_payload = iif(
+       iif(json_valid(sent_payload), sent_payload ->> 'id', NULL) = ${tableName}.id,
+       sent_payload, current.value)
      FROM json_each(?) AS current
      WHERE ${tableName}.id = current.value ->> 'id' AND status = 'uploading'
      RETURNING sent_payload AS payload`,

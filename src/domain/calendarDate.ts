@@ -20,6 +20,11 @@ export function isCalendarDate(text: string): boolean {
   return /^\d{4}-\d{2}-\d{2}$/.test(text) && toCalendarDate(toLocalNoon(text).getTime()) === text;
 }
 
+/** True for an ISO 8601 timestamp that parses. */
+export function isInstant(text: string): boolean {
+  return /^\d{4}-\d{2}-\d{2}T/.test(text) && !Number.isNaN(Date.parse(text));
+}
+
 /** Negative when `to` precedes `from`. */
 export function countDaysBetween(from: CalendarDate, to: CalendarDate): number {
   // Date-only text parses as UTC midnight, so the difference is a whole number.

@@ -1,10 +1,12 @@
+import { removeDuplicateVertices } from '@common/geometry.ts';
 import { MIN_VERTEX_COUNT } from '@common/limits.ts';
 import { isDiameterInRange, isHeightInRange } from '@common/measurementRules.ts';
 
-import { isCalendarDate } from './calendarDate';
+import { isCalendarDate, isInstant } from './calendarDate';
 import type { FlowStep } from './flowSteps';
+import { findAnswerError } from './form/formAnswers';
 import { isKnownSpecies } from './namedSpecies';
-import type { NamedSpecies, PlantLocation, Registration } from './registration';
+import type { FieldValue, NamedSpecies, PlantLocation, Registration } from './registration';
 
 export interface IntegrityProblem {
   code:
@@ -19,6 +21,8 @@ export interface IntegrityProblem {
     | 'unreadableTreePosition'
     | 'missingRequiredValue'
     | 'emptyValue'
+    | 'invalidValue'
+    | 'unreadableTime'
     | 'missingPhoto';
   /** The step of the registration flow that repairs it. */
   step: FlowStep;
@@ -36,7 +40,14 @@ function isValidSpecies(registration: Registration, species: NamedSpecies): bool
 
 function findSingleTreeProblems({ point, plantLocations }: Registration): IntegrityProblem[] {
   const problems: IntegrityProblem[] = [];
-  if (!point) problems.push({ code: 'unreadableGeometry', step: 'point' });
+  const [tree] = plantLocations;
+  if (!point || tree?.point === null) {
+    // The position is stored twice. Saving restores one from the other, without a new GPS fix.
+    problems.push({
+      code: 'unreadableGeometry',
+      step: (point ?? tree?.point) ? 'review' : 'point',
+    });
+  }
   if (plantLocations.length !== 1) problems.push({ code: 'missingTree', step: 'tree' });
   return problems;
 }
@@ -45,7 +56,7 @@ function findAreaProblems(registration: Registration): IntegrityProblem[] {
   const { polygon, plantedSpecies } = registration;
   const problems: IntegrityProblem[] = [];
   if (!polygon) problems.push({ code: 'unreadableGeometry', step: 'polygon' });
-  else if (polygon.length < MIN_VERTEX_COUNT) {
+  else if (removeDuplicateVertices(polygon).length < MIN_VERTEX_COUNT) {
     problems.push({ code: 'tooFewVertices', step: 'polygon' });
   }
   if (plantedSpecies.length === 0 || !plantedSpecies.every(({ treeCount }) => treeCount >= 1)) {
@@ -69,7 +80,9 @@ function findTreeProblems(registration: Registration, tree: PlantLocation): Inte
     (!initial.alive ||
       (isHeightInRange(initial.heightM ?? 0) && isDiameterInRange(initial.diameterCm ?? 0)));
   const problems: IntegrityProblem[] = [];
-  if (!tree.point) problems.push({ ...location, code: 'unreadableTreePosition' });
+  if (!tree.point && registration.type === 'multiple') {
+    problems.push({ ...location, code: 'unreadableTreePosition' });
+  }
   if (!isValidSpecies(registration, tree.species)) {
     problems.push({ ...location, code: 'unknownSpecies' });
   }
@@ -77,17 +90,29 @@ function findTreeProblems(registration: Registration, tree: PlantLocation): Inte
   return problems;
 }
 
-function findValueProblems({ type, plantDate, fieldValues }: Registration): IntegrityProblem[] {
-  const problems: IntegrityProblem[] = fieldValues
-    .filter(({ value }) => value.trim() === '')
-    .map(({ label, isRequired }) => ({
-      code: isRequired ? 'missingRequiredValue' : 'emptyValue',
-      step: 'form',
-      fieldLabel: label,
-    }));
+function findValueProblems(fieldValue: FieldValue): IntegrityProblem[] {
+  const { type, label, value, isRequired } = fieldValue;
+  const location = { step: 'form', fieldLabel: label } as const;
+  if (value.trim() === '') {
+    return [{ ...location, code: isRequired ? 'missingRequiredValue' : 'emptyValue' }];
+  }
+  const error = findAnswerError({ type, required: isRequired, options: [value] }, value);
+  return error ? [{ ...location, code: 'invalidValue' }] : [];
+}
+
+function findDateProblems(registration: Registration): IntegrityProblem[] {
+  const { type, plantDate, createdAt, plantLocations } = registration;
+  const problems: IntegrityProblem[] = [];
   if (!isCalendarDate(plantDate)) {
     problems.push({ code: 'missingPlantDate', step: type === 'single' ? 'tree' : 'planted' });
   }
+  const hasReadableTimes = plantLocations.every(
+    ({ measurements: [initial] }) =>
+      initial?.status !== 'initial' ||
+      (isInstant(initial.takenAt) && isCalendarDate(initial.visitDate)),
+  );
+  if (!isInstant(createdAt) || !hasReadableTimes)
+    problems.push({ code: 'unreadableTime', step: 'review' });
   return problems;
 }
 
@@ -96,6 +121,10 @@ export function findRecordProblems(registration: Registration): IntegrityProblem
   return [
     ...(registration.type === 'single' ? findSingleTreeProblems : findAreaProblems)(registration),
     ...registration.plantLocations.flatMap((tree) => findTreeProblems(registration, tree)),
-    ...findValueProblems(registration),
+    // The server has accepted an uploaded record's answers, by its own rules.
+    ...registration.fieldValues
+      .flatMap(findValueProblems)
+      .filter(({ code }) => code !== 'invalidValue' || registration.platformId === null),
+    ...findDateProblems(registration),
   ];
 }

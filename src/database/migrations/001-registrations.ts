@@ -1,4 +1,7 @@
-/** Accounts, projects, registrations and everything that belongs to a registration. */
+/**
+ * Accounts, projects, registrations and everything that belongs to a registration. STRICT refuses
+ * a value of the wrong type, so the readers need to handle only wrong content.
+ */
 export const createRegistrationTables = `
 CREATE TABLE settings (
   key TEXT PRIMARY KEY,
@@ -74,7 +77,7 @@ CREATE TABLE registrations (
   polygon TEXT,
   -- The request body, from just before it is sent until the server accepts or refuses it.
   sent_payload TEXT
-);
+) STRICT;
 CREATE INDEX registrations_by_creation ON registrations (created_at, id);
 CREATE INDEX registrations_by_status ON registrations (status, created_at, id);
 CREATE INDEX registrations_by_site ON registrations (site_id);
@@ -96,7 +99,7 @@ CREATE TABLE planted_species (
   species_name TEXT,
   tree_count INTEGER NOT NULL,
   PRIMARY KEY (registration_id, position)
-) WITHOUT ROWID;
+) STRICT, WITHOUT ROWID;
 
 CREATE TABLE plant_locations (
   id TEXT PRIMARY KEY,
@@ -108,7 +111,7 @@ CREATE TABLE plant_locations (
   species_name TEXT,
   tag TEXT,
   platform_id TEXT
-);
+) STRICT;
 CREATE INDEX plant_locations_by_registration ON plant_locations (registration_id, position);
 
 -- No foreign keys: an unsent remeasurement outlives its purged or withdrawn registration.
@@ -132,7 +135,7 @@ CREATE TABLE measurements (
   -- Names the tree in the upload list after its registration has left the phone.
   tree_label TEXT,
   sent_payload TEXT
-);
+) STRICT;
 CREATE INDEX measurements_by_tree ON measurements (plant_location_id, taken_at, id);
 CREATE INDEX measurements_by_registration ON measurements (registration_id);
 CREATE INDEX unsent_measurements ON measurements (status)
@@ -152,7 +155,7 @@ CREATE TABLE photos (
   remote_key TEXT,
   width INTEGER,
   height INTEGER
-);
+) STRICT;
 CREATE INDEX photos_by_owner ON photos (owner_ref, position);
 CREATE INDEX photos_by_registration ON photos (registration_id);
 
@@ -167,7 +170,7 @@ CREATE TABLE field_values (
   is_private INTEGER NOT NULL,
   is_required INTEGER NOT NULL,
   PRIMARY KEY (registration_id, position)
-) WITHOUT ROWID;
+) STRICT, WITHOUT ROWID;
 CREATE INDEX field_values_by_field ON field_values (field_id);
 CREATE INDEX public_field_values ON field_values (key) WHERE is_private = 0;
 `;

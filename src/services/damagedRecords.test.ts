@@ -1,0 +1,63 @@
+import Papa from 'papaparse';
+
+import { buildSingleRegistration, seedRegistrations } from '../../test/builders';
+import { FAKE_ACCOUNTS } from '../../test/fakes/server';
+import { DAMAGE_KINDS, seedDamagedRecords } from '../../test/support/damagedRecords';
+import { readStoredRegistration, saveQueuedRegistration } from '../../test/support/queuedItems';
+import { setUpSyncEnvironment } from '../../test/support/syncPhones';
+import { createTestContext } from '../../test/support/testContext';
+import { exportRegistrations } from './exportRegistrations';
+import { checkAllRegistrations } from './integrity';
+
+const environment = setUpSyncEnvironment();
+
+describe.each(Object.keys(DAMAGE_KINDS))(
+  'with %s values in each column of some registration',
+  (kind) => {
+    const intactRecord = buildSingleRegistration({ createdAt: '2026-06-01T09:00:00.000Z' });
+    let context;
+
+    beforeAll(async () => {
+      context = await createTestContext();
+      await seedDamagedRecords(context.database, kind);
+      await seedRegistrations(context.database, [intactRecord]);
+    });
+
+    async function exportText(format) {
+      await (await exportRegistrations(context, { format })).share();
+      return context.device.documents.exportedFiles.at(-1).text;
+    }
+
+    it('exports an intact registration as GeoJSON', async () => {
+      const { features } = JSON.parse(await exportText('geojson'));
+      expect(features.map(({ id }) => id)).toContain(intactRecord.id);
+    });
+
+    it.each(['registrations', 'measurements'])('exports it in the CSV of %s', async (format) => {
+      const { data, errors } = Papa.parse(await exportText(format), {
+        header: true,
+        skipEmptyLines: true,
+      });
+      expect(errors).toEqual([]);
+      expect(data.map((row) => row.id ?? row.registrationId)).toContain(intactRecord.id);
+    });
+
+    it('completes the integrity check', async () => {
+      expect(await checkAllRegistrations(context)).toBeGreaterThan(0);
+    });
+
+    it('uploads an intact registration and leaves none uploading', async () => {
+      const phone = await environment.openPhone();
+      const ownerId = FAKE_ACCOUNTS.amina.id;
+      await seedDamagedRecords(phone.database, kind, { status: 'pending', ownerId });
+      const record = await saveQueuedRegistration(phone, { createdAt: intactRecord.createdAt });
+
+      await phone.sync.uploadNow();
+
+      expect(await readStoredRegistration(phone, record)).toMatchObject({ status: 'uploaded' });
+      expect(
+        await phone.database.selectRows("SELECT id FROM registrations WHERE status = 'uploading'"),
+      ).toEqual([]);
+    });
+  },
+);
