@@ -1,13 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Chip, Note, Overlay, Row, Screen, ScreenHeader, Section } from '@/components/base';
-import { getSpeciesLabel } from '@/components/registration/SpeciesName';
-import { getSpeciesKey } from '@/domain/namedSpecies';
+import { Note, Overlay, Screen, ScreenHeader, Section } from '@/components/base';
 import type { NamedSpecies } from '@/domain/registration';
 import { toNamedSpecies } from '@/domain/species';
 import { useRecentSpecies } from '@/hooks/useUserSpecies';
 
+import { SpeciesChips } from './SpeciesChips';
 import { SpeciesSearch } from './SpeciesSearch';
 
 const NO_SPECIES = { speciesId: null, speciesName: null, scientificName: null, alias: null };
@@ -25,16 +24,7 @@ function RecentSpecies({ onSelect }: Pick<SpeciesPickerProps, 'onSelect'>): Reac
   if (recentSpecies.length === 0) return <Note icon="lightbulb-outline" text={t('pickerHint')} />;
   return (
     <Section title={t('sections.recent')}>
-      <Row wrap gap="sm">
-        {recentSpecies.map((species) => (
-          <Chip
-            key={getSpeciesKey(species)}
-            label={getSpeciesLabel(species) ?? ''}
-            italic={getSpeciesLabel(species) === species.scientificName}
-            onPress={() => onSelect(species)}
-          />
-        ))}
-      </Row>
+      <SpeciesChips suggestions={recentSpecies} maxCount={Infinity} onSelect={onSelect} />
     </Section>
   );
 }

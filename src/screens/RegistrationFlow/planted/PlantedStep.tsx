@@ -5,6 +5,7 @@ import { MAX_PLANTED_SPECIES_COUNT } from '@common/limits.ts';
 
 import { Button, Note, Screen, Text, useDialogs } from '@/components/base';
 import { getSpeciesLabel } from '@/components/registration/SpeciesName';
+import { SpeciesChips } from '@/components/species/SpeciesChips';
 import { SpeciesPicker } from '@/components/species/SpeciesPicker';
 import { isStepComplete } from '@/domain/draft/draftSteps';
 import { countPlantedTrees, type PlantedSpeciesDraft } from '@/domain/draft/registrationDraft';
@@ -16,7 +17,6 @@ import { ContinueButton } from '../ContinueButton';
 import type { StepProps } from '../flow';
 import { PlantDateField } from '../PlantDateField';
 import { StepHeader } from '../StepHeader';
-import { SpeciesChips } from '../tree/SpeciesChips';
 import { PlantedSpeciesCard } from './PlantedSpeciesCard';
 import { PlantingTotals } from './PlantingTotals';
 

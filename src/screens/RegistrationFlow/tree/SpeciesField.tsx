@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 
 import { Field, ListGroup, ListRow, Text } from '@/components/base';
 import { getSpeciesLabel, SpeciesName } from '@/components/registration/SpeciesName';
+import { SpeciesChips } from '@/components/species/SpeciesChips';
 import { SpeciesPicker } from '@/components/species/SpeciesPicker';
+import { isSameSpecies } from '@/domain/namedSpecies';
 import type { NamedSpecies } from '@/domain/registration';
-
-import { SpeciesChips } from './SpeciesChips';
 
 interface SpeciesFieldProps {
   species: NamedSpecies | null;
@@ -25,6 +25,7 @@ export function SpeciesField({
 }: SpeciesFieldProps): ReactElement {
   const { t } = useTranslation('register');
   const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const hasAlternative = suggestions.some((other) => !species || !isSameSpecies(other, species));
 
   function renderSubtitle(): ReactElement | string | undefined {
     if (species?.speciesId === null) return t('tree.typedSpecies');
@@ -53,7 +54,9 @@ export function SpeciesField({
           />
         </ListGroup>
       </Field>
-      <SpeciesChips suggestions={suggestions} selected={species} onSelect={onChange} />
+      {hasAlternative && (
+        <SpeciesChips suggestions={suggestions} selected={species} onSelect={onChange} />
+      )}
       <SpeciesPicker
         visible={isPickerOpen}
         onSelect={onChange}
