@@ -27,7 +27,10 @@ export function RegistrationsScreen(): ReactElement {
   const { filter, changeFilter, isFiltered } = useListFilter();
   const [isSearchOpen, setIsSearchOpen] = useState(false);
   const debouncedText = useDebouncedValue(filter.searchText, SEARCH_DELAY_MS);
-  const query = useRegistrationList({ ...filter, searchText: filter.searchText && debouncedText });
+  const searchText = filter.searchText && debouncedText;
+  const query = useRegistrationList({ ...filter, searchText });
+  const [listedText, setListedText] = useState(searchText);
+  if (!query.isPlaceholderData && listedText !== searchText) setListedText(searchText);
   const hasNoRegistrations = !isFiltered && !query.isPlaceholderData && query.data?.length === 0;
 
   const startRegistration = () => navigation.navigate('RegistrationFlow');
@@ -94,8 +97,9 @@ export function RegistrationsScreen(): ReactElement {
       <QueryState query={query}>
         {(entries) => (
           <RegistrationList
-            // A new search starts at the top of the list.
-            key={debouncedText}
+            // New results start at the top. Remounting before they arrive makes FlashList throw,
+            // because it then measures rows that have just been removed.
+            key={listedText}
             entries={entries}
             header={listHeader}
             emptyState={noMatchState}
