@@ -7,7 +7,7 @@ import { openDatabase } from '@/database/openDatabase';
 import { createQueryClient } from '@/database/queryClient';
 import type { Device } from '@/device/types';
 import type { ServiceContext } from '@/services/context';
-import { recoverPendingPhoto } from '@/services/photos';
+import { deleteUnlinkedPhotoFiles, recoverPendingPhoto } from '@/services/photos';
 import { createCatalogueDownloader, type CatalogueDownloader } from '@/sync/catalogue';
 import { createSyncEngine, type SyncEngine } from '@/sync/engine';
 
@@ -36,8 +36,10 @@ export async function createDependencies({
   const database = await openDatabase(device);
   const api = createApiClient({ baseUrl: apiBaseUrl, device, adapter: apiAdapter });
   const context = { device, database, api };
-  // A photo that cannot be recovered must not keep the app from opening.
-  await recoverPendingPhoto(context).catch((error: unknown) => console.warn(error));
+  for (const runLaunchTask of [deleteUnlinkedPhotoFiles, recoverPendingPhoto]) {
+    // A failure, as on a full disk, must not keep the app from opening.
+    await runLaunchTask(context).catch((error: unknown) => console.warn(error));
+  }
   const catalogue = createCatalogueDownloader(context);
 
   return {

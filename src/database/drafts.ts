@@ -1,18 +1,14 @@
-import attempt from 'lodash/attempt';
-import isPlainObject from 'lodash/isPlainObject';
-
 import type { RegistrationDraft } from '@/domain/draft/registrationDraft';
 
 import type { Reader, Transaction } from './database';
 
-/** Null when there is no draft or its document is damaged. */
-export async function readDraft(reader: Reader, id: string): Promise<RegistrationDraft | null> {
+/** The parsed JSON, which is not validated. Null when there is none or it is not JSON. */
+export async function readDraftDocument(reader: Reader, id: string): Promise<unknown> {
   const row = await reader.selectFirstRow<{ document: string }>(
-    'SELECT document FROM registration_drafts WHERE registration_id = ?',
+    'SELECT document FROM registration_drafts WHERE registration_id = ? AND json_valid(document)',
     [id],
   );
-  const document: unknown = row && attempt(JSON.parse, row.document);
-  return isPlainObject(document) ? (document as RegistrationDraft) : null;
+  return row && JSON.parse(row.document);
 }
 
 /** The newest draft that the user did not leave on purpose. */

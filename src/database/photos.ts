@@ -8,8 +8,6 @@ export interface PhotoOwner {
   registrationId: string | null;
 }
 
-const PENDING_OWNER_KEY = 'pendingPhotoOwner';
-
 export function readPhotos(reader: Reader, ownerRef: string): Promise<Photo[]> {
   return reader.selectRows<Photo>(
     `SELECT id, file_name AS fileName, remote_key AS remoteKey
@@ -60,21 +58,14 @@ export function deleteUnownedPhotoRows(
   );
 }
 
-/** Records whom the open camera's photo is for, in case Android kills the app meanwhile. */
-export async function writePendingPhotoOwner(
-  transaction: Transaction,
-  owner: PhotoOwner,
-): Promise<void> {
-  await transaction.runStatement(
-    'INSERT INTO settings (key, value) VALUES (?, ?) ON CONFLICT DO UPDATE SET value = excluded.value',
-    [PENDING_OWNER_KEY, JSON.stringify(owner)],
+/** The names among `fileNames` that no photo row has. */
+export async function readUnlinkedFileNames(
+  reader: Reader,
+  fileNames: string[],
+): Promise<string[]> {
+  const rows = await reader.selectRows<{ fileName: string }>(
+    'SELECT value AS fileName FROM json_each(?) EXCEPT SELECT file_name FROM photos',
+    [JSON.stringify(fileNames)],
   );
-}
-
-export async function readPendingPhotoOwner(reader: Reader): Promise<PhotoOwner | null> {
-  const row = await reader.selectFirstRow<{ value: string }>(
-    'SELECT value FROM settings WHERE key = ?',
-    [PENDING_OWNER_KEY],
-  );
-  return row && (JSON.parse(row.value) as PhotoOwner);
+  return rows.map((row) => row.fileName);
 }

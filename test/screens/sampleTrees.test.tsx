@@ -1,4 +1,7 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { BackHandler } from 'react-native';
+
+import type { Position } from '@common/types.ts';
 
 import { GREVILLEA, POINT_INSIDE_SQUARE } from '../builders';
 import { buildAreaDraft, buildTreeDraft, NAMED_PRUNUS } from '../draftBuilders';
@@ -65,6 +68,31 @@ describe('sample trees', () => {
     expect(await screen.findByText('Sample tree 2')).toBeOnTheScreen();
     expect(screen.getByLabelText('Tag (optional)')).toHaveDisplayValue('A-102');
     expect(screen.getByRole('button', { name: 'Species: Prunus africana' })).toBeOnTheScreen();
+  });
+
+  it("closes only the form on Android's back button", async () => {
+    const addListener = jest.spyOn(BackHandler, 'addEventListener');
+    await openSampleForm({ heightText: '', diameterText: '' });
+
+    // Android calls the most recently added handler first.
+    await act(async () => Reflect.apply(addListener.mock.lastCall[1], null, []));
+
+    expect(screen.getByRole('button', { name: 'Add a sample tree' })).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['moves a sample to a position inside the area', [36.8001, -1.2991], [36.8001, -1.2991]],
+    ['keeps the stored point when the user is outside the area', [37, -1], POINT_INSIDE_SQUARE],
+  ])('%s', async (_, userPoint, expectedPoint) => {
+    const tree = buildTreeDraft();
+    const app = await openSampleForm(tree, { sampleTrees: [tree] });
+    await movePhone(app, userPoint as Position);
+
+    await pressControl('Move it to my position');
+
+    for (const label of ['Save', 'Continue', 'Save']) await pressControl(label);
+    const [{ plantLocations }] = await waitForSavedRegistrations(app);
+    expect(plantLocations[0].point).toEqual(expectedPoint);
   });
 
   it('warns about a repeated tag', async () => {

@@ -156,9 +156,10 @@ describe('review', () => {
     expect(await waitForSavedRegistrations(app)).toHaveLength(1);
   });
 
-  it('registers the next tree in three taps, with the same species and the next tag', async () => {
+  it('registers the next tree in four taps, with the same species and the next tag', async () => {
     const singleTree = buildTreeDraft({ tag: 'A-114' });
-    const app = await openStoredDraft(buildSingleDraft({ singleTree, registersAnother: true }));
+    const app = await openStoredDraft(buildSingleDraft({ singleTree }));
+    await pressControl(/Register another tree next/, 'switch');
     await pressControl('Save & upload');
 
     await pressControl('Use my position');
@@ -173,7 +174,9 @@ describe('review', () => {
 });
 
 it('offers the tag that follows the most recent one', async () => {
-  const previous = buildSingleRegistration({ plantLocations: [buildPlantLocation({ tag: 'B-09' })] });
+  const previous = buildSingleRegistration({
+    plantLocations: [buildPlantLocation({ tag: 'B-09' })],
+  });
   await openTreeForm({}, { seed: ({ database }) => seedRegistrations(database, [previous]) });
 
   await pressControl('Use B-10');

@@ -1,8 +1,15 @@
 import type { Position } from '@common/types.ts';
 
 import type { RegistrationDraft } from '@/domain/draft/registrationDraft';
+import type { RegistrationRecord } from '@/domain/registrationRecord';
 
-import { GREVILLEA, POINT_INSIDE_SQUARE } from '../../../test/builders';
+import {
+  buildSingleRegistration,
+  buildUuid,
+  GREVILLEA,
+  POINT_INSIDE_SQUARE,
+  seedRegistrations,
+} from '../../../test/builders';
 import {
   buildAreaDraft,
   buildSingleDraft,
@@ -11,24 +18,32 @@ import {
   seedDraft,
 } from '../../../test/draftBuilders';
 import type { FakeDevice } from '../../../test/fakes/device';
+import { FAKE_PROJECTS, FAKE_SITES } from '../../../test/fakes/server/fixtures';
+import { seedProjects } from '../../../test/support/projects';
 import type { Scene } from '../scene';
+
+const { northRidge, riverBend } = FAKE_SITES;
 
 interface DraftScene {
   name: string;
   draft: RegistrationDraft;
   setUpDevice?: (device: FakeDevice) => void;
+  hasProjects?: boolean;
   /** Pressed in this order. */
-  buttons?: string[];
+  buttons?: (string | RegExp)[];
   expectedText: string | RegExp;
 }
 
-function createScene({ name, draft, setUpDevice, buttons = [], expectedText }: DraftScene): Scene {
+function createScene(scene: DraftScene): Scene {
+  const { name, draft, setUpDevice, hasProjects, buttons = [], expectedText } = scene;
   return {
     name,
     async seed({ device, database }) {
       device.location.setPosition(POINT_INSIDE_SQUARE, 4);
       setUpDevice?.(device);
       await seedDraft(database, draft);
+      if (!hasProjects) return;
+      await seedProjects(database, [FAKE_PROJECTS.kijabe], [northRidge, riverBend]);
     },
     async show({ page, navigate }) {
       if (!draft.isOpen) await navigate('RegistrationFlow', { registrationId: draft.id });
@@ -54,7 +69,9 @@ const area = {
     { species: NAMED_PRUNUS, countText: '700' },
     { species: NAMED_GREVILLEA, countText: '300' },
   ],
-  sampleTrees: SAMPLE_POINTS.map((point, index) => buildTreeDraft({ point, tag: `A-11${index + 2}` })),
+  sampleTrees: SAMPLE_POINTS.map((point, index) =>
+    buildTreeDraft({ point, tag: `A-11${index + 2}` }),
+  ),
 };
 const startDraft = buildSingleDraft({ step: 'start', singleTree: unplacedTree });
 const pointDraft = buildSingleDraft({ step: 'point', singleTree: unplacedTree });
@@ -70,6 +87,14 @@ const sampleFormDraft = buildAreaDraft({
 
 const draftScenes: DraftScene[] = [
   { name: 'start', draft: startDraft, expectedText: /GPS is good/ },
+  { name: 'start-project', draft: startDraft, hasProjects: true, expectedText: /inside this site/ },
+  {
+    name: 'start-project-sheet',
+    draft: startDraft,
+    hasProjects: true,
+    buttons: [/Kijabe/],
+    expectedText: 'River bend',
+  },
   {
     name: 'start-ask-location',
     draft: startDraft,
@@ -84,6 +109,12 @@ const draftScenes: DraftScene[] = [
   },
   { name: 'point', draft: pointDraft, expectedText: /GPS is good/ },
   {
+    name: 'point-searching',
+    draft: pointDraft,
+    setUpDevice: (device) => (device.location.hasSignal = false),
+    expectedText: 'Searching for GPS…',
+  },
+  {
     name: 'point-weak',
     draft: pointDraft,
     setUpDevice: (device) => device.location.setPosition(POINT_INSIDE_SQUARE, 48),
@@ -96,6 +127,16 @@ const draftScenes: DraftScene[] = [
     expectedText: 'Tap where it stands',
   },
   { name: 'tree', draft: treeDraft, buttons: ['Camera'], expectedText: /Photos/ },
+  { name: 'tree-photo', draft: treeDraft, buttons: ['Camera', 'Photo 1'], expectedText: 'Remove' },
+  {
+    name: 'tree-tall-and-thin',
+    draft: buildSingleDraft({
+      step: 'tree',
+      singleTree: buildTreeDraft({ heightText: '6', diameterText: '0.5' }),
+    }),
+    buttons: ['Continue'],
+    expectedText: 'Tall and very thin?',
+  },
   {
     name: 'tree-errors',
     draft: buildSingleDraft({
@@ -137,6 +178,14 @@ const draftScenes: DraftScene[] = [
   },
   { name: 'review-single', draft: buildSingleDraft(), expectedText: 'Save & upload' },
   { name: 'review-area', draft: buildAreaDraft(area), expectedText: 'Save & upload' },
+  {
+    name: 'review-incomplete',
+    draft: buildSingleDraft({
+      singleTree: buildTreeDraft({ heightText: '' }),
+      projectId: buildUuid(),
+    }),
+    expectedText: 'Unknown project',
+  },
   { name: 'leave', draft: treeDraft, buttons: ['Close'], expectedText: 'Keep as draft' },
   {
     name: 'resume',
@@ -145,4 +194,23 @@ const draftScenes: DraftScene[] = [
   },
 ];
 
-export const scenes: Scene[] = draftScenes.map(createScene);
+function createEditScene(name: string, record: RegistrationRecord, expectedText: string): Scene {
+  return {
+    name,
+    seed: ({ database }) => seedRegistrations(database, [record]),
+    async show({ page, navigate }) {
+      await navigate('RegistrationFlow', { registrationId: record.id });
+      await page.getByText(expectedText).waitFor();
+    },
+  };
+}
+
+export const scenes: Scene[] = [
+  ...draftScenes.map(createScene),
+  createEditScene('edit', buildSingleRegistration(), 'Save & upload'),
+  createEditScene(
+    'edit-blocked',
+    buildSingleRegistration({ status: 'uploaded', platformId: 'RM-7K4Q2M' }),
+    'This registration cannot be edited',
+  ),
+];

@@ -1,9 +1,10 @@
-import type { ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Field, useDialogs } from '@/components/base';
 import type { Photo } from '@/domain/registration';
 import { useAddPhoto, useDeletePhoto, usePhotos } from '@/hooks/usePhotos';
+import type { PhotoSource } from '@/services/photos';
 
 import { AddPhotoTile } from './AddPhotoTile';
 import { PhotoStrip } from './PhotoStrip';
@@ -30,10 +31,19 @@ export function PhotoField({
   const addPhoto = useAddPhoto({ ownerRef, registrationId });
   const deletePhoto = useDeletePhoto();
   const requestCamera = useCameraPermission();
+  // A ref, because the second press of a double tap can arrive before the tiles are disabled.
+  const isSourceOpen = useRef(false);
 
-  async function openCamera(): Promise<void> {
-    const source = await requestCamera();
-    if (source) addPhoto.mutate(source);
+  async function openSource(requestedSource: PhotoSource): Promise<void> {
+    if (isSourceOpen.current) return;
+    isSourceOpen.current = true;
+    try {
+      const source = requestedSource === 'camera' ? await requestCamera() : requestedSource;
+      // The field shows a failure through `addPhoto.isError`.
+      if (source) await addPhoto.mutateAsync(source).catch(() => undefined);
+    } finally {
+      isSourceOpen.current = false;
+    }
   }
 
   async function removePhoto(photo: Photo): Promise<void> {
@@ -61,14 +71,14 @@ export function PhotoField({
               label={t('camera')}
               busy={addPhoto.isPending && addPhoto.variables === 'camera'}
               disabled={addPhoto.isPending}
-              onPress={() => void openCamera()}
+              onPress={() => void openSource('camera')}
             />
             <AddPhotoTile
               icon="image-outline"
               label={t('gallery')}
               busy={addPhoto.isPending && addPhoto.variables === 'gallery'}
               disabled={addPhoto.isPending}
-              onPress={() => addPhoto.mutate('gallery')}
+              onPress={() => void openSource('gallery')}
             />
           </>
         )}

@@ -149,6 +149,8 @@ CREATE VIEW visible_measurements AS
 CREATE TABLE photos (
   id TEXT PRIMARY KEY,
   owner_ref TEXT NOT NULL,
+  -- During an edit of the registration: owner_ref as it was saved. Null for a photo added since.
+  saved_owner_ref TEXT,
   registration_id TEXT,
   position INTEGER NOT NULL,
   file_name TEXT,

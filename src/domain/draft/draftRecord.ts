@@ -14,17 +14,20 @@ interface RecordOptions {
   status: RegistrationStatus;
   fieldValues: FieldValue[];
   now: Instant;
+  /** Replaces times later than `now`. Set it only when they, not the clock, are known to be wrong. */
+  replacesFutureTimes?: boolean;
 }
 
-/** The server refuses a future time, so saving again after correcting the clock repairs it. */
-function limitToNow(instant: Instant | null, now: Instant): Instant {
-  return instant !== null && instant < now ? instant : now;
+function resolveInstant(instant: Instant | null, options: RecordOptions): Instant {
+  const { now, replacesFutureTimes } = options;
+  return instant === null || (replacesFutureTimes && instant > now) ? now : instant;
 }
 
-function buildPlantLocations(tree: TreeDraft, now: Instant): PlantLocationRecord[] {
+function buildPlantLocations(tree: TreeDraft, options: RecordOptions): PlantLocationRecord[] {
   const values = parseTreeValues(tree);
   if (!values || !tree.point) return [];
-  const takenAt = limitToNow(tree.takenAt, now);
+  const takenAt = resolveInstant(tree.takenAt, options);
+  const storedVisitDate = takenAt === tree.takenAt ? tree.visitDate : null;
   const { species, heightM, diameterCm, tag } = values;
   return [
     {
@@ -39,7 +42,7 @@ function buildPlantLocations(tree: TreeDraft, now: Instant): PlantLocationRecord
         {
           id: tree.measurementId,
           takenAt,
-          visitDate: toCalendarDate(Date.parse(takenAt)),
+          visitDate: storedVisitDate ?? toCalendarDate(Date.parse(takenAt)),
           alive: true,
           heightM,
           diameterCm,
@@ -52,10 +55,8 @@ function buildPlantLocations(tree: TreeDraft, now: Instant): PlantLocationRecord
 }
 
 /** Leaves out whatever is incomplete, so it also describes an unfinished draft to the list. */
-export function buildRecord(
-  draft: RegistrationDraft,
-  { ownerId, status, fieldValues, now }: RecordOptions,
-): RegistrationRecord {
+export function buildRecord(draft: RegistrationDraft, options: RecordOptions): RegistrationRecord {
+  const { ownerId, status, fieldValues, now } = options;
   const { id, type, onSite, projectId, siteId, plantDate, keepLocal } = draft;
   const isSingle = type === 'single';
   const polygon = removeDuplicateVertices(draft.polygon);
@@ -69,11 +70,11 @@ export function buildRecord(
     ...{ id, type, onSite, projectId, siteId, plantDate, keepLocal, ownerId, status, fieldValues },
     authorId: null,
     platformId: null,
-    createdAt: limitToNow(draft.createdAt, now),
+    createdAt: resolveInstant(draft.createdAt, options),
     updatedAt: now,
     point: isSingle ? draft.singleTree.point : null,
     polygon: !isSingle && polygon.length >= MIN_VERTEX_COUNT ? polygon : null,
     plantedSpecies: isSingle ? [] : plantedSpecies,
-    plantLocations: listDraftTrees(draft).flatMap((tree) => buildPlantLocations(tree, now)),
+    plantLocations: listDraftTrees(draft).flatMap((tree) => buildPlantLocations(tree, options)),
   };
 }

@@ -76,9 +76,7 @@ export function findIncompleteStep(draft: RegistrationDraft, fields: FormField[]
 export function getNextStep(draft: RegistrationDraft, fields: FormField[]): FlowStep {
   if (draft.hasReachedReview) return findIncompleteStep(draft, fields) ?? 'review';
   const steps = listSteps(draft, fields);
-  const index = steps.indexOf(draft.step);
-  // The index is -1 when the form's last field was deleted while the draft was on that step.
-  return (index >= 0 && steps[index + 1]) || 'review';
+  return steps[steps.indexOf(draft.step) + 1] ?? 'review';
 }
 
 /** Null when going back leaves the flow. An edit starts at Review, so its steps return there. */

@@ -110,6 +110,13 @@ export function createFollowingDraft(
   };
 }
 
+/** A draft's own rows hold no field values, so a draft with any is an edit of a saved record. */
+function findSavedStatus({ status, fieldValues }: Registration): RegistrationStatus | null {
+  if (status !== 'draft') return status;
+  return fieldValues.length > 0 ? 'local' : null;
+}
+
+/** Starts an edit. For a draft, it rebuilds what the rows hold, in case its document is damaged. */
 export function createDraftFromSaved(
   registration: Registration,
   environment: DraftEnvironment,
@@ -123,7 +130,7 @@ export function createDraftFromSaved(
   return {
     ...draft,
     ...{ id, createdAt, type, onSite, projectId, siteId, plantDate, keepLocal },
-    previousStatus: registration.status,
+    previousStatus: findSavedStatus(registration),
     step: 'review',
     hasReachedReview: true,
     isProjectChosen: true,

@@ -1,6 +1,7 @@
 import { MAX_LABEL_LENGTH } from '@common/limits.ts';
-import type { Instant, Position } from '@common/types.ts';
+import type { CalendarDate, Instant, Position } from '@common/types.ts';
 
+import { toCalendarDate } from '../calendarDate';
 import { isKnownSpecies } from '../namedSpecies';
 import type { NamedSpecies, PlantLocation } from '../registration';
 import { formatDiameterInput, formatHeightInput, parseDiameter, parseHeight } from '../sizeInput';
@@ -21,6 +22,8 @@ export interface TreeDraft {
   tag: string;
   /** Set when the user finishes the tree's form. */
   takenAt: Instant | null;
+  /** The local date of `takenAt`, which a later change of time zone must not move. */
+  visitDate: CalendarDate | null;
 }
 
 export interface TreeValues {
@@ -42,6 +45,7 @@ export function createTreeDraft(createUuid: () => string, units: Units): TreeDra
     diameterText: '',
     tag: '',
     takenAt: null,
+    visitDate: null,
   };
 }
 
@@ -62,7 +66,14 @@ export function createTreeDraftFromSaved(
     diameterText: initial?.diameterCm ? formatDiameterInput(initial.diameterCm, units) : '',
     tag: tree.tag ?? '',
     takenAt: initial?.takenAt ?? null,
+    visitDate: initial?.visitDate ?? null,
   };
+}
+
+/** A tree keeps the time at which its form was first finished. */
+export function setMeasurementTime(tree: TreeDraft, nowMs: number): TreeDraft {
+  if (tree.takenAt !== null) return tree;
+  return { ...tree, takenAt: new Date(nowMs).toISOString(), visitDate: toCalendarDate(nowMs) };
 }
 
 export function isTagTooLong(tag: string): boolean {

@@ -13,6 +13,7 @@ import { useProjects } from '@/hooks/useProjects';
 
 import type { Flow } from './flow';
 import { useFlowExit } from './useFlowExit';
+import { usePhotoGuard } from './usePhotoGuard';
 
 export interface FlowOptions {
   activeDraft: ActiveDraft;
@@ -26,6 +27,8 @@ export function useFlow({ activeDraft, isSingleStepEdit, onRegisterAnother }: Fl
   const projects = useProjects();
   const { session, fields } = activeDraft;
   const { draft, hasWriteFailed } = useStore(session.store);
+  const guardPhoto = usePhotoGuard();
+  const goBack = () => guardPhoto(openPreviousStep);
   const exit = useFlowExit({ session, onHardwareBack: goBack, onRegisterAnother });
 
   useEffect(() => {
@@ -38,7 +41,10 @@ export function useFlow({ activeDraft, isSingleStepEdit, onRegisterAnother }: Fl
   }
 
   function goForward(changes: Partial<RegistrationDraft> = {}): void {
-    const next = selectContainingSite({ ...session.store.getState().draft, ...changes }, projects);
+    const current = session.store.getState().draft;
+    // The second press of a double tap must not finish the following step too.
+    if (current.step !== draft.step) return;
+    const next = selectContainingSite({ ...current, ...changes }, projects);
     session.update(next);
     if (isSingleStepEdit && findIncompleteStep(next, fields) === null) {
       const wasQueued = next.previousStatus === 'pending' || next.previousStatus === 'error';
@@ -48,7 +54,7 @@ export function useFlow({ activeDraft, isSingleStepEdit, onRegisterAnother }: Fl
     }
   }
 
-  function goBack(): void {
+  function openPreviousStep(): void {
     if (draft.step === 'form' && draft.formPageIndex > 0) {
       session.update({ formPageIndex: draft.formPageIndex - 1 });
       return;
@@ -58,6 +64,15 @@ export function useFlow({ activeDraft, isSingleStepEdit, onRegisterAnother }: Fl
     else exit.leave();
   }
 
-  const { update } = session;
-  return { ...exit, draft, fields, isSingleStepEdit, update, goForward, goBack, goToStep };
+  return {
+    ...exit,
+    draft,
+    fields,
+    isSingleStepEdit,
+    update: session.update,
+    goForward,
+    goBack,
+    goToStep,
+    leave: () => guardPhoto(exit.leave),
+  };
 }

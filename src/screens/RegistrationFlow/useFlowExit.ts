@@ -14,6 +14,8 @@ interface FlowExitOptions {
   onRegisterAnother: (previousDraft: RegistrationDraft) => void;
 }
 
+type ExitRequest = 'local' | 'pending' | 'leave';
+
 interface FlowExit {
   isSaving: boolean;
   save: (status: 'local' | 'pending') => void;
@@ -31,6 +33,8 @@ export function useFlowExit({
   const { device } = useDependencies();
   const { choose, showToast } = useDialogs();
   const isClosing = useRef(false);
+  // A ref, because the second press of a double tap can arrive before the next render.
+  const isExiting = useRef(false);
   const isEdit = session.store.getState().draft.previousStatus !== null;
 
   usePreventRemove(true, ({ data }) => {
@@ -53,11 +57,8 @@ export function useFlowExit({
       navigation.dispatch(StackActions.replace('RegistrationDetail', { registrationId: draft.id }));
   }
 
-  const onError = () => showToast(t('common:saveFailed'), 'danger');
-  const saving = useMutation({ mutationFn: session.save, onSuccess: openNextScreen, onError });
-
   async function chooseOutcome(): Promise<'keep' | 'discard' | null> {
-    if (!session.hasChanges()) return 'discard';
+    if (!(await session.hasChanges())) return 'discard';
     return choose({
       title: t(isEdit ? 'leave.editTitle' : 'leave.title'),
       message: t(isEdit ? 'leave.editMessage' : 'leave.message'),
@@ -73,16 +74,37 @@ export function useFlowExit({
     });
   }
 
-  async function leaveFlow(): Promise<void> {
+  /** Resolves to false when the user chooses to stay. */
+  async function exitFlow(request: ExitRequest): Promise<boolean> {
+    if (request !== 'leave') {
+      await session.save(request);
+      openNextScreen();
+      return true;
+    }
     const outcome = await chooseOutcome();
-    if (outcome === null) return;
+    if (outcome === null) return false;
     await session[outcome]();
     closeScreen();
+    return true;
+  }
+
+  const exit = useMutation({
+    mutationFn: exitFlow,
+    onError: () => showToast(t('common:saveFailed'), 'danger'),
+    onSettled(hasExited = false) {
+      isExiting.current = hasExited;
+    },
+  });
+
+  function requestExit(request: ExitRequest): void {
+    if (isExiting.current) return;
+    isExiting.current = true;
+    exit.mutate(request);
   }
 
   return {
-    isSaving: saving.isPending || saving.isSuccess,
-    save: saving.mutate,
-    leave: () => void leaveFlow().catch(onError),
+    isSaving: exit.variables !== 'leave' && (exit.isPending || exit.isSuccess),
+    save: requestExit,
+    leave: () => requestExit('leave'),
   };
 }

@@ -4,6 +4,7 @@ import { readAccount } from '@/database/account';
 import type { Topic, Transaction } from '@/database/database';
 import { deleteRegistrationRows } from '@/database/deleteRegistrationRows';
 import { deleteDraftRow, deleteMeasurementsOfRemovedTrees, writeDraft } from '@/database/drafts';
+import { commitPhotoEdit, hasEditedPhotos, revertPhotoEdit } from '@/database/editedPhotos';
 import { deleteUnownedPhotoRows } from '@/database/photos';
 import { writeRegistrationState } from '@/database/registrationState';
 import { writeRegistrations } from '@/database/writeRegistrations';
@@ -26,13 +27,13 @@ interface DraftSessionState {
   hasWriteFailed: boolean;
 }
 
-/** One open draft. `save`, `keep` and `discard` end it; after a failure it stays open. */
+/** One open draft. The first `save`, `keep` or `discard` to succeed ends it; later ones reject. */
 export interface DraftSession {
   store: StoreApi<DraftSessionState>;
   /** Applies `changes` at once and stores them in the background. */
   update(changes: Partial<RegistrationDraft>): void;
   /** False when leaving would lose nothing that the user entered. */
-  hasChanges(): boolean;
+  hasChanges(): Promise<boolean>;
   save(status: 'local' | 'pending'): Promise<void>;
   keep(): Promise<void>;
   discard(): Promise<void>;
@@ -51,14 +52,14 @@ export function createDraftSession(context: DraftContext, opened: OpenedDraft): 
 
   async function writeRecord(transaction: Transaction, status: RegistrationStatus): Promise<void> {
     const { draft } = store.getState();
-    const ownerId =
-      previousStatus === null
-        ? ((await readAccount(transaction))?.userId ?? null)
-        : (await readEditableRegistration(transaction, id)).ownerId;
+    const saved = previousStatus === null ? null : await readEditableRegistration(transaction, id);
+    const ownerId = saved ? saved.ownerId : ((await readAccount(transaction))?.userId ?? null);
+    // After this refusal, the user corrects the clock and saves the registration again.
+    const replacesFutureTimes = saved?.errorCode === 'taken_at_in_future';
     const fieldValues = status === 'draft' ? [] : buildFieldValues(opened.fields, draft.answers);
     const now = new Date(device.clock.getTimeMs()).toISOString();
     await writeRegistrations(transaction, [
-      buildRecord(draft, { ownerId, status, fieldValues, now }),
+      buildRecord(draft, { ownerId, status, fieldValues, now, replacesFutureTimes }),
     ]);
     await deleteMeasurementsOfRemovedTrees(transaction, id);
   }
@@ -76,14 +77,17 @@ export function createDraftSession(context: DraftContext, opened: OpenedDraft): 
   }
 
   async function endSession(finish: () => Promise<string[] | void>): Promise<void> {
+    if (isEnded) throw new Error(`The session of draft ${id} has already ended`);
     isEnded = true;
     const fileNames = await finish().catch((error: unknown) => {
       isEnded = false;
       throw error;
     });
     await deletePhotoFiles(context, fileNames ?? []);
+    if (previousStatus !== 'corrupt') return;
     // A repair can leave a problem that no step shows, such as a missing photo file.
-    if (previousStatus === 'corrupt') await checkRegistrationIntegrity(context, id);
+    // The check runs again before an upload, so its failure does not fail the committed change.
+    await checkRegistrationIntegrity(context, id).catch((error: unknown) => console.warn(error));
   }
 
   return {
@@ -101,19 +105,21 @@ export function createDraftSession(context: DraftContext, opened: OpenedDraft): 
       );
     },
 
-    hasChanges() {
+    async hasChanges() {
       const { draft } = store.getState();
       if (opened.isStored && !opened.isNewEdit) return true;
-      return hasDifferentEntries(draft, opened.draft);
+      return hasDifferentEntries(draft, opened.draft) || hasEditedPhotos(database, id);
     },
 
     save: (status) =>
       endSession(() =>
         database.write(ALL_TOPICS, async (transaction) => {
-          const incompleteStep = findIncompleteStep(store.getState().draft, opened.fields);
+          const { draft } = store.getState();
+          const incompleteStep = findIncompleteStep(draft, opened.fields);
           if (incompleteStep) throw new Error(`Draft ${id} is incomplete at ${incompleteStep}`);
-          await writeRecord(transaction, status);
+          await writeRecord(transaction, draft.keepLocal ? 'local' : status);
           await deleteDraftRow(transaction, id);
+          await commitPhotoEdit(transaction, id);
           return deleteUnownedPhotoRows(transaction, [id]);
         }),
       ),
@@ -126,7 +132,7 @@ export function createDraftSession(context: DraftContext, opened: OpenedDraft): 
           if (previousStatus === null) return deleteRegistrationRows(transaction, [id]);
           await writeRegistrationState(transaction, id, { status: previousStatus });
           await deleteDraftRow(transaction, id);
-          return deleteUnownedPhotoRows(transaction, [id]);
+          return revertPhotoEdit(transaction, id);
         }),
       ),
   };

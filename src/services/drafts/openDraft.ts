@@ -1,9 +1,12 @@
 import type { Reader } from '@/database/database';
-import { readDraft, writeDraft } from '@/database/drafts';
+import { readDraftDocument, writeDraft } from '@/database/drafts';
+import { beginPhotoEdit } from '@/database/editedPhotos';
 import { readFormFields } from '@/database/formFields';
 import { readRegistration } from '@/database/readRegistrations';
 import { writeRegistrationState } from '@/database/registrationState';
 import { readSettings } from '@/database/settings';
+import { parseDraftDocument } from '@/domain/draft/draftDocument';
+import { listSteps } from '@/domain/draft/draftSteps';
 import {
   createDraft,
   createDraftFromSaved,
@@ -63,22 +66,24 @@ function openStoredDraft(
 ): Promise<OpenedDraft> {
   return context.database.write(['registrations'], async (transaction) => {
     const registration = await readEditableRegistration(transaction, id);
-    const storedDraft = await readDraft(transaction, id);
-    const base =
-      storedDraft ??
-      createDraftFromSaved(registration, await readEnvironment(context, transaction));
-    const draft = {
+    const isNewEdit = registration.status !== 'draft';
+    const base = parseDraftDocument(
+      isNewEdit ? null : await readDraftDocument(transaction, id),
+      createDraftFromSaved(registration, await readEnvironment(context, transaction)),
+    );
+    const fields = await readDraftFields(transaction, base);
+    const requestedStep = step ?? base.step;
+    const draft: RegistrationDraft = {
       ...base,
       isOpen: true,
-      // A draft whose document was damaged has no saved version to return to.
-      previousStatus: base.previousStatus === 'draft' ? null : base.previousStatus,
-      step: step ?? base.step,
+      // The form's last field may have been deleted while the draft was on that step.
+      step: listSteps(base, fields).includes(requestedStep) ? requestedStep : 'review',
       openSampleTree: base.sampleTrees.find((tree) => tree.id === treeId) ?? base.openSampleTree,
     };
+    if (isNewEdit) await beginPhotoEdit(transaction, id);
     await writeRegistrationState(transaction, id, { status: 'draft' });
     await writeDraft(transaction, draft);
-    const fields = await readDraftFields(transaction, draft);
-    return { draft, fields, isStored: true, isNewEdit: registration.status !== 'draft' };
+    return { draft, fields, isStored: true, isNewEdit };
   });
 }
 

@@ -61,13 +61,6 @@ export function ReviewStep({ flow }: StepProps): ReactElement {
       <ReviewSummary flow={flow} />
       <ReviewAnswers flow={flow} />
       <ListGroup>
-        <SwitchRow
-          icon="cellphone-lock"
-          title={t('review.keepLocal')}
-          subtitle={t('review.keepLocalHint')}
-          value={draft.keepLocal}
-          onValueChange={(keepLocal) => flow.update({ keepLocal })}
-        />
         {isSingle && draft.previousStatus === null && (
           <SwitchRow
             icon="repeat"
@@ -77,6 +70,13 @@ export function ReviewStep({ flow }: StepProps): ReactElement {
             onValueChange={(registersAnother) => flow.update({ registersAnother })}
           />
         )}
+        <SwitchRow
+          icon="cellphone-lock"
+          title={t('review.keepLocal')}
+          subtitle={t('review.keepLocalHint')}
+          value={draft.keepLocal}
+          onValueChange={(keepLocal) => flow.update({ keepLocal })}
+        />
       </ListGroup>
     </Screen>
   );

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ListGroup } from '@/components/base';
+import { ListGroup, Text } from '@/components/base';
 import { getSpeciesLabel } from '@/components/registration/SpeciesName';
 import { formatPosition } from '@/domain/coordinateParsing';
 import { isStepComplete } from '@/domain/draft/draftSteps';
@@ -18,7 +18,7 @@ export function ReviewSummary({ flow }: StepProps): ReactElement {
   const { t } = useTranslation(['register', 'common']);
   const { formatArea, formatCount, formatDate, formatDistance } = useFormatters();
   const { draft } = flow;
-  const { project, site } = useDraftProject(draft);
+  const { project, site, isUnknown } = useDraftProject(draft);
   const { point, accuracyM } = draft.singleTree;
   const isSingle = draft.type === 'single';
   const modeText = t(draft.onSite ? 'start.onSite' : 'start.offSite');
@@ -85,8 +85,10 @@ export function ReviewSummary({ flow }: StepProps): ReactElement {
         flow={flow}
         step="start"
         icon="forest"
-        title={project?.name ?? t('start.noProject')}
-        subtitle={site?.name}
+        title={project?.name ?? t(isUnknown ? 'start.unknownProject' : 'start.noProject')}
+        subtitle={
+          isUnknown ? <Text tone="warning">{t('start.unknownProjectHint')}</Text> : site?.name
+        }
       />
     </ListGroup>
   );

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, Note, Row, Screen } from '@/components/base';
+import { Button, Note, Row, Screen, useBackButton, useDialogs } from '@/components/base';
 import { CourseCard } from '@/components/location/CourseCard';
 import { LocationNotice } from '@/components/location/LocationNotice';
 import type { RegistrationDraft } from '@/domain/draft/registrationDraft';
@@ -37,6 +37,7 @@ export function SampleTreeForm({
 }: SampleTreeFormProps): ReactElement {
   const { t } = useTranslation(['register', 'common']);
   const { system } = useDependencies().device;
+  const { showToast } = useDialogs();
   const { draft } = flow;
   const progress = useSampleProgress(draft, fixState);
   const { isInside, errorText, captureFix } = useSamplePosition(draft.polygon, fixState);
@@ -44,6 +45,7 @@ export function SampleTreeForm({
   const { closeForm, deleteTree } = useSampleRemoval(flow, tree);
   const recentTags = useRecentTags(draft.id);
   const isAddingPhoto = useIsAddingPhoto();
+  useBackButton(true, closeForm);
 
   const savedIndex = draft.sampleTrees.findIndex((sample) => sample.id === tree.id);
   const isNew = savedIndex < 0;
@@ -67,6 +69,13 @@ export function SampleTreeForm({
     else flow.update(nextDraft);
   }
 
+  async function moveTree(): Promise<void> {
+    const fix = await captureFix();
+    if (!fix) return;
+    flow.update({ openSampleTree: { ...tree, point: fix.point, accuracyM: fix.accuracyM } });
+    showToast(t('samples.moved'));
+  }
+
   return (
     <Screen
       scrollRef={scrollRef}
@@ -75,7 +84,7 @@ export function SampleTreeForm({
           flow={flow}
           title={t('samples.number', { number })}
           subtitle={progress.text}
-          onBack={() => void closeForm()}
+          onBack={closeForm}
         />
       }
       footer={
@@ -102,7 +111,7 @@ export function SampleTreeForm({
         </>
       }
     >
-      {!tree.point && <LocationNotice />}
+      {(!tree.point || errorText) && <LocationNotice />}
       {isNew && progress.targets.length > 0 && (
         <CourseCard course={progress.course} subtitle={t('samples.target')} />
       )}
@@ -120,7 +129,7 @@ export function SampleTreeForm({
           variant="secondary"
           icon="map-marker-plus"
           label={t('samples.move')}
-          onPress={() => flow.update({ openSampleTree: { ...tree, point: null } })}
+          onPress={() => void moveTree()}
         />
       )}
       {!isNew && (
@@ -128,7 +137,7 @@ export function SampleTreeForm({
           variant="text"
           icon="trash-can-outline"
           label={t('samples.delete.label')}
-          onPress={() => void deleteTree()}
+          onPress={deleteTree}
         />
       )}
     </Screen>

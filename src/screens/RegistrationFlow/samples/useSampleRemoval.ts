@@ -6,16 +6,18 @@ import type { TreeDraft } from '@/domain/draft/treeDraft';
 import { usePhotos } from '@/hooks/usePhotos';
 
 import type { Flow } from '../flow';
+import { usePhotoGuard } from '../usePhotoGuard';
 
 interface SampleRemoval {
   /** Closes the form without saving, and asks first when something would be lost. */
-  closeForm: () => Promise<void>;
-  deleteTree: () => Promise<void>;
+  closeForm: () => void;
+  deleteTree: () => void;
 }
 
 export function useSampleRemoval({ draft, update }: Flow, tree: TreeDraft): SampleRemoval {
   const { t } = useTranslation(['register', 'common']);
   const { confirm } = useDialogs();
+  const guardPhoto = usePhotoGuard();
   const photos = usePhotos(tree.measurementId);
   const savedTree = draft.sampleTrees.find((sample) => sample.id === tree.id);
 
@@ -47,5 +49,5 @@ export function useSampleRemoval({ draft, update }: Flow, tree: TreeDraft): Samp
     update({ sampleTrees, openSampleTree: null });
   }
 
-  return { closeForm, deleteTree };
+  return { closeForm: () => guardPhoto(closeForm), deleteTree: () => guardPhoto(deleteTree) };
 }

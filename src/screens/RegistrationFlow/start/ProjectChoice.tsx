@@ -27,7 +27,7 @@ export function ProjectChoice({
   const { t } = useTranslation('register');
   const projects = useProjects();
   const account = useAccount();
-  const { project, site } = useDraftProject(selection);
+  const { project, site, isUnknown } = useDraftProject(selection);
   const [isOpen, setIsOpen] = useState(false);
 
   if (projects.length === 0 && selection.projectId === null) {
@@ -63,6 +63,7 @@ export function ProjectChoice({
   }
 
   function getSubtitle(): string {
+    if (isUnknown) return t('start.unknownProjectHint');
     if (!site) return t(project ? 'start.wholeProject' : 'start.noProjectHint');
     return site.id === currentSiteId ? t('start.insideSite', { site: site.name }) : site.name;
   }
@@ -72,7 +73,7 @@ export function ProjectChoice({
       <ListGroup>
         <ListRow
           icon="forest"
-          title={project?.name ?? t('start.noProject')}
+          title={project?.name ?? t(isUnknown ? 'start.unknownProject' : 'start.noProject')}
           subtitle={getSubtitle()}
           onPress={() => setIsOpen(true)}
         />
@@ -81,7 +82,7 @@ export function ProjectChoice({
         visible={isOpen}
         title={t('start.project')}
         options={options}
-        value={site?.id ?? project?.id ?? NO_PROJECT}
+        value={selection.siteId ?? selection.projectId ?? NO_PROJECT}
         onSelect={selectOption}
         onClose={() => setIsOpen(false)}
       />

@@ -53,6 +53,7 @@ export function StartStep({ flow }: StepProps): ReactElement {
   }
 
   async function finishStep(): Promise<void> {
+    if (isEdit) return flow.goForward();
     // After a refusal the step stays open, and then offers only off-site mode.
     if (onSite && access === 'undetermined' && isLocationRefused(await requestAccess())) return;
     flow.goForward({ ...selection, onSite });
@@ -63,7 +64,7 @@ export function StartStep({ flow }: StepProps): ReactElement {
       header={<StepHeader flow={flow} title={t(isEdit ? 'start.editTitle' : 'start.title')} />}
       footer={
         draft.hasReachedReview ? (
-          <ContinueButton flow={flow} onPress={() => flow.goForward()} />
+          <ContinueButton flow={flow} onPress={() => void finishStep()} />
         ) : (
           <Button
             label={t(draft.type === 'single' ? 'start.markTree' : 'start.outlineArea')}

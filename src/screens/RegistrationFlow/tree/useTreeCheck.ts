@@ -2,7 +2,7 @@ import { useRef, useState, type RefObject } from 'react';
 import type { ScrollView } from 'react-native';
 
 import { useSizeConfirmation } from '@/components/useSizeConfirmation';
-import { parseTreeValues, type TreeDraft } from '@/domain/draft/treeDraft';
+import { parseTreeValues, setMeasurementTime, type TreeDraft } from '@/domain/draft/treeDraft';
 import { useDependencies } from '@/hooks/useDependencies';
 
 interface TreeCheck {
@@ -26,7 +26,7 @@ export function useTreeCheck(): TreeCheck {
       return null;
     }
     if (!(await confirmSizes(values.heightM, values.diameterCm))) return null;
-    return { ...tree, takenAt: tree.takenAt ?? new Date(clock.getTimeMs()).toISOString() };
+    return setMeasurementTime(tree, clock.getTimeMs());
   }
 
   return { showsErrors, scrollRef, checkTree };

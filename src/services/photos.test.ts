@@ -1,0 +1,48 @@
+import { createTestContext, type TestContext } from '../../test/support/testContext';
+import { addPhoto, deleteUnlinkedPhotoFiles } from './photos';
+
+const OWNER = { ownerRef: 'measurement', registrationId: 'registration' };
+const MS_PER_DAY = 86_400_000;
+
+let context: TestContext;
+beforeEach(async () => {
+  context = await createTestContext();
+});
+
+const listFileNames = () => context.device.photoStorage.listFileNames();
+const writeUnlinkedFile = () =>
+  context.device.photoStorage.writeFile('unlinked.jpg', Uint8Array.of(1));
+
+it('leaves no file when the row of a photo cannot be stored', async () => {
+  context.device.sqlite.onBeforeStatement = (sql) => {
+    if (sql.includes('INSERT INTO photos')) throw new Error('disk I/O error');
+  };
+
+  await expect(addPhoto(context, OWNER, 'camera')).rejects.toThrow('disk I/O error');
+
+  expect(await listFileNames()).toEqual([]);
+});
+
+it('deletes only the files that have no row', async () => {
+  await addPhoto(context, OWNER, 'camera');
+  const expectedFileNames = await listFileNames();
+  await writeUnlinkedFile();
+
+  await deleteUnlinkedPhotoFiles(context);
+
+  expect(await listFileNames()).toEqual(expectedFileNames);
+});
+
+it.each([
+  [6, ['unlinked.jpg']],
+  [7, []],
+])('%d days after a cleanup, the next one leaves %j', async (dayCount, expectedFileNames) => {
+  await writeUnlinkedFile();
+  await deleteUnlinkedPhotoFiles(context);
+  await writeUnlinkedFile();
+  context.device.clock.advanceTime(dayCount * MS_PER_DAY);
+
+  await deleteUnlinkedPhotoFiles(context);
+
+  expect(await listFileNames()).toEqual(expectedFileNames);
+});
