@@ -2,6 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 
 import { buildPlantLocation, buildSingleRegistration, seedRegistrations } from '../builders';
 import { buildSingleDraft, buildTreeDraft } from '../draftBuilders';
+import { tapMap } from '../support/map';
 import {
   fillTreeForm,
   markTreeOnSite,
@@ -60,6 +61,34 @@ describe('position', () => {
 
     expect(screen.getByText('Searching')).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Use my position' })).toBeDisabled();
+  });
+
+  it('zooms in instead of placing the tree when the map shows the world', async () => {
+    await openStoredDraft(
+      buildSingleDraft({
+        step: 'point',
+        onSite: false,
+        singleTree: buildTreeDraft({ point: null }),
+      }),
+    );
+    await screen.findByText('Tap to zoom in');
+
+    await tapMap({ x: 375, y: 600 });
+
+    expect(screen.queryByRole('button', { name: 'Continue' })).toBeNull();
+  });
+
+  it('places the tree at a tap near the last registration', async () => {
+    await startRegistration({
+      seed: ({ database }) => seedRegistrations(database, [buildSingleRegistration()]),
+    });
+    await pressControl('Off site', 'radio');
+    await pressControl('Mark the tree');
+    await screen.findByText('Tap where it stands');
+
+    await tapMap({ x: 375, y: 600 });
+
+    expect(await screen.findByText(/^-1\.29\d+, 36\.80\d+$/)).toBeOnTheScreen();
   });
 
   it('stores typed coordinates off site', async () => {

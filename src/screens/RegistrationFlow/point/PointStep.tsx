@@ -1,4 +1,4 @@
-import { useMemo, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -7,8 +7,9 @@ import type { Position } from '@common/types.ts';
 
 import { BottomPanel, FloatingHeader } from '@/components/base';
 import { GpsChip } from '@/components/location/GpsChip';
+import { findZoomInTarget, isTooFarOut } from '@/components/map/camera';
 import { MapCanvas } from '@/components/map/MapCanvas';
-import type { MapBoundary, MapMarker } from '@/components/map/types';
+import type { MapBoundary, MapMarker, MapPress, MapViewport } from '@/components/map/types';
 import type { LocationFix } from '@/device/types';
 import { useDependencies } from '@/hooks/useDependencies';
 import { useLocationFix } from '@/hooks/useLocationFix';
@@ -32,7 +33,9 @@ export function PointStep({ flow }: StepProps): ReactElement {
   const { project, site } = useDraftProject(flow.draft);
   const boundary = site?.boundary ?? project?.boundary;
   const fixState = useLocationFix({ enabled: onSite });
-  const { cameraTarget, focusPoint } = usePointCamera(singleTree.point, fixState.fix, boundary);
+  const camera = usePointCamera(singleTree.point, fixState.fix, boundary);
+  const [viewport, setViewport] = useState<MapViewport | null>(null);
+  const offSiteHint = isTooFarOut(viewport) ? 'point.zoomInHint' : 'point.offSiteHint';
 
   const boundaries = useMemo<MapBoundary[]>(
     () => (boundary ? [{ id: 'selected', kind: 'site', boundary }] : []),
@@ -54,7 +57,13 @@ export function PointStep({ flow }: StepProps): ReactElement {
 
   function placeTypedPoint(point: Position): void {
     placeTree(point);
-    focusPoint(point);
+    camera.focusPoint(point);
+  }
+
+  function handleMapPress({ point }: MapPress): void {
+    const zoomInTarget = findZoomInTarget(viewport, point);
+    if (zoomInTarget) camera.setTarget(zoomInTarget);
+    else placeTree(point);
   }
 
   function finishWithFix({ point, accuracyM }: LocationFix): void {
@@ -67,17 +76,18 @@ export function PointStep({ flow }: StepProps): ReactElement {
       <View style={styles.fill}>
         <MapCanvas
           accessibilityLabel={t('point.mapLabel')}
-          cameraTarget={cameraTarget}
+          cameraTarget={camera.cameraTarget}
           padding={padding}
           boundaries={boundaries}
           markers={markers}
           userPosition={fixState.fix}
-          onPress={onSite ? undefined : (press) => placeTree(press.point)}
+          onPress={onSite ? undefined : handleMapPress}
+          onViewportChange={setViewport}
         />
       </View>
       <FloatingHeader
         title={t('point.title')}
-        subtitle={t(onSite ? 'point.onSiteHint' : 'point.offSiteHint')}
+        subtitle={t(onSite ? 'point.onSiteHint' : offSiteHint)}
         trailing={onSite && <GpsChip fixState={fixState} />}
         onBack={flow.goBack}
       />

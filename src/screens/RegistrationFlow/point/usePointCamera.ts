@@ -12,14 +12,21 @@ const POINT_ZOOM = 18;
 /** Smaller movements leave the camera alone, so that GPS noise does not undo the user's zoom. */
 const FOLLOW_DISTANCE_M = 30;
 
+interface PointCamera {
+  cameraTarget: CameraTarget;
+  focusPoint: (point: Position) => void;
+  setTarget: (target: CameraTarget) => void;
+}
+
 /** Shows the user or the stored point; without either, the site or the last registration. */
 export function usePointCamera(
   storedPoint: Position | null,
   fix: LocationFix | null,
   boundary: Boundary | null | undefined,
-): { cameraTarget: CameraTarget; focusPoint: (point: Position) => void } {
+): PointCamera {
   const lastRegistrationTarget = useLastRegistrationTarget();
   const [center, setCenter] = useState(storedPoint);
+  const [chosenTarget, setTarget] = useState<CameraTarget | null>(null);
   if (fix && (!center || calculateDistanceM(center, fix.point) > FOLLOW_DISTANCE_M)) {
     setCenter(fix.point);
   }
@@ -30,7 +37,8 @@ export function usePointCamera(
   }, [center, boundary]);
 
   return {
-    cameraTarget: ownTarget ?? lastRegistrationTarget ?? WORLD_TARGET,
-    focusPoint: setCenter,
+    cameraTarget: chosenTarget ?? ownTarget ?? lastRegistrationTarget ?? WORLD_TARGET,
+    focusPoint: (point) => setTarget({ center: point, zoom: POINT_ZOOM }),
+    setTarget,
   };
 }
