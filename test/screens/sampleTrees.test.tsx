@@ -1,10 +1,10 @@
-import { act, screen } from '@testing-library/react-native';
-import { BackHandler } from 'react-native';
+import { screen } from '@testing-library/react-native';
 
 import type { Position } from '@common/types.ts';
 
 import { GREVILLEA, POINT_INSIDE_SQUARE } from '../builders';
 import { buildAreaDraft, buildTreeDraft, NAMED_PRUNUS } from '../draftBuilders';
+import { spyOnBackButton } from '../support/backButton';
 import {
   movePhone,
   openStoredDraft,
@@ -71,11 +71,10 @@ describe('sample trees', () => {
   });
 
   it("closes only the form on Android's back button", async () => {
-    const addListener = jest.spyOn(BackHandler, 'addEventListener');
+    const pressBackButton = spyOnBackButton();
     await openSampleForm({ heightText: '', diameterText: '' });
 
-    // Android calls the most recently added handler first.
-    await act(async () => Reflect.apply(addListener.mock.lastCall[1], null, []));
+    await pressBackButton();
 
     expect(screen.getByRole('button', { name: 'Add a sample tree' })).toBeOnTheScreen();
   });

@@ -1,7 +1,6 @@
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { Position } from '@common/types.ts';
 
@@ -21,13 +20,12 @@ import { OffSitePanel } from './OffSitePanel';
 import { OnSitePanel } from './OnSitePanel';
 import { usePointCamera } from './usePointCamera';
 
-const HEADER_HEIGHT = 80;
 const PANEL_OVERLAP = 24;
 
 export function PointStep({ flow }: StepProps): ReactElement {
   const { t } = useTranslation('register');
   const styles = useStyles();
-  const insets = useSafeAreaInsets();
+  const [headerBottom, setHeaderBottom] = useState(0);
   const { device } = useDependencies();
   const { onSite, singleTree } = flow.draft;
   const { project, site } = useDraftProject(flow.draft);
@@ -46,8 +44,8 @@ export function PointStep({ flow }: StepProps): ReactElement {
     [singleTree.point],
   );
   const padding = useMemo(
-    () => ({ top: insets.top + HEADER_HEIGHT, right: 0, bottom: PANEL_OVERLAP, left: 0 }),
-    [insets.top],
+    () => ({ top: headerBottom, right: 0, bottom: PANEL_OVERLAP, left: 0 }),
+    [headerBottom],
   );
 
   function placeTree(point: Position): void {
@@ -90,6 +88,7 @@ export function PointStep({ flow }: StepProps): ReactElement {
         subtitle={t(onSite ? 'point.onSiteHint' : offSiteHint)}
         trailing={onSite && <GpsChip fixState={fixState} />}
         onBack={flow.goBack}
+        onBottomChange={setHeaderBottom}
       />
       <BottomPanel>
         {onSite ? (
