@@ -11,6 +11,7 @@ export interface UnsentCounts {
   registrationCount: number;
   draftCount: number;
   remeasurementCount: number;
+  remeasurementDraftCount: number;
 }
 
 async function selectIds(reader: Reader, sql: string): Promise<string[]> {
@@ -23,10 +24,12 @@ export async function countUnsentItems(reader: Reader): Promise<UnsentCounts> {
     `SELECT count(*) FILTER (WHERE status != 'draft') AS registrationCount,
        count(*) FILTER (WHERE status = 'draft') AS draftCount,
        (SELECT count(*) FROM measurements WHERE ${IS_UNSENT_REMEASUREMENT} AND ${IS_OWNED})
-         AS remeasurementCount
+         AS remeasurementCount,
+       (SELECT count(*) FROM remeasurement_drafts WHERE ${IS_OWNED}) AS remeasurementDraftCount
      FROM registrations WHERE platform_id IS NULL AND ${IS_OWNED}`,
   );
-  return counts ?? { registrationCount: 0, draftCount: 0, remeasurementCount: 0 };
+  if (!counts) throw new Error('The aggregate query for unsent items returned no row');
+  return counts;
 }
 
 /** A summary counts only the visible remeasurements, which depend on the account. */
@@ -49,9 +52,13 @@ export async function deleteUnsentItems(transaction: Transaction): Promise<strin
     `DELETE FROM measurements WHERE ${IS_UNSENT_REMEASUREMENT} AND ${IS_OWNED}
      RETURNING registration_id AS id`,
   );
+  const draftedIds = await selectIds(
+    transaction,
+    `DELETE FROM remeasurement_drafts WHERE ${IS_OWNED} RETURNING registration_id AS id`,
+  );
   const fileNames = [
     ...(await deleteRegistrationRows(transaction, registrationIds)),
-    ...(await deleteUnownedPhotoRows(transaction, remeasuredIds)),
+    ...(await deleteUnownedPhotoRows(transaction, [...remeasuredIds, ...draftedIds])),
   ];
   await refreshRegistrationSummaries(transaction, remeasuredIds);
   return fileNames;

@@ -3,7 +3,8 @@ import { deleteUnownedPhotoRows } from './photos';
 
 /**
  * Deletes registrations with their child rows. With `keepsUnsentRemeasurements`, those
- * measurements and their photos stay. Returns the photo file names to delete after the commit.
+ * measurements, their drafts and their photos stay. Returns the photo file names to delete after
+ * the commit.
  */
 export async function deleteRegistrationRows(
   transaction: Transaction,
@@ -16,6 +17,12 @@ export async function deleteRegistrationRows(
        AND (NOT ? OR status IN ('initial', 'uploaded'))`,
     [idsJson, Number(keepsUnsentRemeasurements)],
   );
+  if (!keepsUnsentRemeasurements) {
+    await transaction.runStatement(
+      'DELETE FROM remeasurement_drafts WHERE registration_id IN (SELECT value FROM json_each(?))',
+      [idsJson],
+    );
+  }
   await transaction.runStatement(
     'DELETE FROM registrations WHERE id IN (SELECT value FROM json_each(?))',
     [idsJson],

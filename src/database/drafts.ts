@@ -37,14 +37,16 @@ export async function deleteDraftRow(transaction: Transaction, id: string): Prom
   await transaction.runStatement('DELETE FROM registration_drafts WHERE registration_id = ?', [id]);
 }
 
-/** Deletes the measurements of trees that an edit removed from the registration. */
+/** Deletes the measurements and remeasurement drafts of trees that an edit removed from the registration. */
 export async function deleteMeasurementsOfRemovedTrees(
   transaction: Transaction,
   id: string,
 ): Promise<void> {
-  await transaction.runStatement(
-    `DELETE FROM measurements WHERE registration_id = ?1
-       AND plant_location_id NOT IN (SELECT id FROM plant_locations WHERE registration_id = ?1)`,
-    [id],
-  );
+  for (const tableName of ['measurements', 'remeasurement_drafts']) {
+    await transaction.runStatement(
+      `DELETE FROM ${tableName} WHERE registration_id = ?1
+         AND plant_location_id NOT IN (SELECT id FROM plant_locations WHERE registration_id = ?1)`,
+      [id],
+    );
+  }
 }

@@ -3,7 +3,7 @@ import type { Photo } from '@/domain/registration';
 import type { Reader, Transaction } from './database';
 
 export interface PhotoOwner {
-  /** The ID of a measurement, of a user species, or of a tree whose remeasurement is a draft. */
+  /** The ID of a measurement, of its draft, or of a user species. */
   ownerRef: string;
   registrationId: string | null;
 }
@@ -53,7 +53,7 @@ export function deleteUnownedPhotoRows(
     transaction,
     `registration_id IN (SELECT value FROM json_each(?))
      AND NOT EXISTS (SELECT 1 FROM measurements WHERE measurements.id = photos.owner_ref)
-     AND NOT EXISTS (SELECT 1 FROM plant_locations WHERE plant_locations.id = photos.owner_ref)`,
+     AND NOT EXISTS (SELECT 1 FROM remeasurement_drafts AS draft WHERE draft.id = photos.owner_ref)`,
     [JSON.stringify(registrationIds)],
   );
 }

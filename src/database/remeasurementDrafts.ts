@@ -2,64 +2,56 @@ import attempt from 'lodash/attempt';
 
 import {
   remeasurementInputSchema,
+  type RemeasurementDraft,
   type RemeasurementDrafts,
-  type RemeasurementInput,
 } from '@/domain/remeasurementInput';
 
 import type { Reader, Transaction } from './database';
-import { upsertRows } from './upsertRows';
 
 export interface TreeReference {
   registrationId: string;
   plantLocationId: string;
 }
 
-export function writeRemeasurementDraft(
+/** Writes nothing once the draft is saved or its tree is gone, so a late write revives nothing. */
+export async function writeRemeasurementDraft(
   transaction: Transaction,
-  tree: TreeReference,
-  input: RemeasurementInput,
+  plantLocationId: string,
+  { id, startDate, input }: RemeasurementDraft,
 ): Promise<void> {
-  return upsertRows(transaction, 'remeasurement_drafts', [
-    {
-      plant_location_id: tree.plantLocationId,
-      registration_id: tree.registrationId,
-      document: JSON.stringify(input),
-    },
-  ]);
+  await transaction.runStatement(
+    `INSERT INTO remeasurement_drafts
+       (id, start_date, document, plant_location_id, registration_id, owner_id)
+     SELECT ?1, ?2, ?3, id, registration_id, (SELECT user_id FROM account) FROM plant_locations
+     WHERE id = ?4 AND NOT EXISTS (SELECT 1 FROM measurements WHERE id = ?1)
+     ON CONFLICT DO UPDATE SET document = excluded.document, owner_id = excluded.owner_id`,
+    [id, startDate, JSON.stringify(input), plantLocationId],
+  );
 }
 
-/** The trees with input or a photo that is not saved yet. An unreadable input is null. */
+/** For a tree with two drafts, the account's own replaces the one typed while signed out. */
 export async function readRemeasurementDrafts(
   reader: Reader,
   registrationId: string,
 ): Promise<RemeasurementDrafts> {
-  const rows = await reader.selectRows<{ id: string; document: string | null }>(
-    `SELECT tree.id, document FROM plant_locations AS tree
-     LEFT JOIN remeasurement_drafts ON plant_location_id = tree.id
-     WHERE tree.registration_id = ?
-       AND (document IS NOT NULL OR EXISTS (SELECT 1 FROM photos WHERE owner_ref = tree.id))
-     ORDER BY position`,
+  type Row = Omit<RemeasurementDraft, 'input'> & { plantLocationId: string; document: string };
+  const rows = await reader.selectRows<Row>(
+    `SELECT id, plant_location_id AS plantLocationId, start_date AS startDate, document
+     FROM visible_remeasurement_drafts WHERE registration_id = ?
+     ORDER BY owner_id NULLS FIRST, start_date DESC`,
     [registrationId],
   );
   return Object.fromEntries(
-    rows.map(({ id, document }) => [
-      id,
-      remeasurementInputSchema.safeParse(attempt(JSON.parse, document)).data ?? null,
-    ]),
+    rows.map(({ id, plantLocationId, startDate, document }) => {
+      const input = remeasurementInputSchema.safeParse(attempt(JSON.parse, document)).data ?? null;
+      return [plantLocationId, { id, startDate, input }];
+    }),
   );
 }
 
-/** Moves the draft's photos to the saved measurement and deletes the draft. */
-export async function completeRemeasurementDraft(
+export async function deleteRemeasurementDraftRow(
   transaction: Transaction,
-  plantLocationId: string,
-  measurementId: string,
+  id: string,
 ): Promise<void> {
-  await transaction.runStatement('UPDATE photos SET owner_ref = ? WHERE owner_ref = ?', [
-    measurementId,
-    plantLocationId,
-  ]);
-  await transaction.runStatement('DELETE FROM remeasurement_drafts WHERE plant_location_id = ?', [
-    plantLocationId,
-  ]);
+  await transaction.runStatement('DELETE FROM remeasurement_drafts WHERE id = ?', [id]);
 }

@@ -11,6 +11,10 @@ interface MeasurementTime {
   visitDate: CalendarDate;
 }
 
+export async function hasMeasurement(reader: Reader, id: string): Promise<boolean> {
+  return (await reader.selectFirstRow('SELECT 1 FROM measurements WHERE id = ?', [id])) !== null;
+}
+
 /** Queues the remeasurement. Returns false when its tree is no longer on this phone. */
 export async function insertRemeasurement(
   transaction: Transaction,

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { DEATH_CAUSES } from '@common/types.ts';
+import { DEATH_CAUSES, type CalendarDate } from '@common/types.ts';
 
 import type { Measurement } from './registration';
 import { formatDiameterInput, formatHeightInput, parseDiameter, parseHeight } from './sizeInput';
@@ -16,8 +16,16 @@ export const remeasurementInputSchema = z.object({
 });
 export type RemeasurementInput = z.infer<typeof remeasurementInputSchema>;
 
-/** By plant location ID. Null for a tree whose draft has only photos. */
-export type RemeasurementDrafts = Record<string, RemeasurementInput | null>;
+export interface RemeasurementDraft {
+  /** The owner of the draft's photos, and the ID of the measurement once it is saved. */
+  id: string;
+  startDate: CalendarDate;
+  /** Null before the first change, and when the stored input is unreadable. */
+  input: RemeasurementInput | null;
+}
+
+/** By plant location ID. */
+export type RemeasurementDrafts = Record<string, RemeasurementDraft>;
 
 export type RemeasurementValues = Pick<
   Measurement,

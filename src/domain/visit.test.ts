@@ -1,7 +1,12 @@
 import { buildRemeasuredTree, buildRemeasurement } from '../../test/monitoringBuilders';
 import type { PlantLocation } from './registration';
 import type { MeasurementRecord } from './registrationRecord';
-import { isRemeasuredInVisit, listMeanHeightsByVisit, sortByDistance } from './visit';
+import {
+  findLatestKnownDate,
+  isRemeasuredInVisit,
+  listMeanHeightsByVisit,
+  sortByDistance,
+} from './visit';
 
 function buildTree(...remeasurements: MeasurementRecord[]): PlantLocation {
   const record = buildRemeasuredTree(remeasurements);
@@ -12,20 +17,33 @@ function buildTree(...remeasurements: MeasurementRecord[]): PlantLocation {
   };
 }
 
+const isDoneOn = (tree: PlantLocation, visitDate: string, previousVisitEnd: string | null = null) =>
+  isRemeasuredInVisit(tree, { visitDate, previousVisitEnd });
+
 it('counts a remeasurement of 14 days ago as part of the visit', () => {
-  expect(isRemeasuredInVisit(buildTree(buildRemeasurement('2026-10-01', 1)), '2026-10-15')).toBe(
-    true,
-  );
+  expect(isDoneOn(buildTree(buildRemeasurement('2026-10-01', 1)), '2026-10-15')).toBe(true);
 });
 
 it('starts a new visit after 15 days', () => {
-  expect(isRemeasuredInVisit(buildTree(buildRemeasurement('2026-10-01', 1)), '2026-10-16')).toBe(
-    false,
-  );
+  expect(isDoneOn(buildTree(buildRemeasurement('2026-10-01', 1)), '2026-10-16')).toBe(false);
+});
+
+it('leaves the last measurement of the previous visit out of a new one', () => {
+  const measurement = buildRemeasurement('2026-10-01', 1);
+
+  expect(isDoneOn(buildTree(measurement), '2026-10-01', measurement.takenAt)).toBe(false);
 });
 
 it('does not count the initial measurement as a remeasurement', () => {
-  expect(isRemeasuredInVisit(buildTree(), '2026-04-12')).toBe(false);
+  expect(isDoneOn(buildTree(), '2026-04-12')).toBe(false);
+});
+
+it('does not take a refused future date as evidence of a wrong clock', () => {
+  const tree = buildTree(buildRemeasurement('2999-01-01', 1, { status: 'error' }));
+
+  expect(findLatestKnownDate({ plantDate: '2026-04-12', plantLocations: [tree] })).toBe(
+    '2026-04-12',
+  );
 });
 
 it('sorts a tree without a position last', () => {

@@ -4,7 +4,7 @@ import sortBy from 'lodash/sortBy';
 import { calculateDistanceM } from '@common/geometry.ts';
 import { calculateMeanHeightM } from '@common/growth.ts';
 import { findLatestMeasurement } from '@common/treeState.ts';
-import type { CalendarDate, Position } from '@common/types.ts';
+import type { CalendarDate, Instant, Position } from '@common/types.ts';
 
 import { countDaysBetween } from './calendarDate';
 import type { Measurement, Photo, PlantLocation, Registration } from './registration';
@@ -19,11 +19,29 @@ function isSameVisit(first: CalendarDate, second: CalendarDate): boolean {
   return Math.abs(countDaysBetween(first, second)) <= VISIT_SPAN_DAYS;
 }
 
-export function isRemeasuredInVisit(tree: PlantLocation, visitDate: CalendarDate): boolean {
-  return tree.measurements.some(
-    (measurement) =>
-      measurement.status !== 'initial' && isSameVisit(measurement.visitDate, visitDate),
+export interface VisitPeriod {
+  visitDate: CalendarDate;
+  /** Set when the user has started a new visit: measurements up to it belong to earlier ones. */
+  previousVisitEnd: Instant | null;
+}
+
+function listVisitMeasurements(tree: PlantLocation, period: VisitPeriod): Measurement[] {
+  return tree.measurements.filter(
+    ({ status, takenAt, visitDate }) =>
+      status !== 'initial' &&
+      isSameVisit(visitDate, period.visitDate) &&
+      (period.previousVisitEnd === null || takenAt > period.previousVisitEnd),
   );
+}
+
+export function isRemeasuredInVisit(tree: PlantLocation, period: VisitPeriod): boolean {
+  return listVisitMeasurements(tree, period).length > 0;
+}
+
+/** The last `takenAt` of the visit. Undefined when it has no measurement. */
+export function findVisitEnd(trees: PlantLocation[], period: VisitPeriod): Instant | undefined {
+  const measurements = trees.flatMap((tree) => listVisitMeasurements(tree, period));
+  return max(measurements.map(({ takenAt }) => takenAt));
 }
 
 /** Keeps the registered order when `origin` is null. Trees without a position come last. */
@@ -32,10 +50,16 @@ export function sortByDistance(trees: PlantLocation[], origin: Position | null):
   return sortBy(trees, ({ point }) => (point ? calculateDistanceM(origin, point) : Infinity));
 }
 
-/** A phone whose date is earlier than this one probably has a wrong clock. */
-export function findLatestKnownDate({ plantDate, plantLocations }: Registration): CalendarDate {
+/**
+ * A phone whose date is earlier than this one probably has a wrong clock. A failed upload does not
+ * count, because its own date may be the wrong one.
+ */
+export function findLatestKnownDate({
+  plantDate,
+  plantLocations,
+}: Pick<Registration, 'plantDate' | 'plantLocations'>): CalendarDate {
   const visitDates = plantLocations.flatMap((tree) =>
-    tree.measurements.map((measurement) => measurement.visitDate),
+    tree.measurements.flatMap(({ status, visitDate }) => (status === 'error' ? [] : visitDate)),
   );
   return max([plantDate, ...visitDates]) ?? plantDate;
 }

@@ -1,8 +1,12 @@
 import { useMutation, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
 
-import { readRemeasurementDrafts, type TreeReference } from '@/database/remeasurementDrafts';
-import type { RemeasurementDrafts, RemeasurementInput } from '@/domain/remeasurementInput';
+import type { Instant } from '@common/types.ts';
+
+import { readRemeasurementDrafts } from '@/database/remeasurementDrafts';
+import { readPreviousVisitEnd, writePreviousVisitEnd } from '@/database/visitRestarts';
+import type { RemeasurementDraft, RemeasurementDrafts } from '@/domain/remeasurementInput';
 import {
+  discardRemeasurementDraft,
   saveRemeasurement,
   saveRemeasurementDraft,
   type NewRemeasurement,
@@ -11,24 +15,48 @@ import {
 import { useDatabaseQuery } from './useDatabaseQuery';
 import { useDependencies } from './useDependencies';
 
-export function useRemeasurementDrafts(
-  registrationId: string,
-): UseQueryResult<RemeasurementDrafts> {
+export interface StoredVisit {
+  drafts: RemeasurementDrafts;
+  previousVisitEnd: Instant | null;
+}
+
+export function useStoredVisit(registrationId: string): UseQueryResult<StoredVisit> {
   return useDatabaseQuery({
-    key: ['remeasurementDrafts', registrationId],
-    topics: ['drafts', 'photos'],
-    read: (reader) => readRemeasurementDrafts(reader, registrationId),
+    key: ['storedVisit', registrationId],
+    topics: ['drafts'],
+    read: async (reader) => ({
+      drafts: await readRemeasurementDrafts(reader, registrationId),
+      previousVisitEnd: await readPreviousVisitEnd(reader, registrationId),
+    }),
+  });
+}
+
+/** The variable is the `takenAt` of the last measurement that the new visit leaves out. */
+export function useStartNewVisit(registrationId: string): UseMutationResult<void, Error, Instant> {
+  const { database } = useDependencies();
+  return useMutation({
+    mutationFn: (previousVisitEnd) =>
+      database.write(['drafts'], (transaction) =>
+        writePreviousVisitEnd(transaction, registrationId, previousVisitEnd),
+      ),
   });
 }
 
 export function useSaveRemeasurementDraft(
-  tree: TreeReference,
-): UseMutationResult<void, Error, RemeasurementInput> {
+  plantLocationId: string,
+): UseMutationResult<void, Error, RemeasurementDraft> {
   const dependencies = useDependencies();
-  return useMutation({ mutationFn: (input) => saveRemeasurementDraft(dependencies, tree, input) });
+  return useMutation({
+    mutationFn: (draft) => saveRemeasurementDraft(dependencies, plantLocationId, draft),
+  });
 }
 
-export function useSaveRemeasurement(): UseMutationResult<string, Error, NewRemeasurement> {
+export function useDiscardRemeasurementDraft(): UseMutationResult<void, Error, string> {
+  const dependencies = useDependencies();
+  return useMutation({ mutationFn: (id) => discardRemeasurementDraft(dependencies, id) });
+}
+
+export function useSaveRemeasurement(): UseMutationResult<void, Error, NewRemeasurement> {
   const dependencies = useDependencies();
   return useMutation({
     mutationFn: (remeasurement) => saveRemeasurement(dependencies, remeasurement),

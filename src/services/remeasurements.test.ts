@@ -1,14 +1,13 @@
 import { readRegistration } from '@/database/readRegistrations';
 import { readRemeasurementDrafts } from '@/database/remeasurementDrafts';
-import { createRemeasurementInput } from '@/domain/remeasurementInput';
 
 import {
   buildPlantLocation,
   buildSingleRegistration,
   seedRegistrations,
 } from '../../test/builders';
+import { startRemeasurementDraft } from '../../test/support/queuedItems';
 import { createTestContext } from '../../test/support/testContext';
-import { addPhoto } from './photos';
 import { deleteRegistration } from './registrations';
 import {
   MeasurementLockedError,
@@ -32,10 +31,12 @@ async function setUpTree() {
   return {
     context,
     tree,
-    remeasureTree: (overrides: Partial<NewRemeasurement> = {}) =>
-      saveRemeasurement(context, { ...tree, ...values, visitDate: '2026-06-15', ...overrides }),
-    addDraftPhoto: () =>
-      addPhoto(context, { ownerRef: plantLocation.id, registrationId: record.id }, 'camera'),
+    async remeasureTree(overrides: Partial<NewRemeasurement> = {}) {
+      const { id = context.device.system.createUuid(), visitDate = '2026-06-15' } = overrides;
+      await saveRemeasurement(context, { ...tree, ...values, ...overrides, id, visitDate });
+      return id;
+    },
+    startDraft: () => startRemeasurementDraft(context, record),
     updateRows: (sql: string) =>
       context.database.write([], (transaction) => transaction.executeScript(sql)),
     readRow: (id: string) =>
@@ -83,22 +84,34 @@ describe('saveRemeasurement', () => {
   });
 
   it('attaches the photos of the draft', async () => {
-    const { context, tree, remeasureTree, addDraftPhoto } = await setUpTree();
-    await addDraftPhoto();
+    const { context, tree, remeasureTree, startDraft } = await setUpTree();
+    const { id } = await startDraft();
 
-    await remeasureTree();
+    await remeasureTree({ id });
 
     const registration = await readRegistration(context.database, tree.registrationId);
     expect(registration?.plantLocations[0]?.measurements[1]?.photos).toHaveLength(1);
   });
 
-  it('deletes the draft', async () => {
-    const { context, tree, remeasureTree } = await setUpTree();
-    await saveRemeasurementDraft(context, tree, createRemeasurementInput(null, 'metric'));
+  it('deletes the draft, which a late keystroke does not revive', async () => {
+    const { context, tree, remeasureTree, startDraft } = await setUpTree();
+    const draft = await startDraft();
 
-    await remeasureTree();
+    await remeasureTree({ id: draft.id });
+    await saveRemeasurementDraft(context, tree.plantLocationId, draft);
 
     expect(await readRemeasurementDrafts(context.database, tree.registrationId)).toEqual({});
+  });
+
+  it('stores one measurement when the same draft is saved twice', async () => {
+    const { context, remeasureTree, startDraft } = await setUpTree();
+    const { id } = await startDraft();
+
+    await Promise.all([remeasureTree({ id }), remeasureTree({ id })]);
+
+    expect(
+      await context.database.selectRows(`SELECT id FROM measurements WHERE status = 'pending'`),
+    ).toEqual([{ id }]);
   });
 
   it('rejects when the tree has left the phone', async () => {
@@ -135,10 +148,10 @@ describe('an unsent remeasurement', () => {
   });
 
   it('takes its photo files with it when it is deleted', async () => {
-    const { context, remeasureTree, addDraftPhoto } = await setUpTree();
-    await addDraftPhoto();
+    const { context, remeasureTree, startDraft } = await setUpTree();
+    const { id } = await startDraft();
 
-    await deleteUnsentMeasurement(context, await remeasureTree());
+    await deleteUnsentMeasurement(context, await remeasureTree({ id }));
 
     expect(await context.device.photoStorage.listFileNames()).toEqual([]);
   });

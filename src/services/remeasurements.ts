@@ -1,14 +1,16 @@
 import type { CalendarDate, Instant } from '@common/types.ts';
 
 import type { Reader } from '@/database/database';
+import { deletePhotosWhere } from '@/database/photos';
 import { refreshRegistrationSummaries } from '@/database/registrationSummaries';
 import {
-  completeRemeasurementDraft,
+  deleteRemeasurementDraftRow,
   writeRemeasurementDraft,
   type TreeReference,
 } from '@/database/remeasurementDrafts';
 import {
   deleteMeasurementRows,
+  hasMeasurement,
   insertRemeasurement,
   readLatestTakenAt,
   readTreeOfEditableMeasurement,
@@ -16,14 +18,18 @@ import {
 } from '@/database/remeasurements';
 import type { Clock } from '@/device/types';
 import { toCalendarDate, toLocalNoon } from '@/domain/calendarDate';
-import type { RemeasurementInput, RemeasurementValues } from '@/domain/remeasurementInput';
+import type { RemeasurementDraft, RemeasurementValues } from '@/domain/remeasurementInput';
 
 import type { ServiceContext } from './context';
 import { deletePhotoFiles } from './photos';
 
 type RemeasurementContext = Pick<ServiceContext, 'device' | 'database'>;
 
-export type NewRemeasurement = TreeReference & RemeasurementValues & { visitDate: CalendarDate };
+export interface NewRemeasurement extends TreeReference, RemeasurementValues {
+  /** The ID of the draft, which owns the photos. */
+  id: string;
+  visitDate: CalendarDate;
+}
 
 export class MeasurementLockedError extends Error {
   constructor(id: string) {
@@ -56,29 +62,40 @@ async function requireEditableMeasurement(reader: Reader, id: string): Promise<T
 
 export function saveRemeasurementDraft(
   { database }: Pick<ServiceContext, 'database'>,
-  tree: TreeReference,
-  input: RemeasurementInput,
+  plantLocationId: string,
+  draft: RemeasurementDraft,
 ): Promise<void> {
   return database.write(['drafts'], (transaction) =>
-    writeRemeasurementDraft(transaction, tree, input),
+    writeRemeasurementDraft(transaction, plantLocationId, draft),
   );
 }
 
-/** Saves the tree's draft, with its photos, as a pending remeasurement. Returns its ID. */
-export async function saveRemeasurement(
+export async function discardRemeasurementDraft(
+  context: RemeasurementContext,
+  id: string,
+): Promise<void> {
+  const fileNames = await context.database.write(['drafts', 'photos'], async (transaction) => {
+    if (await hasMeasurement(transaction, id)) return [];
+    await deleteRemeasurementDraftRow(transaction, id);
+    return deletePhotosWhere(transaction, 'owner_ref = ?', [id]);
+  });
+  await deletePhotoFiles(context, fileNames);
+}
+
+/** Turns the draft into a pending remeasurement. A repeat, as from a double tap, does nothing. */
+export function saveRemeasurement(
   { database, device }: RemeasurementContext,
   remeasurement: NewRemeasurement,
-): Promise<string> {
-  const { registrationId, plantLocationId, visitDate } = remeasurement;
-  const id = device.system.createUuid();
-  await database.write(['registrations', 'photos', 'drafts'], async (transaction) => {
+): Promise<void> {
+  const { id, registrationId, plantLocationId, visitDate } = remeasurement;
+  return database.write(['registrations', 'drafts'], async (transaction) => {
+    if (await hasMeasurement(transaction, id)) return;
     const takenAt = await chooseTakenAt(transaction, device.clock, plantLocationId, visitDate);
-    const isInserted = await insertRemeasurement(transaction, { ...remeasurement, id, takenAt });
+    const isInserted = await insertRemeasurement(transaction, { ...remeasurement, takenAt });
     if (!isInserted) throw new Error(`Plant location ${plantLocationId} does not exist`);
-    await completeRemeasurementDraft(transaction, plantLocationId, id);
+    await deleteRemeasurementDraftRow(transaction, id);
     await refreshRegistrationSummaries(transaction, [registrationId]);
   });
-  return id;
 }
 
 /** Rejects with `MeasurementLockedError` once the server may have the measurement. */

@@ -8,6 +8,7 @@ import {
   readStoredRegistration,
   saveQueuedRegistration,
   saveQueuedRemeasurement,
+  startRemeasurementDraft,
 } from '../../test/support/queuedItems';
 import { setUpSyncEnvironment, type SyncPhone } from '../../test/support/syncPhones';
 import { signIn } from './signIn';
@@ -56,11 +57,13 @@ describe('signOut', () => {
     await saveQueuedRegistration(phone, { status: 'local', keepLocal: true });
     await saveQueuedRegistration(phone, { status: 'draft' });
     await saveQueuedRemeasurement(phone, record);
+    await startRemeasurementDraft(phone, record);
 
     expect(await countUnsentItems(phone.database)).toEqual({
       registrationCount: 2,
       draftCount: 1,
       remeasurementCount: 1,
+      remeasurementDraftCount: 1,
     });
   });
 

@@ -122,6 +122,15 @@ describe('an unsent remeasurement', () => {
   });
 });
 
+it('does not show a remeasurement as waiting when its registration never uploads', async () => {
+  const remeasurement = buildRemeasurement('2026-06-01', 1, { status: 'pending' });
+  const plantLocations = [buildRemeasuredTree([remeasurement])];
+
+  await openDetail(buildSingleRegistration({ status: 'local', keepLocal: true, plantLocations }));
+
+  expect(await screen.findAllByText('On device')).toHaveLength(2);
+});
+
 it('marks a private answer', async () => {
   await openDetail(
     buildSingleRegistration({ fieldValues: [buildFieldValue({ isPrivate: true })] }),

@@ -6,6 +6,7 @@ import { buildAreaRegistration, buildPlantLocation, seedRegistrations } from '..
 import { SAMPLE_IMAGE } from '../fakes/camera';
 import type { FakeDevice } from '../fakes/device';
 import { buildRemeasuredTree, buildRemeasurement } from '../monitoringBuilders';
+import { startRemeasurementDraft } from '../support/queuedItems';
 import { movePhone, pressControl, typeText } from '../support/registrationFlow';
 import { renderApp, type RenderedApp } from '../support/renderApp';
 
@@ -194,6 +195,50 @@ describe('after the app is killed', () => {
 
     expect(await screen.findByRole('button', { name: 'Photo 1' })).toBeOnTheScreen();
   });
+});
+
+describe('a second visit within 14 days', () => {
+  async function startSecondVisit(): Promise<RenderedApp> {
+    const plantLocations = TREES.map(({ tag, point }) =>
+      buildRemeasuredTree([buildRemeasurement('2026-06-10', 0.8)], { tag, point }),
+    );
+    const record = buildAreaRegistration({ id: REGISTRATION_ID, plantLocations });
+    const app = await renderApp({ seed: ({ database }) => seedRegistrations(database, [record]) });
+    app.navigate('Visit', { registrationId: REGISTRATION_ID });
+    await pressControl('Start a new visit');
+    await pressControl('Start visit');
+    return app;
+  }
+
+  it('offers every tree again and resumes after a restart', async () => {
+    const app = await startSecondVisit();
+    await screen.findByText('11 m east');
+    await saveSizes();
+    await findTreeHeading('Middle');
+
+    await reopenVisit(app);
+
+    await findTreeHeading('Middle');
+    expect(screen.getByText('1 of 3 trees done')).toBeOnTheScreen();
+  });
+});
+
+it('dates the draft of an earlier day, and clears it on "Start over"', async () => {
+  const record = buildAreaRegistration({ plantLocations: TREES });
+  const app = await renderApp({
+    async seed(context) {
+      await seedRegistrations(context.database, [record]);
+      await startRemeasurementDraft(context, record, '2026-05-02');
+    },
+  });
+  app.navigate('Visit', { registrationId: record.id });
+  await screen.findByText(/^Started on .*2026/);
+
+  await pressControl('Start over');
+  await pressControl('Delete');
+
+  await waitFor(() => expect(screen.queryByDisplayValue('1,3')).toBeNull());
+  expect(app.device.photoStorage.files.size).toBe(0);
 });
 
 describe('with the clock at 2010 and trees planted in 2026', () => {

@@ -1,10 +1,11 @@
 import { readAccount } from '@/database/account';
 import { readRegistration } from '@/database/readRegistrations';
+import { toCalendarDate } from '@/domain/calendarDate';
 import type { Registration } from '@/domain/registration';
 import type { RegistrationRecord } from '@/domain/registrationRecord';
+import { createRemeasurementInput, type RemeasurementDraft } from '@/domain/remeasurementInput';
 import { addPhoto } from '@/services/photos';
-import { saveRemeasurement } from '@/services/remeasurements';
-import { toCalendarDate } from '@/domain/calendarDate';
+import { saveRemeasurement, saveRemeasurementDraft } from '@/services/remeasurements';
 
 import { buildSingleRegistration, seedRegistrations } from '../builders';
 import type { TestContext } from './testContext';
@@ -44,8 +45,10 @@ export async function saveQueuedRemeasurement(
 ): Promise<string> {
   const registrationId = registration.id;
   const plantLocationId = registration.plantLocations[0]!.id;
-  await addPhotos(context, { ownerRef: plantLocationId, registrationId }, photoCount);
-  return saveRemeasurement(context, {
+  const id = context.device.system.createUuid();
+  await addPhotos(context, { ownerRef: id, registrationId }, photoCount);
+  await saveRemeasurement(context, {
+    id,
     registrationId,
     plantLocationId,
     visitDate: visitDate ?? toCalendarDate(context.device.clock.getTimeMs()),
@@ -54,6 +57,20 @@ export async function saveQueuedRemeasurement(
     diameterCm: 1.4,
     deathCause: null,
   });
+  return id;
+}
+
+/** Types a height for the registration's first tree and takes a photo, without saving. */
+export async function startRemeasurementDraft(
+  context: TestContext,
+  registration: { id: string; plantLocations: { id: string }[] },
+  startDate = toCalendarDate(context.device.clock.getTimeMs()),
+): Promise<RemeasurementDraft> {
+  const input = { ...createRemeasurementInput(null, 'metric'), heightText: '1,3' };
+  const draft = { id: context.device.system.createUuid(), startDate, input };
+  await saveRemeasurementDraft(context, registration.plantLocations[0]!.id, draft);
+  await addPhotos(context, { ownerRef: draft.id, registrationId: registration.id }, 1);
+  return draft;
 }
 
 export function readStoredRegistration(

@@ -2,12 +2,10 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import type { CalendarDate } from '@common/types.ts';
-
 import { IconButton, ListRow, Row, useActionMenu } from '@/components/base';
 import { PhotoStrip } from '@/components/photos/PhotoStrip';
 import { StatusBadge } from '@/components/registration/StatusBadge';
-import type { Measurement } from '@/domain/registration';
+import type { Measurement, Registration } from '@/domain/registration';
 import { useDependencies } from '@/hooks/useDependencies';
 import { useFormatters } from '@/hooks/useFormatters';
 import { createStyles } from '@/styles';
@@ -17,10 +15,10 @@ import { useTreeText } from './useTreeText';
 
 interface MeasurementRowProps {
   measurement: Measurement;
-  plantDate: CalendarDate;
+  registration: Registration;
 }
 
-export function MeasurementRow({ measurement, plantDate }: MeasurementRowProps): ReactElement {
+export function MeasurementRow({ measurement, registration }: MeasurementRowProps): ReactElement {
   const { t } = useTranslation(['detail', 'common']);
   const styles = useStyles();
   const { DatePicker } = useDependencies().device;
@@ -69,7 +67,8 @@ export function MeasurementRow({ measurement, plantDate }: MeasurementRowProps):
       >
         {isUnsent && (
           <Row style={styles.status}>
-            <StatusBadge status={status} />
+            {/* A remeasurement is not queued while its registration is local. */}
+            <StatusBadge status={registration.status === 'local' ? 'local' : status} />
           </Row>
         )}
       </ListRow>
@@ -81,7 +80,7 @@ export function MeasurementRow({ measurement, plantDate }: MeasurementRowProps):
       {isPickingDate && (
         <DatePicker
           value={visitDate}
-          minimumDate={plantDate}
+          minimumDate={registration.plantDate}
           onDismiss={() => setIsPickingDate(false)}
           onSelect={(selectedDate) => {
             setIsPickingDate(false);

@@ -13,6 +13,8 @@ interface TreeListSheetProps {
   title: string;
   trees: PlantLocation[];
   renderTree: (tree: PlantLocation) => ReactElement;
+  /** Shown after the last row. */
+  listEnd?: ReactElement;
   onClose: () => void;
 }
 
@@ -31,6 +33,7 @@ export function TreeListSheet({
   title,
   trees,
   renderTree,
+  listEnd,
   onClose,
 }: TreeListSheetProps): ReactElement {
   const { t } = useTranslation('monitoring');
@@ -49,6 +52,7 @@ export function TreeListSheet({
         keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={styles.list}
+        ListFooterComponent={listEnd}
         ListEmptyComponent={
           <EmptyState
             icon="magnify"

@@ -2,10 +2,9 @@ import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { findLatestMeasurement } from '@common/treeState.ts';
-import type { CalendarDate } from '@common/types.ts';
 
 import { Card, ListGroup, Section, StatRow } from '@/components/base';
-import type { PlantLocation } from '@/domain/registration';
+import type { PlantLocation, Registration } from '@/domain/registration';
 import { useFormatters } from '@/hooks/useFormatters';
 
 import { GrowthCard } from './GrowthCard';
@@ -13,7 +12,7 @@ import { MeasurementRow } from './MeasurementRow';
 
 interface TreeOverviewProps {
   tree: PlantLocation;
-  plantDate: CalendarDate;
+  registration: Registration;
   /** Shown under the tree's current state. */
   children?: ReactNode;
 }
@@ -21,7 +20,7 @@ interface TreeOverviewProps {
 /** One tree's current state, growth and history, newest first. */
 export function TreeOverview({
   tree,
-  plantDate,
+  registration,
   children,
 }: TreeOverviewProps): ReactElement | null {
   const { t } = useTranslation(['detail', 'monitoring']);
@@ -51,7 +50,11 @@ export function TreeOverview({
       <Section title={t('history.title')}>
         <ListGroup>
           {[...tree.measurements].reverse().map((measurement) => (
-            <MeasurementRow key={measurement.id} measurement={measurement} plantDate={plantDate} />
+            <MeasurementRow
+              key={measurement.id}
+              measurement={measurement}
+              registration={registration}
+            />
           ))}
         </ListGroup>
       </Section>

@@ -16,6 +16,8 @@ interface PhotoFieldProps {
   registrationId: string | null;
   maxCount: number;
   label?: string;
+  /** Called before the camera or the gallery opens. */
+  onAddStart?: () => void;
 }
 
 /** Each photo is stored as soon as it is taken, so the surrounding form holds no photo state. */
@@ -24,11 +26,12 @@ export function PhotoField({
   registrationId,
   maxCount,
   label,
+  onAddStart,
 }: PhotoFieldProps): ReactElement {
   const { t } = useTranslation(['photos', 'common']);
   const { confirm, showToast } = useDialogs();
   const photos = usePhotos(ownerRef);
-  const addPhoto = useAddPhoto({ ownerRef, registrationId });
+  const addPhoto = useAddPhoto({ ownerRef, registrationId }, onAddStart);
   const deletePhoto = useDeletePhoto();
   const requestCamera = useCameraPermission();
   // A ref, because the second press of a double tap can arrive before the tiles are disabled.

@@ -15,6 +15,7 @@ export function useSignOutDialog(): () => void {
       ['signOut.registrations', counts.registrationCount],
       ['signOut.drafts', counts.draftCount],
       ['signOut.remeasurements', counts.remeasurementCount],
+      ['signOut.remeasurementDrafts', counts.remeasurementDraftCount],
     ] as const;
     return entries
       .filter(([, count]) => count > 0)

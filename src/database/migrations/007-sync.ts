@@ -17,5 +17,7 @@ WHEN old.owner_id IS NULL AND new.owner_id IS NOT NULL
 BEGIN
   UPDATE measurements SET owner_id = new.owner_id
   WHERE registration_id = new.id AND owner_id IS NULL AND status = 'pending';
+  UPDATE remeasurement_drafts SET owner_id = new.owner_id
+  WHERE registration_id = new.id AND owner_id IS NULL;
 END;
 `;

@@ -1,3 +1,4 @@
+import isEmpty from 'lodash/isEmpty';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -5,6 +6,7 @@ import { Button, Row, type IconName } from '@/components/base';
 import type { Registration } from '@/domain/registration';
 import { listRegistrationActions, type RegistrationAction } from '@/domain/registrationActions';
 import { isRemeasuredInVisit } from '@/domain/visit';
+import { useStoredVisit } from '@/hooks/useRemeasurements';
 import { useToday } from '@/hooks/useToday';
 import { createStyles } from '@/styles';
 
@@ -42,8 +44,10 @@ export function DetailFooter({ registration, actions, onAction }: DetailFooterPr
   const today = useToday();
   const [primaryAction, secondaryAction] = actions;
   const trees = registration.plantLocations;
-  const doneCount = trees.filter((tree) => isRemeasuredInVisit(tree, today)).length;
-  const isVisitOpen = doneCount > 0 && doneCount < trees.length;
+  const { drafts, previousVisitEnd = null } = useStoredVisit(registration.id).data ?? {};
+  const period = { visitDate: today, previousVisitEnd };
+  const doneCount = trees.filter((tree) => isRemeasuredInVisit(tree, period)).length;
+  const isVisitOpen = !isEmpty(drafts) || (doneCount > 0 && doneCount < trees.length);
   const getLabel = (action: FooterAction) =>
     t(`actions.${action === 'remeasure' && isVisitOpen ? 'continueVisit' : action}`);
 

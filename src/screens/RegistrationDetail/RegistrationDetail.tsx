@@ -28,7 +28,7 @@ export function RegistrationDetail({
   onAction,
 }: RegistrationDetailProps): ReactElement {
   const getTitle = useRegistrationTitle();
-  const { type, point, polygon, status, plantDate, plantLocations } = registration;
+  const { type, point, polygon, status, plantLocations } = registration;
   const markers = useMemo(() => listTreeMarkers(plantLocations), [plantLocations]);
   const singleTree = type === 'single' ? plantLocations[0] : undefined;
   const footerActions = listFooterActions(registration);
@@ -49,7 +49,7 @@ export function RegistrationDetail({
       <UploadNotice registration={registration} />
       {type === 'multiple' && <AreaOverview registration={registration} />}
       {singleTree && (
-        <TreeOverview tree={singleTree} plantDate={plantDate}>
+        <TreeOverview tree={singleTree} registration={registration}>
           <NextVisitNote registration={registration} />
         </TreeOverview>
       )}

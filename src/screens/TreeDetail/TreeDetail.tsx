@@ -56,7 +56,7 @@ export function TreeDetail({ registration, tree }: TreeDetailProps): ReactElemen
           </Row>
         )}
       </View>
-      <TreeOverview tree={tree} plantDate={plantDate} />
+      <TreeOverview tree={tree} registration={registration} />
       <FactList
         tree={tree}
         facts={[

@@ -9,15 +9,22 @@ import type { CalendarDate } from '@common/types.ts';
 import { Banner, Button, Note, Row, Screen } from '@/components/base';
 import { PhotoField } from '@/components/photos/PhotoField';
 import type { PlantLocation, Registration } from '@/domain/registration';
-import { parseRemeasurementInput, type RemeasurementInput } from '@/domain/remeasurementInput';
+import {
+  createRemeasurementInput,
+  parseRemeasurementInput,
+  type RemeasurementDraft,
+  type RemeasurementInput,
+} from '@/domain/remeasurementInput';
 import { findLatestKnownDate } from '@/domain/visit';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useIsAddingPhoto } from '@/hooks/usePhotos';
 import { useSaveRemeasurement, useSaveRemeasurementDraft } from '@/hooks/useRemeasurements';
+import { useSettings } from '@/hooks/useSettings';
 import { useToday } from '@/hooks/useToday';
 import { createStyles } from '@/styles';
 
 import { ConditionFields } from './ConditionFields';
+import { EarlierDraftNotice } from './EarlierDraftNotice';
 import { usePlausibilityConfirmation } from './usePlausibilityConfirmation';
 import { VisitDateField } from './VisitDateField';
 
@@ -27,28 +34,29 @@ interface RemeasurementFormProps {
   children: ReactNode;
   registration: Registration;
   tree: PlantLocation;
-  input: RemeasurementInput;
+  draft: RemeasurementDraft;
   visitDate: CalendarDate;
   isLastTree: boolean;
   /** Called when the user touches or changes a field. */
   onEditStart: () => void;
-  onInputChange: (input: RemeasurementInput) => void;
+  onDraftChange: (draft: RemeasurementDraft) => void;
+  onDraftDiscarded: () => void;
   onVisitDateChange: (date: CalendarDate) => void;
   onSkip: (() => void) | undefined;
   onSaved: () => void;
 }
 
 export function RemeasurementForm(props: RemeasurementFormProps): ReactElement {
-  const { registration, tree, input, visitDate, onEditStart, onSkip } = props;
+  const { registration, tree, draft, visitDate, onEditStart, onSkip } = props;
   const { t } = useTranslation(['monitoring', 'common']);
   const styles = useStyles();
   const { formatDate } = useFormatters();
+  const input = createRemeasurementInput(draft.input, useSettings().units);
   const today = useToday();
   const scrollRef = useRef<ScrollView>(null);
   const fieldsY = useRef(0);
   const [showsErrors, setShowsErrors] = useState(false);
-  const treeReference = { registrationId: registration.id, plantLocationId: tree.id };
-  const saveDraft = useSaveRemeasurementDraft(treeReference);
+  const saveDraft = useSaveRemeasurementDraft(tree.id);
   const save = useSaveRemeasurement();
   const isAddingPhoto = useIsAddingPhoto();
   const previous = findLatestMeasurement(tree);
@@ -57,10 +65,10 @@ export function RemeasurementForm(props: RemeasurementFormProps): ReactElement {
   const isClockWrong = today < latestKnownDate;
 
   function changeInput(changes: Partial<RemeasurementInput>): void {
-    const nextInput = { ...input, ...changes };
+    const nextDraft = { ...draft, input: { ...input, ...changes } };
     onEditStart();
-    props.onInputChange(nextInput);
-    saveDraft.mutate(nextInput);
+    props.onDraftChange(nextDraft);
+    saveDraft.mutate(nextDraft);
   }
 
   async function submitInput(): Promise<void> {
@@ -69,9 +77,9 @@ export function RemeasurementForm(props: RemeasurementFormProps): ReactElement {
     const values = parseRemeasurementInput(input);
     if (!values) return scrollRef.current?.scrollTo({ y: fieldsY.current });
     Keyboard.dismiss();
-    if (await confirmPlausibility(values, visitDate)) {
-      save.mutate({ ...treeReference, ...values, visitDate }, { onSuccess: props.onSaved });
-    }
+    if (!(await confirmPlausibility(values, visitDate))) return;
+    const ids = { id: draft.id, registrationId: registration.id, plantLocationId: tree.id };
+    save.mutate({ ...ids, ...values, visitDate }, { onSuccess: props.onSaved });
   }
 
   const dateField = (
@@ -98,7 +106,7 @@ export function RemeasurementForm(props: RemeasurementFormProps): ReactElement {
         )}
         <Button
           label={t(props.isLastTree ? 'save' : 'saveAndNext')}
-          // It stays busy while the screen closes, so that a second press saves no duplicate.
+          // It stays busy while the screen closes.
           busy={save.isPending || save.isSuccess}
           disabled={isAddingPhoto}
           onPress={() => void submitInput()}
@@ -123,6 +131,9 @@ export function RemeasurementForm(props: RemeasurementFormProps): ReactElement {
       )}
       {isClockWrong && dateField}
       {props.children}
+      {draft.startDate < visitDate && !isClockWrong && (
+        <EarlierDraftNotice draft={draft} onDiscarded={props.onDraftDiscarded} />
+      )}
       <View
         onTouchStart={onEditStart}
         onLayout={({ nativeEvent }) => (fieldsY.current = nativeEvent.layout.y)}
@@ -135,9 +146,11 @@ export function RemeasurementForm(props: RemeasurementFormProps): ReactElement {
           onChange={changeInput}
         />
         <PhotoField
-          ownerRef={tree.id}
+          ownerRef={draft.id}
           registrationId={registration.id}
           maxCount={MAX_PHOTOS_PER_MEASUREMENT}
+          // The photo's owner must be stored before Android can kill the app for the camera.
+          onAddStart={() => changeInput({})}
         />
         {!isClockWrong && dateField}
       </View>

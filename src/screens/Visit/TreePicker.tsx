@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import type { Position } from '@common/types.ts';
 
-import { Badge, Text } from '@/components/base';
+import { Badge, Button, Text } from '@/components/base';
 import { useCourseText } from '@/components/location/useCourseText';
 import { TreeListSheet } from '@/components/monitoring/TreeListSheet';
 import { TreeRow } from '@/components/monitoring/TreeRow';
@@ -19,6 +19,7 @@ interface TreePickerProps {
   treesByOutcome: VisitProgress['treesByOutcome'];
   userPosition: Position | null;
   onSelect: (treeId: string) => void;
+  onStartNewVisit: (() => void) | undefined;
   onClose: () => void;
 }
 
@@ -28,6 +29,7 @@ export function TreePicker({
   treesByOutcome: { remaining, skipped, done },
   userPosition,
   onSelect,
+  onStartNewVisit,
   onClose,
 }: TreePickerProps): ReactElement {
   const { t } = useTranslation('monitoring');
@@ -68,11 +70,21 @@ export function TreePicker({
     );
   }
 
+  function startNewVisit(): void {
+    onClose();
+    onStartNewVisit?.();
+  }
+
   return (
     <TreeListSheet
       title={t('chooseTree')}
       trees={trees}
       renderTree={renderTree}
+      listEnd={
+        onStartNewVisit && (
+          <Button variant="text" label={t('newVisit.action')} onPress={startNewVisit} />
+        )
+      }
       onClose={onClose}
     />
   );

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import omit from 'lodash/omit';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -8,34 +7,32 @@ import type { CalendarDate } from '@common/types.ts';
 import { useDialogs } from '@/components/base';
 import { LocationNotice } from '@/components/location/LocationNotice';
 import type { PlantLocation, Registration } from '@/domain/registration';
-import { createRemeasurementInput, type RemeasurementDrafts } from '@/domain/remeasurementInput';
 import { useLocationFix } from '@/hooks/useLocationFix';
-import { useSettings } from '@/hooks/useSettings';
+import type { StoredVisit } from '@/hooks/useRemeasurements';
 import { useToday } from '@/hooks/useToday';
 
 import { RemeasurementForm } from './RemeasurementForm';
 import { TreeFinder } from './TreeFinder';
 import { TreePicker } from './TreePicker';
+import { useNewVisitDialog } from './useNewVisitDialog';
+import { useVisitDrafts } from './useVisitDrafts';
 import { useVisitProgress } from './useVisitProgress';
 import { VisitHeader } from './VisitHeader';
 import { VisitSummary } from './VisitSummary';
 
 interface VisitProps {
   registration: Registration;
-  /** Read once: from then on this component holds the input. */
-  savedDrafts: RemeasurementDrafts;
+  storedVisit: StoredVisit;
   /** Limits the visit to one tree. */
   requestedTreeId: string | undefined;
 }
 
-export function Visit({ registration, savedDrafts, requestedTreeId }: VisitProps): ReactElement {
+export function Visit({ registration, storedVisit, requestedTreeId }: VisitProps): ReactElement {
   const { t } = useTranslation('monitoring');
   const navigation = useNavigation();
   const { showToast } = useDialogs();
-  const { units } = useSettings();
   const today = useToday();
   const fixState = useLocationFix();
-  const [drafts, setDrafts] = useState(savedDrafts);
   const [chosenDate, setChosenDate] = useState<CalendarDate | null>(null);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const [isNoticeDismissed, setIsNoticeDismissed] = useState(false);
@@ -44,8 +41,11 @@ export function Visit({ registration, savedDrafts, requestedTreeId }: VisitProps
   const onlyTreeId = requestedTreeId ?? (trees.length === 1 ? trees[0]?.id : undefined);
   const visitDate = chosenDate ?? today;
   const userPosition = fixState.fix?.point ?? null;
-  const initialTreeId = onlyTreeId ?? Object.keys(savedDrafts)[0];
-  const progress = useVisitProgress({ trees, visitDate, userPosition, initialTreeId });
+  const period = { visitDate, previousVisitEnd: storedVisit.previousVisitEnd };
+  const initialTreeId = onlyTreeId ?? Object.keys(storedVisit.drafts)[0];
+  const progress = useVisitProgress({ ...period, trees, userPosition, initialTreeId });
+  const { getDraft, setDraft, removeDraft } = useVisitDrafts(storedVisit.drafts, visitDate);
+  const showNewVisitDialog = useNewVisitDialog(registration, period, progress.resetOutcomes);
   const { currentTree: tree, treesByOutcome } = progress;
   const openPicker = () => setIsPickerOpen(true);
 
@@ -54,7 +54,7 @@ export function Visit({ registration, savedDrafts, requestedTreeId }: VisitProps
       showToast(t('saved'));
       navigation.goBack();
     } else {
-      setDrafts((current) => omit(current, savedTree.id));
+      removeDraft(savedTree.id);
       progress.finishTree(savedTree, 'done');
     }
   }
@@ -74,11 +74,12 @@ export function Visit({ registration, savedDrafts, requestedTreeId }: VisitProps
           header={header}
           registration={registration}
           tree={tree}
-          input={createRemeasurementInput(drafts[tree.id] ?? null, units)}
+          draft={getDraft(tree.id)}
           visitDate={visitDate}
           isLastTree={!!onlyTreeId || treesByOutcome.remaining.every(({ id }) => id === tree.id)}
           onEditStart={() => progress.selectTree(tree.id)}
-          onInputChange={(input) => setDrafts((current) => ({ ...current, [tree.id]: input }))}
+          onDraftChange={(draft) => setDraft(tree.id, draft)}
+          onDraftDiscarded={() => removeDraft(tree.id)}
           onVisitDateChange={setChosenDate}
           onSkip={onlyTreeId ? undefined : () => progress.finishTree(tree, 'skipped')}
           onSaved={() => completeTree(tree)}
@@ -93,6 +94,7 @@ export function Visit({ registration, savedDrafts, requestedTreeId }: VisitProps
           skippedCount={treesByOutcome.skipped.length}
           onResumeSkipped={progress.resumeSkippedTrees}
           onChooseTree={openPicker}
+          onStartNewVisit={showNewVisitDialog}
         />
       )}
       {isPickerOpen && (
@@ -101,6 +103,7 @@ export function Visit({ registration, savedDrafts, requestedTreeId }: VisitProps
           treesByOutcome={treesByOutcome}
           userPosition={userPosition}
           onSelect={progress.selectTree}
+          onStartNewVisit={showNewVisitDialog}
           onClose={() => setIsPickerOpen(false)}
         />
       )}

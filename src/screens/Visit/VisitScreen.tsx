@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { QueryState } from '@/components/base';
 import { RegistrationLoader } from '@/components/monitoring/RegistrationLoader';
-import { useRemeasurementDrafts } from '@/hooks/useRemeasurements';
+import { useStoredVisit } from '@/hooks/useRemeasurements';
 import type { RootScreenProps } from '@/navigation/types';
 
 import { Visit } from './Visit';
@@ -11,17 +11,17 @@ import { Visit } from './Visit';
 export function VisitScreen({ route }: RootScreenProps<'Visit'>): ReactElement {
   const { t } = useTranslation('monitoring');
   const { registrationId, plantLocationId } = route.params;
-  const draftsQuery = useRemeasurementDrafts(registrationId);
+  const visitQuery = useStoredVisit(registrationId);
 
   return (
     <RegistrationLoader registrationId={registrationId} title={t('title')}>
       {(registration) =>
         registration.plantLocations.length > 0 && (
-          <QueryState query={draftsQuery}>
-            {(drafts) => (
+          <QueryState query={visitQuery}>
+            {(storedVisit) => (
               <Visit
                 registration={registration}
-                savedDrafts={drafts}
+                storedVisit={storedVisit}
                 requestedTreeId={plantLocationId}
               />
             )}

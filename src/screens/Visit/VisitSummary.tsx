@@ -15,6 +15,7 @@ interface VisitSummaryProps {
   skippedCount: number;
   onResumeSkipped: () => void;
   onChooseTree: () => void;
+  onStartNewVisit: (() => void) | undefined;
 }
 
 export function VisitSummary({
@@ -23,6 +24,7 @@ export function VisitSummary({
   skippedCount,
   onResumeSkipped,
   onChooseTree,
+  onStartNewVisit,
 }: VisitSummaryProps): ReactElement {
   const { t } = useTranslation(['monitoring', 'common']);
   const navigation = useNavigation();
@@ -55,6 +57,9 @@ export function VisitSummary({
       />
       <GrowthCard trees={plantLocations} />
       <Button variant="text" label={t('summary.measureAgain')} onPress={onChooseTree} />
+      {onStartNewVisit && (
+        <Button variant="text" label={t('newVisit.action')} onPress={onStartNewVisit} />
+      )}
     </Screen>
   );
 }

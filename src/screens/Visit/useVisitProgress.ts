@@ -1,9 +1,9 @@
 import { useMemo, useState } from 'react';
 
-import type { CalendarDate, Position } from '@common/types.ts';
+import type { Position } from '@common/types.ts';
 
 import type { PlantLocation } from '@/domain/registration';
-import { isRemeasuredInVisit, sortByDistance } from '@/domain/visit';
+import { isRemeasuredInVisit, sortByDistance, type VisitPeriod } from '@/domain/visit';
 
 export type TreeOutcome = 'remaining' | 'skipped' | 'done';
 
@@ -15,11 +15,12 @@ export interface VisitProgress {
   /** Moves on to the nearest remaining tree. */
   finishTree: (tree: PlantLocation, outcome: 'skipped' | 'done') => void;
   resumeSkippedTrees: () => void;
+  /** Forgets the trees that were selected, saved or skipped on this screen. */
+  resetOutcomes: () => void;
 }
 
-interface VisitProgressOptions {
+interface VisitProgressOptions extends VisitPeriod {
   trees: PlantLocation[];
-  visitDate: CalendarDate;
   userPosition: Position | null;
   initialTreeId: string | undefined;
 }
@@ -27,6 +28,7 @@ interface VisitProgressOptions {
 export function useVisitProgress({
   trees,
   visitDate,
+  previousVisitEnd,
   userPosition,
   initialTreeId,
 }: VisitProgressOptions): VisitProgress {
@@ -38,12 +40,13 @@ export function useVisitProgress({
   const treesByOutcome = useMemo(() => {
     const groups: VisitProgress['treesByOutcome'] = { remaining: [], skipped: [], done: [] };
     const saved = new Set(savedIds);
+    const period = { visitDate, previousVisitEnd };
     for (const tree of trees) {
-      if (saved.has(tree.id) || isRemeasuredInVisit(tree, visitDate)) groups.done.push(tree);
+      if (saved.has(tree.id) || isRemeasuredInVisit(tree, period)) groups.done.push(tree);
       else groups[skippedIds.includes(tree.id) ? 'skipped' : 'remaining'].push(tree);
     }
     return groups;
-  }, [trees, visitDate, savedIds, skippedIds]);
+  }, [trees, visitDate, previousVisitEnd, savedIds, skippedIds]);
 
   const currentTree =
     trees.find((tree) => tree.id === selectedId) ??
@@ -61,5 +64,10 @@ export function useVisitProgress({
       setSelectedId(sortByDistance(otherTrees, userPosition ?? tree.point)[0]?.id);
     },
     resumeSkippedTrees: () => setSkippedIds([]),
+    resetOutcomes() {
+      setSelectedId(undefined);
+      setSkippedIds([]);
+      setSavedIds([]);
+    },
   };
 }
