@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement, ReactNode, Ref } from 'react';
 import { ScrollView, useWindowDimensions, View, type ViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -8,10 +8,16 @@ const MAX_WINDOW_FRACTION = 0.6;
 
 interface BottomPanelProps extends Pick<ViewProps, 'onLayout' | 'style'> {
   children: ReactNode;
+  scrollRef?: Ref<ScrollView>;
 }
 
 /** A non-modal panel in normal flow, placed after a map. It overlaps the map by its radius. */
-export function BottomPanel({ children, onLayout, style }: BottomPanelProps): ReactElement {
+export function BottomPanel({
+  children,
+  onLayout,
+  scrollRef,
+  style,
+}: BottomPanelProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const maxHeight = useWindowDimensions().height * MAX_WINDOW_FRACTION;
@@ -22,6 +28,7 @@ export function BottomPanel({ children, onLayout, style }: BottomPanelProps): Re
       style={[styles.panel, { maxHeight, paddingBottom: insets.bottom }, style]}
     >
       <ScrollView
+        ref={scrollRef}
         alwaysBounceVertical={false}
         contentContainerStyle={styles.content}
         keyboardShouldPersistTaps="handled"

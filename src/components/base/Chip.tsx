@@ -38,7 +38,14 @@ export function Chip({
     >
       <View style={[styles.chip, selected && styles.selectedChip]}>
         {icon && <Icon name={icon} size={18} tone={tone} />}
-        <Text variant="label" tone={tone} italic={italic} numberOfLines={1} style={styles.label}>
+        <Text
+          variant="label"
+          tone={tone}
+          italic={italic}
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.5}
+          style={styles.label}
+        >
           {label}
         </Text>
         {trailingIcon && <Icon name={trailingIcon} size={18} tone={tone} />}

@@ -1,12 +1,14 @@
 import {
   startTransition,
   useEffect,
+  useImperativeHandle,
+  useRef,
   useState,
   type ReactElement,
   type ReactNode,
   type Ref,
 } from 'react';
-import { TextInput, View, type TextInputProps } from 'react-native';
+import { Keyboard, TextInput, View, type TextInputProps } from 'react-native';
 
 import { useTheme } from '@/styles';
 
@@ -20,6 +22,8 @@ export interface InputProps extends Omit<TextInputProps, 'style'> {
 }
 
 export function Input({
+  ref,
+  autoFocus,
   leading,
   trailing,
   invalid,
@@ -37,6 +41,20 @@ export function Input({
   const [typedText, setTypedText] = useState<string | null>(null);
   useEffect(() => startTransition(() => setTypedText(null)), [typedText]);
 
+  const inputRef = useRef<TextInput>(null);
+  useImperativeHandle(ref, () => inputRef.current as TextInput, []);
+  // Android reports no event when focus moves under an open keyboard, so a KeyboardAvoidingView
+  // that mounts with this input would never make room. The keyboard has to close first.
+  const [isFocusDeferred] = useState(() => autoFocus === true && Keyboard.isVisible());
+  useEffect(() => {
+    if (!isFocusDeferred) return;
+    const subscription = Keyboard.addListener('keyboardDidHide', () => {
+      subscription.remove();
+      inputRef.current?.focus();
+    });
+    return () => subscription.remove();
+  }, [isFocusDeferred]);
+
   return (
     <View style={[styles.frame, isFocused && styles.focusedFrame, invalid && styles.invalidFrame]}>
       {leading}
@@ -45,6 +63,8 @@ export function Input({
         cursorColor={colors.primary}
         maxFontSizeMultiplier={2}
         {...inputProps}
+        ref={inputRef}
+        autoFocus={autoFocus && !isFocusDeferred}
         value={value === undefined ? undefined : (typedText ?? value)}
         onChangeText={(text) => {
           setTypedText(text);

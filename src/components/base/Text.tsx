@@ -13,6 +13,8 @@ interface TextProps extends NativeTextProps {
 }
 
 const HEADING_VARIANTS: TextVariant[] = ['display', 'title', 'heading'];
+/** Text that is already large grows less, as it does in the systems' own scales. */
+const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = { display: 1.4, title: 1.5 };
 
 const ParentTextContext = createContext<Pick<TextProps, 'variant' | 'tone' | 'italic'>>({});
 
@@ -43,7 +45,7 @@ export function Text({
   return (
     <ParentTextContext value={inheritedProps}>
       <NativeText
-        maxFontSizeMultiplier={variant === 'display' ? 1.4 : 2}
+        maxFontSizeMultiplier={MAX_FONT_SCALES[variant] ?? 2}
         {...textProps}
         style={[
           variantStyle,

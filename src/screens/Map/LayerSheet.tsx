@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { Note, Row, Section, SegmentedControl, Sheet, Text, useDialogs } from '@/components/base';
 import { getBoundaryPaint } from '@/components/map/paints';
@@ -14,11 +14,13 @@ import { createStyles, useTheme } from '@/styles';
 const LAYERS = ['standard', 'satellite', 'grid'] as const;
 const BOUNDARY_KINDS = ['site', 'project'] as const;
 const EXAMPLE_CLUSTER_COUNT = 12;
+const MAX_TWO_COLUMN_FONT_SCALE = 1.2;
 
 function LegendEntry({ label, children }: { label: string; children: ReactNode }): ReactElement {
   const styles = useStyles();
+  const width = useWindowDimensions().fontScale > MAX_TWO_COLUMN_FONT_SCALE ? '100%' : '50%';
   return (
-    <Row gap="sm" style={styles.entry}>
+    <Row gap="sm" style={{ width }}>
       <View aria-hidden style={styles.symbol}>
         {children}
       </View>
@@ -103,7 +105,6 @@ export function LayerSheet({ onClose }: { onClose: () => void }): ReactElement {
 
 const useStyles = createStyles(({ spacing }) => ({
   entries: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.sm },
-  entry: { width: '50%' },
   symbol: { width: 46, minHeight: 32, alignItems: 'center', justifyContent: 'center' },
   label: { flex: 1 },
   boundary: { width: 28, height: 22, borderRadius: 4 },

@@ -85,10 +85,10 @@ export function PlacePicker({
       >
         <IconTile icon={getPlaceIcon(place)} />
         <View style={styles.texts}>
-          <Text variant="bodyStrong" numberOfLines={1}>
+          <Text variant="bodyStrong" numberOfLines={1} maxFontSizeMultiplier={1.4}>
             {name}
           </Text>
-          <Text variant="caption" tone="muted" numberOfLines={2}>
+          <Text variant="caption" tone="muted" numberOfLines={2} maxFontSizeMultiplier={1.4}>
             {details}
           </Text>
         </View>

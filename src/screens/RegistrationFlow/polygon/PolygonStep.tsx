@@ -1,6 +1,6 @@
-import { useEffect, useState, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { View, type ScrollView } from 'react-native';
 
 import type { Position, Ring } from '@common/types.ts';
 
@@ -45,6 +45,7 @@ export function PolygonStep(props: PolygonStepProps): ReactElement {
   const [prompt, setPrompt] = useState<Prompt>(null);
   const [headerBottom, setHeaderBottom] = useState(0);
   const [panelHeight, setPanelHeight] = useState(0);
+  const panelScrollRef = useRef<ScrollView>(null);
 
   const editor = useOutlineEditor(props);
   const { vertices, isClosed, selectedIndex, dispatch } = editor;
@@ -102,6 +103,8 @@ export function PolygonStep(props: PolygonStepProps): ReactElement {
       return props.onSave(vertices);
     }
     dispatch({ type: 'refuse', problem });
+    // With large text the panel scrolls, and the problem appears above the Save button.
+    panelScrollRef.current?.scrollTo({ y: 0, animated: false });
     const problemPoint = getProblemPoint(problem);
     if (problemPoint && !camera.isInView(problemPoint)) camera.centerOn(problemPoint);
   }
@@ -173,7 +176,10 @@ export function PolygonStep(props: PolygonStepProps): ReactElement {
           onShowAll={hasContent ? () => camera.showWithOutline(fix?.point) : undefined}
         />
       )}
-      <BottomPanel onLayout={({ nativeEvent }) => setPanelHeight(nativeEvent.layout.height)}>
+      <BottomPanel
+        scrollRef={panelScrollRef}
+        onLayout={({ nativeEvent }) => setPanelHeight(nativeEvent.layout.height)}
+      >
         {renderPanel()}
       </BottomPanel>
       <CoordinateSheet
