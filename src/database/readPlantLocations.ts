@@ -2,7 +2,13 @@ import groupBy from 'lodash/groupBy';
 
 import { DEATH_CAUSES } from '@common/types.ts';
 
-import type { Measurement, NamedSpecies, Photo, PlantLocation } from '@/domain/registration';
+import {
+  MEASUREMENT_STATUSES,
+  type Measurement,
+  type NamedSpecies,
+  type Photo,
+  type PlantLocation,
+} from '@/domain/registration';
 
 import type { Reader } from './database';
 import { NAMED_SPECIES_COLUMNS, NAMED_SPECIES_JOINS, pickNamedSpecies } from './namedSpecies';
@@ -48,7 +54,7 @@ async function readMeasurementsByTree(
       heightM: row.heightM,
       diameterCm: row.diameterCm,
       deathCause: row.deathCause && parseStoredChoice(row.deathCause, DEATH_CAUSES, 'other'),
-      status: row.status,
+      status: parseStoredChoice(row.status, MEASUREMENT_STATUSES, 'error'),
       photos: (photosByOwner[row.id] ?? []).map(({ id, fileName, remoteKey }) => ({
         id,
         fileName,

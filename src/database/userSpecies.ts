@@ -1,5 +1,5 @@
 import type { NamedSpecies, SpeciesReference } from '@/domain/registration';
-import type { UserSpecies, UserSpeciesNames } from '@/domain/species';
+import type { UnlistedSpecies, UserSpecies, UserSpeciesNames } from '@/domain/species';
 
 import type { Reader, Transaction } from './database';
 import { deletePhotosWhere, readPhotos } from './photos';
@@ -75,6 +75,24 @@ export async function insertUserSpecies(
   return id;
 }
 
+/** Adds or renames the entry `id`, even when another entry has that name. */
+export async function writeUnlistedSpecies(
+  transaction: Transaction,
+  { id, speciesName }: UnlistedSpecies,
+): Promise<void> {
+  await transaction.runStatement(
+    `INSERT INTO user_species (id, owner_id, species_name)
+     VALUES (?, (SELECT user_id FROM account), ?)
+     ON CONFLICT DO UPDATE SET species_name = excluded.species_name`,
+    [id, speciesName],
+  );
+}
+
+/** Leaves the entry's picture as it is. */
+export async function deleteUserSpeciesEntry(transaction: Transaction, id: string): Promise<void> {
+  await transaction.runStatement('DELETE FROM user_species WHERE id = ?', [id]);
+}
+
 export async function updateUserSpeciesNames(
   transaction: Transaction,
   { id, alias, speciesName }: UserSpeciesNames,
@@ -90,7 +108,7 @@ export async function deleteUserSpeciesRows(
   transaction: Transaction,
   id: string,
 ): Promise<string[]> {
-  await transaction.runStatement('DELETE FROM user_species WHERE id = ?', [id]);
+  await deleteUserSpeciesEntry(transaction, id);
   return deletePhotosWhere(transaction, 'owner_ref = ?', [id]);
 }
 

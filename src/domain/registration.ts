@@ -20,7 +20,14 @@ export const REGISTRATION_STATUSES = [
 export type RegistrationStatus = (typeof REGISTRATION_STATUSES)[number];
 
 /** `initial` marks a tree's first measurement, which uploads inside its registration. */
-export type MeasurementStatus = 'initial' | 'pending' | 'uploading' | 'uploaded' | 'error';
+export const MEASUREMENT_STATUSES = [
+  'initial',
+  'pending',
+  'uploading',
+  'uploaded',
+  'error',
+] as const;
+export type MeasurementStatus = (typeof MEASUREMENT_STATUSES)[number];
 
 /** A catalogue species (`speciesId`), or a typed name (`speciesName`) when it is not listed. */
 export interface SpeciesReference {

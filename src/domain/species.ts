@@ -46,3 +46,9 @@ export function toNamedSpecies(species: NamedSpecies): NamedSpecies {
   const { speciesId, speciesName, scientificName, alias } = species;
   return { speciesId, speciesName, scientificName, alias };
 }
+
+/** A user species with a typed name. */
+export interface UnlistedSpecies {
+  id: string;
+  speciesName: string;
+}

@@ -18,14 +18,10 @@ export function usePhotos(ownerRef: string): Photo[] {
   return query.data ?? [];
 }
 
-export function useAddPhoto(
-  owner: PhotoOwner,
-  onStart?: () => void,
-): UseMutationResult<void, Error, PhotoSource> {
+export function useAddPhoto(owner: PhotoOwner): UseMutationResult<void, Error, PhotoSource> {
   const dependencies = useDependencies();
   return useMutation({
     mutationKey: ADD_PHOTO_KEY,
-    onMutate: onStart,
     mutationFn: (source) => addPhoto(dependencies, owner, source),
   });
 }

@@ -1,7 +1,7 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 
-import { updateUserSpeciesNames } from '@/database/userSpecies';
-import type { SpeciesMatch, UserSpeciesNames } from '@/domain/species';
+import { updateUserSpeciesNames, writeUnlistedSpecies } from '@/database/userSpecies';
+import type { SpeciesMatch, UnlistedSpecies, UserSpeciesNames } from '@/domain/species';
 import {
   addCatalogueSpecies,
   addUnlistedSpecies,
@@ -23,9 +23,17 @@ export function useAddCatalogueSpecies(): Mutation<string> {
   return useMutation({ mutationFn: (speciesId) => addCatalogueSpecies(dependencies, speciesId) });
 }
 
-export function useAddUnlistedSpecies(): Mutation<{ id: string; speciesName: string }> {
+export function useAddUnlistedSpecies(): Mutation<UnlistedSpecies> {
   const dependencies = useDependencies();
   return useMutation({ mutationFn: (entry) => addUnlistedSpecies(dependencies, entry) });
+}
+
+export function useStoreProvisionalSpecies(): Mutation<UnlistedSpecies> {
+  const { database } = useDependencies();
+  return useMutation({
+    mutationFn: (entry) =>
+      database.write(['species'], (transaction) => writeUnlistedSpecies(transaction, entry)),
+  });
 }
 
 export function useRenameUserSpecies(): Mutation<UserSpeciesNames> {

@@ -1,10 +1,11 @@
 import { writeSpecies } from '@/database/species';
 import {
+  deleteUserSpeciesEntry,
   deleteUserSpeciesRows,
   insertUserSpecies,
   moveUserSpeciesPhoto,
 } from '@/database/userSpecies';
-import type { SpeciesMatch } from '@/domain/species';
+import type { SpeciesMatch, UnlistedSpecies } from '@/domain/species';
 
 import type { ServiceContext } from './context';
 import { deletePhotoFiles } from './photos';
@@ -33,9 +34,11 @@ export async function addCatalogueSpecies(
 /** `id` owns the picture that the form took. A name that is already listed reuses its entry. */
 export async function addUnlistedSpecies(
   context: SpeciesContext,
-  { id, speciesName }: { id: string; speciesName: string },
+  { id, speciesName }: UnlistedSpecies,
 ): Promise<void> {
   const fileNames = await context.database.write(['species', 'photos'], async (transaction) => {
+    // The form stored the entry provisionally if it opened the camera.
+    await deleteUserSpeciesEntry(transaction, id);
     const targetId = await insertUserSpecies(transaction, id, { speciesId: null, speciesName });
     return moveUserSpeciesPhoto(transaction, { sourceId: id, targetId });
   });

@@ -1,6 +1,9 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
+
+import { readUserSpecies } from '@/database/userSpecies';
 
 import { buildSingleRegistration, PRUNUS, seedRegistrations } from '../builders';
+import { SAMPLE_IMAGE } from '../fakes/camera';
 import { seedCatalogue, seedUserSpecies } from '../speciesBuilders';
 import {
   markTreeOnSite,
@@ -59,4 +62,53 @@ it('offers the species of earlier registrations', async () => {
   await openPicker(({ database }) => seedRegistrations(database, [buildSingleRegistration()]));
 
   expect(await screen.findByText('Recently used')).toBeOnTheScreen();
+});
+
+describe('a typed name whose picture is being taken', () => {
+  async function openCamera(): Promise<RenderedApp> {
+    const app = await openPicker();
+    const takePhoto = jest.fn(app.device.camera.takePhoto);
+    app.device.camera.takePhoto = takePhoto;
+    app.device.camera.nextPhoto = null;
+    await pressControl(/Not in the list/);
+    await typeText('Species name', 'Mukau');
+    await pressControl('Camera');
+    await waitFor(() => expect(takePhoto).toHaveBeenCalled());
+    return app;
+  }
+
+  function waitForEntries({ database }: RenderedApp, expectedEntries: object[]): Promise<void> {
+    return waitFor(async () =>
+      expect(await readUserSpecies(database)).toMatchObject(expectedEntries),
+    );
+  }
+
+  it('is among my species, with the picture, after the app is killed', async () => {
+    const app = await openCamera();
+    app.device.camera.pendingPhoto = SAMPLE_IMAGE;
+
+    const restartedApp = await app.restartApp();
+
+    await waitForEntries(restartedApp, [
+      { speciesName: 'Mukau', photo: { id: expect.any(String) } },
+    ]);
+  });
+
+  it('is stored once, as it was last typed', async () => {
+    const app = await openCamera();
+
+    await typeText('Species name', 'Mukao');
+    await pressControl('Use this name');
+
+    await waitForEntries(app, [{ speciesName: 'Mukao' }]);
+  });
+
+  it('is removed when the form is discarded', async () => {
+    const app = await openCamera();
+
+    await pressControl('Close');
+    await pressControl('Discard');
+
+    await waitForEntries(app, []);
+  });
 });

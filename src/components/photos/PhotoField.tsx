@@ -16,8 +16,8 @@ interface PhotoFieldProps {
   registrationId: string | null;
   maxCount: number;
   label?: string;
-  /** Called before the camera or the gallery opens. */
-  onAddStart?: () => void;
+  /** Runs before the camera or the gallery opens. Resolving to false keeps it closed. */
+  onBeforeAdd?: () => Promise<boolean> | void;
 }
 
 /** Each photo is stored as soon as it is taken, so the surrounding form holds no photo state. */
@@ -26,12 +26,12 @@ export function PhotoField({
   registrationId,
   maxCount,
   label,
-  onAddStart,
+  onBeforeAdd,
 }: PhotoFieldProps): ReactElement {
   const { t } = useTranslation(['photos', 'common']);
   const { confirm, showToast } = useDialogs();
   const photos = usePhotos(ownerRef);
-  const addPhoto = useAddPhoto({ ownerRef, registrationId }, onAddStart);
+  const addPhoto = useAddPhoto({ ownerRef, registrationId });
   const deletePhoto = useDeletePhoto();
   const requestCamera = useCameraPermission();
   // A ref, because the second press of a double tap can arrive before the tiles are disabled.
@@ -41,6 +41,7 @@ export function PhotoField({
     if (isSourceOpen.current) return;
     isSourceOpen.current = true;
     try {
+      if ((await onBeforeAdd?.()) === false) return;
       const source = requestedSource === 'camera' ? await requestCamera() : requestedSource;
       // The field shows a failure through `addPhoto.isError`.
       if (source) await addPhoto.mutateAsync(source).catch(() => undefined);

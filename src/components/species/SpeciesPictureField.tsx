@@ -4,7 +4,15 @@ import { useTranslation } from 'react-i18next';
 import { Note } from '@/components/base';
 import { PhotoField } from '@/components/photos/PhotoField';
 
-export function SpeciesPictureField({ userSpeciesId }: { userSpeciesId: string }): ReactElement {
+interface SpeciesPictureFieldProps {
+  userSpeciesId: string;
+  onBeforeAdd?: () => Promise<boolean>;
+}
+
+export function SpeciesPictureField({
+  userSpeciesId,
+  onBeforeAdd,
+}: SpeciesPictureFieldProps): ReactElement {
   const { t } = useTranslation('species');
   return (
     <>
@@ -13,6 +21,7 @@ export function SpeciesPictureField({ userSpeciesId }: { userSpeciesId: string }
         ownerRef={userSpeciesId}
         registrationId={null}
         maxCount={1}
+        onBeforeAdd={onBeforeAdd}
       />
       <Note icon="lightbulb-outline" text={t('entry.pictureHint')} />
     </>

@@ -4,7 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { Button, Note, Sheet, Text, TextField } from '@/components/base';
 import { useDependencies } from '@/hooks/useDependencies';
 import { useIsAddingPhoto, usePhotos } from '@/hooks/usePhotos';
-import { useAddUnlistedSpecies, useRemoveUserSpecies } from '@/hooks/useSpeciesMutations';
+import {
+  useAddUnlistedSpecies,
+  useRemoveUserSpecies,
+  useStoreProvisionalSpecies,
+} from '@/hooks/useSpeciesMutations';
 
 import { SpeciesPictureField } from './SpeciesPictureField';
 import { useSpeciesNameForm } from './useSpeciesNameForm';
@@ -29,6 +33,16 @@ export function UnlistedSpeciesSheet({
   const isAddingPhoto = useIsAddingPhoto();
   const addSpecies = useAddUnlistedSpecies();
   const removeSpecies = useRemoveUserSpecies();
+  const storeProvisionally = useStoreProvisionalSpecies();
+
+  /** Android may kill the app while the camera is open. The name is then among My species. */
+  async function storeNameForPicture(): Promise<boolean> {
+    if (!form.validate()) return false;
+    return storeProvisionally.mutateAsync({ id, speciesName: form.name }).then(
+      () => true,
+      () => false,
+    );
+  }
 
   function saveSpecies(): void {
     if (!form.validate()) return;
@@ -41,7 +55,7 @@ export function UnlistedSpeciesSheet({
 
   async function cancelForm(): Promise<void> {
     if ((form.isChanged || hasPicture) && !(await form.confirmDiscard())) return;
-    if (hasPicture) removeSpecies.mutate(id);
+    if (!storeProvisionally.isIdle) removeSpecies.mutate(id);
     onClose();
   }
 
@@ -52,7 +66,7 @@ export function UnlistedSpeciesSheet({
       onClose={() => void cancelForm()}
       footer={
         <>
-          {addSpecies.isError && (
+          {(addSpecies.isError || storeProvisionally.isError) && (
             <Note tone="danger" icon="alert-circle-outline" text={t('common:saveFailed')} />
           )}
           <Button
@@ -66,7 +80,7 @@ export function UnlistedSpeciesSheet({
     >
       <Text tone="muted">{t('unlisted.introduction')}</Text>
       <TextField label={t('unlisted.nameLabel')} autoCorrect={false} {...form.fieldProps} />
-      <SpeciesPictureField userSpeciesId={id} />
+      <SpeciesPictureField userSpeciesId={id} onBeforeAdd={storeNameForPicture} />
     </Sheet>
   );
 }

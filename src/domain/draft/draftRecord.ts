@@ -2,7 +2,7 @@ import { removeDuplicateVertices } from '@common/geometry.ts';
 import { MIN_VERTEX_COUNT } from '@common/limits.ts';
 import type { Instant } from '@common/types.ts';
 
-import { toCalendarDate } from '../calendarDate';
+import { isInstant, toCalendarDate } from '../calendarDate';
 import { parseTreeCount } from '../numberParsing';
 import type { FieldValue, RegistrationStatus } from '../registration';
 import type { PlantLocationRecord, RegistrationRecord } from '../registrationRecord';
@@ -20,7 +20,8 @@ interface RecordOptions {
 
 function resolveInstant(instant: Instant | null, options: RecordOptions): Instant {
   const { now, replacesFutureTimes } = options;
-  return instant === null || (replacesFutureTimes && instant > now) ? now : instant;
+  if (instant === null || !isInstant(instant)) return now;
+  return replacesFutureTimes && instant > now ? now : instant;
 }
 
 function buildPlantLocations(tree: TreeDraft, options: RecordOptions): PlantLocationRecord[] {

@@ -154,6 +154,11 @@ export function countPlantedTrees(draft: RegistrationDraft): number {
   return sumBy(draft.plantedSpecies, (planted) => parseTreeCount(planted.countText).value ?? 0);
 }
 
+/** A damaged location is repaired on the map, because the user has usually left the site. */
+export function isLocatedByGps(draft: RegistrationDraft): boolean {
+  return draft.onSite && draft.previousStatus !== 'corrupt';
+}
+
 export function hasLocation(draft: RegistrationDraft): boolean {
   return draft.singleTree.point !== null || draft.polygon.length > 0;
 }

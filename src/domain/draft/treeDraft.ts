@@ -1,7 +1,7 @@
 import { MAX_LABEL_LENGTH } from '@common/limits.ts';
 import type { CalendarDate, Instant, Position } from '@common/types.ts';
 
-import { toCalendarDate } from '../calendarDate';
+import { isCalendarDate, toCalendarDate } from '../calendarDate';
 import { isKnownSpecies } from '../namedSpecies';
 import type { NamedSpecies, PlantLocation } from '../registration';
 import { formatDiameterInput, formatHeightInput, parseDiameter, parseHeight } from '../sizeInput';
@@ -66,7 +66,7 @@ export function createTreeDraftFromSaved(
     diameterText: initial?.diameterCm ? formatDiameterInput(initial.diameterCm, units) : '',
     tag: tree.tag ?? '',
     takenAt: initial?.takenAt ?? null,
-    visitDate: initial?.visitDate ?? null,
+    visitDate: initial && isCalendarDate(initial.visitDate) ? initial.visitDate : null,
   };
 }
 

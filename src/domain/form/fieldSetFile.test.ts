@@ -77,3 +77,8 @@ it('derives valid, distinct keys from any labels', () => {
   );
   fc.assert(property, { seed: 1 });
 });
+
+it('refuses a file whose accented letters were not saved as UTF-8', () => {
+  const text = serializeFieldSet([buildFormField({ label: 'Qualit\uFFFD' })]);
+  expect(() => parseFieldSet(text, new Set())).toThrow('notJson');
+});

@@ -64,7 +64,8 @@ export function serializeFieldSet(fields: FormField[]): string {
 function parseEntries(text: string): unknown[] {
   // trim also removes a byte order mark.
   const json: unknown = attempt(JSON.parse, text.trim());
-  if (isError(json)) throw new FieldSetError({ code: 'notJson' });
+  // The replacement character shows that the file was not saved as UTF-8.
+  if (isError(json) || text.includes('\uFFFD')) throw new FieldSetError({ code: 'notJson' });
   const envelope = envelopeSchema.loose().safeParse(json).data;
   if (envelope && envelope.version > FORMAT_VERSION) {
     throw new FieldSetError({ code: 'newerVersion' });

@@ -1,6 +1,8 @@
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { isLocatedByGps } from '@/domain/draft/registrationDraft';
+
 import type { StepProps } from './flow';
 import { PolygonStep } from './polygon/PolygonStep';
 import { useDraftProject } from './useDraftProject';
@@ -20,7 +22,7 @@ export function OutlineStep({ flow }: StepProps): ReactElement {
 
   return (
     <PolygonStep
-      onSite={draft.onSite}
+      onSite={isLocatedByGps(draft)}
       isEditing={draft.hasReachedReview}
       vertices={draft.polygon}
       sampleTrees={sampleTrees}

@@ -150,7 +150,7 @@ export function RemeasurementForm(props: RemeasurementFormProps): ReactElement {
           registrationId={registration.id}
           maxCount={MAX_PHOTOS_PER_MEASUREMENT}
           // The photo's owner must be stored before Android can kill the app for the camera.
-          onAddStart={() => changeInput({})}
+          onBeforeAdd={() => changeInput({})}
         />
         {!isClockWrong && dateField}
       </View>

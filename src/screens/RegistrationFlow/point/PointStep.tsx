@@ -10,6 +10,7 @@ import { findZoomInTarget, isTooFarOut } from '@/components/map/camera';
 import { MapCanvas } from '@/components/map/MapCanvas';
 import type { MapBoundary, MapMarker, MapPress, MapViewport } from '@/components/map/types';
 import type { LocationFix } from '@/device/types';
+import { isLocatedByGps } from '@/domain/draft/registrationDraft';
 import { useDependencies } from '@/hooks/useDependencies';
 import { useLocationFix } from '@/hooks/useLocationFix';
 import { createStyles } from '@/styles';
@@ -27,7 +28,8 @@ export function PointStep({ flow }: StepProps): ReactElement {
   const styles = useStyles();
   const [headerBottom, setHeaderBottom] = useState(0);
   const { device } = useDependencies();
-  const { onSite, singleTree } = flow.draft;
+  const { singleTree } = flow.draft;
+  const onSite = isLocatedByGps(flow.draft);
   const { project, site } = useDraftProject(flow.draft);
   const boundary = site?.boundary ?? project?.boundary;
   const fixState = useLocationFix({ enabled: onSite });
@@ -50,7 +52,7 @@ export function PointStep({ flow }: StepProps): ReactElement {
 
   function placeTree(point: Position): void {
     device.system.playSuccessHaptic();
-    flow.update({ singleTree: { ...singleTree, point, accuracyM: null } });
+    flow.update({ onSite: false, singleTree: { ...singleTree, point, accuracyM: null } });
   }
 
   function placeTypedPoint(point: Position): void {

@@ -53,7 +53,7 @@ export function PolygonStep(props: PolygonStepProps): ReactElement {
   const fixState = useLocationFix({ enabled: isWalking });
   const { fix, quality } = fixState;
   const recording = useWalkRecording(editor, fixState);
-  const camera = useOutlineCamera(vertices, fix?.point, site);
+  const camera = useOutlineCamera(vertices, fix?.point, { site, sampleTrees });
 
   // The position stops updating when the screen locks.
   useEffect(() => (isWalking ? system.keepScreenAwake() : undefined), [isWalking, system]);

@@ -7,6 +7,7 @@ import { createSurroundingTarget, WORLD_TARGET } from '@/components/map/camera';
 import { createProjection, projectToScreen } from '@/components/map/projection';
 import type { CameraTarget, MapViewport } from '@/components/map/types';
 import { useLastRegistrationTarget } from '@/components/map/useLastRegistrationTarget';
+import type { SampleTreePoint } from '@/domain/outline';
 import type { Site } from '@/domain/project';
 
 export interface OutlineCamera {
@@ -26,9 +27,16 @@ const EDITING_ROOM_FACTOR = 1.35;
 /** Fractions of the view. They stay within the room that a fit leaves, or following would stop. */
 const EDGE_MARGIN = { x: 0.06, y: 0.18 };
 
-function getInitialTarget(vertices: Ring, site?: Site | null): CameraTarget | null {
-  if (vertices.length > 0) {
-    return createSurroundingTarget(calculateBounds(vertices), EDITING_ROOM_FACTOR);
+/** What to show while there is no vertex. */
+interface Landmarks {
+  site?: Site | null;
+  sampleTrees: SampleTreePoint[];
+}
+
+function getInitialTarget(vertices: Ring, { site, sampleTrees }: Landmarks): CameraTarget | null {
+  const points = vertices.length > 0 ? vertices : sampleTrees.map((tree) => tree.point);
+  if (points.length > 0) {
+    return createSurroundingTarget(calculateBounds(points), EDITING_ROOM_FACTOR);
   }
   return site ? { bounds: calculateBoundaryBounds(site.boundary) } : null;
 }
@@ -47,9 +55,9 @@ function isNearCenter(viewport: MapViewport, point: Position): boolean {
 export function useOutlineCamera(
   vertices: Ring,
   userPoint: Position | undefined,
-  site?: Site | null,
+  landmarks: Landmarks,
 ): OutlineCamera {
-  const [target, setTarget] = useState(() => getInitialTarget(vertices, site));
+  const [target, setTarget] = useState(() => getInitialTarget(vertices, landmarks));
   const [viewport, setViewport] = useState<MapViewport | null>(null);
   const [previousUserPoint, setPreviousUserPoint] = useState<Position>();
   const lastRegistrationTarget = useLastRegistrationTarget();
