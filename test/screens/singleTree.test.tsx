@@ -164,6 +164,12 @@ describe('photos', () => {
 });
 
 describe('review', () => {
+  it('marks only the tree as incomplete when its height is missing', async () => {
+    await openStoredDraft(buildSingleDraft({ singleTree: buildTreeDraft({ heightText: '' }) }));
+
+    expect(await screen.findAllByText('Incomplete · tap to finish')).toHaveLength(1);
+  });
+
   it('offers no upload for a registration that is kept on the device', async () => {
     await openStoredDraft(buildSingleDraft());
 

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ListGroup, Text } from '@/components/base';
 import { getSpeciesLabel } from '@/components/registration/SpeciesName';
+import { isCalendarDate } from '@/domain/calendarDate';
 import { formatPosition } from '@/domain/coordinateParsing';
 import { isStepComplete } from '@/domain/draft/draftSteps';
 import { countPlantedTrees } from '@/domain/draft/registrationDraft';
@@ -79,6 +80,7 @@ export function ReviewSummary({ flow }: StepProps): ReactElement {
         flow={flow}
         step={isSingle ? 'tree' : 'planted'}
         icon="calendar-outline"
+        isComplete={isCalendarDate(draft.plantDate)}
         title={t('review.planted', { date: formatDate(draft.plantDate) })}
       />
       <StepRow

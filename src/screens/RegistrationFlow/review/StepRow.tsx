@@ -12,12 +12,20 @@ interface StepRowProps extends StepProps {
   icon: IconName;
   title: ReactNode;
   subtitle?: ReactNode;
+  /** For a row that shows only a part of its step. */
+  isComplete?: boolean;
 }
 
 /** Sums up a step and opens it. */
-export function StepRow({ flow, step, icon, title, subtitle }: StepRowProps): ReactElement {
+export function StepRow({
+  flow,
+  step,
+  icon,
+  title,
+  subtitle,
+  isComplete = isStepComplete(flow.draft, flow.fields, step),
+}: StepRowProps): ReactElement {
   const { t } = useTranslation('register');
-  const isComplete = isStepComplete(flow.draft, flow.fields, step);
   return (
     <ListRow
       icon={isComplete ? icon : 'alert-circle-outline'}

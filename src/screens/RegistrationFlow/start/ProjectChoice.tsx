@@ -36,7 +36,13 @@ export function ProjectChoice({
   }
 
   const options: (SelectOption<string> & ProjectSelection)[] = [
-    { value: NO_PROJECT, label: t('start.noProject'), projectId: null, siteId: null },
+    {
+      value: NO_PROJECT,
+      label: t('start.noProject'),
+      icon: 'cancel',
+      projectId: null,
+      siteId: null,
+    },
     ...projects.flatMap(({ id: projectId, name, sites }) => [
       {
         value: projectId,
