@@ -1,11 +1,19 @@
 import fc from 'fast-check';
-import { expect, it } from 'vitest';
+import { expect, it, vi } from 'vitest';
 
 import { sumGrowthRates } from '../../common/growth.ts';
 import { countSurvivors, sumSurvivalCounts } from '../../common/survival.ts';
+import { runTransaction } from '../src/db/pool.ts';
 import { readProgress } from '../src/services/publicReports.ts';
-import { buildPlantedArea, buildRemeasurement, buildTrees, PRUNUS_ID } from './support/builders.ts';
+import {
+  buildPlantedArea,
+  buildRemeasurement,
+  buildSingleTree,
+  buildTrees,
+  PRUNUS_ID,
+} from './support/builders.ts';
 import { createMember, insertTestSpecies, type TestMember } from './support/fixtures.ts';
+import { fetchPublic } from './support/pages.ts';
 import {
   fetchRegistrations,
   postMeasurements,
@@ -71,4 +79,19 @@ it('equals the statistics of common/ after any uploads, visits and withdrawals',
     expect(await readTotals()).toMatchObject(await calculateExpectedTotals(member));
   });
   await fc.assert(property, { seed: 1, numRuns: 25, endOnFailure: true });
+});
+
+it('accepts an upload while more visitors than connections wait for the totals', async () => {
+  const { pool, reportPool } = server.context;
+  const member = await createMember(server);
+  await uploadTestRegistration(member, buildSingleTree());
+
+  const pages = await runTransaction(pool, async (transaction) => {
+    await transaction.query('LOCK report_totals');
+    const requests = Array.from({ length: 20 }, () => fetchPublic(server, '/'));
+    await vi.waitUntil(() => pool.waitingCount + reportPool.waitingCount > 10, { timeout: 10_000 });
+    await uploadTestRegistration(member, buildSingleTree());
+    return requests;
+  });
+  expect((await Promise.all(pages)).every((response) => response.ok)).toBe(true);
 });

@@ -1,4 +1,4 @@
-import { createContext, type ServerContext } from '../context.ts';
+import { closeContext, createContext, type ServerContext } from '../context.ts';
 import { hasPendingMigrations } from '../db/migrations.ts';
 import { OperatorError } from '../errors.ts';
 import { readSettings } from '../settings.ts';
@@ -11,13 +11,13 @@ export function reportFailure(error: unknown): void {
 
 type ContextCommand = (context: ServerContext) => Promise<void>;
 
-/** Runs a command with a connected context and closes the pool afterwards. */
+/** Runs a command with a connected context and closes it afterwards. */
 export async function runWithContext(command: ContextCommand): Promise<void> {
   const context = await createContext(readSettings(process.env));
   try {
     await command(context);
   } finally {
-    await context.pool.end();
+    await closeContext(context);
   }
 }
 

@@ -2,7 +2,6 @@ import pg from 'pg';
 import type { Logger } from 'pino';
 
 import { getErrorCode, OperatorError } from '../errors.ts';
-import type { Settings } from '../settings.ts';
 
 export type Pool = pg.Pool;
 /** A connection inside `runTransaction`. */
@@ -19,11 +18,11 @@ types.setTypeParser(pg.types.builtins.DATE, (text) => text);
 types.setTypeParser(pg.types.builtins.INT8, Number);
 types.setTypeParser(pg.types.builtins.NUMERIC, Number);
 
-/** Creates the pool and verifies that the database is reachable. */
-export async function connectPool(settings: Settings, logger: Logger): Promise<Pool> {
+/** The pool opens its connections on demand. */
+export function createPool(databaseUrl: string, maxSize: number, logger: Logger): Pool {
   const pool = new pg.Pool({
-    connectionString: settings.databaseUrl,
-    max: settings.databasePoolSize,
+    connectionString: databaseUrl,
+    max: maxSize,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     keepAlive: true,
     // JIT compilation costs more than it saves on this schema's queries.
@@ -36,18 +35,19 @@ export async function connectPool(settings: Settings, logger: Logger): Promise<P
   pool.on('connect', (client) => {
     client.on('error', (error) => logger.warn(`Database connection lost: ${error.message}`));
   });
+  return pool;
+}
 
+export async function assertDatabaseReachable(pool: Pool): Promise<void> {
   try {
     await pingDatabase(pool);
   } catch (error) {
-    await pool.end();
     const cause = (error instanceof Error && error.message) || getErrorCode(error);
     throw new OperatorError(
       `Cannot connect to the database in DATABASE_URL (${cause}). Check that PostgreSQL is ` +
         'running, that the database exists, and that the user and password are correct.',
     );
   }
-  return pool;
 }
 
 export async function pingDatabase(database: Queryable): Promise<void> {

@@ -12,6 +12,8 @@ export async function sendDownload(
   chunks: AsyncIterable<string>,
 ): Promise<void> {
   response.attachment(fileName);
+  // Express routes HEAD to the GET handler, and a discarded body applies no backpressure.
+  if (response.req.method === 'HEAD') return void response.end();
   try {
     await pipeline(Readable.from(chunks), response);
   } catch (error) {

@@ -47,9 +47,9 @@ async function readPlantingsOrClusters(
   clusterSize: number,
 ): Promise<MapContent> {
   await refreshReportTotals(context);
-  const clusters = await selectClusters(context.pool, scope, viewport, clusterSize);
+  const clusters = await selectClusters(context.reportPool, scope, viewport, clusterSize);
   if (addTotals(clusters).registrationCount > MAX_SHAPE_COUNT) return { plantings: [], clusters };
-  const plantings = await selectPlantings(context.pool, scope, viewport, MAX_SHAPE_COUNT);
+  const plantings = await selectPlantings(context.reportPool, scope, viewport, MAX_SHAPE_COUNT);
   return { plantings, clusters: [] };
 }
 
@@ -57,7 +57,7 @@ export async function readMapOverview(
   context: ServerContext,
   scope: ReportScope,
 ): Promise<MapOverview> {
-  const boundaries = await selectPublicBoundaries(context.pool, scope, MAX_SHAPE_COUNT);
+  const boundaries = await selectPublicBoundaries(context.reportPool, scope, MAX_SHAPE_COUNT);
   const content = await readPlantingsOrClusters(context, scope, WORLD, CELL_SIZE_DEGREES);
   const { plantings, clusters: cells } = content;
 
@@ -100,9 +100,9 @@ export async function readMapViewport(
 
 /** A planted area fills the map. A single tree is shown within its site, when it has one. */
 export async function readRegistrationMap(
-  { pool }: ServerContext,
+  { reportPool }: ServerContext,
   { siteId, polygon, point }: ReportRegistration,
 ): Promise<Omit<MapOverview, 'plantings'>> {
-  const boundaries = await selectSiteBoundaries(pool, siteId);
+  const boundaries = await selectSiteBoundaries(reportPool, siteId);
   return { bounds: calculateBounds(polygon ?? [point!, ...listVertices(boundaries)]), boundaries };
 }

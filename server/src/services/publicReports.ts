@@ -60,57 +60,63 @@ function requireFound<Row>(row: Row | undefined | false, description: string): R
 }
 
 export async function getPublicOrganization(
-  { pool }: ServerContext,
+  { reportPool }: ServerContext,
   slug: string,
 ): Promise<Organization> {
   const isStorable = !slug.includes('\0');
-  return requireFound(isStorable && (await findOrganization(pool, slug)), 'organization');
+  return requireFound(isStorable && (await findOrganization(reportPool, slug)), 'organization');
 }
 
 export async function getPublicProject(
-  { pool }: ServerContext,
+  { reportPool }: ServerContext,
   projectId: string,
 ): Promise<PublicProject> {
   const isUuid = uuidSchema.safeParse(projectId).success;
-  return requireFound(isUuid && (await findPublicProject(pool, projectId)), 'project');
+  return requireFound(isUuid && (await findPublicProject(reportPool, projectId)), 'project');
 }
 
 export async function getPublicRegistration(
-  { pool }: ServerContext,
+  { reportPool }: ServerContext,
   typedId: string,
 ): Promise<{ registration: ReportRegistration; organization: Organization }> {
   const platformId = PLATFORM_ID_PATTERN.exec(typedId.trim().toUpperCase())?.[1] ?? '';
   const { id, organization } = requireFound(
-    await findPublicRegistration(pool, platformId),
+    await findPublicRegistration(reportPool, platformId),
     'registration',
   );
-  const [registration] = await selectReportRegistrations(pool, [id], 'public');
+  const [registration] = await selectReportRegistrations(reportPool, [id], 'public');
   return { registration: requireFound(registration, 'registration'), organization };
 }
 
-export async function getPublicPhotoFileId({ pool }: ServerContext, key: string): Promise<string> {
+export async function getPublicPhotoFileId(
+  { reportPool }: ServerContext,
+  key: string,
+): Promise<string> {
   const isUuid = uuidSchema.safeParse(key).success;
-  return requireFound(isUuid && (await findPublicPhotoFileId(pool, key)), 'photo');
+  return requireFound(isUuid && (await findPublicPhotoFileId(reportPool, key)), 'photo');
 }
 
 /** Call it before the other readers of this module, since it brings the totals up to date. */
 export async function readProgress(context: ServerContext, scope: ReportScope): Promise<Progress> {
   await refreshReportTotals(context);
-  const byMonth = await selectPublicTotals(context.pool, scope, 'month');
+  const byMonth = await selectPublicTotals(context.reportPool, scope, 'month');
   return {
     totals: addTotals(byMonth),
     byMonth,
-    bySpecies: await selectPublicSpeciesTotals(context.pool, scope),
-    byAge: await selectPublicTotals(context.pool, scope, 'age'),
+    bySpecies: await selectPublicSpeciesTotals(context.reportPool, scope),
+    byAge: await selectPublicTotals(context.reportPool, scope, 'age'),
   };
 }
 
-export async function readActivity({ pool }: ServerContext, scope: ReportScope): Promise<Activity> {
+export async function readActivity(
+  { reportPool }: ServerContext,
+  scope: ReportScope,
+): Promise<Activity> {
   const { organizationId, projectId } = scope;
   return {
-    photos: await selectRecentPhotos(pool, scope, RECENT_ITEM_COUNT),
-    registrations: await selectRecentRegistrations(pool, scope, RECENT_ITEM_COUNT),
-    plantMonths: await selectPublicPlantMonths(pool, { organizationId, projectId }),
+    photos: await selectRecentPhotos(reportPool, scope, RECENT_ITEM_COUNT),
+    registrations: await selectRecentRegistrations(reportPool, scope, RECENT_ITEM_COUNT),
+    plantMonths: await selectPublicPlantMonths(reportPool, { organizationId, projectId }),
   };
 }
 
@@ -123,27 +129,27 @@ function attachTotals<Row extends NamedRow>(rows: Row[], groups: KeyedTotals[]):
 }
 
 export async function listOrganizationTotals({
-  pool,
+  reportPool,
 }: ServerContext): Promise<WithTotals<Organization>[]> {
-  const groups = await selectPublicTotals(pool, {}, 'organization');
-  return attachTotals(await selectOrganizations(pool), groups);
+  const groups = await selectPublicTotals(reportPool, {}, 'organization');
+  return attachTotals(await selectOrganizations(reportPool), groups);
 }
 
 export async function listProjectTotals(
-  { pool }: ServerContext,
+  { reportPool }: ServerContext,
   scope: ReportScope & { organizationId: string },
 ): Promise<WithTotals<NamedRow>[]> {
-  const groups = await selectPublicTotals(pool, scope, 'project');
-  return attachTotals(await selectPublicProjects(pool, scope.organizationId), groups);
+  const groups = await selectPublicTotals(reportPool, scope, 'project');
+  return attachTotals(await selectPublicProjects(reportPool, scope.organizationId), groups);
 }
 
 /** Registrations without a site get a row with an empty `id` and `name`. */
 export async function listSiteTotals(
-  { pool }: ServerContext,
+  { reportPool }: ServerContext,
   scope: ReportScope & { projectId: string },
 ): Promise<WithTotals<NamedRow>[]> {
-  const groups = await selectPublicTotals(pool, scope, 'site');
-  const sites = await selectSites(pool, scope.projectId);
+  const groups = await selectPublicTotals(reportPool, scope, 'site');
+  const sites = await selectSites(reportPool, scope.projectId);
   if (groups.some(({ key }) => key === '')) sites.push({ id: '', name: '' });
   return attachTotals(sites, groups);
 }

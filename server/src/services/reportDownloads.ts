@@ -20,15 +20,15 @@ const CSV_OPTIONS = { record_delimiter: 'windows', quoted_match: /[\r\n]/ } as c
 
 /** Each batch is its own query, so a slow client holds no database connection. */
 async function* readBatches(
-  { pool }: ServerContext,
+  { reportPool }: ServerContext,
   scope: ReportScope,
   audience: Audience,
 ): AsyncGenerator<ReportRegistration[]> {
   let cursor: EntryCursor | undefined;
   do {
-    const page = await selectEntryPage(pool, scope, audience, { cursor, limit: BATCH_SIZE });
+    const page = await selectEntryPage(reportPool, scope, audience, { cursor, limit: BATCH_SIZE });
     const ids = page.map((entry) => entry.id);
-    yield await selectReportRegistrations(pool, ids, audience);
+    yield await selectReportRegistrations(reportPool, ids, audience);
     cursor = page[BATCH_SIZE - 1];
   } while (cursor);
 }
@@ -41,7 +41,7 @@ export async function openScopeSource(
   await refreshReportTotals(context);
   return {
     batches: readBatches(context, scope, audience),
-    readFields: () => selectFieldKeys(context.pool, scope, audience),
+    readFields: () => selectFieldKeys(context.reportPool, scope, audience),
   };
 }
 

@@ -27,14 +27,16 @@ async function refreshBatch(transaction: Transaction, lastQueueId: number): Prom
 
 /** Makes the report tables reflect every write that was committed before the call. */
 export async function refreshReportTotals(
-  { pool }: ServerContext,
+  { reportPool }: ServerContext,
   signal?: AbortSignal,
 ): Promise<void> {
-  const lastQueueId = await selectLastQueueId(pool);
+  const lastQueueId = await selectLastQueueId(reportPool);
   if (lastQueueId === null) return;
   let hasMore = true;
   while (hasMore && !signal?.aborted) {
-    hasMore = await runTransaction(pool, (transaction) => refreshBatch(transaction, lastQueueId));
+    hasMore = await runTransaction(reportPool, (transaction) =>
+      refreshBatch(transaction, lastQueueId),
+    );
   }
 }
 

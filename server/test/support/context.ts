@@ -2,7 +2,7 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
-import { createContext, type ServerContext } from '../../src/context.ts';
+import { closeContext, createContext, type ServerContext } from '../../src/context.ts';
 import { applyMigrations } from '../../src/db/migrations.ts';
 import { readSettings } from '../../src/settings.ts';
 import { createTemporaryDatabase } from './database.ts';
@@ -28,7 +28,7 @@ export async function createTemporaryContext(databaseUrl?: string): Promise<Temp
   await applyMigrations(context.pool);
 
   async function dispose(): Promise<void> {
-    await context.pool.end();
+    await closeContext(context);
     await database.drop();
     await rm(photoDirectory, { recursive: true });
   }
