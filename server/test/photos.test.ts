@@ -1,9 +1,11 @@
 import { randomUUID } from 'node:crypto';
-import { readdir, writeFile } from 'node:fs/promises';
+import { readdir, utimes, writeFile } from 'node:fs/promises';
+import path from 'node:path';
 import sharp, { type Metadata } from 'sharp';
 import { beforeEach, describe, expect, it, vi } from 'vitest';
 
-import { cleanUpPhotos } from '../src/services/photos.ts';
+import { writePhotoFiles } from '../src/services/photoFiles.ts';
+import { cleanUpOrphanedFiles, cleanUpPhotos } from '../src/services/photos.ts';
 import { buildImage, buildMeasurement, buildSingleTree, buildTree } from './support/builders.ts';
 import { createMember, insertTestSpecies, type TestMember } from './support/fixtures.ts';
 import {
@@ -34,8 +36,8 @@ async function countPhotoFiles(): Promise<number> {
   return names.filter((name) => name.endsWith('.jpg')).length;
 }
 
-async function fetchMetadata(path: string): Promise<Metadata> {
-  const response = await member.request.get(path).expect(200).expect('Content-Type', 'image/jpeg');
+async function fetchMetadata(route: string): Promise<Metadata> {
+  const response = await member.request.get(route).expect(200).expect('Content-Type', 'image/jpeg');
   return sharp(response.body).metadata();
 }
 
@@ -171,5 +173,28 @@ describe('cleanUpPhotos', () => {
 
     expect(refusal.body.error.code).toBe('photo_not_found');
     await uploadTestRegistration(member, upload);
+  });
+});
+
+describe('cleanUpOrphanedFiles', () => {
+  const { photoDirectory } = server.context;
+
+  it('deletes old files without a row and keeps the files of stored photos', async () => {
+    await uploadTestPhoto(member, id);
+    const expectedFileCount = await countPhotoFiles();
+    await writePhotoFiles(photoDirectory, { full: JPEG, thumbnail: JPEG });
+    for (const name of await readdir(photoDirectory, { recursive: true })) {
+      await utimes(path.join(photoDirectory, name), 0, 0);
+    }
+
+    await cleanUpOrphanedFiles(server.context, 90);
+
+    expect(await countPhotoFiles()).toBe(expectedFileCount);
+  });
+
+  it('keeps new files, whose row may still follow', async () => {
+    await writePhotoFiles(photoDirectory, { full: JPEG, thumbnail: JPEG });
+
+    expect(await cleanUpOrphanedFiles(server.context, 90)).toBe(0);
   });
 });

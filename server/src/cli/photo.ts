@@ -1,6 +1,6 @@
 import { InvalidArgumentError, type Command } from 'commander';
 
-import { cleanUpPhotos } from '../services/photos.ts';
+import { cleanUpOrphanedFiles, cleanUpPhotos } from '../services/photos.ts';
 import { runCommand } from './runCommand.ts';
 
 const DEFAULT_MIN_AGE_DAYS = 90;
@@ -19,9 +19,13 @@ export function addPhotoCommands(program: Command): void {
     .command('cleanup')
     .description('Delete uploaded photos that no measurement refers to')
     .option('--older-than <days>', 'keep newer photos', parseDayCount, DEFAULT_MIN_AGE_DAYS)
-    .action(({ olderThan }: { olderThan: number }) =>
+    .option('--orphaned-files', 'also delete the photo files that this database has no row for')
+    .action(({ olderThan, orphanedFiles }: { olderThan: number; orphanedFiles?: boolean }) =>
       runCommand(async (context) => {
         console.log(`Unreferenced photos deleted: ${await cleanUpPhotos(context, olderThan)}`);
+        // Opt-in, because with another DATABASE_URL every file would count as orphaned.
+        if (!orphanedFiles) return;
+        console.log(`Orphaned photos deleted: ${await cleanUpOrphanedFiles(context, olderThan)}`);
       }),
     );
 }

@@ -59,3 +59,16 @@ export async function deleteUnreferencedPhotos(
   );
   return rows.map((row) => row.fileId);
 }
+
+/** Returns those of `fileIds` that no photo names. */
+export async function selectOrphanedFileIds(
+  database: Queryable,
+  fileIds: string[],
+): Promise<string[]> {
+  const { rows } = await database.query<{ fileId: string }>(
+    `SELECT unnest($1::uuid[]) AS "fileId"
+     EXCEPT SELECT file_id FROM photos WHERE file_id = ANY ($1)`,
+    [fileIds],
+  );
+  return rows.map((row) => row.fileId);
+}

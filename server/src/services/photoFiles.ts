@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { access, constants, mkdir, open, rm, writeFile } from 'node:fs/promises';
+import { access, constants, mkdir, open, readdir, rm, stat, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
 import { getErrorCode, OperatorError } from '../errors.ts';
@@ -7,6 +7,8 @@ import type { PhotoSize } from '../schemas/photos.ts';
 import type { EncodedPhoto } from './photoEncoding.ts';
 
 const PHOTO_SIZES: PhotoSize[] = ['full', 'thumbnail'];
+const SUBDIRECTORY_PATTERN = /^[0-9a-f]{2}$/;
+const FILE_NAME_PATTERN = /^([0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12})-\w+\.jpg$/;
 
 /** Files are spread over 256 subdirectories, which keeps each one small. */
 export function getPhotoPath(photoDirectory: string, fileId: string, size: PhotoSize): string {
@@ -57,4 +59,22 @@ export async function writePhotoFiles(
     throw error;
   }
   return fileId;
+}
+
+/** Yields the IDs of the files last written before `cutoffMs`, one subdirectory at a time. */
+export async function* listOldFileIds(
+  photoDirectory: string,
+  cutoffMs: number,
+): AsyncGenerator<string[]> {
+  for (const name of await readdir(photoDirectory)) {
+    if (!SUBDIRECTORY_PATTERN.test(name)) continue;
+    const fileIds = new Set<string>();
+    for (const fileName of await readdir(path.join(photoDirectory, name))) {
+      const fileId = FILE_NAME_PATTERN.exec(fileName)?.[1];
+      // A simultaneous upload can delete its own files.
+      const stats = await stat(path.join(photoDirectory, name, fileName)).catch(() => undefined);
+      if (fileId && stats && stats.mtimeMs < cutoffMs) fileIds.add(fileId);
+    }
+    yield [...fileIds];
+  }
 }

@@ -1,12 +1,24 @@
+import { MS_PER_DAY } from '../../../common/growth.ts';
 import type { ServerContext } from '../context.ts';
-import { deleteUnreferencedPhotos, findPhoto, insertPhoto, type Photo } from '../db/photos.ts';
+import {
+  deleteUnreferencedPhotos,
+  findPhoto,
+  insertPhoto,
+  selectOrphanedFileIds,
+  type Photo,
+} from '../db/photos.ts';
 import type { Member } from '../db/sessions.ts';
 import { ApiError } from '../errors.ts';
 import type { PhotoReceipt } from '../schemas/photos.ts';
 import { computeSha256 } from './hashing.ts';
 import { assertSameUpload } from './idempotency.ts';
 import { encodePhoto } from './photoEncoding.ts';
-import { deletePhotoFiles, writePhotoFiles } from './photoFiles.ts';
+import {
+  deletePhotoFiles,
+  listOldFileIds,
+  preparePhotoDirectory,
+  writePhotoFiles,
+} from './photoFiles.ts';
 
 /** Writes the files before the row, so a row never names a missing file. */
 async function storePhoto(
@@ -57,4 +69,23 @@ export async function cleanUpPhotos(
   const fileIds = await deleteUnreferencedPhotos(pool, minAgeDays);
   for (const fileId of fileIds) await deletePhotoFiles(photoDirectory, fileId);
   return fileIds.length;
+}
+
+/** Deletes old files without a row, which a crash during an upload leaves. Returns the photo count. */
+export async function cleanUpOrphanedFiles(
+  { pool, photoDirectory }: ServerContext,
+  minAgeDays: number,
+): Promise<number> {
+  await preparePhotoDirectory(photoDirectory);
+  let deletedCount = 0;
+  for await (const fileIds of listOldFileIds(
+    photoDirectory,
+    Date.now() - minAgeDays * MS_PER_DAY,
+  )) {
+    for (const fileId of await selectOrphanedFileIds(pool, fileIds)) {
+      await deletePhotoFiles(photoDirectory, fileId);
+      deletedCount += 1;
+    }
+  }
+  return deletedCount;
 }
