@@ -37,6 +37,8 @@ CREATE TABLE projects (
   name text NOT NULL,
   -- A GeoJSON Polygon or MultiPolygon.
   boundary json,
+  -- The boundary with fewer vertices, for the public map. Null when no vertex can be removed.
+  simplified_boundary json,
   -- A hidden project and its registrations are absent from every public page.
   is_hidden boolean NOT NULL DEFAULT false,
   created_at timestamptz NOT NULL DEFAULT now(),
@@ -48,5 +50,6 @@ CREATE TABLE sites (
   project_id uuid NOT NULL REFERENCES projects (id),
   name text NOT NULL,
   boundary json NOT NULL,
+  simplified_boundary json,
   UNIQUE (project_id, name)
 );

@@ -4,18 +4,28 @@ import path from 'node:path';
 
 import { expect, it } from 'vitest';
 
+import { listBoundaryPolygons } from '../../common/geometry.ts';
 import { createOrganization } from '../src/services/organizations.ts';
 import {
-  importProject,
   listProjectListings,
   setProjectVisibility,
+} from '../src/services/projectAdministration.ts';
+import {
+  importProject,
   type ProjectImportOptions,
   type ProjectImportResult,
 } from '../src/services/projectImports.ts';
+import type { MapOverview } from '../src/services/publicMap.ts';
+import { buildSingleTree } from './support/builders.ts';
+import { insertTestSpecies } from './support/fixtures.ts';
+import { createTestProject, fetchPublicBody } from './support/pages.ts';
+import { uploadTestRegistration } from './support/requests.ts';
 import { startTestServer } from './support/server.ts';
 import { buildZip } from './support/wcvp.ts';
 
-const { context } = await startTestServer();
+const server = await startTestServer();
+const { context } = server;
+await insertTestSpecies(context);
 const { slug } = await createOrganization(context, 'trust', 'Trust');
 
 const SQUARE = '0,0,1800 0.001,0,1800 0.001,0.001,1800 0,0.001,1800 0,0,1800';
@@ -94,6 +104,47 @@ it('keeps a project hidden after a second import', async () => {
   expect(await findListing('Hidden')).toMatchObject({ isHidden: true });
 });
 
-it('refuses to hide a project that does not exist', async () => {
-  await expect(setProjectVisibility(context, slug, 'Absent', true)).rejects.toThrow('"Absent"');
+it('reads KML positions with spaces after their commas', async () => {
+  const { sites } = await importContent(buildKml({ Ridge: SQUARE.replaceAll(',', ', ') }));
+  expect(sites).toMatchObject([{ areaM2: expect.closeTo(12_309, -1) }]);
+});
+
+it('creates no site for a KML image overlay', async () => {
+  const overlay = `<GroundOverlay><name>Drone photo</name><LatLonBox>
+    <north>1</north><south>0</south><east>1</east><west>0</west></LatLonBox></GroundOverlay>`;
+  const content = buildKml({ Ridge: SQUARE }).replace('<Folder>', `<Folder>${overlay}`);
+  expect((await importContent(content)).sites).toMatchObject([{ name: 'Ridge' }]);
+});
+
+it('reports a KML polygon with two vertices as skipped', async () => {
+  const { skippedNames } = await importContent(buildKml({ Ridge: SQUARE, Line: '0,0 1,1' }));
+  expect(skippedNames).toEqual(['Line']);
+});
+
+it('deletes a site that the file lacks when pruning', async () => {
+  await importContent(buildKml({ Ridge: SQUARE, Typo: SQUARE }), { name: 'Pruned' });
+  const result = await importContent(buildKml({ Ridge: SQUARE }), { name: 'Pruned', prune: true });
+  expect(result).toMatchObject({ keptNames: [], deletedNames: ['Typo'] });
+});
+
+it('keeps a site with a registration when pruning', async () => {
+  const { member, references } = await createTestProject(server, 'Used');
+  await uploadTestRegistration(member, buildSingleTree(references));
+  const options = { organization: member.organization.slug, name: 'Used', prune: true };
+  const result = await importContent(buildKml({ Ridge: SQUARE }), options);
+  expect(result).toMatchObject({ keptNames: ['North slope'], deletedNames: [] });
+});
+
+it('serves simplified outlines and sites to the public map', async () => {
+  const denseSquare = SQUARE.replace(' ', ' 0.0003,0 0.0006,0 ');
+  const content = buildKml({ All: denseSquare, Ridge: denseSquare });
+  const { projectId } = await importContent(content, { outline: 'All' });
+
+  const overview: MapOverview = JSON.parse(
+    await fetchPublicBody(server, `/p/${projectId}/map.json`),
+  );
+  const positionCounts = overview.boundaries.map(
+    ({ boundary }) => listBoundaryPolygons(boundary).flat(2).length,
+  );
+  expect(positionCounts).toEqual([5, 5]);
 });

@@ -2,7 +2,7 @@ import { describe, expect, it } from 'vitest';
 
 import type { Position } from '../../common/types.ts';
 import type { MapShape } from '../src/pages/shapes.ts';
-import { setProjectVisibility } from '../src/services/projectImports.ts';
+import { setProjectVisibility } from '../src/services/projectAdministration.ts';
 import {
   buildMeasurement,
   buildPlantedArea,
@@ -163,6 +163,13 @@ describe('map', async () => {
     },
   );
 
+  it.each([
+    ['from=2000-01', 2],
+    ['to=2000-01', 0],
+  ])('clusters only the trees of the period %s', async (query, expectedClusterCount) => {
+    expect(await fetchShapes(`179,-18,181,-16&${query}`)).toHaveLength(expectedClusterCount);
+  });
+
   it('returns the trees themselves when few are in the viewport', async () => {
     const shapes = await fetchShapes('179.99,-16.80005,180.01,-16.79985');
     expect(shapes).toMatchObject([{ kind: 'tree' }, { kind: 'tree' }]);
@@ -183,6 +190,11 @@ describe('not found', () => {
     const { body } = await server.request.get('/absent').expect(404);
     expect(body.error.code).toBe('not_found');
   });
+});
+
+it('serves the country outlines that the map loads', async () => {
+  const { body } = await server.request.get('/assets/atlas/countries-110m.json').expect(200);
+  expect(body.objects).toHaveProperty('countries');
 });
 
 it('serves every asset that a page links to', async () => {

@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import sharp from 'sharp';
 import { describe, expect, it } from 'vitest';
 
-import { setProjectVisibility } from '../src/services/projectImports.ts';
+import { setProjectVisibility } from '../src/services/projectAdministration.ts';
 import {
   buildFieldValue,
   buildImage,

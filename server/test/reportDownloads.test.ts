@@ -1,6 +1,6 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, onTestFinished, vi } from 'vitest';
 
-import { setProjectVisibility } from '../src/services/projectImports.ts';
+import { setProjectVisibility } from '../src/services/projectAdministration.ts';
 import {
   buildFieldValue,
   buildPlantedArea,
@@ -52,6 +52,17 @@ describe('public downloads', () => {
     const { features } = JSON.parse(await fetchPublicBody(server, `${path}/registrations.geojson`));
     expect(features.map(({ id }: { id: string }) => id)).toEqual(
       uploads.map(({ id }) => id).sort(),
+    );
+  });
+
+  it('answers HEAD without reading a registration', async () => {
+    const { path } = await createTestProject(server);
+    const query = vi.spyOn(server.context.reportPool, 'query');
+    onTestFinished(() => query.mockRestore());
+    await server.request.head(`${path}/measurements.csv`).expect(200);
+    expect(query).not.toHaveBeenCalledWith(
+      expect.stringContaining('report_entries'),
+      expect.anything(),
     );
   });
 

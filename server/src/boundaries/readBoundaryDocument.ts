@@ -66,7 +66,13 @@ function decodeText(bytes: Buffer): string {
 function parseKmlFeatures(text: string): unknown[] {
   try {
     const parser = new DOMParser({ onError: onErrorStopParsing });
-    return kml(parser.parseFromString(text, 'text/xml'), { skipNullGeometry: true }).features;
+    const document = parser.parseFromString(text, 'text/xml');
+    // Google Earth accepts spaces around the commas of a position; togeojson drops such positions.
+    for (const element of document.getElementsByTagName('coordinates')) {
+      element.textContent = (element.textContent ?? '').replace(/\s+/g, ' ').replace(/ ?, ?/g, ',');
+    }
+    // togeojson marks image overlays and network links, and returns their extents as polygons.
+    return kml(document).features.filter((feature) => !feature.properties?.['@geometry-type']);
   } catch (error) {
     throw new OperatorError(`The file is not valid KML: ${(error as Error).message}`);
   }
