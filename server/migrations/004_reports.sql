@@ -45,8 +45,9 @@ CREATE INDEX report_photos_by_project ON report_entries (project_id, latest_phot
 CREATE TABLE report_totals (
   organization_id uuid NOT NULL,
   project_id uuid,
-  dimension text NOT NULL CHECK (dimension IN ('site', 'species', 'typedSpecies', 'age', 'cell')),
-  -- The first day of the month of planting.
+  dimension text NOT NULL
+    CHECK (dimension IN ('site', 'species', 'typedSpecies', 'age', 'cell', 'allTimeCell')),
+  -- The first day of the month of planting; -infinity for allTimeCell, which sums every month.
   plant_date date NOT NULL,
   key text NOT NULL,
   registration_count bigint NOT NULL,

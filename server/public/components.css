@@ -24,6 +24,13 @@
   flex: auto;
 }
 
+/* Four figures form two even rows on a phone. */
+@media (max-width: 600px) {
+  .figures:has(> :nth-child(4):last-child) > div {
+    flex-basis: 40%;
+  }
+}
+
 .figures dt {
   color: var(--muted);
   font-size: 0.875rem;
@@ -123,7 +130,7 @@ select {
 
 .tiles {
   display: grid;
-  grid-template-columns: repeat(auto-fill, minmax(min(100%, 320px), 1fr));
+  grid-template-columns: repeat(auto-fit, minmax(min(100%, 320px), 1fr));
   gap: 16px;
 }
 

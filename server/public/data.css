@@ -95,7 +95,7 @@ strong {
 }
 
 .totals th:first-child {
-  width: 44%;
+  width: 40%;
 }
 
 th:first-child {
@@ -133,8 +133,26 @@ td .note {
   flex-wrap: nowrap;
 }
 
+@media (min-width: 601px) {
+  .totals {
+    table-layout: fixed;
+  }
+
+  .totals .survival-column {
+    width: 22%;
+  }
+
+  td .narrow-only {
+    display: none;
+  }
+}
+
 @media (max-width: 600px) {
   .wide-only {
     display: none;
+  }
+
+  td .note span:not(.wide-only) {
+    display: block;
   }
 }

@@ -81,6 +81,7 @@ a {
   max-width: 44rem;
   margin-top: 8px;
   color: var(--on-hero-muted);
+  text-wrap: balance;
 }
 
 .brand {

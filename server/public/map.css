@@ -15,6 +15,18 @@
   font: inherit;
 }
 
+.map[aria-busy='true']::before {
+  content: 'Loading the map…';
+  display: grid;
+  place-items: center;
+  height: 100%;
+  color: var(--muted);
+}
+
+.map[aria-busy='true'] .leaflet-control-container {
+  visibility: hidden;
+}
+
 .map-legend {
   display: flex;
   flex-wrap: wrap;
@@ -32,6 +44,18 @@
   padding: 12px 16px;
   background: var(--error-tint);
   color: var(--error);
+}
+
+.shape-country {
+  fill: var(--map-land);
+  fill-opacity: 1;
+  stroke: var(--map-border);
+  stroke-width: 1;
+}
+
+.map .shape-country {
+  outline: none;
+  cursor: inherit;
 }
 
 .shape-boundary {
@@ -83,7 +107,7 @@
   width: 48px;
   height: 48px;
   margin-bottom: 8px;
-  border: 1px solid var(--border);
+  border: 1px solid var(--input-border);
   border-radius: 50%;
   background: var(--card);
   box-shadow: var(--shadow);
@@ -91,7 +115,16 @@
   font: 1.5rem/46px var(--font-body);
 }
 
+.map-reset::before {
+  content: '';
+  display: block;
+  height: 100%;
+  background: currentColor;
+  mask: url('reset.svg') center / 20px no-repeat;
+}
+
 .map .leaflet-control-scale-line {
+  margin: 0 0 7px 11px;
   border-color: var(--muted);
   background: var(--map);
   color: var(--muted);

@@ -1,4 +1,4 @@
-/* global L, document, location, fetch, matchMedia, URL, AbortController */
+/* global L, topojson, document, location, fetch, matchMedia, URL, AbortController */
 
 const element = document.querySelector('.map');
 const statusElement = document.querySelector('.map-status');
@@ -10,6 +10,11 @@ const MIN_VISIBLE_WIDTH = 10;
 const MIN_LABELLED_WIDTH = 60;
 const MIN_WIDTH_PER_CHARACTER = 4;
 const CLUSTER_SIZE = 44;
+/** Above this zoom, the 1:110,000,000 outlines would put coastal sites in the sea. */
+const MAX_COUNTRY_ZOOM = 7;
+const COUNTRIES_URL = '/assets/atlas/countries-110m.json';
+/** Its ring encloses the pole, which Web Mercator cannot draw. */
+const ANTARCTICA_ID = '010';
 
 let bounds;
 let shapesRequest;
@@ -22,9 +27,11 @@ const map = L.map(element, {
   minZoom: 1,
   maxZoom: 22,
 });
-L.control.zoom({ position: 'bottomright' }).addTo(map);
+const zoomControl = L.control.zoom({ position: 'bottomright' }).addTo(map);
 L.control.scale({ imperial: false, maxWidth: 140 }).addTo(map);
 map.createPane('boundaries').style.zIndex = '350';
+map.createPane('countries').style.zIndex = '300';
+const countryLayer = L.layerGroup();
 const plantingLayer = L.layerGroup().addTo(map);
 
 /** Leaflet renders a string as HTML, so user text must be passed as an element. */
@@ -33,9 +40,13 @@ function createTextElement(tagName, text, attributes) {
 }
 
 /** Shifts the longitude by whole turns, so shapes on both sides of the antimeridian stay together. */
-function convertToLatLng([longitude, latitude]) {
-  const turnCount = Math.round(((bounds.west + bounds.east) / 2 - longitude) / 360);
+function unwrapPosition([longitude, latitude], referenceLongitude) {
+  const turnCount = Math.round((referenceLongitude - longitude) / 360);
   return L.latLng(latitude, longitude + turnCount * 360);
+}
+
+function convertToLatLng(position) {
+  return unwrapPosition(position, (bounds.west + bounds.east) / 2);
 }
 
 function createCluster(shape) {
@@ -104,6 +115,21 @@ function drawBoundaries(boundaries) {
   }
 }
 
+function drawCountries(topology) {
+  const { features } = topojson.feature(topology, topology.objects.countries);
+  for (const { id, geometry, properties } of features) {
+    if (id === ANTARCTICA_ID) continue;
+    const polygons = geometry.type === 'Polygon' ? [geometry.coordinates] : geometry.coordinates;
+    const referenceLongitude = convertToLatLng(polygons[0][0][0]).lng;
+    const latLngs = polygons.map((rings) =>
+      rings.map((ring) => ring.map((position) => unwrapPosition(position, referenceLongitude))),
+    );
+    L.polygon(latLngs, { pane: 'countries', className: 'shape-country' })
+      .bindTooltip(createTextElement('span', properties.name), { sticky: true, direction: 'top' })
+      .addTo(countryLayer);
+  }
+}
+
 async function loadAndDraw(url, draw, signal) {
   try {
     const response = await fetch(url, { signal });
@@ -135,15 +161,35 @@ function fitToBounds() {
   map.fitBounds(corners, { ...margins, maxZoom: 20, animate: false });
 }
 
+/** A view that is far from the plantings has no landmark to navigate back by. */
+function addResetButton() {
+  const title = 'Show the whole area';
+  const button = createTextElement('a', '', {
+    href: '#',
+    role: 'button',
+    title,
+    className: 'map-reset',
+  });
+  L.DomEvent.disableClickPropagation(button).on(button, 'click', (event) => {
+    event.preventDefault();
+    fitToBounds();
+  });
+  zoomControl.getContainer().prepend(button);
+}
+
 function drawOverview(overview) {
   bounds = overview.bounds;
   if (!bounds) return;
   if (!overview.shapes) map.on('moveend', loadVisibleShapes);
+  // The outlines load on first use, so a map that stays on its sites does not download them.
+  countryLayer.once('add', () => void loadAndDraw(COUNTRIES_URL, drawCountries));
+  map.on('moveend', () => setLayerVisibility(countryLayer, map.getZoom() <= MAX_COUNTRY_ZOOM));
   fitToBounds();
+  addResetButton();
   drawBoundaries(overview.boundaries);
   drawShapes(overview.shapes ?? []);
   // Unlike `beforeprint`, this fires once the print layout has resized the element.
   matchMedia('print').addEventListener('change', fitToBounds);
 }
 
-void loadAndDraw(overviewUrl, drawOverview);
+void loadAndDraw(overviewUrl, drawOverview).then(() => element.removeAttribute('aria-busy'));

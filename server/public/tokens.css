@@ -12,6 +12,8 @@
   --input-border: #9fb3a1;
   --map: #edf2e8;
   --map-grid: #dfe8da;
+  --map-land: #e0ead6;
+  --map-border: #b4c5ad;
   --text: #1b1b1b;
   --muted: #55635a;
   --error: #b3261e;
@@ -42,6 +44,8 @@
     --input-border: #607564;
     --map: #151e17;
     --map-grid: #202c22;
+    --map-land: #1f2d22;
+    --map-border: #41553f;
     --text: #eaefea;
     --muted: #a7b6aa;
     --error: #ffb0a8;

@@ -10,6 +10,8 @@ const PACKAGE_FILES = {
   inter: '@fontsource/inter/400.css',
   poppins: '@fontsource/poppins/600.css',
   leaflet: 'leaflet/dist/leaflet.js',
+  topojson: 'topojson-client/dist/topojson-client.js',
+  atlas: 'world-atlas/countries-110m.json',
 };
 
 export function createAssetsRouter(): Router {

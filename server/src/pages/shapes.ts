@@ -2,6 +2,7 @@ import { unwrapPositions } from '../../../common/coordinates.ts';
 import { calculateBounds, RADIANS_PER_DEGREE } from '../../../common/geometry.ts';
 import { findLatestMeasurement } from '../../../common/treeState.ts';
 import type { Position, Ring } from '../../../common/types.ts';
+import { simplifyRing } from '../boundaries/simplification.ts';
 import type { MapCluster, MapPlanting } from '../db/reports/map.ts';
 import type { ReportRegistration } from '../reports/types.ts';
 import { formatCompactCount, formatTreeCount } from './format.ts';
@@ -16,7 +17,7 @@ export type MapShape = { label?: string; href?: string } & (
 export function createPlantingShape(planting: MapPlanting): MapShape {
   const { platformId, point, polygon, treeCount, isDead } = planting;
   const link = { label: `${formatTreeCount(treeCount)} · ${platformId}`, href: `/r/${platformId}` };
-  if (polygon) return { kind: 'area', ring: polygon, ...link };
+  if (polygon) return { kind: 'area', ring: simplifyRing(polygon), ...link };
   return { kind: isDead ? 'dead' : 'tree', point, ...link };
 }
 
@@ -41,7 +42,7 @@ export function createOutlinePoints(ring: Ring): string {
   const { west, south, east, north } = calculateBounds(ring);
   const longitudeScale = Math.cos(south * RADIANS_PER_DEGREE);
   const radius = Math.max((east - west) * longitudeScale, north - south) / 2;
-  return unwrapPositions(ring, west)
+  return unwrapPositions(simplifyRing(ring), west)
     .flatMap(([longitude, latitude]) => [
       (longitude - (west + east) / 2) * longitudeScale,
       (south + north) / 2 - latitude,

@@ -94,6 +94,7 @@ export function createReportEntry(registration: ReportRegistration): ReportEntry
       ...calculateTotals(treeCount, registration.plantLocations),
     },
     { dimension: 'cell', key: cell.join(), treeCount },
+    { dimension: 'allTimeCell', key: cell.join(), treeCount },
   ];
   for (const { species, totals } of listSpeciesTotals(registration)) {
     const dimension = species.speciesId === null ? 'typedSpecies' : 'species';

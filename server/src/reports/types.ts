@@ -53,9 +53,9 @@ export interface KeyedTotals extends Totals {
 
 /**
  * The key is a site ID (empty for none), a species ID, a typed species name, an age in months or
- * the `column,row` of a map cell.
+ * the `column,row` of a map cell. `allTimeCell` is the only dimension that is not split by month.
  */
-export type Dimension = 'site' | 'species' | 'typedSpecies' | 'age' | 'cell';
+export type Dimension = 'site' | 'species' | 'typedSpecies' | 'age' | 'cell' | 'allTimeCell';
 
 export interface Contribution extends Partial<Totals> {
   dimension: Dimension;

@@ -33,10 +33,19 @@ const REGISTRATION_BOUNDS = `
   SELECT bounds, tree_count, 1 AS registration_count
   FROM public_report_entries WHERE ${SCOPE_CONDITION}`;
 
+/** Without a period, one row for each cell replaces one for each cell and month. */
 const CELL_BOUNDS = `
   SELECT box(key::point, key::point + point(1, 1)) * point(${CELL_SIZE_DEGREES}, 0) AS bounds,
     sum(tree_count) AS tree_count, sum(registration_count) AS registration_count
-  FROM public_report_totals WHERE dimension = 'cell' AND ${SCOPE_CONDITION} GROUP BY key`;
+  FROM public_report_totals
+  WHERE ${SCOPE_CONDITION}
+    AND dimension = CASE WHEN $3 IS NULL AND $4 IS NULL THEN 'allTimeCell' ELSE 'cell' END
+  GROUP BY key`;
+
+/** Boundaries are simplified at import, since a file can hold 20 MB of vertices. */
+function createBoundarySql(table: string): string {
+  return `coalesce(${table}.simplified_boundary, ${table}.boundary) AS boundary`;
+}
 
 function listViewportValues(scope: ReportScope, viewport: Bounds): unknown[] {
   return [...listScopeValues(scope), viewport.west, viewport.south, viewport.east, viewport.north];
@@ -87,14 +96,15 @@ export async function selectPublicBoundaries(
 ): Promise<MapBoundary[]> {
   const { rows } = await database.query<MapBoundary>(
     `WITH scoped AS (
-       SELECT id, name, boundary FROM public_projects
+       SELECT id, name, ${createBoundarySql('public_projects')} FROM public_projects
        WHERE organization_id = $1 AND ($2::uuid IS NULL OR id = $2)
      )
      SELECT name, boundary FROM (
        SELECT 1 AS layer, CASE WHEN $2 IS NULL THEN name END AS name, boundary FROM scoped
        WHERE boundary IS NOT NULL
        UNION ALL
-       SELECT 2, sites.name, sites.boundary FROM sites JOIN scoped ON scoped.id = project_id
+       SELECT 2, sites.name, ${createBoundarySql('sites')}
+       FROM sites JOIN scoped ON scoped.id = project_id
      ) AS boundaries
      ORDER BY layer, name LIMIT $3`,
     [organizationId, projectId, limit],
@@ -108,7 +118,7 @@ export async function selectSiteBoundaries(
   siteId: string | null,
 ): Promise<MapBoundary[]> {
   const { rows } = await database.query<MapBoundary>(
-    'SELECT name, boundary FROM sites WHERE id = $1',
+    `SELECT name, ${createBoundarySql('sites')} FROM sites WHERE id = $1`,
     [siteId],
   );
   return rows;

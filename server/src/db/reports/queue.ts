@@ -32,7 +32,9 @@ function createTotalsUpdate(sign: 1 | -1): string {
     INSERT INTO report_totals
       (dimension, organization_id, project_id, plant_date, key,
        ${listTotalColumns((column) => column)})
-    SELECT dimension, organization_id, project_id, date_trunc('month', plant_date)::date, key,
+    SELECT dimension, organization_id, project_id,
+      CASE dimension WHEN 'allTimeCell' THEN '-infinity' ELSE date_trunc('month', plant_date)::date END,
+      key,
       ${listTotalColumns((_, property) => `${sign} * coalesce(sum(${property}), 0)`)}
     FROM entries, jsonb_to_recordset(contributions) AS contribution
       (dimension text, key text, ${listTotalColumns((_, property) => `${property} numeric`)})
