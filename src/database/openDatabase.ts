@@ -25,8 +25,10 @@ export async function openDatabase(
 ): Promise<Database> {
   const connection = await device.openSqlite();
   // synchronous = FULL keeps a commit through a power loss, which NORMAL does not under WAL.
+  // cache_size is in KiB: the default of 2 MB is less than one index of 50,000 registrations.
   await connection.executeScript(`
     PRAGMA busy_timeout = 5000;
+    PRAGMA cache_size = -16384;
     PRAGMA journal_mode = WAL;
     PRAGMA synchronous = FULL;
     PRAGMA foreign_keys = ON;
