@@ -6,7 +6,7 @@ import { createFakeDocuments } from '../../test/fakes/documents';
 import { createFakeLocation } from '../../test/fakes/location';
 import { createFakeNetwork, type FakeNetwork } from '../../test/fakes/network';
 import { createFakeSystem } from '../../test/fakes/system';
-import { downloadFile, pickFile } from './browserFiles';
+import { downloadFile, fetchText, pickFile } from './browserFiles';
 import { compressPhoto, drawTreePhoto, pickPhoto } from './camera';
 import { useControls } from './controls';
 import { DatePicker } from './DatePicker';
@@ -72,7 +72,7 @@ export async function createPreviewDevice(options: PreviewOptions): Promise<Prev
       compressPhoto,
     },
     documents: {
-      ...createFakeDocuments(disk, downloadFile),
+      ...createFakeDocuments(disk, fetchText, downloadFile),
       async pickDocument() {
         const file = await pickFile('*/*');
         return file && { name: file.name, sizeBytes: file.size, readText: () => file.text() };

@@ -26,8 +26,6 @@ interface ApiRequest {
 export interface ApiClient {
   requestJson<Reply>(request: ApiRequest, replySchema: ZodType<Reply>): Promise<Reply>;
   /** Requires a Content-Type that starts with `contentType`. */
-  requestText(request: ApiRequest, contentType: string): Promise<string>;
-  /** Requires a Content-Type that starts with `contentType`. */
   requestBytes(request: ApiRequest, contentType: string): Promise<Uint8Array>;
   /** Requires status 204. */
   requestNoContent(request: ApiRequest): Promise<void>;
@@ -77,11 +75,6 @@ export function createApiClient({ baseUrl, device, adapter }: ApiClientOptions):
       const result = replySchema.safeParse(parseJson(response.data));
       if (!result.success) throw createInvalidReplyError(request, result.error.message);
       return result.data;
-    },
-    async requestText(request, contentType) {
-      const response = await sendRequest(request, 'text');
-      assertContentType(request, response, contentType);
-      return response.data;
     },
     async requestBytes(request, contentType) {
       const response = await sendRequest(request, 'arraybuffer');

@@ -86,8 +86,19 @@ export interface PickedDocument {
   readText(): Promise<string>;
 }
 
+export interface DownloadSource {
+  url: string;
+  headers: Record<string, string>;
+}
+
 export interface DocumentDevice {
   createExportFile(fileName: string, mimeType: string): Promise<ExportFile>;
+  /** Streams the reply to the file. Rejects on a status other than 2xx, a stall or a full disk. */
+  downloadExportFile(
+    fileName: string,
+    mimeType: string,
+    source: DownloadSource,
+  ): Promise<ExportFile>;
   pickDocument(): Promise<PickedDocument | null>;
 }
 

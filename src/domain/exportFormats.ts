@@ -10,7 +10,7 @@ export const EXPORT_FORMATS = ['geojson', 'registrations', 'measurements'] as co
 export type ExportFormat = (typeof EXPORT_FORMATS)[number];
 
 /** Without it, spreadsheets misread accented letters. */
-export const BYTE_ORDER_MARK = '\ufeff';
+const BYTE_ORDER_MARK = '\ufeff';
 export const CSV_MIME_TYPE = 'text/csv';
 
 /** A file is `start`, then the records joined by `separator`, then `end`. */

@@ -7,7 +7,7 @@ import type { FakeDisk } from './disk';
 import { createFakeDocuments, type FakeDocuments } from './documents';
 import { createFakeLocation, type FakeLocation } from './location';
 import { createFakeNetwork, type FakeNetwork } from './network';
-import { loadSqliteInNode } from './nodeModules';
+import { fetchTextInNode, loadSqliteInNode } from './nodeModules';
 import { createFakePhotoStorage, type FakePhotoStorage } from './photoStorage';
 import { createFakeSqlite, type FakeSqlite } from './sqlite';
 import { createFakeSystem, type FakeSystem } from './system';
@@ -49,7 +49,7 @@ export function createFakeDevice({ startTimeMs }: { startTimeMs?: number } = {})
     location: createFakeLocation(clock),
     camera: createFakeCamera(),
     photoStorage: createFakePhotoStorage(disk),
-    documents: createFakeDocuments(disk),
+    documents: createFakeDocuments(disk, fetchTextInNode),
     network: createFakeNetwork(),
     tokenStorage: createFakeTokenStorage(),
     system: createFakeSystem(),

@@ -1,4 +1,4 @@
-import type { DocumentDevice, PickedDocument } from '@/device/types';
+import type { DocumentDevice, DownloadSource, PickedDocument } from '@/device/types';
 
 import { assertDiskHasSpace, type FakeDisk } from './disk';
 
@@ -21,6 +21,7 @@ export interface FakeDocuments extends DocumentDevice {
 
 export function createFakeDocuments(
   disk: FakeDisk,
+  fetchText: (source: DownloadSource) => Promise<string>,
   onExport?: (file: ExportedFile) => void,
 ): FakeDocuments {
   let pickedDocument: PickedDocument | null = null;
@@ -49,6 +50,11 @@ export function createFakeDocuments(
           return true;
         },
       };
+    },
+    async downloadExportFile(fileName, mimeType, source) {
+      const file = await documents.createExportFile(fileName, mimeType);
+      await file.appendText(await fetchText(source));
+      return file;
     },
     pickDocument: async () => pickedDocument,
     setPickedFile(file) {

@@ -87,3 +87,12 @@ it('says why the download failed when offline', async () => {
 
   expect(await screen.findByText('There is no connection to the platform.')).toBeOnTheScreen();
 });
+
+it('says that the download did not finish when the server fails', async () => {
+  await openMemberReport();
+  server.addFault({ type: 'serverError', route: 'GET /reports/registrations.csv' });
+
+  await pressControl(/^Download registrations/);
+
+  expect(await screen.findByText(/^The download did not finish/)).toBeOnTheScreen();
+});

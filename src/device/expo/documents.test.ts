@@ -80,3 +80,28 @@ it('reads a picked document whose size the picker omits', async () => {
   expect(pickedDocument).toMatchObject({ name: 'form.json', sizeBytes: 2 });
   expect(await pickedDocument?.readText()).toBe('{}');
 });
+
+describe('downloadExportFile', () => {
+  const source = { url: 'https://rootmark.invalid/a.csv', headers: { Authorization: 'Bearer t' } };
+
+  it('passes the headers to the native download', async () => {
+    const download = jest
+      .spyOn(File, 'downloadFileAsync')
+      .mockResolvedValueOnce(new File(Paths.cache, 'a.csv'));
+
+    await documents.downloadExportFile('a.csv', 'text/csv', source);
+
+    expect(download).toHaveBeenCalledWith(source.url, expect.any(File), {
+      headers: source.headers,
+      idempotent: true,
+    });
+  });
+
+  it('leaves no partial file when the download fails', async () => {
+    jest.spyOn(File, 'downloadFileAsync').mockRejectedValueOnce(new Error('No space left'));
+
+    await expect(documents.downloadExportFile('b.csv', 'text/csv', source)).rejects.toThrow();
+
+    expect(new File(Paths.cache, 'exports', 'b.csv').exists).toBe(false);
+  });
+});

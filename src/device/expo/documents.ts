@@ -2,7 +2,7 @@ import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 
-import type { DocumentDevice } from '../types';
+import type { DocumentDevice, ExportFile } from '../types';
 
 /** Android's and iOS's error codes for a cancelled directory picker. */
 const CANCELLATION_CODES = ['ERR_PICKER_CANCELLED', 'ERR_FILE_PICKING_CANCELLED'];
@@ -40,20 +40,37 @@ async function copyUnderUnusedName(file: File, directory: Directory): Promise<vo
   }
 }
 
+function createEmptyFile(fileName: string): File {
+  const file = new File(Paths.cache, 'exports', fileName);
+  file.create({ intermediates: true, overwrite: true });
+  return file;
+}
+
+function toExportFile(file: File, mimeType: string): ExportFile {
+  return {
+    appendText: async (text) => file.write(text, { append: true }),
+    share: () => shareAsync(file.uri, { mimeType }),
+    async saveToDirectory() {
+      const directory = await pickDirectory();
+      if (!directory) return false;
+      await copyUnderUnusedName(file, directory);
+      return true;
+    },
+  };
+}
+
 export const documents: DocumentDevice = {
-  async createExportFile(fileName, mimeType) {
-    const file = new File(Paths.cache, 'exports', fileName);
-    file.create({ intermediates: true, overwrite: true });
-    return {
-      appendText: async (text) => file.write(text, { append: true }),
-      share: () => shareAsync(file.uri, { mimeType }),
-      async saveToDirectory() {
-        const directory = await pickDirectory();
-        if (!directory) return false;
-        await copyUnderUnusedName(file, directory);
-        return true;
-      },
-    };
+  createExportFile: async (fileName, mimeType) => toExportFile(createEmptyFile(fileName), mimeType),
+  async downloadExportFile(fileName, mimeType, { url, headers }) {
+    const file = createEmptyFile(fileName);
+    try {
+      await File.downloadFileAsync(url, file, { headers, idempotent: true });
+    } catch (error) {
+      // Android leaves the partial file, which may be what has filled the disk.
+      if (file.exists) file.delete();
+      throw error;
+    }
+    return toExportFile(file, mimeType);
   },
   async pickDocument() {
     // Android often labels a .json file as octet-stream, so the caller validates the content.

@@ -111,7 +111,7 @@ export function handleRequest(state: ServerState, request: FakeRequest): ReplyBo
       return { results: storeRemeasurements(state, account, JSON.parse(body).measurements) };
     case 'GET /reports/registrations.csv':
     case 'GET /reports/measurements.csv':
-      return 'platform_id\r\n';
+      return '\ufeffplatform_id\r\n';
     default:
       throw new RouteError(404, 'not_found');
   }
