@@ -26,6 +26,15 @@ describe('createFormatters', () => {
     expect(metric.formatPercent(0.285)).toBe('29%');
   });
 
+  it.each([
+    [0, '0%'],
+    [0.001, '<1%'],
+    [0.999, '>99%'],
+    [1 - Number.EPSILON, '100%'],
+  ])('shows the fraction %d as %s', (fraction, expected) => {
+    expect(metric.formatPercent(fraction)).toBe(expected);
+  });
+
   it('uses the separators of the locale', () => {
     expect(createFormatters('pt-BR', 'metric', getUnitLabel).formatNumber(1234.5, 2)).toBe(
       '1.234,50',

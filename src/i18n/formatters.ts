@@ -36,12 +36,14 @@ const LONG_DISTANCE_UNITS: Record<Units, Unit> = {
   imperial: { symbol: 'mi', factor: METERS_PER_MILE, decimals: 1 },
 };
 
+const FLOAT_TOLERANCE = 1e-9;
+
 /** Quantities are passed in metric. A damaged date is formatted as a dash. */
 export interface Formatters {
   formatNumber: (value: number, decimals: number) => string;
   formatCount: (count: number) => string;
   /** 0.8 becomes "80%". */
-  formatPercent: (fraction: number, decimals?: number) => string;
+  formatPercent: (fraction: number) => string;
   formatHeight: (heightM: number) => string;
   formatDiameter: (diameterCm: number) => string;
   formatArea: (areaM2: number) => string;
@@ -105,8 +107,14 @@ export function createFormatters(
   return {
     formatNumber,
     formatCount: (count) => formatNumber(count, 0),
-    formatPercent: (fraction, decimals = 0) =>
-      getNumberFormat(locale, decimals, 'percent').format(roundHalfUp(fraction, decimals + 2)),
+    formatPercent(fraction) {
+      const percentFormat = getNumberFormat(locale, 0, 'percent');
+      const rounded = roundHalfUp(fraction, 2);
+      // 999 of 1,000 must not read as all of them, nor 1 of 1,000 as none.
+      if (rounded === 0 && fraction > FLOAT_TOLERANCE) return `<${percentFormat.format(0.01)}`;
+      if (rounded === 1 && fraction < 1 - FLOAT_TOLERANCE) return `>${percentFormat.format(0.99)}`;
+      return percentFormat.format(rounded);
+    },
     formatHeight: (heightM) => formatQuantity(heightM, HEIGHT_UNITS[units]),
     formatDiameter: (diameterCm) => formatQuantity(diameterCm, DIAMETER_UNITS[units]),
     formatArea: (areaM2) =>

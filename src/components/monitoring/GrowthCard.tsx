@@ -25,7 +25,7 @@ export function GrowthCard({ trees }: { trees: PlantLocation[] }): ReactElement 
         caption={t(trees.length > 1 ? 'growth.meanHeight' : 'growth.height')}
       />
       <GrowthChart points={points} />
-      {growth && <GrowthRates growth={growth} />}
+      {growth && <GrowthRates growth={growth} showsTreeCount={trees.length > 1} />}
     </Card>
   );
 }

@@ -8,7 +8,13 @@ import { useFormatters } from '@/hooks/useFormatters';
 
 import { formatChange } from './formatChange';
 
-export function GrowthRates({ growth }: { growth: Growth }): ReactElement {
+interface GrowthRatesProps {
+  growth: Growth;
+  /** False on the page of one tree, where the number of trees says nothing. */
+  showsTreeCount?: boolean;
+}
+
+export function GrowthRates({ growth, showsTreeCount = true }: GrowthRatesProps): ReactElement {
   const { t } = useTranslation('monitoring');
   const { formatCount, formatDiameter, formatHeight } = useFormatters();
   const { heightMPerYear, diameterCmPerYear, treeCount } = growth;
@@ -24,9 +30,11 @@ export function GrowthRates({ growth }: { growth: Growth }): ReactElement {
           },
         ]}
       />
-      <Text variant="caption" tone="muted">
-        {t('growth.basis', { count: treeCount, formattedCount: formatCount(treeCount) })}
-      </Text>
+      {showsTreeCount && (
+        <Text variant="caption" tone="muted">
+          {t('growth.basis', { count: treeCount, formattedCount: formatCount(treeCount) })}
+        </Text>
+      )}
     </>
   );
 }
