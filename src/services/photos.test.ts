@@ -1,3 +1,5 @@
+import { readPhotos } from '@/database/photos';
+
 import { createTestContext, type TestContext } from '../../test/support/testContext';
 import { addPhoto, deleteUnlinkedPhotoFiles } from './photos';
 
@@ -12,6 +14,14 @@ beforeEach(async () => {
 const listFileNames = () => context.device.photoStorage.listFileNames();
 const writeUnlinkedFile = () =>
   context.device.photoStorage.writeFile('unlinked.jpg', Uint8Array.of(1));
+
+it('stores a file name without a path, so that the documents directory can move', async () => {
+  await addPhoto(context, OWNER, 'camera');
+
+  const [photo] = await readPhotos(context.database, OWNER.ownerRef);
+
+  expect(photo?.fileName).toBe(`${photo?.id}.jpg`);
+});
 
 it('leaves no file when the row of a photo cannot be stored', async () => {
   context.device.sqlite.onBeforeStatement = (sql) => {

@@ -1,5 +1,6 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
+import { deleteRegistrationRows } from '@/database/deleteRegistrationRows';
 import type { PlantLocationRecord } from '@/domain/registrationRecord';
 
 import { buildAreaRegistration, buildPlantLocation, seedRegistrations } from '../builders';
@@ -195,6 +196,16 @@ describe('after the app is killed', () => {
 
     expect(await screen.findByRole('button', { name: 'Photo 1' })).toBeOnTheScreen();
   });
+});
+
+it('says so when the registration leaves the phone during the visit', async () => {
+  const { database } = await openNearTree();
+
+  await database.write(['registrations'], (transaction) =>
+    deleteRegistrationRows(transaction, [REGISTRATION_ID], { keepsUnsentRemeasurements: true }),
+  );
+
+  expect(await screen.findByText('This is no longer on this phone')).toBeOnTheScreen();
 });
 
 describe('a second visit within 14 days', () => {

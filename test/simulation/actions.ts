@@ -10,6 +10,8 @@ import {
   requeueFailedItems,
 } from '@/database/uploadQueue';
 import { EditBlockedError } from '@/domain/editability';
+import { createDraftSession } from '@/services/drafts/draftSession';
+import { openDraft } from '@/services/drafts/openDraft';
 import { deleteRegistration } from '@/services/registrations';
 import { deleteUnsentMeasurement, MeasurementLockedError } from '@/services/remeasurements';
 import { NoSessionError } from '@/services/session';
@@ -125,6 +127,19 @@ const uploadRegistration: Action = async (context) => {
   void sync.uploadNow(id);
 };
 
+/** Changes the content, so the server would refuse it if it held the earlier version. */
+const editRegistration: Action = async (context) => {
+  const { app, random } = context;
+  const registrationId = await pickId(
+    context,
+    'SELECT id FROM visible_registrations WHERE platform_id IS NULL',
+  );
+  if (!registrationId) return;
+  const session = createDraftSession(app, await openDraft(app, { registrationId }));
+  session.update({ plantDate: `2009-04-${random.pickInteger(10, 28)}` });
+  await session.save('pending');
+};
+
 const withdrawOwnRegistration: Action = async (context) => {
   const id = await pickId(
     context,
@@ -149,6 +164,7 @@ const WEIGHTED_ACTIONS: [number, Action][] = [
   [10, saveRemeasurement],
   [3, deleteUnsentItem],
   [2, uploadRegistration],
+  [3, editRegistration],
   [2, withdrawOwnRegistration],
   [5, resumeSession],
   [2, ({ app, members, random }) => signIn(app, random.pickItem(members))],

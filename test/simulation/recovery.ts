@@ -1,16 +1,27 @@
 import { readAccount } from '@/database/account';
 import { queueRegistration, readUploadQueue, requeueFailedItems } from '@/database/uploadQueue';
+import { createDraftSession } from '@/services/drafts/draftSession';
+import { openDraft } from '@/services/drafts/openDraft';
 import { correctMeasurementDate } from '@/services/remeasurements';
 import { signIn } from '@/services/signIn';
 
 import type { AppProcess, SimulatedPhone } from './simulatedPhone';
 import type { World } from './world';
 
+/** A kill can leave an edit open, which keeps its registration out of the queue. */
+async function saveOpenEdits(app: AppProcess): Promise<void> {
+  const rows = await app.database.selectRows<{ registrationId: string }>(
+    `SELECT id AS registrationId FROM visible_registrations WHERE status = 'draft'`,
+  );
+  for (const row of rows) await createDraftSession(app, await openDraft(app, row)).save('pending');
+}
+
 /** Does what a user would: uploads everything, retries, and corrects a date that was refused. */
 async function uploadEverything(app: AppProcess): Promise<void> {
   const { database, sync } = app;
   // A request that met a fault before the recovery can still be in flight.
   await sync.refresh();
+  await saveOpenEdits(app);
   await database.write([], async (transaction) => {
     const rows = await transaction.selectRows<{ id: string }>(
       'SELECT id FROM visible_registrations WHERE platform_id IS NULL',

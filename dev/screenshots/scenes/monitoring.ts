@@ -17,6 +17,7 @@ import {
 import { FAKE_ACCOUNTS, FAKE_SITES, startFakeServer } from '../../../test/fakes/server';
 import { buildRemeasuredTree, buildRemeasurement } from '../../../test/monitoringBuilders';
 import type { Phone } from '../../../test/support/browser/phone';
+import { startRemeasurementDraft } from '../../../test/support/queuedItems';
 import type { TestContext } from '../../../test/support/testContext';
 import type { Scene } from '../scene';
 
@@ -200,6 +201,9 @@ export const scenes: Scene[] = [
   createScene('visit-trees', HALF_VISITED_AREA, 'Visit', pressButton('Choose a tree')),
   createScene('visit-denied', AREA, 'Visit', undefined, ({ device }) => {
     device.location.access = 'denied';
+  }),
+  createScene('visit-earlier-draft', AREA, 'Visit', undefined, async (context) => {
+    await startRemeasurementDraft(context, AREA, '2026-05-02');
   }),
   createScene('visit-wrong-clock', buildArea(0, { plantDate: '2027-04-12' }), 'Visit'),
   createScene('visit-summary', buildArea(12), 'Visit'),
