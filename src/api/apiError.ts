@@ -22,6 +22,7 @@ export function createReplyError(status: number, body: unknown): ApiError {
   const detail = errorReplySchema.safeParse(body).data?.error;
   const message = detail?.message ?? `HTTP status ${status} without an API error body`;
 
+  if (status === 507) return new ApiError('transient', 'storage_full', message);
   // 511 is the status that a captive portal uses to ask for its own sign-in.
   if (status === 408 || status === 429 || (status >= 500 && status !== 511)) {
     const code = status === 429 ? 'too_many_requests' : 'server_error';

@@ -75,4 +75,11 @@ describe('createReplyError', () => {
   ])('classifies status %i without an API error body as %s', (status, expectedKind) => {
     expect(createReplyError(status, undefined).kind).toBe(expectedKind);
   });
+
+  it("gives the server's full disk its own code, and retries it", () => {
+    expect(createReplyError(507, undefined)).toMatchObject({
+      kind: 'transient',
+      code: 'storage_full',
+    });
+  });
 });

@@ -2,6 +2,7 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { signIn } from '@/services/signIn';
 import { withdrawRegistration } from '@/services/withdrawRegistration';
+import { createSyncEngine } from '@/sync/engine';
 
 import { FAKE_ACCOUNTS, FAKE_PROJECTS, type FakeServer, startFakeServer } from '../fakes/server';
 import { saveQueuedRegistration, saveQueuedRemeasurement } from '../support/queuedItems';
@@ -68,6 +69,23 @@ describe('Uploads', () => {
     expect(await screen.findByText(IDLE_TEXT)).toBeOnTheScreen();
   });
 
+  it("corrects a whole day's future dates at once", async () => {
+    const { device } = await openUploads(async (context) => {
+      for (const record of [await seedUploadedTree(context), await seedUploadedTree(context)]) {
+        await saveQueuedRemeasurement(context, record, { visitDate: '2999-01-01' });
+      }
+      await createSyncEngine(context).uploadNow();
+    });
+    await screen.findByText('RM-TEST01-1 · Prunus africana');
+
+    await pressControl(/RM-TEST01-1/);
+    await pressControl('Correct all 2 of that date');
+    const picker = await waitFor(device.getOpenDatePicker);
+    act(() => picker.onSelect('2026-06-14'));
+
+    expect(await screen.findByText(IDLE_TEXT)).toBeOnTheScreen();
+  });
+
   it('names the tree of a remeasurement whose registration was withdrawn', async () => {
     await openUploads(async (context) => {
       const record = await seedUploadedTree(context);
@@ -91,6 +109,25 @@ describe('Uploads', () => {
 });
 
 describe('the other screens', () => {
+  it("offer the platform's version of a registration that it already has", async () => {
+    let registrationId = '';
+    const app = await renderApp({
+      apiBaseUrl: server.baseUrl,
+      async seed(context) {
+        const record = await seedUploadedTree(context);
+        await createSyncEngine(context).downloadNow();
+        await saveQueuedRegistration(context, { ...record, plantDate: '2026-01-01' });
+        registrationId = record.id;
+      },
+    });
+    app.navigate('RegistrationDetail', { registrationId });
+
+    await pressControl('Use the platform’s version');
+    await pressControl('Replace');
+
+    expect(await screen.findByText('RM-TEST01')).toBeOnTheScreen();
+  });
+
   it('say in the list row that it waits for Wi-Fi', async () => {
     const app = await renderApp({ apiBaseUrl: server.baseUrl, seed: seedWaitForWifi });
 

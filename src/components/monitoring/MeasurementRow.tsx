@@ -43,7 +43,7 @@ export function MeasurementRow({ measurement, registration }: MeasurementRowProp
         label: t('common:actions.delete'),
         icon: 'trash-can-outline',
         destructive: true,
-        onSelect: () => void confirmDelete(id),
+        onSelect: () => void confirmDelete([id]),
       },
     ]);
   }
@@ -84,7 +84,7 @@ export function MeasurementRow({ measurement, registration }: MeasurementRowProp
           onDismiss={() => setIsPickingDate(false)}
           onSelect={(selectedDate) => {
             setIsPickingDate(false);
-            void correctDate(id, selectedDate);
+            void correctDate([id], selectedDate);
           }}
         />
       )}

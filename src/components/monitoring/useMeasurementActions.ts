@@ -3,44 +3,45 @@ import { useTranslation } from 'react-i18next';
 import type { CalendarDate } from '@common/types.ts';
 
 import { useDialogs } from '@/components/base';
+import { useDependencies } from '@/hooks/useDependencies';
 import {
   MeasurementLockedError,
   correctMeasurementDate,
   deleteUnsentMeasurement,
 } from '@/services/remeasurements';
 
-import { useDependencies } from '@/hooks/useDependencies';
-
 interface MeasurementActions {
-  correctDate: (id: string, visitDate: CalendarDate) => Promise<void>;
-  confirmDelete: (id: string) => Promise<void>;
+  correctDate: (ids: string[], visitDate: CalendarDate) => Promise<void>;
+  confirmDelete: (ids: string[]) => Promise<void>;
 }
 
-/** Actions on an unsent remeasurement. They show their own failures and never reject. */
+/** Actions on unsent remeasurements. They show their own failures and never reject. */
 export function useMeasurementActions(): MeasurementActions {
   const { t } = useTranslation(['monitoring', 'common']);
   const dependencies = useDependencies();
   const { confirm, showMessage, showToast } = useDialogs();
 
-  async function showFailure(error: unknown): Promise<void> {
-    if (error instanceof MeasurementLockedError) {
+  async function applyToEach(ids: string[], action: (id: string) => Promise<void>): Promise<void> {
+    try {
+      for (const id of ids) await action(id);
+    } catch (error) {
+      if (!(error instanceof MeasurementLockedError))
+        return showToast(t('common:saveFailed'), 'danger');
       await showMessage({ title: t('locked.title'), message: t('locked.message') });
-    } else {
-      showToast(t('common:saveFailed'), 'danger');
     }
   }
 
   return {
-    correctDate: (id, visitDate) =>
-      correctMeasurementDate(dependencies, id, visitDate).catch(showFailure),
-    async confirmDelete(id) {
+    correctDate: (ids, visitDate) =>
+      applyToEach(ids, (id) => correctMeasurementDate(dependencies, id, visitDate)),
+    async confirmDelete(ids) {
       const isConfirmed = await confirm({
-        title: t('delete.title'),
-        message: t('delete.message'),
+        title: t('delete.title', { count: ids.length }),
+        message: t('delete.message', { count: ids.length }),
         confirmLabel: t('common:actions.delete'),
         destructive: true,
       });
-      if (isConfirmed) await deleteUnsentMeasurement(dependencies, id).catch(showFailure);
+      if (isConfirmed) await applyToEach(ids, (id) => deleteUnsentMeasurement(dependencies, id));
     },
   };
 }

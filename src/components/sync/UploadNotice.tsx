@@ -10,6 +10,7 @@ import { useSyncErrorText } from '@/hooks/useSyncErrorText';
 import { useUploadConditions } from '@/hooks/useUploadConditions';
 import { useUploadRegistration } from '@/hooks/useUploadRegistration';
 
+import { useConflictDialog } from './useConflictDialog';
 import { ACTIVITY_STYLES } from './useSyncSummary';
 
 /** Refusals that the user resolves by editing the registration. */
@@ -18,6 +19,8 @@ const EDITABLE_ERROR_CODES = [
   'site_not_found',
   'species_not_found',
   'invalid_photo',
+  'invalid_polygon',
+  'tree_outside_polygon',
   'invalid_measurement',
   'payload_too_large',
   'taken_at_in_future',
@@ -35,6 +38,7 @@ export function UploadNotice({
   const { formatTime } = useFormatters();
   const getErrorText = useSyncErrorText();
   const upload = useUploadRegistration();
+  const showConflictDialog = useConflictDialog();
   const reason = findWaitReason(useUploadConditions(), registration);
   if (!reason) return null;
 
@@ -49,6 +53,12 @@ export function UploadNotice({
     }
     if (reason === 'wifi' || reason === 'confirmation') {
       return { label: t('uploadNow'), onPress: startUpload };
+    }
+    if (errorCode === 'id_conflict') {
+      return {
+        label: t('conflict.action'),
+        onPress: () => void showConflictDialog(registrationId),
+      };
     }
     if (errorCode && EDITABLE_ERROR_CODES.includes(errorCode)) {
       const onPress = () => navigation.navigate('RegistrationFlow', { registrationId });

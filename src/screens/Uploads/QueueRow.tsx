@@ -39,5 +39,5 @@ export function QueueRow({ item, ...rowProps }: QueueRowProps): ReactElement {
 
 const useStyles = createStyles(({ spacing }) => ({
   card: { marginBottom: spacing.sm },
-  status: { paddingVertical: spacing.xs },
+  status: { paddingVertical: spacing.xs, rowGap: spacing.xs },
 }));

@@ -1,6 +1,7 @@
 import { countSitePhotos } from '@/database/photoTransfers';
 import { readProjects } from '@/database/projects';
 import { writeFeedCursor } from '@/database/session';
+import { discardDamagedCopy } from '@/services/integrity';
 import { downloadSitePhotos } from '@/services/remotePhotos';
 import { withdrawRegistration } from '@/services/withdrawRegistration';
 
@@ -74,6 +75,24 @@ describe('the registration download', () => {
     const { colleague, record } = await setUpColleagues();
     await colleague.database.write([], (transaction) => writeFeedCursor(transaction, 'unknown'));
 
+    await colleague.sync.downloadNow();
+
+    expect(await readStoredRegistration(colleague, record)).not.toBeNull();
+  });
+
+  it('restores a copy that is discarded while a page is in flight', async () => {
+    const { author, colleague, record, server } = await setUpColleagues();
+    await colleague.sync.downloadNow();
+    await saveQueuedRegistration(author);
+    await author.sync.uploadNow();
+    server.addFault({ type: 'slow', route: FEED_ROUTE });
+    const request = server.waitForRequest(FEED_ROUTE);
+    const download = colleague.sync.downloadNow();
+    await request;
+
+    await discardDamagedCopy(colleague, record.id);
+    server.clearFaults();
+    await download;
     await colleague.sync.downloadNow();
 
     expect(await readStoredRegistration(colleague, record)).not.toBeNull();

@@ -26,10 +26,16 @@ function fetchPage(
 }
 
 /** A page and its cursor commit together, so an interrupted download resumes at the next page. */
-async function storePage(context: SessionContext, page: Schemas['FeedPage']): Promise<void> {
+async function storePage(
+  context: SessionContext,
+  page: Schemas['FeedPage'],
+  previousCursor: string | undefined,
+): Promise<void> {
   const topics: Topic[] = page.items.length > 0 ? ['registrations', 'photos'] : [];
   const fileNames = await writeInSession(context, topics, async (transaction) => {
-    await writeFeedCursor(transaction, page.resumeCursor);
+    // The user can reset the cursor meanwhile, to download a discarded registration again.
+    const isCursorUnchanged = (await readFeedCursor(transaction)) === previousCursor;
+    if (isCursorUnchanged) await writeFeedCursor(transaction, page.resumeCursor);
     return applyFeedItems(transaction, context.session.userId, page.items);
   });
   await deletePhotoFiles(context, fileNames);
@@ -45,11 +51,12 @@ export async function downloadRegistrations(
 
   while (!isStopped()) {
     const page = await fetchPage(context, cursor);
-    if (page.items.length > 0 || page.resumeCursor !== cursor) await storePage(context, page);
+    if (page.items.length > 0 || page.resumeCursor !== cursor)
+      await storePage(context, page, cursor);
     doneCount += page.items.length;
     if (page.nextCursor === null) break;
     onProgress({ doneCount, totalCount: doneCount + page.remainingCount });
-    cursor = page.nextCursor;
+    cursor = page.resumeCursor;
   }
   return doneCount;
 }

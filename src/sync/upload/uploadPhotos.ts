@@ -28,7 +28,9 @@ async function uploadPhoto(
     );
     return null;
   } catch (error) {
-    return toUploadFailure(itemId, error);
+    const failure = toUploadFailure(itemId, error);
+    // The file has changed since it was first sent. The conflict is the photo's, not the item's.
+    return failure.code === 'id_conflict' ? { ...failure, code: 'invalid_photo' } : failure;
   }
 }
 
