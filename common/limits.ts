@@ -22,3 +22,6 @@ export const MAX_LABEL_LENGTH = 200;
 export const MAX_MEASUREMENTS_PER_REQUEST = 500;
 /** How far ahead of the server's clock a measurement's `takenAt` may be. */
 export const MAX_CLOCK_SKEW_MS = 24 * 60 * 60 * 1000;
+
+/** The long edge of a stored photo. */
+export const MAX_PHOTO_EDGE_PX = 1600;

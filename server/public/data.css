@@ -142,6 +142,10 @@ td .note {
     width: 22%;
   }
 
+  .totals thead th:last-child {
+    width: 16%;
+  }
+
   td .narrow-only {
     display: none;
   }

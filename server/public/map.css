@@ -87,6 +87,12 @@
   stroke-width: 3;
 }
 
+.map .area-marker {
+  border: 2px solid var(--primary);
+  border-radius: 3px;
+  background: color-mix(in srgb, var(--primary) 30%, var(--map));
+}
+
 .map .cluster {
   display: grid;
   place-items: center;

@@ -6,9 +6,10 @@ const { overviewUrl, shapesUrl } = element.dataset;
 
 const BOUNDARY_STYLE = { pane: 'boundaries', className: 'shape-boundary' };
 // Sizes are in pixels.
-const MIN_VISIBLE_WIDTH = 10;
-const MIN_LABELLED_WIDTH = 60;
+const MIN_VISIBLE_SIZE = 10;
+const MIN_LABELLED_SIZE = 60;
 const MIN_WIDTH_PER_CHARACTER = 4;
+const MIN_AREA_SIZE = 4;
 const CLUSTER_SIZE = 44;
 /** Above this zoom, the 1:110,000,000 outlines would put coastal sites in the sea. */
 const MAX_COUNTRY_ZOOM = 7;
@@ -17,6 +18,7 @@ const COUNTRIES_URL = '/assets/atlas/countries-110m.json';
 const ANTARCTICA_ID = '010';
 
 let bounds;
+let drawnShapes = [];
 let shapesRequest;
 
 const map = L.map(element, {
@@ -58,21 +60,39 @@ function createCluster(shape) {
   );
 }
 
-function createLayer(shape) {
-  if (shape.kind === 'cluster') return createCluster(shape);
-  const className = `shape-${shape.kind}`;
-  const layer =
-    shape.kind === 'area'
-      ? L.polygon(shape.ring.map(convertToLatLng), { className })
-      : L.circleMarker(convertToLatLng(shape.point), { className, radius: 6 });
-  return shape.href
-    ? layer.bindPopup(createTextElement('a', shape.label, { href: shape.href }), { autoPan: false })
-    : layer;
+/** The longer side of a LatLngBounds at the current zoom, in pixels. */
+function measureBox(box) {
+  const size = map.project(box.getSouthEast()).subtract(map.project(box.getNorthWest()));
+  return Math.max(size.x, size.y);
 }
 
-function drawShapes(visibleShapes) {
+function bindLink(layer, { href, label }) {
+  if (!href) return layer;
+  return layer.bindPopup(createTextElement('a', label, { href }), { autoPan: false });
+}
+
+/** An area that is too small to see is drawn as a marker, which zooms to it. */
+function createArea(shape) {
+  const polygon = L.polygon(shape.ring.map(convertToLatLng), { className: 'shape-area' });
+  const box = polygon.getBounds();
+  if (measureBox(box) >= MIN_AREA_SIZE) return bindLink(polygon, shape);
+  const icon = L.divIcon({ className: 'area-marker', iconSize: MIN_VISIBLE_SIZE });
+  return L.marker(box.getCenter(), { icon, title: shape.label, keyboard: false }).on('click', () =>
+    map.fitBounds(box.pad(1)),
+  );
+}
+
+function createLayer(shape) {
+  if (shape.kind === 'cluster') return createCluster(shape);
+  if (shape.kind === 'area') return createArea(shape);
+  const style = { className: `shape-${shape.kind}`, radius: 6 };
+  return bindLink(L.circleMarker(convertToLatLng(shape.point), style), shape);
+}
+
+function drawShapes(shapes) {
+  drawnShapes = shapes;
   plantingLayer.clearLayers();
-  for (const shape of visibleShapes) plantingLayer.addLayer(createLayer(shape));
+  for (const shape of shapes) plantingLayer.addLayer(createLayer(shape));
 }
 
 function setLayerVisibility(layer, isVisible) {
@@ -81,7 +101,7 @@ function setLayerVisibility(layer, isVisible) {
 }
 
 /**
- * The name shows while the boundary is wide enough for it, and otherwise on hover. A boundary that
+ * The name shows while the boundary is large enough for it, and otherwise on hover. A boundary that
  * is too small to see gets a circle, which zooms to it.
  */
 function annotateBoundary(layer, name) {
@@ -89,14 +109,14 @@ function annotateBoundary(layer, name) {
   const content = createTextElement('span', name);
   const anchor = [box.getNorth(), box.getCenter().lng];
   const label = L.tooltip(anchor, { content, permanent: true, direction: 'top', offset: [0, 4] });
-  const circle = L.circleMarker(box.getCenter(), { ...BOUNDARY_STYLE, radius: MIN_VISIBLE_WIDTH });
+  const circle = L.circleMarker(box.getCenter(), { ...BOUNDARY_STYLE, radius: MIN_VISIBLE_SIZE });
   circle.on('click', () => map.fitBounds(box));
 
   function updateAnnotations() {
-    const width = map.project(box.getNorthEast()).x - map.project(box.getNorthWest()).x;
-    const minLabelledWidth = Math.max(MIN_LABELLED_WIDTH, name.length * MIN_WIDTH_PER_CHARACTER);
-    setLayerVisibility(label, width >= minLabelledWidth);
-    setLayerVisibility(circle, width < MIN_VISIBLE_WIDTH);
+    const size = measureBox(box);
+    const minLabelledSize = Math.max(MIN_LABELLED_SIZE, name.length * MIN_WIDTH_PER_CHARACTER);
+    setLayerVisibility(label, size >= minLabelledSize);
+    setLayerVisibility(circle, size < MIN_VISIBLE_SIZE);
   }
   for (const target of [layer, circle]) {
     target.on({ mouseover: () => label.addTo(map), mouseout: updateAnnotations });
@@ -188,6 +208,7 @@ function drawOverview(overview) {
   addResetButton();
   drawBoundaries(overview.boundaries);
   drawShapes(overview.shapes ?? []);
+  map.on('zoomend', () => drawShapes(drawnShapes));
   // Unlike `beforeprint`, this fires once the print layout has resized the element.
   matchMedia('print').addEventListener('change', fitToBounds);
 }

@@ -61,6 +61,12 @@ describe('POST /photos', () => {
     expect(metadata.exif).toBeUndefined();
   });
 
+  it('reduces a larger photo to a long edge of 1,600 px', async () => {
+    await postPhoto(member, id, await buildImage(2000, 1500).jpeg().toBuffer());
+
+    expect(await fetchMetadata(`/photos/${id}`)).toMatchObject({ width: 1600, height: 1200 });
+  });
+
   it('stores a thumbnail', async () => {
     await postPhoto(member, id, await buildImage(1600, 1200).png().toBuffer());
 

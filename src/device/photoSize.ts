@@ -1,5 +1,6 @@
+import { MAX_PHOTO_EDGE_PX } from '@common/limits.ts';
+
 export const PHOTO_JPEG_QUALITY = 0.7;
-const MAX_PHOTO_EDGE_PX = 1600;
 
 interface PhotoSize {
   width: number;

@@ -1,5 +1,6 @@
 import sharp from 'sharp';
 
+import { MAX_PHOTO_EDGE_PX } from '../../../common/limits.ts';
 import { ApiError } from '../errors.ts';
 import type { PhotoSize } from '../schemas/photos.ts';
 
@@ -7,7 +8,6 @@ export type EncodedPhoto = Record<PhotoSize, Buffer>;
 
 const ACCEPTED_FORMATS = ['jpeg', 'png', 'webp'];
 const MAX_MEGAPIXELS = 25;
-const FULL_EDGE_PX = 2560;
 const THUMBNAIL_EDGE_PX = 480;
 const JPEG_QUALITY = 75;
 
@@ -41,7 +41,7 @@ export async function encodePhoto(content: Buffer): Promise<EncodedPhoto> {
   }
 
   const [full, thumbnail] = await Promise.all([
-    encodeJpeg(content, FULL_EDGE_PX),
+    encodeJpeg(content, MAX_PHOTO_EDGE_PX),
     encodeJpeg(content, THUMBNAIL_EDGE_PX),
   ]).catch(rejectPhoto);
   return { full, thumbnail };
