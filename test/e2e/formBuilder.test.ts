@@ -29,3 +29,27 @@ it('moves a field to another page with a real drag', async () => {
     ),
   ).toEqual({ keys: 'crew fenced soil' });
 });
+
+it('moves no field when a swipe follows a tap on a handle', async () => {
+  const fields = ['Soil', 'Crew', 'Fenced'].map((label) =>
+    buildFormField({ label, key: label.toLowerCase() }),
+  );
+  const phone = await environment.openPhone({
+    seed: ({ database }) => seedFormFields(database, fields),
+  });
+  const { page } = phone;
+  await phone.navigate('FormBuilder');
+  await page.getByRole('button', { name: 'Move Soil' }).click();
+  await page.locator('[aria-selected=true][aria-label^=Move]').waitFor({ state: 'detached' });
+
+  await page.getByText('Page 1').hover();
+  await page.mouse.down();
+  await page.mouse.move(100, 500, { steps: 10 });
+  await page.mouse.up();
+  await page.getByRole('button', { name: 'Preview' }).click();
+
+  await page.getByText('This is what your crew sees').waitFor();
+  expect(await phone.waitForRow('SELECT key FROM form_fields ORDER BY position')).toEqual({
+    key: 'soil',
+  });
+});

@@ -85,7 +85,7 @@ export const scenes: Scene[] = [
     seed,
     async show({ page, navigate }) {
       await navigate('FormPreview');
-      await page.getByText('Page 1 of 2').waitFor();
+      await page.getByRole('radio', { name: 'Yes' }).click();
     },
   },
   {
