@@ -1,6 +1,10 @@
 import Papa from 'papaparse';
 
+import { readFormFields } from '@/database/formFields';
+import { readSettings } from '@/database/settings';
+
 import { buildSingleRegistration, seedRegistrations } from '../../test/builders';
+import { buildFormField, seedFormFields } from '../../test/draftBuilders';
 import { FAKE_ACCOUNTS } from '../../test/fakes/server';
 import { DAMAGE_KINDS, seedDamagedRecords } from '../../test/support/damagedRecords';
 import { readStoredRegistration, saveQueuedRegistration } from '../../test/support/queuedItems';
@@ -61,3 +65,32 @@ describe.each(Object.keys(DAMAGE_KINDS))(
     });
   },
 );
+
+function runScript({ database }, sql) {
+  return database.write([], (transaction) => transaction.executeScript(sql));
+}
+
+it('uploads a registration whose frozen payload is damaged', async () => {
+  const phone = await environment.openPhone();
+  const record = await saveQueuedRegistration(phone, { status: 'error' });
+  await runScript(phone, "UPDATE registrations SET status = 'pending', sent_payload = '{'");
+
+  await phone.sync.uploadNow();
+
+  expect(await readStoredRegistration(phone, record)).toMatchObject({ status: 'uploaded' });
+});
+
+it('uses the default for a damaged setting', async () => {
+  const context = await createTestContext();
+  await runScript(context, "INSERT INTO settings VALUES ('units', '{')");
+
+  expect(await readSettings(context.database)).toMatchObject({ units: 'metric' });
+});
+
+it('reads a form field whose options are damaged', async () => {
+  const context = await createTestContext();
+  await seedFormFields(context.database, [buildFormField()]);
+  await runScript(context, "UPDATE form_fields SET options = '['");
+
+  expect(await readFormFields(context.database)).toMatchObject([{ options: [] }]);
+});

@@ -3,6 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { insertPhoto } from '@/database/photos';
 
 import {
+  buildAreaRegistration,
   buildFieldValue,
   buildPlantLocation,
   buildSingleRegistration,
@@ -56,4 +57,15 @@ it('deletes a damaged registration after a confirmation', async () => {
   await pressControl('Delete');
 
   expect(await waitForSavedRegistrations(app, 0)).toEqual([]);
+});
+
+it('starts with a damaged status on the map, and the check restores it', async () => {
+  const app = await checkRecord(buildAreaRegistration(), (transaction) =>
+    transaction.runStatement("UPDATE registrations SET status = 'lpcal'"),
+  );
+
+  expect(await screen.findByText('Everything is in order')).toBeOnTheScreen();
+  expect(await app.database.selectRows('SELECT status FROM registrations')).toEqual([
+    { status: 'local' },
+  ]);
 });

@@ -36,12 +36,6 @@ const TABLE_NAMES = [
   'field_values',
 ];
 
-export interface DamagedRecord {
-  record: RegistrationRecord;
-  /** `table.column` */
-  columnName: string;
-}
-
 function buildRecords(overrides: Partial<RegistrationRecord>): RegistrationRecord[] {
   const visit = { takenAt: '2026-06-01T09:00:00.000Z', visitDate: '2026-06-01' };
   return [buildSingleRegistration, buildAreaRegistration].map((buildRegistration) => {
@@ -76,21 +70,18 @@ export async function seedDamagedRecords(
   database: Database,
   kind: DamageKind,
   overrides: Partial<RegistrationRecord> = {},
-): Promise<DamagedRecord[]> {
+): Promise<void> {
   const columns = await database.selectRows<Column>(
     `SELECT tables.value AS tableName, name, columns.type
      FROM json_each(?) AS tables, pragma_table_info(tables.value) AS columns
      WHERE name != iif(tables.value = 'registrations', 'id', 'registration_id')`,
     [JSON.stringify(TABLE_NAMES)],
   );
-  const damagedRecords: DamagedRecord[] = [];
   for (const column of columns) {
     const records = buildRecords(overrides);
     await seedRegistrations(database, records);
     for (const record of records) {
       await damageColumn(database, record, column, kind);
-      damagedRecords.push({ record, columnName: `${column.tableName}.${column.name}` });
     }
   }
-  return damagedRecords;
 }
