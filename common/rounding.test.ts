@@ -31,3 +31,14 @@ it('agrees with integer arithmetic on every height in millimetres', () => {
     { seed: 1 },
   );
 });
+
+it('agrees with integer arithmetic on coordinates with 8 decimals, ties included', () => {
+  fc.assert(
+    fc.property(fc.nat(1_800_000_000), fc.nat(9), (leadingDigits, lastDigit) => {
+      const longitude = (leadingDigits * 10 + lastDigit) / 1e8;
+      const expectedLongitude = (leadingDigits + (lastDigit >= 5 ? 1 : 0)) / 1e7;
+      expect(roundHalfUp(longitude, 7)).toBe(expectedLongitude);
+    }),
+    { seed: 1, numRuns: 500 },
+  );
+});

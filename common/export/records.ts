@@ -54,10 +54,7 @@ export const MEASUREMENT_PROPERTIES = [
 type RecordOf<Names extends readonly string[]> = Record<Names[number], ExportValue>;
 
 function roundNullable(value: number | null, decimals: number): number | null {
-  if (value === null) return null;
-  // Stored sizes are nearly always rounded already, and this test is far cheaper than rounding.
-  const scale = 10 ** decimals;
-  return Math.round(value * scale) / scale === value ? value : roundHalfUp(value, decimals);
+  return value === null ? null : roundHalfUp(value, decimals);
 }
 
 function describeSpecies({ type, plantedSpecies, plantLocations }: ExportRegistration): string {
