@@ -1,4 +1,5 @@
 import { Router } from 'express';
+import { z } from 'zod';
 
 import type { ServerContext } from '../context.ts';
 import { getMember, requireMember } from '../http/authentication.ts';
@@ -14,9 +15,10 @@ import { withdrawOwnRegistration } from '../services/withdrawal.ts';
 export function createRegistrationsRouter(context: ServerContext): Router {
   const router = Router();
   const authenticate = requireMember(context);
+  const compiledUploadSchema = z.compile(registrationUploadSchema, { strict: true });
 
   router.post('/registrations', authenticate, parseJsonBody, async (request, response) => {
-    const upload = parseInput(registrationUploadSchema, request.body);
+    const upload = parseInput(compiledUploadSchema, request.body);
     response.json(await uploadRegistration(context, getMember(response), upload));
   });
 
