@@ -8,20 +8,25 @@ export type EncodedPhoto = Record<PhotoSize, Buffer>;
 
 const ACCEPTED_FORMATS = ['jpeg', 'png', 'webp'];
 const MAX_MEGAPIXELS = 25;
-const THUMBNAIL_EDGE_PX = 480;
 const JPEG_QUALITY = 75;
+const ENCODINGS = {
+  // Optimized Huffman tables would save under 10% of the bytes and more than double the time.
+  full: { edgePx: MAX_PHOTO_EDGE_PX, optimizeCoding: false },
+  thumbnail: { edgePx: 480, optimizeCoding: true },
+};
 
 function rejectPhoto(): never {
   throw new ApiError('invalid_photo', 'photo is not a complete JPEG, PNG or WebP image.', 'photo');
 }
 
 /** sharp writes no metadata unless asked to, so the result has no EXIF position. */
-function encodeJpeg(content: Buffer, edgePx: number): Promise<Buffer> {
+function encodeJpeg(content: Buffer, size: PhotoSize): Promise<Buffer> {
+  const { edgePx, optimizeCoding } = ENCODINGS[size];
   // Some phone cameras write JPEG files that decode with a warning.
   return sharp(content, { failOn: 'error', autoOrient: true })
     .resize(edgePx, edgePx, { fit: 'inside', withoutEnlargement: true })
     .flatten({ background: 'white' })
-    .jpeg({ quality: JPEG_QUALITY })
+    .jpeg({ quality: JPEG_QUALITY, optimizeCoding })
     .toBuffer();
 }
 
@@ -41,8 +46,8 @@ export async function encodePhoto(content: Buffer): Promise<EncodedPhoto> {
   }
 
   const [full, thumbnail] = await Promise.all([
-    encodeJpeg(content, MAX_PHOTO_EDGE_PX),
-    encodeJpeg(content, THUMBNAIL_EDGE_PX),
+    encodeJpeg(content, 'full'),
+    encodeJpeg(content, 'thumbnail'),
   ]).catch(rejectPhoto);
   return { full, thumbnail };
 }
