@@ -29,6 +29,13 @@ function rethrowViolation(error: unknown): never {
     const message = 'A photo in plantLocations was deleted. Upload the photos again.';
     throw new ApiError('photo_not_found', message, 'plantLocations');
   }
+  // An operator deleted the project or the site while the insert ran.
+  if (constraint === 'registrations_project_id_fkey') {
+    throw new ApiError('project_not_found', 'The project in projectId was deleted.', 'projectId');
+  }
+  if (constraint === 'registrations_site_id_fkey') {
+    throw new ApiError('site_not_found', 'The site in siteId was deleted.', 'siteId');
+  }
   throw error;
 }
 
