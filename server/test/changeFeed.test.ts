@@ -1,4 +1,4 @@
-import { beforeEach, describe, expect, it, vi } from 'vitest';
+import { beforeEach, describe, expect, it } from 'vitest';
 
 import { seedRegistrations, TREES_PER_REGISTRATION } from '../bench/seed.ts';
 import type { FeedPage } from '../src/schemas/changeFeed.ts';
@@ -16,6 +16,7 @@ import {
   insertTestSpecies,
   type TestMember,
 } from './support/fixtures.ts';
+import { waitForBlockedStatement } from './support/locks.ts';
 import { fetchFeedPage, postMeasurements, uploadTestRegistration } from './support/requests.ts';
 import { startTestServer } from './support/server.ts';
 
@@ -43,12 +44,7 @@ async function startUncommittedUpload(upload: object): Promise<{ commit: () => P
   await blocker.query('BEGIN');
   await blocker.query('SELECT FROM users WHERE id = $1 FOR UPDATE', [colleague.userId]);
   const receipt = uploadTestRegistration(colleague, upload);
-  await vi.waitUntil(async () => {
-    const { rowCount } = await pool.query(
-      "SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'",
-    );
-    return rowCount === 1;
-  }, 30_000);
+  await waitForBlockedStatement(pool);
 
   async function commit(): Promise<void> {
     await blocker.query('COMMIT');

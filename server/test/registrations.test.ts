@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { beforeEach, describe, expect, it, vi } from 'vitest';
 
+import { runTransaction } from '../src/db/pool.ts';
 import { generatePlatformId } from '../src/services/platformIds.ts';
 import {
   buildFieldValue,
@@ -17,6 +18,7 @@ import {
   insertTestSpecies,
   type TestMember,
 } from './support/fixtures.ts';
+import { waitForBlockedStatement } from './support/locks.ts';
 import {
   fetchRegistrations,
   postRegistration,
@@ -197,5 +199,26 @@ describe('a repeated registration', () => {
     await postRegistration(member, upload).expect(409);
 
     expect(await fetchRegistrations(member)).toHaveLength(1);
+  });
+});
+
+describe('POST /registrations while an operator deletes', () => {
+  it.each([
+    { subject: 'its site', deletesProject: false, expectedCode: 'site_not_found' },
+    { subject: 'its project', deletesProject: true, expectedCode: 'project_not_found' },
+  ])('$subject gives $expectedCode', async ({ deletesProject, expectedCode }) => {
+    const { pool } = server.context;
+    const project = await insertTestProject(server.context, member.organizationId);
+
+    const { upload } = await runTransaction(pool, async (transaction) => {
+      await transaction.query('DELETE FROM sites WHERE id = $1', [project.siteId]);
+      if (deletesProject)
+        await transaction.query('DELETE FROM projects WHERE id = $1', [project.projectId]);
+      const upload = postRegistration(member, buildPlantedArea(project)).then(({ body }) => body);
+      await waitForBlockedStatement(pool);
+      return { upload };
+    });
+
+    expect(await upload).toMatchObject({ error: { code: expectedCode } });
   });
 });
