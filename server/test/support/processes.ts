@@ -13,6 +13,7 @@ export interface CommandResult {
 
 export interface ServerProcess {
   baseUrl: string;
+  pid: number;
   /** Sends the signal and resolves with the exit code. */
   stop: (signal?: NodeJS.Signals) => Promise<number | null>;
 }
@@ -69,7 +70,7 @@ export async function startServerProcess(
     if (!port) continue;
     // Discards the remaining log, because a full pipe would block the server.
     setImmediate(() => child.stdout.resume());
-    return { baseUrl: `http://127.0.0.1:${port}`, stop };
+    return { baseUrl: `http://127.0.0.1:${port}`, pid: child.pid!, stop };
   }
   throw new Error(`${entryPoint} exited before it listened.`);
 }
