@@ -21,7 +21,7 @@ export type RootStackParamList = {
   ProgressReport: undefined;
   SignIn: undefined;
   Uploads: undefined;
-  FormBuilder: undefined;
+  FormBuilder: { tab: 'asked' | 'static' } | undefined;
   FieldEditor: { fieldId?: string; page?: number; isStatic?: boolean };
   FormPreview: undefined;
   Export: { registrationId?: string } | undefined;

@@ -157,3 +157,14 @@ it('counts the fields and pages in the Menu', async () => {
 
   expect(await screen.findByText('2 fields on 2 pages')).toBeOnTheScreen();
 });
+
+it('shows the Static tab after a field is saved as static', async () => {
+  await openBuilder();
+  await pressControl('Add field');
+  await typeText('Label', 'Nursery');
+  await pressControl(/^Static/, 'switch');
+
+  await pressControl('Save');
+
+  expect(await screen.findByLabelText('Move Nursery')).toBeOnTheScreen();
+});

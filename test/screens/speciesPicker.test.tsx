@@ -112,3 +112,13 @@ describe('a typed name whose picture is being taken', () => {
     await waitForEntries(app, []);
   });
 });
+
+it('removes a null character, which the server refuses, from a typed name', async () => {
+  const app = await openPicker();
+  await pressControl(/Not in the list/);
+
+  await typeText('Species name', 'Muk\u0000au');
+  await pressControl('Use this name');
+
+  expect(await saveTree(app)).toMatchObject({ speciesName: 'Mukau' });
+});

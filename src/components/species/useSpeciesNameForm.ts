@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useDialogs } from '@/components/base';
+import { cleanText } from '@/domain/text';
 import { MAX_LABEL_LENGTH } from '@common/limits.ts';
 
 interface SpeciesNameForm {
@@ -20,7 +21,7 @@ export function useSpeciesNameForm(initialName: string, isRequired: boolean): Sp
   const { confirm } = useDialogs();
   const [value, setValue] = useState(initialName);
   const [wasSubmitted, setWasSubmitted] = useState(false);
-  const name = value.trim().replace(/\s+/g, ' ');
+  const name = cleanText(value).replace(/\s+/g, ' ');
   const isMissing = isRequired && name === '';
   const isTooLong = name.length > MAX_LABEL_LENGTH;
 

@@ -7,7 +7,7 @@ import { cleanText } from '../text';
 import { createKeyFromLabel } from './fieldKeys';
 
 export const FORM_FIELD_TYPES = [...FIELD_VALUE_TYPES, 'gap'] as const;
-export const MAX_OPTION_COUNT = 200;
+const MAX_OPTION_COUNT = 200;
 
 export type FieldDefinition = Omit<FormField, 'id' | 'order'>;
 

@@ -1,4 +1,4 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { StackActions, useNavigation, usePreventRemove } from '@react-navigation/native';
 import isEmpty from 'lodash/isEmpty';
 import isEqual from 'lodash/isEqual';
 import { useRef, useState } from 'react';
@@ -60,7 +60,9 @@ export function useFieldEditor(options: FieldEditorOptions): FieldEditorState {
   const callbacks = {
     onSuccess() {
       isStored.current = true;
-      navigation.goBack();
+      // The Static switch can have moved the field to the builder's other tab.
+      const tab = normalizedField.isStatic ? 'static' : 'asked';
+      navigation.dispatch(StackActions.popTo('FormBuilder', { tab }));
     },
     onError: () => showToast(t('common:saveFailed'), 'danger'),
   };

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -25,7 +25,10 @@ import { FieldList } from './FieldList';
 import { PageHeading } from './PageHeading';
 import { useBuilderRows } from './useBuilderRows';
 
-export function FormBuilderScreen({ navigation }: RootScreenProps<'FormBuilder'>): ReactElement {
+export function FormBuilderScreen({
+  navigation,
+  route,
+}: RootScreenProps<'FormBuilder'>): ReactElement {
   const { t } = useTranslation('forms');
   const styles = useStyles();
   const { showToast } = useDialogs();
@@ -33,7 +36,7 @@ export function FormBuilderScreen({ navigation }: RootScreenProps<'FormBuilder'>
   const updateSetting = useUpdateSetting();
   const query = useFormFields();
   const fields = query.data ?? [];
-  const [tab, setTab] = useState<'asked' | 'static'>('asked');
+  const tab = route.params?.tab ?? 'asked';
   const isStatic = tab === 'static';
   const { rows, pageCount, addPage, arrangeRows } = useBuilderRows(fields, isStatic);
   const emptyKey = isStatic ? 'builder.emptyStatic' : 'builder.emptyAsked';
@@ -55,7 +58,7 @@ export function FormBuilderScreen({ navigation }: RootScreenProps<'FormBuilder'>
           { value: 'static', label: t('builder.static') },
         ]}
         value={tab}
-        onChange={setTab}
+        onChange={(value) => navigation.setParams({ tab: value })}
       />
       {rows.length === 0 && (
         <EmptyState
