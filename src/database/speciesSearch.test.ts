@@ -36,6 +36,8 @@ describe('on the included catalogue', () => {
     ['grevilea rob', 'Grevillea robusta'],
     ['Grevillearobusta', 'Grevillea robusta'],
     ['Eucaliptus globulos', 'Eucalyptus globulus'],
+    ['Acer rubrum L.', 'Acer rubrum'],
+    ['Prunus africana (Hook.f.) Kalkman', 'Prunus africana'],
     ['uva-ursi', 'Arctostaphylos uva-ursi'],
   ])('ranks the match for "%s" first', async (query, expectedName) => {
     expect((await searchNames(query))[0]).toBe(expectedName);

@@ -13,6 +13,7 @@ import type { Reader } from './database';
 const MAX_SIMILAR_CANDIDATE_COUNT = 100;
 const MISSPELLING_LENGTH_RANGE = { min: 4, max: 60 };
 const WORD_STEM_LENGTH = 3;
+const BINOMIAL_WORD_COUNT = 2;
 /** Sorts after every other character, so `prefix || this` bounds the terms with that prefix. */
 const LAST_CHARACTER = 'char(1114111)';
 
@@ -88,5 +89,9 @@ export async function searchSpecies(reader: Reader, query: string): Promise<Spec
   const candidates = await findByWordStarts(reader, words, MAX_SPECIES_MATCH_COUNT);
   const exactMatches = rankByWordStarts(words, candidates);
   const matches = exactMatches.length > 0 ? exactMatches : await searchMisspelling(reader, words);
+  // A name copied from a label often ends with its author or variety, which the catalogue omits.
+  if (matches.length === 0 && words.length > BINOMIAL_WORD_COUNT) {
+    return searchSpecies(reader, words.slice(0, BINOMIAL_WORD_COUNT).join(' '));
+  }
   return matches.slice(0, MAX_SPECIES_MATCH_COUNT);
 }
