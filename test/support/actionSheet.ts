@@ -1,13 +1,20 @@
-import { act } from '@testing-library/react-native';
-import { ActionSheetIOS } from 'react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { ActionSheetIOS, Platform } from 'react-native';
 
 interface ActionSheetSpy {
   listOptions(): string[];
   chooseOption(label: string): void;
 }
 
+/** On Android the library renders the sheet, and hides the other buttons from accessibility. */
+const ANDROID_SHEET: ActionSheetSpy = {
+  listOptions: () => screen.getAllByRole('button').map(({ props }) => props.accessibilityLabel),
+  chooseOption: (label) => fireEvent.press(screen.getByRole('button', { name: label })),
+};
+
 /** Stands in for the native iOS action sheet. Call it before the sheet opens. */
 export function spyOnActionSheet(): ActionSheetSpy {
+  if (Platform.OS === 'android') return ANDROID_SHEET;
   const spy = jest
     .spyOn(ActionSheetIOS, 'showActionSheetWithOptions')
     .mockReset()
