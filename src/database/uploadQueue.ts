@@ -1,5 +1,6 @@
 import { getStateAfterFailure, type QueueState, type UploadFailure } from '@/domain/uploadState';
 
+import { assignContainingSites } from './containingSites';
 import type { Reader, Transaction } from './database';
 
 const QUEUE_TABLES = ['registrations', 'measurements'] as const;
@@ -101,6 +102,7 @@ export async function requeueFailedItems(transaction: Transaction): Promise<void
 
 /** Queues a saved registration under the current account, and retries its remeasurements. */
 export async function queueRegistration(transaction: Transaction, id: string): Promise<void> {
+  await assignContainingSites(transaction, [id]);
   await transaction.runStatement(
     `UPDATE registrations
      SET status = 'pending', owner_id = (SELECT user_id FROM account), ${NO_ATTEMPTS}
@@ -117,6 +119,11 @@ export async function queueRegistration(transaction: Transaction, id: string): P
 
 /** Gives the queued registrations that were made while signed out to the current account. */
 export async function adoptQueuedRegistrations(transaction: Transaction): Promise<void> {
+  const queue = await readUploadQueue(transaction);
+  await assignContainingSites(
+    transaction,
+    queue.map(({ id }) => id),
+  );
   await transaction.runStatement(
     `UPDATE registrations SET owner_id = (SELECT user_id FROM account)
      WHERE id IN (SELECT id FROM queued_registrations WHERE owner_id IS NULL)`,
