@@ -15,6 +15,7 @@ interface DialogRequest extends ChooseOptions<string> {
 
 /** Hosts sheets, dialogs and toasts. Place it below every provider that their content needs. */
 export function DialogProvider({ children }: { children: ReactNode }): ReactElement {
+  const { t } = useTranslation('common');
   const [queue, setQueue] = useState<DialogRequest[]>([]);
   const [toast, setToast] = useState<ToastContent | null>(null);
   const hideToast = useCallback(() => setToast(null), []);
@@ -41,8 +42,9 @@ export function DialogProvider({ children }: { children: ReactNode }): ReactElem
         await openDialog({ ...text, choices: [] });
       },
       showToast: (message, tone = 'success') => setToast({ message, tone }),
+      showSaveFailure: () => setToast({ message: t('saveFailed'), tone: 'danger' }),
     };
-  }, []);
+  }, [t]);
 
   const [request] = queue;
   const answerRequest = (choiceIndex: number | null) => {
@@ -69,10 +71,10 @@ interface DialogProps {
 function Dialog({ options, onAnswer }: DialogProps): ReactElement {
   const { t } = useTranslation('common');
   const { title, message, choices, cancelLabel = t('actions.cancel') } = options;
-  const cancel = () => onAnswer(null);
+  const cancelDialog = () => onAnswer(null);
 
   return (
-    <Sheet visible title={title} onClose={cancel}>
+    <Sheet visible title={title} onClose={cancelDialog}>
       {message ? <Text tone="muted">{message}</Text> : null}
       {choices.map(({ value, label, variant }, index) => (
         <Button
@@ -83,9 +85,9 @@ function Dialog({ options, onAnswer }: DialogProps): ReactElement {
         />
       ))}
       {choices.length > 0 ? (
-        <Button variant="text" label={cancelLabel} onPress={cancel} />
+        <Button variant="text" label={cancelLabel} onPress={cancelDialog} />
       ) : (
-        <Button label={t('actions.ok')} onPress={cancel} />
+        <Button label={t('actions.ok')} onPress={cancelDialog} />
       )}
     </Sheet>
   );

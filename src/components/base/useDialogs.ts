@@ -25,6 +25,8 @@ export interface Dialogs {
   /** A dialog with only an OK button. */
   showMessage: (options: Pick<DialogText, 'title' | 'message'>) => Promise<void>;
   showToast: (message: string, tone?: ToastContent['tone']) => void;
+  /** The toast for a write that failed. */
+  showSaveFailure: () => void;
 }
 
 export const DialogsContext = createContext<Dialogs | null>(null);

@@ -11,12 +11,11 @@ interface ProblemRepair {
 }
 
 export function useProblemRepair(registrationId: string): ProblemRepair {
-  const { t } = useTranslation(['integrity', 'common']);
+  const { t } = useTranslation('integrity');
   const navigation = useNavigation();
-  const { confirm, showToast } = useDialogs();
+  const { confirm, showSaveFailure } = useDialogs();
   const dropMissingPhoto = useDropMissingPhoto(registrationId);
   const download = useDownloadAgain();
-  const onError = () => showToast(t('common:saveFailed'), 'danger');
 
   async function repairProblem({ step, treeId, photoId }: IntegrityProblem): Promise<void> {
     if (!photoId) return navigation.navigate('RegistrationFlow', { registrationId, step, treeId });
@@ -25,7 +24,7 @@ export function useProblemRepair(registrationId: string): ProblemRepair {
       message: t('missingPhoto.message'),
       confirmLabel: t('missingPhoto.confirm'),
     });
-    if (isConfirmed) dropMissingPhoto.mutate(photoId, { onError });
+    if (isConfirmed) dropMissingPhoto.mutate(photoId, { onError: showSaveFailure });
   }
 
   async function downloadAgain(): Promise<void> {
@@ -34,7 +33,7 @@ export function useProblemRepair(registrationId: string): ProblemRepair {
       message: t('uploadedCopy.confirmMessage'),
       confirmLabel: t('uploadedCopy.action'),
     });
-    if (isConfirmed) download.mutate(registrationId, { onError });
+    if (isConfirmed) download.mutate(registrationId, { onError: showSaveFailure });
   }
 
   return { repairProblem, downloadAgain };

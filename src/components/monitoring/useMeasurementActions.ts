@@ -19,14 +19,13 @@ interface MeasurementActions {
 export function useMeasurementActions(): MeasurementActions {
   const { t } = useTranslation(['monitoring', 'common']);
   const dependencies = useDependencies();
-  const { confirm, showMessage, showToast } = useDialogs();
+  const { confirm, showMessage, showSaveFailure } = useDialogs();
 
   async function applyToEach(ids: string[], action: (id: string) => Promise<void>): Promise<void> {
     try {
       for (const id of ids) await action(id);
     } catch (error) {
-      if (!(error instanceof MeasurementLockedError))
-        return showToast(t('common:saveFailed'), 'danger');
+      if (!(error instanceof MeasurementLockedError)) return showSaveFailure();
       await showMessage({ title: t('locked.title'), message: t('locked.message') });
     }
   }

@@ -29,7 +29,7 @@ export function PhotoField({
   onBeforeAdd,
 }: PhotoFieldProps): ReactElement {
   const { t } = useTranslation(['photos', 'common']);
-  const { confirm, showToast } = useDialogs();
+  const { confirm, showSaveFailure } = useDialogs();
   const photos = usePhotos(ownerRef);
   const addPhoto = useAddPhoto({ ownerRef, registrationId });
   const deletePhoto = useDeletePhoto();
@@ -58,7 +58,7 @@ export function PhotoField({
       destructive: true,
     });
     if (!isConfirmed) return;
-    deletePhoto.mutate(photo.id, { onError: () => showToast(t('common:saveFailed'), 'danger') });
+    deletePhoto.mutate(photo.id, { onError: showSaveFailure });
   }
 
   return (

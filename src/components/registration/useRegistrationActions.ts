@@ -38,16 +38,15 @@ interface RegistrationActions {
 export function useRegistrationActions({
   onDeleted,
 }: { onDeleted?: () => void } = {}): RegistrationActions {
-  const { t } = useTranslation(['list', 'common']);
+  const { t } = useTranslation('list');
   const navigation = useNavigation();
-  const { showMessage, showToast } = useDialogs();
+  const { showMessage, showSaveFailure, showToast } = useDialogs();
   const showActionMenu = useActionMenu();
   const getTitle = useRegistrationTitle();
   const account = useAccount();
   const upload = useUploadRegistration();
   const setKeepLocal = useSetKeepLocal();
   const { confirmDeletion, confirmWithdrawal } = useRegistrationRemoval(onDeleted);
-  const onError = () => showToast(t('common:saveFailed'), 'danger');
 
   function runAction(action: RegistrationAction, registration: Registration): void {
     if (isActionLocked(action, registration)) {
@@ -67,12 +66,12 @@ export function useRegistrationActions({
       case 'export':
         return navigation.navigate('Export', { registrationId });
       case 'upload':
-        return upload.mutate(registrationId, { onError });
+        return upload.mutate(registrationId, { onError: showSaveFailure });
       case 'keepLocal':
       case 'allowUpload':
         return setKeepLocal.mutate(
           { id: registrationId, keepLocal: action === 'keepLocal' },
-          { onError, onSuccess: () => showToast(t(`completed.${action}`)) },
+          { onError: showSaveFailure, onSuccess: () => showToast(t(`completed.${action}`)) },
         );
       case 'delete':
         return void confirmDeletion(registration);

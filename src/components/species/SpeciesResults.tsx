@@ -34,8 +34,8 @@ export function SpeciesResults({
   onPressMatch,
   onPressUserSpecies,
 }: SpeciesResultsProps): ReactElement {
-  const { t } = useTranslation(['species', 'common']);
-  const { showToast } = useDialogs();
+  const { t } = useTranslation('species');
+  const { showSaveFailure } = useDialogs();
   const cacheMatch = useCacheSpeciesMatch();
   const serverSearch = useServerSpeciesSearch(query, cachedMatches);
   const serverMatches = differenceBy(
@@ -51,7 +51,7 @@ export function SpeciesResults({
   function pressServerMatch(match: SpeciesMatch): void {
     cacheMatch.mutate(match, {
       onSuccess: () => onPressMatch(match),
-      onError: () => showToast(t('common:saveFailed'), 'danger'),
+      onError: showSaveFailure,
     });
   }
 

@@ -32,9 +32,9 @@ export function UploadNotice({
 }: {
   registration: Registration;
 }): ReactElement | null {
-  const { t } = useTranslation(['sync', 'common']);
+  const { t } = useTranslation('sync');
   const navigation = useNavigation();
-  const { showToast } = useDialogs();
+  const { showSaveFailure } = useDialogs();
   const { formatTime } = useFormatters();
   const getErrorText = useSyncErrorText();
   const upload = useUploadRegistration();
@@ -43,8 +43,7 @@ export function UploadNotice({
   if (!reason) return null;
 
   const { id: registrationId, errorCode } = registration;
-  const startUpload = () =>
-    upload.mutate(registrationId, { onError: () => showToast(t('common:saveFailed'), 'danger') });
+  const startUpload = () => upload.mutate(registrationId, { onError: showSaveFailure });
 
   function chooseAction(): { label: string; onPress: () => void } | undefined {
     if (reason === 'offline' || reason === 'queued') return undefined;

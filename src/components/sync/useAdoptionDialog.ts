@@ -5,8 +5,8 @@ import { useAdoptRegistrations } from '@/hooks/useUploadQueue';
 
 /** Returns a function that asks whether to upload the registrations made while signed out. */
 export function useAdoptionDialog(): () => Promise<void> {
-  const { t } = useTranslation(['sync', 'common']);
-  const { confirm, showToast } = useDialogs();
+  const { t } = useTranslation('sync');
+  const { confirm, showSaveFailure } = useDialogs();
   const adoption = useAdoptRegistrations(({ email, organizationName }, count) =>
     confirm({
       title: t('adoption.title', { count }),
@@ -15,5 +15,5 @@ export function useAdoptionDialog(): () => Promise<void> {
       cancelLabel: t('adoption.cancel'),
     }),
   );
-  return () => adoption.mutateAsync().catch(() => showToast(t('common:saveFailed'), 'danger'));
+  return () => adoption.mutateAsync().catch(showSaveFailure);
 }

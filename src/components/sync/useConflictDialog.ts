@@ -5,8 +5,8 @@ import { useDownloadAgain } from '@/hooks/useIntegrity';
 
 /** Returns a function that offers to replace a registration with the version on the server. */
 export function useConflictDialog(): (registrationId: string) => Promise<void> {
-  const { t } = useTranslation(['sync', 'common']);
-  const { confirm, showToast } = useDialogs();
+  const { t } = useTranslation('sync');
+  const { confirm, showSaveFailure } = useDialogs();
   const download = useDownloadAgain();
 
   return async (registrationId) => {
@@ -17,6 +17,6 @@ export function useConflictDialog(): (registrationId: string) => Promise<void> {
       destructive: true,
     });
     if (!isConfirmed) return;
-    download.mutate(registrationId, { onError: () => showToast(t('common:saveFailed'), 'danger') });
+    download.mutate(registrationId, { onError: showSaveFailure });
   };
 }

@@ -7,8 +7,8 @@ import type { UnsentItemChoice } from '@/services/signOut';
 
 /** Returns a function that asks about unsent work and then signs out. */
 export function useSignOutDialog(): () => void {
-  const { t } = useTranslation(['account', 'common']);
-  const { choose, confirm, showToast } = useDialogs();
+  const { t } = useTranslation('account');
+  const { choose, confirm, showSaveFailure, showToast } = useDialogs();
 
   function listUnsentItems(counts: UnsentCounts): string {
     const entries = [
@@ -54,6 +54,6 @@ export function useSignOutDialog(): () => void {
   return () =>
     signOut.mutate(undefined, {
       onSuccess: (isSignedOut) => isSignedOut && showToast(t('signOut.done')),
-      onError: () => showToast(t('common:saveFailed'), 'danger'),
+      onError: showSaveFailure,
     });
 }

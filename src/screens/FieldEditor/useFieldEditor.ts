@@ -33,7 +33,7 @@ export interface FieldEditorState {
 export function useFieldEditor(options: FieldEditorOptions): FieldEditorState {
   const { t } = useTranslation(['forms', 'common']);
   const navigation = useNavigation();
-  const { confirm, showToast } = useDialogs();
+  const { confirm, showSaveFailure } = useDialogs();
   const saving = useSaveFormField(options.fieldId);
   const deletion = useDeleteFormField();
   const [initialField] = useState(options.initialField);
@@ -64,7 +64,7 @@ export function useFieldEditor(options: FieldEditorOptions): FieldEditorState {
       const tab = normalizedField.isStatic ? 'static' : 'asked';
       navigation.dispatch(StackActions.popTo('FormBuilder', { tab }));
     },
-    onError: () => showToast(t('common:saveFailed'), 'danger'),
+    onError: showSaveFailure,
   };
 
   async function saveField(): Promise<void> {

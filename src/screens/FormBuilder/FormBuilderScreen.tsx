@@ -31,7 +31,7 @@ export function FormBuilderScreen({
 }: RootScreenProps<'FormBuilder'>): ReactElement {
   const { t } = useTranslation('forms');
   const styles = useStyles();
-  const { showToast } = useDialogs();
+  const { showSaveFailure, showToast } = useDialogs();
   const { isAdvancedFormMode } = useSettings();
   const updateSetting = useUpdateSetting();
   const query = useFormFields();
@@ -83,7 +83,9 @@ export function FormBuilderScreen({
         title={t('builder.advanced')}
         subtitle={t('builder.advancedHint')}
         value={isAdvancedFormMode}
-        onValueChange={(value) => updateSetting.mutate({ isAdvancedFormMode: value })}
+        onValueChange={(value) =>
+          updateSetting.mutate({ isAdvancedFormMode: value }, { onError: showSaveFailure })
+        }
       />
     </ListGroup>
   );

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useDialogs } from '@/components/base';
 import {
@@ -20,8 +19,7 @@ interface BuilderRows {
 
 /** A trailing empty page is not stored, so it lasts only while the builder is open. */
 export function useBuilderRows(allFields: FormField[], isStatic: boolean): BuilderRows {
-  const { t } = useTranslation('common');
-  const { showToast } = useDialogs();
+  const { showSaveFailure } = useDialogs();
   const arrangement = useArrangeFormFields();
   const [minPageCount, setMinPageCount] = useState(1);
   const fields = allFields.filter((field) => field.isStatic === isStatic);
@@ -33,7 +31,7 @@ export function useBuilderRows(allFields: FormField[], isStatic: boolean): Build
   function arrangeRows(arrangedRows: BuilderRow[]): void {
     if (!isStatic) setMinPageCount(arrangedRows.filter(({ kind }) => kind === 'page').length + 1);
     arrangement.mutate(arrangeFields(arrangedRows), {
-      onError: () => showToast(t('saveFailed'), 'danger'),
+      onError: showSaveFailure,
     });
   }
 

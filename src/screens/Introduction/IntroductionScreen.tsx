@@ -25,7 +25,7 @@ const PAGES = [
 export function IntroductionScreen(): ReactElement {
   const { t } = useTranslation(['guide', 'common']);
   const styles = useStyles();
-  const { showToast } = useDialogs();
+  const { showSaveFailure } = useDialogs();
   const updateSetting = useUpdateSetting();
   const [pageIndex, setPageIndex] = useState(0);
   const { name, PageDrawing } = PAGES[pageIndex] ?? PAGES[0];
@@ -35,10 +35,7 @@ export function IntroductionScreen(): ReactElement {
 
   // The navigator swaps this screen for the tabs once the setting is stored.
   const finishIntroduction = () =>
-    updateSetting.mutate(
-      { hasSeenIntroduction: true },
-      { onError: () => showToast(t('common:saveFailed'), 'danger') },
-    );
+    updateSetting.mutate({ hasSeenIntroduction: true }, { onError: showSaveFailure });
 
   return (
     <Screen

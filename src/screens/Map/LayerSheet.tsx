@@ -33,7 +33,7 @@ function LegendEntry({ label, children }: { label: string; children: ReactNode }
 
 function LayerChoice(): ReactElement {
   const { t } = useTranslation(['map', 'common']);
-  const { showToast } = useDialogs();
+  const { showSaveFailure } = useDialogs();
   const { GoogleMap } = useDependencies();
   const { mapLayer } = useSettings();
   const { mutate: updateSetting } = useUpdateSetting();
@@ -45,12 +45,7 @@ function LayerChoice(): ReactElement {
         label={t('layers.label')}
         options={LAYERS.map((layer) => ({ value: layer, label: t(`layers.${layer}`) }))}
         value={mapLayer}
-        onChange={(layer) =>
-          updateSetting(
-            { mapLayer: layer },
-            { onError: () => showToast(t('common:saveFailed'), 'danger') },
-          )
-        }
+        onChange={(layer) => updateSetting({ mapLayer: layer }, { onError: showSaveFailure })}
       />
       <Note icon="grid" text={t('layers.hint')} />
     </>

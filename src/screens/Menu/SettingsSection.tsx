@@ -16,12 +16,12 @@ const LANGUAGE_NAMES: Record<Language, string> = {
 };
 
 export function SettingsSection(): ReactElement {
-  const { t } = useTranslation(['menu', 'common']);
-  const { showToast } = useDialogs();
+  const { t } = useTranslation('menu');
+  const { showSaveFailure } = useDialogs();
   const settings = useSettings();
   const updateSetting = useUpdateSetting();
   const saveSettings = (changes: Partial<Settings>) =>
-    updateSetting.mutate(changes, { onError: () => showToast(t('common:saveFailed'), 'danger') });
+    updateSetting.mutate(changes, { onError: showSaveFailure });
 
   return (
     <Section title={t('sections.settings')}>

@@ -28,10 +28,10 @@ export function useFlowExit({
   onHardwareBack,
   onRegisterAnother,
 }: FlowExitOptions): FlowExit {
-  const { t } = useTranslation(['register', 'common']);
+  const { t } = useTranslation('register');
   const navigation = useNavigation();
   const { device } = useDependencies();
-  const { choose, showToast } = useDialogs();
+  const { choose, showSaveFailure, showToast } = useDialogs();
   const isClosing = useRef(false);
   // A ref, because the second press of a double tap can arrive before the next render.
   const isExiting = useRef(false);
@@ -90,7 +90,7 @@ export function useFlowExit({
 
   const exit = useMutation({
     mutationFn: exitFlow,
-    onError: () => showToast(t('common:saveFailed'), 'danger'),
+    onError: showSaveFailure,
     onSettled(hasExited = false) {
       isExiting.current = hasExited;
     },

@@ -10,9 +10,9 @@ import { useUserSpecies } from '@/hooks/useUserSpecies';
 import { SpeciesIntroduction } from './SpeciesIntroduction';
 
 export function SpeciesScreen(): ReactElement {
-  const { t } = useTranslation(['species', 'common']);
+  const { t } = useTranslation('species');
   const navigation = useNavigation();
-  const { showToast } = useDialogs();
+  const { showSaveFailure, showToast } = useDialogs();
   const addSpecies = useAddCatalogueSpecies();
   const hasNoSpecies = useUserSpecies().data?.length === 0;
 
@@ -24,7 +24,7 @@ export function SpeciesScreen(): ReactElement {
         onPressMatch={({ species }) =>
           addSpecies.mutate(species.id, {
             onSuccess: () => showToast(t('added')),
-            onError: () => showToast(t('common:saveFailed'), 'danger'),
+            onError: showSaveFailure,
           })
         }
         onPressUserSpecies={({ id }) => navigation.navigate('UserSpecies', { userSpeciesId: id })}

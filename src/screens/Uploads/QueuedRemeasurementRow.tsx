@@ -30,7 +30,7 @@ function findRepair(errorCode: string | null, isSharedRefusal: boolean): Repair 
 export function QueuedRemeasurementRow({ item }: { item: QueueItem }): ReactElement {
   const { t } = useTranslation(['sync', 'common']);
   const { DatePicker } = useDependencies().device;
-  const { choose, showToast } = useDialogs();
+  const { choose, showSaveFailure } = useDialogs();
   const { formatCount, formatDate } = useFormatters();
   const today = useToday();
   const getErrorText = useSyncErrorText();
@@ -64,7 +64,7 @@ export function QueuedRemeasurementRow({ item }: { item: QueueItem }): ReactElem
     if (choice === 'delete') await confirmDelete([item.id]);
     if (choice === 'deleteAll') await confirmDelete(sameRefusalIds);
     if (choice === 'dropPhoto') {
-      dropPhotos.mutate(item.id, { onError: () => showToast(t('common:saveFailed'), 'danger') });
+      dropPhotos.mutate(item.id, { onError: showSaveFailure });
     }
   }
 

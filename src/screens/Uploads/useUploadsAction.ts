@@ -24,16 +24,16 @@ interface UploadsAction {
 
 /** The screen's primary action, or null when the user has nothing to do. */
 export function useUploadsAction({ activity }: SyncSummary): UploadsAction | null {
-  const { t } = useTranslation(['sync', 'common']);
+  const { t } = useTranslation('sync');
   const navigation = useNavigation();
-  const { showToast } = useDialogs();
+  const { showSaveFailure } = useDialogs();
   const showAdoptionDialog = useAdoptionDialog();
   const retry = useRetryUploads();
   const account = useAccount();
   const isOffline = useSyncState('connectionType') === 'none';
 
   function retryUploads(): void {
-    retry.mutate(undefined, { onError: () => showToast(t('common:saveFailed'), 'danger') });
+    retry.mutate(undefined, { onError: showSaveFailure });
   }
 
   if (!account?.hasToken)

@@ -20,7 +20,7 @@ interface UserSpeciesFormProps {
 export function UserSpeciesForm({ entry, header }: UserSpeciesFormProps): ReactElement {
   const { t } = useTranslation(['species', 'common']);
   const navigation = useNavigation();
-  const { confirm, showToast } = useDialogs();
+  const { confirm, showSaveFailure } = useDialogs();
   const renameSpecies = useRenameUserSpecies();
   const removeSpecies = useRemoveUserSpecies();
   const isUnlisted = entry.speciesId === null;
@@ -38,14 +38,12 @@ export function UserSpeciesForm({ entry, header }: UserSpeciesFormProps): ReactE
     if (isFinished) navigation.goBack();
   }, [isFinished, navigation]);
 
-  const onError = () => showToast(t('common:saveFailed'), 'danger');
-
   function saveName(): void {
     if (!form.validate()) return;
     const names = isUnlisted
       ? { alias: null, speciesName: form.name }
       : { alias: form.name || null, speciesName: null };
-    renameSpecies.mutate({ id: entry.id, ...names }, { onError });
+    renameSpecies.mutate({ id: entry.id, ...names }, { onError: showSaveFailure });
   }
 
   async function confirmRemoval(): Promise<void> {
@@ -55,7 +53,7 @@ export function UserSpeciesForm({ entry, header }: UserSpeciesFormProps): ReactE
       confirmLabel: t('common:actions.remove'),
       destructive: true,
     });
-    if (isConfirmed) removeSpecies.mutate(entry.id, { onError });
+    if (isConfirmed) removeSpecies.mutate(entry.id, { onError: showSaveFailure });
   }
 
   return (

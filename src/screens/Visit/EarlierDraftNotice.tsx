@@ -14,7 +14,7 @@ interface EarlierDraftNoticeProps {
 /** Keeps the sizes and photos of an earlier day from being saved as today's unnoticed. */
 export function EarlierDraftNotice({ draft, onDiscarded }: EarlierDraftNoticeProps): ReactElement {
   const { t } = useTranslation(['monitoring', 'common']);
-  const { confirm, showToast } = useDialogs();
+  const { confirm, showSaveFailure } = useDialogs();
   const { formatDate } = useFormatters();
   const discard = useDiscardRemeasurementDraft();
 
@@ -28,7 +28,7 @@ export function EarlierDraftNotice({ draft, onDiscarded }: EarlierDraftNoticePro
     if (!isConfirmed) return;
     discard.mutate(draft.id, {
       onSuccess: onDiscarded,
-      onError: () => showToast(t('common:saveFailed'), 'danger'),
+      onError: showSaveFailure,
     });
   }
 

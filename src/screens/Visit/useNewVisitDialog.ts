@@ -12,8 +12,8 @@ export function useNewVisitDialog(
   period: VisitPeriod,
   onStarted: () => void,
 ): (() => void) | undefined {
-  const { t } = useTranslation(['monitoring', 'common']);
-  const { confirm, showToast } = useDialogs();
+  const { t } = useTranslation('monitoring');
+  const { confirm, showSaveFailure } = useDialogs();
   const startNewVisit = useStartNewVisit(registration.id);
   const { visitDate, previousVisitEnd } = period;
   const visitEnd = useMemo(
@@ -31,7 +31,7 @@ export function useNewVisitDialog(
     if (!isConfirmed) return;
     startNewVisit.mutate(visitEnd, {
       onSuccess: onStarted,
-      onError: () => showToast(t('common:saveFailed'), 'danger'),
+      onError: showSaveFailure,
     });
   };
   return () => void askUser();
