@@ -4,9 +4,10 @@ import { Keyboard } from 'react-native';
 import type { CalendarDate } from '@common/types.ts';
 
 import { PickerField, type FieldProps } from '@/components/base';
-import { isCalendarDate, toCalendarDate } from '@/domain/calendarDate';
+import { isCalendarDate } from '@/domain/calendarDate';
 import { useDependencies } from '@/hooks/useDependencies';
 import { useFormatters } from '@/hooks/useFormatters';
+import { useToday } from '@/hooks/useToday';
 
 interface DateFieldProps extends FieldProps {
   /** Null, or text that is not a date, shows the placeholder. */
@@ -24,7 +25,8 @@ export function DateField({
   maximumDate,
   ...fieldProps
 }: DateFieldProps): ReactElement {
-  const { clock, DatePicker } = useDependencies().device;
+  const { DatePicker } = useDependencies().device;
+  const today = useToday();
   const { formatDate } = useFormatters();
   const [isOpen, setIsOpen] = useState(false);
   const date = value !== null && isCalendarDate(value) ? value : null;
@@ -48,7 +50,7 @@ export function DateField({
       />
       {isOpen && (
         <DatePicker
-          value={date ?? toCalendarDate(clock.getTimeMs())}
+          value={date ?? today}
           minimumDate={minimumDate}
           maximumDate={maximumDate}
           onSelect={selectDate}

@@ -8,9 +8,14 @@ export type ParseResult<Value = number> =
 const DECIMAL_PATTERN = /^[+-]?(\d+\.?\d*|\.\d+)$/;
 const WHOLE_NUMBER_PATTERN = /^(\d+|[1-9]\d{0,2}([\s,.'’])\d{3}(\2\d{3})*)$/;
 
+/** Trims `text`, and writes its decimal separator and minus sign as `Number` reads them. */
+export function normalizeDecimal(text: string): string {
+  return text.trim().replace(',', '.').replace('−', '-');
+}
+
 /** Accepts a point or a comma as the decimal separator, and no grouping or exponent. */
 export function parseDecimal(text: string): ParseResult {
-  const normalized = text.trim().replace(',', '.').replace('−', '-');
+  const normalized = normalizeDecimal(text);
   if (normalized === '') return { value: null, error: 'required' };
   if (!DECIMAL_PATTERN.test(normalized)) return { value: null, error: 'invalid' };
   const value = Number(normalized);

@@ -1,13 +1,10 @@
 import groupBy from 'lodash/groupBy';
 
-import type { GrowthTotals } from '@common/growth.ts';
-import type { SurvivalTotals } from '@common/survival.ts';
+import { sumProperties, ZERO_REPORT_TOTALS, type ReportTotals } from '@common/totals.ts';
 
 /** Sums, so that the totals of chunks, sites and projects add up property by property. */
-export interface ProgressTotals extends SurvivalTotals, GrowthTotals {
-  registrationCount: number;
+export interface ProgressTotals extends ReportTotals {
   plantedCount: number;
-  areaM2: number;
 }
 
 /** The totals of one site, or of one species in it. */
@@ -26,27 +23,10 @@ export interface ReportScope {
   siteId?: string | null;
 }
 
-const EMPTY_TOTALS: ProgressTotals = {
-  registrationCount: 0,
-  plantedCount: 0,
-  areaM2: 0,
-  coveredTreeCount: 0,
-  remeasuredCount: 0,
-  aliveCount: 0,
-  weightedAliveSum: 0,
-  squaredWeightSum: 0,
-  heightRateSum: 0,
-  diameterRateSum: 0,
-  growthTreeCount: 0,
-};
-const TOTAL_NAMES = Object.keys(EMPTY_TOTALS) as (keyof ProgressTotals)[];
+const ZERO_TOTALS: ProgressTotals = { ...ZERO_REPORT_TOTALS, plantedCount: 0 };
 
 export function sumTotals(items: readonly ProgressTotals[]): ProgressTotals {
-  const totals = { ...EMPTY_TOTALS };
-  for (const item of items) {
-    for (const name of TOTAL_NAMES) totals[name] += item[name];
-  }
-  return totals;
+  return sumProperties(ZERO_TOTALS, items);
 }
 
 /** Merges the groups that share `property`, most planted trees first. */

@@ -4,7 +4,7 @@ import { DEATH_CAUSES, type CalendarDate } from '@common/types.ts';
 
 import type { Measurement } from './registration';
 import { formatDiameterInput, formatHeightInput, parseDiameter, parseHeight } from './sizeInput';
-import type { Units } from './units';
+import { UNIT_SYSTEMS, type Units } from './units';
 
 /** The remeasurement form as typed, in `units`. */
 export const remeasurementInputSchema = z.object({
@@ -12,7 +12,7 @@ export const remeasurementInputSchema = z.object({
   heightText: z.string(),
   diameterText: z.string(),
   deathCause: z.enum(DEATH_CAUSES).nullable(),
-  units: z.enum(['metric', 'imperial']),
+  units: z.enum(UNIT_SYSTEMS),
 });
 export type RemeasurementInput = z.infer<typeof remeasurementInputSchema>;
 

@@ -1,7 +1,8 @@
 import { SQUARE_METERS_PER_HECTARE } from '@common/geometry.ts';
 import { DIAMETER_DECIMALS, HEIGHT_DECIMALS, roundHalfUp } from '@common/rounding.ts';
 
-export type Units = 'metric' | 'imperial';
+export const UNIT_SYSTEMS = ['metric', 'imperial'] as const;
+export type Units = (typeof UNIT_SYSTEMS)[number];
 
 export const METERS_PER_FOOT = 0.3048;
 export const METERS_PER_MILE = 1609.344;
@@ -33,4 +34,9 @@ export const AREA_UNITS: Record<Units, DisplayUnit> = {
 /** Converts a stored metric value to `unit`, rounded half-up to the unit's decimals. */
 export function toDisplayValue(storedValue: number, unit: DisplayUnit): number {
   return roundHalfUp(storedValue / unit.factor, unit.decimals);
+}
+
+/** Trees per hectare or per acre. 0 when `areaM2` is not positive. */
+export function calculateDensity(treeCount: number, areaM2: number, units: Units): number {
+  return areaM2 > 0 ? (treeCount / areaM2) * AREA_UNITS[units].factor : 0;
 }

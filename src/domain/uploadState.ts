@@ -1,5 +1,7 @@
 import type { Instant } from '@common/types.ts';
 
+import type { RegistrationStatus } from './registration';
+
 /** The delay before the first, second and third automatic retry. Later retries are manual. */
 const RETRY_DELAYS_MS = [1, 5, 30].map((minutes) => minutes * 60_000);
 
@@ -52,4 +54,9 @@ export function calculateAttemptDelayMs(state: QueueState, nowMs: number): numbe
   // More time than the whole delay can remain only when the clock was moved back.
   const scheduledDelayMs = RETRY_DELAYS_MS[state.attemptCount - 1] ?? 0;
   return remainingMs > 0 && remainingMs <= scheduledDelayMs ? remainingMs : 0;
+}
+
+/** True while the item is in the upload queue and no request for it is in flight. */
+export function isWaitingInQueue(status: RegistrationStatus | null): boolean {
+  return status === 'pending' || status === 'error';
 }

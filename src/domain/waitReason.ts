@@ -1,5 +1,6 @@
 import type { Account } from './account';
 import type { Registration } from './registration';
+import { isWaitingInQueue } from './uploadState';
 
 /** Why a queued item is not being sent, in the order in which the user can act on it. */
 const WAIT_REASONS = [
@@ -30,7 +31,7 @@ export function findWaitReason(
   conditions: UploadConditions,
   { status, ownerId, nextAttemptAt }: WaitingItem,
 ): WaitReason | null {
-  if (status !== 'pending' && status !== 'error') return null;
+  if (!isWaitingInQueue(status)) return null;
   if (conditions.hasStorageError) return 'storage';
   if (!conditions.account?.hasToken) return 'signIn';
   if (ownerId === null) return 'confirmation';

@@ -6,7 +6,7 @@ import { downloadPhoto, downloadThumbnail } from '@/services/remotePhotos';
 
 import { useAccount } from './useAccount';
 import { useDependencies } from './useDependencies';
-import { useSyncState } from './useSyncState';
+import { useIsOffline } from './useSyncState';
 
 /** The URI of the local file, or else of a download. It is null while neither is available. */
 export function useRemotePhoto(
@@ -15,7 +15,7 @@ export function useRemotePhoto(
 ): { uri: string | null; isLoading: boolean } {
   const dependencies = useDependencies();
   const sessionId = useAccount()?.sessionId;
-  const isOffline = useSyncState('connectionType') === 'none';
+  const isOffline = useIsOffline();
 
   const query = useQuery({
     // A sign-out deletes the downloaded files, so their URIs are valid for one session.

@@ -8,3 +8,6 @@ export interface ServiceContext {
   database: Database;
   api: ApiClient;
 }
+
+/** For services that send no request. */
+export type StorageContext = Pick<ServiceContext, 'device' | 'database'>;

@@ -1,11 +1,11 @@
 import { requeueWithoutUnsentPhotos } from '@/database/queuedRemeasurements';
 
-import type { ServiceContext } from './context';
+import type { StorageContext } from './context';
 import { deletePhotoFiles } from './photos';
 
 /** Lets a remeasurement upload without a photo that is missing or that the server refuses. */
 export async function dropUnsentPhotos(
-  context: Pick<ServiceContext, 'device' | 'database'>,
+  context: StorageContext,
   measurementId: string,
 ): Promise<void> {
   const fileNames = await context.database.write(['registrations', 'photos'], (transaction) =>

@@ -6,7 +6,7 @@ import { toCalendarDate } from '@/domain/calendarDate';
 import { createSerializer, type ExportFormat } from '@/domain/exportFormats';
 import type { Registration } from '@/domain/registration';
 
-import type { ServiceContext } from './context';
+import type { StorageContext } from './context';
 
 interface ExportRequest extends ScanOptions {
   format: ExportFormat;
@@ -16,7 +16,7 @@ interface ExportRequest extends ScanOptions {
 
 /** Writes a temporary file in chunks, with public field values only. */
 export async function exportRegistrations(
-  { database, device }: Pick<ServiceContext, 'database' | 'device'>,
+  { database, device }: StorageContext,
   { format, registrationId, ...scanOptions }: ExportRequest,
 ): Promise<ExportFile> {
   const serializer = createSerializer(format, await readPublicFieldKeys(database, registrationId));

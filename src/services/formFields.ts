@@ -11,9 +11,7 @@ import {
 } from '@/domain/form/fieldSetFile';
 import type { FormField } from '@/domain/form/formField';
 
-import type { ServiceContext } from './context';
-
-type FormContext = Pick<ServiceContext, 'device' | 'database'>;
+import type { StorageContext } from './context';
 
 function getNextOrder(fields: FormField[]): number {
   return Math.max(-1, ...fields.map((field) => field.order)) + 1;
@@ -21,7 +19,7 @@ function getNextOrder(fields: FormField[]): number {
 
 /** Appends a field, or replaces the one with `id`. Making it private hides its saved values. */
 export function saveFormField(
-  { database, device }: FormContext,
+  { database, device }: StorageContext,
   definition: FieldDefinition,
   id = device.system.createUuid(),
 ): Promise<void> {
@@ -35,7 +33,7 @@ export function saveFormField(
   });
 }
 
-export async function exportFieldSet({ database, device }: FormContext): Promise<ExportFile> {
+export async function exportFieldSet({ database, device }: StorageContext): Promise<ExportFile> {
   const file = await device.documents.createExportFile('rootmark-fields.json', 'application/json');
   await file.appendText(serializeFieldSet(await readFormFields(database)));
   return file;
@@ -45,7 +43,7 @@ export async function exportFieldSet({ database, device }: FormContext): Promise
  * Appends a picked file's pages to the form, and resolves to the number of fields added: 0 when
  * the user cancels. It rejects with a `FieldSetError`, and changes nothing, for a bad file.
  */
-export async function importFieldSet({ database, device }: FormContext): Promise<number> {
+export async function importFieldSet({ database, device }: StorageContext): Promise<number> {
   const document = await device.documents.pickDocument();
   if (!document) return 0;
   if (document.sizeBytes > MAX_FIELD_SET_BYTES) throw new FieldSetError({ code: 'tooLarge' });

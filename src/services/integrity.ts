@@ -6,14 +6,12 @@ import { writeFeedCursor } from '@/database/session';
 import { findRecordProblems, getTreeStep, type IntegrityProblem } from '@/domain/integrity';
 import type { Registration, RegistrationStatus } from '@/domain/registration';
 
-import type { ServiceContext } from './context';
+import type { StorageContext } from './context';
 import { deletePhotoFiles } from './photos';
-
-type IntegrityContext = Pick<ServiceContext, 'device' | 'database'>;
 
 /** A photo that the server already holds is not missing. */
 async function findMissingPhotos(
-  { device }: IntegrityContext,
+  { device }: StorageContext,
   registration: Registration,
 ): Promise<IntegrityProblem[]> {
   const step = getTreeStep(registration);
@@ -30,7 +28,7 @@ async function findMissingPhotos(
 
 /** A draft is unfinished, not damaged; a sent record is resent from its stored payload. */
 export async function findIntegrityProblems(
-  context: IntegrityContext,
+  context: StorageContext,
   registration: Registration,
 ): Promise<IntegrityProblem[]> {
   if (registration.status === 'draft' || registration.isAwaitingReply) return [];
@@ -44,7 +42,7 @@ function getCheckedStatus(registration: Registration, isDamaged: boolean): Regis
 }
 
 async function updateIntegrityStatus(
-  context: IntegrityContext,
+  context: StorageContext,
   registration: Registration,
 ): Promise<IntegrityProblem[]> {
   const problems = await findIntegrityProblems(context, registration);
@@ -59,7 +57,7 @@ async function updateIntegrityStatus(
 
 /** Marks a damaged registration corrupt, and a repaired one local or uploaded. */
 export async function checkRegistrationIntegrity(
-  context: IntegrityContext,
+  context: StorageContext,
   id: string,
 ): Promise<IntegrityProblem[]> {
   const registration = await readRegistration(context.database, id);
@@ -68,7 +66,7 @@ export async function checkRegistrationIntegrity(
 
 /** Checks every registration in the same way, and returns how many it checked. */
 export async function checkAllRegistrations(
-  context: IntegrityContext,
+  context: StorageContext,
   options: ScanOptions = {},
 ): Promise<number> {
   let checkedCount = 0;
@@ -80,7 +78,7 @@ export async function checkAllRegistrations(
 }
 
 /** Deletes the phone's copy of an uploaded registration, which the next download restores. */
-export async function discardDamagedCopy(context: IntegrityContext, id: string): Promise<void> {
+export async function discardDamagedCopy(context: StorageContext, id: string): Promise<void> {
   const fileNames = await context.database.write(
     ['registrations', 'photos'],
     async (transaction) => {

@@ -8,9 +8,7 @@ import {
 import { readStoredValue, writeStoredValue } from '@/database/settings';
 import type { ImageFile } from '@/device/types';
 
-import type { ServiceContext } from './context';
-
-type PhotoContext = Pick<ServiceContext, 'device' | 'database'>;
+import type { ServiceContext, StorageContext } from './context';
 
 export type PhotoSource = 'camera' | 'gallery';
 
@@ -22,7 +20,7 @@ const CLEANUP_INTERVAL_MS = 7 * 24 * 60 * 60 * 1000;
 
 /** The file is stored before the row, so that a row never names a file that is not there yet. */
 async function storePhoto(
-  { device, database }: PhotoContext,
+  { device, database }: StorageContext,
   owner: PhotoOwner,
   image: ImageFile,
 ): Promise<void> {
@@ -42,7 +40,7 @@ async function storePhoto(
 
 /** Does nothing when the user cancels. */
 export async function addPhoto(
-  context: PhotoContext,
+  context: StorageContext,
   owner: PhotoOwner,
   source: PhotoSource,
 ): Promise<void> {
@@ -56,7 +54,7 @@ export async function addPhoto(
 }
 
 /** Stores the photo that was being taken when Android killed the app. */
-export async function recoverPendingPhoto(context: PhotoContext): Promise<void> {
+export async function recoverPendingPhoto(context: StorageContext): Promise<void> {
   const image = await context.device.camera.getPendingPhoto();
   const owner = image && (await readStoredValue<PhotoOwner>(context.database, PENDING_OWNER_KEY));
   if (image && owner) await storePhoto(context, owner, image);
@@ -76,7 +74,7 @@ export async function deletePhotoFiles(
 }
 
 /** During an edit, a saved photo is deleted only when the edit is saved. */
-export async function deletePhoto(context: PhotoContext, id: string): Promise<void> {
+export async function deletePhoto(context: StorageContext, id: string): Promise<void> {
   const fileNames = await context.database.write(['photos'], async (transaction) =>
     (await detachSavedPhoto(transaction, id)) ? [] : deletePhotoRow(transaction, id),
   );
@@ -87,7 +85,7 @@ export async function deletePhoto(context: PhotoContext, id: string): Promise<vo
  * Deletes the files that a kill left without a row, at most once per `CLEANUP_INTERVAL_MS`.
  * Call it only at launch: a photo that is being stored or downloaded has no row yet either.
  */
-export async function deleteUnlinkedPhotoFiles(context: PhotoContext): Promise<void> {
+export async function deleteUnlinkedPhotoFiles(context: StorageContext): Promise<void> {
   const { device, database } = context;
   const nowMs = device.clock.getTimeMs();
   const cleanupTimeMs = await readStoredValue<number>(database, CLEANUP_TIME_KEY);

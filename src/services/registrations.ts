@@ -4,8 +4,9 @@ import { readRegistration } from '@/database/readRegistrations';
 import { writeRegistrationState } from '@/database/registrationState';
 import { EditBlockedError, findEditBlocker } from '@/domain/editability';
 import type { Registration } from '@/domain/registration';
+import { isWaitingInQueue } from '@/domain/uploadState';
 
-import type { ServiceContext } from './context';
+import type { ServiceContext, StorageContext } from './context';
 import { deletePhotoFiles } from './photos';
 
 /** Call it inside the transaction that makes the change: the queue can claim a record at any time. */
@@ -18,10 +19,7 @@ export async function readEditableRegistration(reader: Reader, id: string): Prom
 }
 
 /** Deletes an unsent registration or a draft, with its measurements and photos. */
-export async function deleteRegistration(
-  context: Pick<ServiceContext, 'device' | 'database'>,
-  id: string,
-): Promise<void> {
+export async function deleteRegistration(context: StorageContext, id: string): Promise<void> {
   const fileNames = await context.database.write(
     ['registrations', 'drafts', 'photos'],
     async (transaction) => {
@@ -40,9 +38,8 @@ export function setKeepLocal(
 ): Promise<void> {
   return database.write(['registrations'], async (transaction) => {
     const { status } = await readEditableRegistration(transaction, id);
-    const isQueued = status === 'pending' || status === 'error';
     await writeRegistrationState(transaction, id, {
-      status: isQueued && keepLocal ? 'local' : status,
+      status: isWaitingInQueue(status) && keepLocal ? 'local' : status,
       keepLocal,
     });
   });

@@ -20,10 +20,8 @@ import type { Clock } from '@/device/types';
 import { toCalendarDate, toLocalNoon } from '@/domain/calendarDate';
 import type { RemeasurementDraft, RemeasurementValues } from '@/domain/remeasurementInput';
 
-import type { ServiceContext } from './context';
+import type { ServiceContext, StorageContext } from './context';
 import { deletePhotoFiles } from './photos';
-
-type RemeasurementContext = Pick<ServiceContext, 'device' | 'database'>;
 
 export interface NewRemeasurement extends TreeReference, RemeasurementValues {
   /** The ID of the draft, which owns the photos. */
@@ -71,7 +69,7 @@ export function saveRemeasurementDraft(
 }
 
 export async function discardRemeasurementDraft(
-  context: RemeasurementContext,
+  context: StorageContext,
   id: string,
 ): Promise<void> {
   const fileNames = await context.database.write(['drafts', 'photos'], async (transaction) => {
@@ -84,7 +82,7 @@ export async function discardRemeasurementDraft(
 
 /** Turns the draft into a pending remeasurement. A repeat, as from a double tap, does nothing. */
 export function saveRemeasurement(
-  { database, device }: RemeasurementContext,
+  { database, device }: StorageContext,
   remeasurement: NewRemeasurement,
 ): Promise<void> {
   const { id, registrationId, plantLocationId, visitDate } = remeasurement;
@@ -100,7 +98,7 @@ export function saveRemeasurement(
 
 /** Rejects with `MeasurementLockedError` once the server may have the measurement. */
 export function correctMeasurementDate(
-  { database, device }: RemeasurementContext,
+  { database, device }: StorageContext,
   id: string,
   visitDate: CalendarDate,
 ): Promise<void> {
@@ -113,10 +111,7 @@ export function correctMeasurementDate(
 }
 
 /** Rejects with `MeasurementLockedError` once the server may have the measurement. */
-export async function deleteUnsentMeasurement(
-  context: RemeasurementContext,
-  id: string,
-): Promise<void> {
+export async function deleteUnsentMeasurement(context: StorageContext, id: string): Promise<void> {
   const fileNames = await context.database.write(
     ['registrations', 'photos'],
     async (transaction) => {

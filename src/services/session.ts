@@ -3,9 +3,7 @@ import { readAccount } from '@/database/account';
 import type { Topic, Transaction } from '@/database/database';
 import { markTokenInvalid } from '@/database/session';
 
-import type { ServiceContext } from './context';
-
-type StorageContext = Pick<ServiceContext, 'device' | 'database'>;
+import type { ServiceContext, StorageContext } from './context';
 
 /** A token together with the account that it was issued to. */
 export interface Session {

@@ -7,10 +7,8 @@ import {
 } from '@/database/userSpecies';
 import type { SpeciesMatch, UnlistedSpecies } from '@/domain/species';
 
-import type { ServiceContext } from './context';
+import type { ServiceContext, StorageContext } from './context';
 import { deletePhotoFiles } from './photos';
-
-type SpeciesContext = Pick<ServiceContext, 'device' | 'database'>;
 
 /** Stores a result of the server's search, so that the phone can name and find it offline. */
 export function cacheSpeciesMatch(
@@ -23,7 +21,7 @@ export function cacheSpeciesMatch(
 }
 
 export async function addCatalogueSpecies(
-  { database, device }: SpeciesContext,
+  { database, device }: StorageContext,
   speciesId: string,
 ): Promise<void> {
   await database.write(['species'], (transaction) =>
@@ -33,7 +31,7 @@ export async function addCatalogueSpecies(
 
 /** `id` owns the picture that the form took. A name that is already listed reuses its entry. */
 export async function addUnlistedSpecies(
-  context: SpeciesContext,
+  context: StorageContext,
   { id, speciesName }: UnlistedSpecies,
 ): Promise<void> {
   const fileNames = await context.database.write(['species', 'photos'], async (transaction) => {
@@ -46,7 +44,7 @@ export async function addUnlistedSpecies(
 }
 
 /** Deletes the entry and its picture. Registrations keep their species. */
-export async function removeUserSpecies(context: SpeciesContext, id: string): Promise<void> {
+export async function removeUserSpecies(context: StorageContext, id: string): Promise<void> {
   const fileNames = await context.database.write(['species', 'photos'], (transaction) =>
     deleteUserSpeciesRows(transaction, id),
   );

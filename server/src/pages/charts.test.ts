@@ -1,11 +1,11 @@
 import { expect, it } from 'vitest';
 
-import { addTotals } from '../reports/totals.ts';
+import { sumTotals } from '../reports/totals.ts';
 import type { KeyedTotals } from '../reports/types.ts';
 import { createGrowthChart, createPlantingChart } from './charts.ts';
 
 function buildGroups(...keys: string[]): KeyedTotals[] {
-  return keys.map((key) => ({ key, ...addTotals([{ treeCount: 10, heightSum: 5 }]) }));
+  return keys.map((key) => ({ key, ...sumTotals([{ treeCount: 10, heightSum: 5 }]) }));
 }
 
 function listBarTitles(...months: string[]): string[] {

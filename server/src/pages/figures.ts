@@ -1,7 +1,7 @@
 import { estimateGrowth } from '../../../common/growth.ts';
 import { estimateSurvival, type Survival } from '../../../common/survival.ts';
 import { findLatestMeasurement } from '../../../common/treeState.ts';
-import { addTotals } from '../reports/totals.ts';
+import { sumTotals } from '../reports/totals.ts';
 import type { KeyedTotals, ReportTree, Totals } from '../reports/types.ts';
 import {
   formatArea,
@@ -126,13 +126,13 @@ function createTableRow(name: string, totals: Totals, allTreeCount: number): Tab
 
 /** One row for each group, named by its key. Groups beyond `maxRowCount` share the last row. */
 export function createTableRows(groups: KeyedTotals[], maxRowCount: number): TableRow[] {
-  const allTreeCount = addTotals(groups).treeCount;
+  const allTreeCount = sumTotals(groups).treeCount;
   const shown = groups.length > maxRowCount ? groups.slice(0, maxRowCount - 1) : groups;
   const others = groups.slice(shown.length);
   const rows = shown.map((totals) => createTableRow(totals.key, totals, allTreeCount));
   if (others.length === 0) return rows;
   const name = `${formatCount(others.length)} others`;
-  return [...rows, createTableRow(name, addTotals(others), allTreeCount)];
+  return [...rows, createTableRow(name, sumTotals(others), allTreeCount)];
 }
 
 /** One line for a link to an organization or a project. */

@@ -8,7 +8,7 @@ import {
   listPhotos,
   listSpeciesTotals,
 } from '../reports/contributions.ts';
-import { addTotals } from '../reports/totals.ts';
+import { sumTotals } from '../reports/totals.ts';
 import type { ReportRegistration, ReportTree } from '../reports/types.ts';
 import { createGrowthChart } from './charts.ts';
 import { createFigures, createTableRows, createTreeFigures } from './figures.ts';
@@ -63,12 +63,12 @@ export function createRegistrationView(
   organization: Organization,
 ): PageView {
   const { platformId, projectId, projectName, siteName, treeCount, plantLocations } = registration;
-  const totals = addTotals([
+  const totals = sumTotals([
     calculateTotals(treeCount, plantLocations),
     { areaM2: registration.areaM2 ?? 0 },
   ]);
   const bySpecies = listSpeciesTotals(registration)
-    .map((row) => ({ ...addTotals([row.totals]), key: row.species.speciesName ?? '' }))
+    .map((row) => ({ ...sumTotals([row.totals]), key: row.species.speciesName ?? '' }))
     .sort((first, second) => second.treeCount - first.treeCount);
   const singleTree = registration.type === 'single' ? plantLocations[0] : undefined;
   const planted = `Planted ${formatDate(registration.plantDate)}`;

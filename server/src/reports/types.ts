@@ -4,8 +4,7 @@ import type {
   ExportRegistration,
   ExportTree,
 } from '../../../common/export/types.ts';
-import type { GrowthTotals } from '../../../common/growth.ts';
-import type { SurvivalTotals } from '../../../common/survival.ts';
+import type { ReportTotals } from '../../../common/totals.ts';
 import type { Bounds, CalendarDate } from '../../../common/types.ts';
 
 /** `YYYY-MM`. */
@@ -40,10 +39,8 @@ export interface ReportRegistration extends ExportRegistration {
 }
 
 /** Sums that add up across registrations. */
-export interface Totals extends SurvivalTotals, GrowthTotals {
-  registrationCount: number;
+export interface Totals extends ReportTotals {
   treeCount: number;
-  areaM2: number;
   heightSum: number;
 }
 

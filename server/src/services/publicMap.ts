@@ -11,7 +11,7 @@ import {
   type MapCluster,
   type MapPlanting,
 } from '../db/reports/map.ts';
-import { addTotals } from '../reports/totals.ts';
+import { sumTotals } from '../reports/totals.ts';
 import { CELL_SIZE_DEGREES, type ReportRegistration, type ReportScope } from '../reports/types.ts';
 import { refreshReportTotals } from './reportTotals.ts';
 
@@ -48,7 +48,7 @@ async function readPlantingsOrClusters(
 ): Promise<MapContent> {
   await refreshReportTotals(context);
   const clusters = await selectClusters(context.reportPool, scope, viewport, clusterSize);
-  if (addTotals(clusters).registrationCount > MAX_SHAPE_COUNT) return { plantings: [], clusters };
+  if (sumTotals(clusters).registrationCount > MAX_SHAPE_COUNT) return { plantings: [], clusters };
   const plantings = await selectPlantings(context.reportPool, scope, viewport, MAX_SHAPE_COUNT);
   return { plantings, clusters: [] };
 }

@@ -21,7 +21,7 @@ import {
   selectPublicTotals,
 } from '../db/reports/totals.ts';
 import { ApiError } from '../errors.ts';
-import { addTotals } from '../reports/totals.ts';
+import { sumTotals } from '../reports/totals.ts';
 import type {
   KeyedTotals,
   Month,
@@ -101,7 +101,7 @@ export async function readProgress(context: ServerContext, scope: ReportScope): 
   await refreshReportTotals(context);
   const byMonth = await selectPublicTotals(context.reportPool, scope, 'month');
   return {
-    totals: addTotals(byMonth),
+    totals: sumTotals(byMonth),
     byMonth,
     bySpecies: await selectPublicSpeciesTotals(context.reportPool, scope),
     byAge: await selectPublicTotals(context.reportPool, scope, 'age'),
@@ -124,7 +124,7 @@ export async function readActivity(
 function attachTotals<Row extends NamedRow>(rows: Row[], groups: KeyedTotals[]): WithTotals<Row>[] {
   const totalsById = new Map(groups.map((totals) => [totals.key, totals]));
   return rows
-    .map((row) => ({ ...row, totals: totalsById.get(row.id) ?? addTotals([]) }))
+    .map((row) => ({ ...row, totals: totalsById.get(row.id) ?? sumTotals([]) }))
     .sort((first, second) => second.totals.treeCount - first.totals.treeCount);
 }
 

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { useActionMenu, useDialogs, type IconName } from '@/components/base';
+import { useActionMenu, useDialogs } from '@/components/base';
 import type { Registration } from '@/domain/registration';
 import {
   isActionLocked,
@@ -9,25 +9,11 @@ import {
   type RegistrationAction,
 } from '@/domain/registrationActions';
 import { useAccount } from '@/hooks/useAccount';
-import { useSetKeepLocal } from '@/hooks/useSetKeepLocal';
-import { useUploadRegistration } from '@/hooks/useUploadRegistration';
+import { useSetKeepLocal, useUploadRegistration } from '@/hooks/useRegistrationMutations';
 
+import { ACTION_ICONS } from './icons';
 import { useRegistrationTitle } from './RegistrationTitle';
 import { useRegistrationRemoval } from './useRegistrationRemoval';
-
-const ACTION_ICONS: Record<RegistrationAction, IconName> = {
-  continueDraft: 'pencil-outline',
-  fix: 'wrench-outline',
-  remeasure: 'ruler',
-  upload: 'cloud-upload-outline',
-  editDetails: 'pencil-outline',
-  editPolygon: 'vector-polygon',
-  keepLocal: 'cellphone-lock',
-  allowUpload: 'cloud-outline',
-  export: 'export-variant',
-  delete: 'trash-can-outline',
-  withdraw: 'cloud-remove-outline',
-};
 
 interface RegistrationActions {
   showActions: (registration: Registration) => void;

@@ -2,9 +2,8 @@ import { useTranslation } from 'react-i18next';
 
 import { useDialogs } from '@/components/base';
 import type { Registration } from '@/domain/registration';
-import { useDeleteRegistration } from '@/hooks/useDeleteRegistration';
+import { useDeleteRegistration, useWithdrawRegistration } from '@/hooks/useRegistrationMutations';
 import { useSyncErrorText } from '@/hooks/useSyncErrorText';
-import { useWithdrawRegistration } from '@/hooks/useWithdrawRegistration';
 
 import { useRegistrationTitle } from './RegistrationTitle';
 

@@ -6,9 +6,9 @@ import { Banner, Text, useDialogs } from '@/components/base';
 import type { Registration } from '@/domain/registration';
 import { findWaitReason } from '@/domain/waitReason';
 import { useFormatters } from '@/hooks/useFormatters';
+import { useUploadRegistration } from '@/hooks/useRegistrationMutations';
 import { useSyncErrorText } from '@/hooks/useSyncErrorText';
 import { useUploadConditions } from '@/hooks/useUploadConditions';
-import { useUploadRegistration } from '@/hooks/useUploadRegistration';
 
 import { useConflictDialog } from './useConflictDialog';
 import { ACTIVITY_STYLES } from './useSyncSummary';

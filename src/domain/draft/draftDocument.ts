@@ -5,6 +5,7 @@ import { REGISTRATION_TYPES } from '@common/types.ts';
 
 import { FLOW_STEPS } from '../flowSteps';
 import { REGISTRATION_STATUSES } from '../registration';
+import { UNIT_SYSTEMS } from '../units';
 import type { RegistrationDraft } from './registrationDraft';
 
 const optionalTextSchema = z.string().nullable().catch(null);
@@ -23,7 +24,7 @@ const treeSchema = z.object({
   point: positionSchema.nullable().catch(null),
   accuracyM: z.number().nullable().catch(null),
   species: speciesSchema.nullable().catch(null),
-  units: z.enum(['metric', 'imperial']),
+  units: z.enum(UNIT_SYSTEMS),
   heightText: z.string().catch(''),
   diameterText: z.string().catch(''),
   tag: z.string().catch(''),

@@ -4,7 +4,7 @@ import { MAX_FORM_FIELD_COUNT, MAX_TEXT_VALUE_LENGTH } from '@common/limits.ts';
 
 import { isCalendarDate } from '../calendarDate';
 import type { FormAnswers, FormField } from './formField';
-import { parseDecimal } from '../numberParsing';
+import { normalizeDecimal, parseDecimal } from '../numberParsing';
 import type { FieldValue } from '../registration';
 import { cleanText } from '../text';
 
@@ -49,7 +49,7 @@ export function buildFieldValues(fields: FormField[], answers: FormAnswers): Fie
     const { id, key, label, type } = field;
     const text = cleanText(getAnswerText(field, answers));
     if (type === 'gap' || text === '') return [];
-    const value = type === 'number' ? text.replace(',', '.').replace('−', '-') : text;
+    const value = type === 'number' ? normalizeDecimal(text) : text;
     return {
       fieldId: id,
       key,

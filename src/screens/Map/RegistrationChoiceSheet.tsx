@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ListGroup, ListRow, Row, Sheet } from '@/components/base';
+import { TYPE_ICONS } from '@/components/registration/icons';
 import { RegistrationTitle } from '@/components/registration/RegistrationTitle';
 import { StatusBadge } from '@/components/registration/StatusBadge';
 import type { Registration } from '@/domain/registration';
@@ -30,7 +31,7 @@ function ChoiceRow({ id, onOpen }: { id: string; onOpen: OnOpen }): ReactElement
   const tag = type === 'single' ? plantLocations[0]?.tag : null;
   return (
     <ListRow
-      icon={type === 'single' ? 'sprout' : 'vector-polygon'}
+      icon={TYPE_ICONS[type]}
       title={<RegistrationTitle registration={registration} />}
       subtitle={[tag, platformId, formatDate(plantDate)].filter(Boolean).join(' · ')}
       onPress={() => onOpen(registration)}

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ListGroup, Section, SwitchRow, useDialogs } from '@/components/base';
 import { LANGUAGES, type Language, type Settings } from '@/domain/settings';
+import { UNIT_SYSTEMS } from '@/domain/units';
 import { useSettings, useUpdateSetting } from '@/hooks/useSettings';
 
 import { OptionRow } from './OptionRow';
@@ -29,7 +30,7 @@ export function SettingsSection(): ReactElement {
         <OptionRow
           icon="ruler"
           title={t('units.title')}
-          options={(['metric', 'imperial'] as const).map((units) => ({
+          options={UNIT_SYSTEMS.map((units) => ({
             value: units,
             label: t(`units.${units}.label`),
             description: t(`units.${units}.description`),

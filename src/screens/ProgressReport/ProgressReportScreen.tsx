@@ -1,15 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import {
-  Card,
-  EmptyState,
-  ErrorState,
-  ProgressBar,
-  Screen,
-  ScreenHeader,
-  Text,
-} from '@/components/base';
+import { EmptyState, ErrorState, Screen, ScreenHeader } from '@/components/base';
+import { ProgressCard } from '@/components/ProgressCard';
 import { useProgressReport } from '@/hooks/useProgressReport';
 import type { RootScreenProps } from '@/navigation/types';
 
@@ -32,12 +25,7 @@ export function ProgressReportScreen({
       return <EmptyState title={t('empty.title')} message={t('empty.message')} action={action} />;
     }
     if (query.isError) return <ErrorState onRetry={() => void query.refetch()} />;
-    return (
-      <Card>
-        <Text tone="muted">{t('calculating')}</Text>
-        <ProgressBar fraction={fraction} label={t('calculating')} />
-      </Card>
-    );
+    return <ProgressCard label={t('calculating')} fraction={fraction} />;
   }
 
   return (

@@ -2,7 +2,8 @@ import isEmpty from 'lodash/isEmpty';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, Row, type IconName } from '@/components/base';
+import { Button, Row } from '@/components/base';
+import { ACTION_ICONS } from '@/components/registration/icons';
 import type { Registration } from '@/domain/registration';
 import { listRegistrationActions, type RegistrationAction } from '@/domain/registrationActions';
 import { isRemeasuredInVisit } from '@/domain/visit';
@@ -13,14 +14,6 @@ import { createStyles } from '@/styles';
 /** In order of importance. */
 const FOOTER_ACTIONS = ['continueDraft', 'fix', 'upload', 'remeasure', 'editPolygon'] as const;
 type FooterAction = (typeof FOOTER_ACTIONS)[number];
-
-const ACTION_ICONS: Record<FooterAction, IconName> = {
-  continueDraft: 'pencil-outline',
-  fix: 'wrench-outline',
-  remeasure: 'ruler-square',
-  upload: 'cloud-upload-outline',
-  editPolygon: 'vector-polygon',
-};
 
 /** The primary action and at most one other. The action menu offers all of them. */
 export function listFooterActions(registration: Registration): FooterAction[] {

@@ -5,7 +5,7 @@ import { calculatePerimeterM } from '@common/geometry.ts';
 
 import { FactList } from '@/components/monitoring/FactList';
 import type { PlantLocation, Registration } from '@/domain/registration';
-import { AREA_UNITS } from '@/domain/units';
+import { calculateDensity } from '@/domain/units';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useSettings } from '@/hooks/useSettings';
 
@@ -22,7 +22,7 @@ export function RegistrationFacts({
   const { units } = useSettings();
   const { formatCount, formatDateTime, formatDistance } = useFormatters();
   const { areaM2, treeCount, polygon, onSite, keepLocal } = registration;
-  const density = areaM2 && (treeCount / areaM2) * AREA_UNITS[units].factor;
+  const density = calculateDensity(treeCount, areaM2 ?? 0, units);
 
   return (
     <FactList

@@ -8,6 +8,7 @@ import { findIncompleteStep, getNextStep, getPreviousStep } from '@/domain/draft
 import { selectContainingSite } from '@/domain/draft/draftSite';
 import type { RegistrationDraft } from '@/domain/draft/registrationDraft';
 import type { FlowStep } from '@/domain/flowSteps';
+import { isWaitingInQueue } from '@/domain/uploadState';
 import type { ActiveDraft } from '@/hooks/useDrafts';
 import { useProjects } from '@/hooks/useProjects';
 
@@ -47,8 +48,7 @@ export function useFlow({ activeDraft, isSingleStepEdit, onRegisterAnother }: Fl
     const next = selectContainingSite({ ...current, ...changes }, projects);
     session.update(next);
     if (isSingleStepEdit && findIncompleteStep(next, fields) === null) {
-      const wasQueued = next.previousStatus === 'pending' || next.previousStatus === 'error';
-      exit.save(wasQueued ? 'pending' : 'local');
+      exit.save(isWaitingInQueue(next.previousStatus) ? 'pending' : 'local');
     } else {
       goToStep(getNextStep(next, fields));
     }

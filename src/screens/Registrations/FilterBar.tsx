@@ -5,7 +5,7 @@ import { ScrollView } from 'react-native';
 import { REGISTRATION_TYPES } from '@common/types.ts';
 
 import { Chip } from '@/components/base';
-import { STATUS_ICONS } from '@/components/registration/StatusBadge';
+import { STATUS_ICONS, TYPE_ICONS } from '@/components/registration/icons';
 import { toCalendarDate } from '@/domain/calendarDate';
 import { REGISTRATION_STATUSES } from '@/domain/registration';
 import type { RegistrationFilter } from '@/domain/registrationFilter';
@@ -14,8 +14,6 @@ import { useProjects } from '@/hooks/useProjects';
 import { createStyles, STATUS_TONES } from '@/styles';
 
 import { FilterChip } from './FilterChip';
-
-const TYPE_ICONS = { single: 'sprout', multiple: 'vector-polygon' } as const;
 
 interface FilterBarProps {
   filter: RegistrationFilter;

@@ -4,13 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components/base';
 import { useAccount } from '@/hooks/useAccount';
 import { useSyncErrorText } from '@/hooks/useSyncErrorText';
-import { useSyncState } from '@/hooks/useSyncState';
+import { useIsOffline } from '@/hooks/useSyncState';
 
 export function SignInNotice({ error }: { error: Error | null }): ReactElement | null {
   const { t } = useTranslation('account');
   const getErrorText = useSyncErrorText();
   const account = useAccount();
-  const isOffline = useSyncState('connectionType') === 'none';
+  const isOffline = useIsOffline();
 
   if (isOffline)
     return <Banner tone="warning" icon="cloud-off-outline" message={t('form.offline')} />;

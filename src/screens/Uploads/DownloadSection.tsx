@@ -5,7 +5,7 @@ import { Icon, ListGroup, ListRow, Section, useDialogs } from '@/components/base
 import { ProjectSyncRow } from '@/components/sync/ProjectSyncRow';
 import { useDependencies } from '@/hooks/useDependencies';
 import { useSyncErrorText } from '@/hooks/useSyncErrorText';
-import { useSyncState } from '@/hooks/useSyncState';
+import { useIsOffline, useSyncState } from '@/hooks/useSyncState';
 
 export function DownloadSection(): ReactElement {
   const { t } = useTranslation('sync');
@@ -13,7 +13,7 @@ export function DownloadSection(): ReactElement {
   const { showToast } = useDialogs();
   const getErrorText = useSyncErrorText();
   const errorCode = useSyncState('downloadErrorCode');
-  const isOffline = useSyncState('connectionType') === 'none';
+  const isOffline = useIsOffline();
 
   function getSubtitle(): string {
     if (isOffline) return t('download.offline');

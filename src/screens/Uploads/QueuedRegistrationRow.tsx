@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { TYPE_ICONS } from '@/components/registration/icons';
 import { RegistrationTitle } from '@/components/registration/RegistrationTitle';
 import type { QueueItem } from '@/database/uploadQueue';
 import { useFormatters } from '@/hooks/useFormatters';
@@ -18,7 +19,7 @@ export function QueuedRegistrationRow({ item }: { item: QueueItem }): ReactEleme
   return (
     <QueueRow
       item={item}
-      icon={registration?.type === 'multiple' ? 'vector-polygon' : 'sprout'}
+      icon={TYPE_ICONS[registration?.type ?? 'single']}
       title={registration ? <RegistrationTitle registration={registration} /> : t('common:loading')}
       subtitle={registration ? formatDateTime(registration.createdAt) : undefined}
       onPress={() => navigation.navigate('RegistrationDetail', { registrationId: item.id })}

@@ -5,7 +5,7 @@ import { useDialogs } from '@/components/base';
 import { useAdoptionDialog } from '@/components/sync/useAdoptionDialog';
 import type { SyncSummary } from '@/components/sync/useSyncSummary';
 import { useAccount } from '@/hooks/useAccount';
-import { useSyncState } from '@/hooks/useSyncState';
+import { useIsOffline } from '@/hooks/useSyncState';
 import { useRetryUploads } from '@/hooks/useUploadQueue';
 
 const RETRYABLE_ACTIVITIES: SyncSummary['activity'][] = [
@@ -30,7 +30,7 @@ export function useUploadsAction({ activity }: SyncSummary): UploadsAction | nul
   const showAdoptionDialog = useAdoptionDialog();
   const retry = useRetryUploads();
   const account = useAccount();
-  const isOffline = useSyncState('connectionType') === 'none';
+  const isOffline = useIsOffline();
 
   function retryUploads(): void {
     retry.mutate(undefined, { onError: showSaveFailure });

@@ -14,10 +14,11 @@ import { hasDifferentEntries, type RegistrationDraft } from '@/domain/draft/regi
 import { buildFieldValues } from '@/domain/form/formAnswers';
 import type { RegistrationStatus } from '@/domain/registration';
 
+import type { StorageContext } from '../context';
 import { checkRegistrationIntegrity } from '../integrity';
 import { deletePhotoFiles } from '../photos';
 import { readEditableRegistration } from '../registrations';
-import type { DraftContext, OpenedDraft } from './openDraft';
+import type { OpenedDraft } from './openDraft';
 
 const ALL_TOPICS: Topic[] = ['registrations', 'drafts', 'photos'];
 
@@ -39,7 +40,7 @@ export interface DraftSession {
   discard(): Promise<void>;
 }
 
-export function createDraftSession(context: DraftContext, opened: OpenedDraft): DraftSession {
+export function createDraftSession(context: StorageContext, opened: OpenedDraft): DraftSession {
   const { database, device } = context;
   const { id, previousStatus } = opened.draft;
   const store = createStore<DraftSessionState>(() => ({

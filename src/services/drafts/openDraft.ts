@@ -18,10 +18,8 @@ import type { FlowStep } from '@/domain/flowSteps';
 import { listFieldsForEditing } from '@/domain/form/formAnswers';
 import type { FormField } from '@/domain/form/formField';
 
-import type { ServiceContext } from '../context';
+import type { StorageContext } from '../context';
 import { readEditableRegistration } from '../registrations';
-
-export type DraftContext = Pick<ServiceContext, 'device' | 'database'>;
 
 export interface DraftRequest {
   registrationId?: string;
@@ -41,7 +39,7 @@ export interface OpenedDraft {
 }
 
 async function readEnvironment(
-  { device }: DraftContext,
+  { device }: StorageContext,
   reader: Reader,
 ): Promise<DraftEnvironment> {
   return {
@@ -60,7 +58,7 @@ async function readDraftFields(reader: Reader, draft: RegistrationDraft): Promis
 
 /** A saved registration becomes a draft at once, which keeps it out of the upload queue. */
 function openStoredDraft(
-  context: DraftContext,
+  context: StorageContext,
   id: string,
   { step, treeId }: DraftRequest,
 ): Promise<OpenedDraft> {
@@ -89,7 +87,7 @@ function openStoredDraft(
 
 /** Starts a registration, resumes a draft, or starts editing an unsent registration. */
 export async function openDraft(
-  context: DraftContext,
+  context: StorageContext,
   request: DraftRequest,
 ): Promise<OpenedDraft> {
   const { registrationId, previousDraft } = request;

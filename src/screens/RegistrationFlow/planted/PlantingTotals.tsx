@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Card, StatRow } from '@/components/base';
 import { countPlantedTrees, type RegistrationDraft } from '@/domain/draft/registrationDraft';
 import { calculateAreaM2 } from '@/domain/geometry';
-import { AREA_UNITS } from '@/domain/units';
+import { calculateDensity } from '@/domain/units';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useSettings } from '@/hooks/useSettings';
 
@@ -14,7 +14,7 @@ export function PlantingTotals({ draft }: { draft: RegistrationDraft }): ReactEl
   const { units } = useSettings();
   const areaM2 = useMemo(() => calculateAreaM2(draft.polygon), [draft.polygon]);
   const treeCount = countPlantedTrees(draft);
-  const density = areaM2 > 0 ? (treeCount / areaM2) * AREA_UNITS[units].factor : 0;
+  const density = calculateDensity(treeCount, areaM2, units);
 
   return (
     <Card>

@@ -5,9 +5,8 @@ import { View } from 'react-native';
 import type { RegistrationType } from '@common/types.ts';
 
 import { Icon, IconTile, Text, Touchable } from '@/components/base';
+import { TYPE_ICONS } from '@/components/registration/icons';
 import { createStyles } from '@/styles';
-
-const ICONS = { single: 'sprout', multiple: 'vector-polygon' } as const;
 
 interface TypeCardProps {
   type: RegistrationType;
@@ -28,7 +27,7 @@ export function TypeCard({ type, isSelected, onPress }: TypeCardProps): ReactEle
       style={[styles.card, isSelected && styles.selected]}
     >
       <View style={styles.icons}>
-        <IconTile icon={ICONS[type]} tone={isSelected ? 'primary' : 'success'} />
+        <IconTile icon={TYPE_ICONS[type]} tone={isSelected ? 'primary' : 'success'} />
         {isSelected && <Icon name="check-circle" tone="primary" />}
       </View>
       <Text variant="bodyStrong">{t(`start.${type}.title`)}</Text>
