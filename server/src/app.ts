@@ -7,7 +7,7 @@ import { rejectUnknownRoute, sendError } from './http/errorHandler.ts';
 import { logRequests } from './http/requestLogging.ts';
 import { createPagesRouter } from './pages/router.ts';
 import { createAuthRouter } from './routes/auth.ts';
-import { createHealthRouter } from './routes/health.ts';
+import { createHealthCheckRouter } from './routes/health.ts';
 import { createMeasurementsRouter } from './routes/measurements.ts';
 import { createPhotosRouter } from './routes/photos.ts';
 import { createProjectsRouter } from './routes/projects.ts';
@@ -23,7 +23,7 @@ export function createApp(context: ServerContext): Express {
     // Upgrading requests would break the pages' assets on a plain-HTTP development server.
     helmet({ contentSecurityPolicy: { directives: { upgradeInsecureRequests: null } } }),
     compression(),
-    createHealthRouter(context),
+    createHealthCheckRouter(context),
     createAuthRouter(context),
     createProjectsRouter(context),
     createPhotosRouter(context),

@@ -41,31 +41,31 @@ function isSameVertex(vertex: Position | undefined, point: Position): boolean {
   return vertex !== undefined && calculateDistanceM(vertex, point) < MIN_VERTEX_SPACING_M;
 }
 
-function accept(vertices: Ring, isClosed: boolean): EditResult {
+function acceptEdit(vertices: Ring, isClosed: boolean): EditResult {
   return { outline: { vertices, isClosed }, problem: null };
 }
 
-function refuse(problem: OutlineProblem): EditResult {
+function refuseEdit(problem: OutlineProblem): EditResult {
   return { outline: null, problem };
 }
 
 function insertVertex({ vertices, isClosed }: Outline, index: number, point: Position): EditResult {
   if (vertices.length >= MAX_VERTEX_COUNT) {
-    return refuse({ code: 'too_many_vertices', maxVertexCount: MAX_VERTEX_COUNT });
+    return refuseEdit({ code: 'too_many_vertices', maxVertexCount: MAX_VERTEX_COUNT });
   }
-  return accept([...vertices.slice(0, index), point, ...vertices.slice(index)], isClosed);
+  return acceptEdit([...vertices.slice(0, index), point, ...vertices.slice(index)], isClosed);
 }
 
 function closeOutline({ vertices }: Outline): EditResult {
   return vertices.length < MIN_VERTEX_COUNT
-    ? refuse({ code: 'too_few_vertices', minVertexCount: MIN_VERTEX_COUNT })
-    : accept(vertices, true);
+    ? refuseEdit({ code: 'too_few_vertices', minVertexCount: MIN_VERTEX_COUNT })
+    : acceptEdit(vertices, true);
 }
 
 /** Returning to the first vertex closes the outline. */
 function appendVertex(outline: Outline, point: Position): EditResult {
   const { vertices } = outline;
-  if (isSameVertex(vertices.at(-1), point)) return refuse({ code: 'repeated_vertex' });
+  if (isSameVertex(vertices.at(-1), point)) return refuseEdit({ code: 'repeated_vertex' });
   if (isSameVertex(vertices[0], point)) return closeOutline(outline);
   return insertVertex(outline, vertices.length, point);
 }
@@ -78,18 +78,18 @@ export function applyOutlineEdit(outline: Outline, edit: OutlineEdit): EditResul
     case 'insert':
       return insertVertex(outline, edit.edgeIndex + 1, edit.point);
     case 'move':
-      return accept(
+      return acceptEdit(
         vertices.map((vertex, index) => (index === edit.vertexIndex ? edit.point : vertex)),
         isClosed,
       );
     case 'delete': {
       const remaining = vertices.filter((_, index) => index !== edit.vertexIndex);
-      return accept(remaining, isClosed && remaining.length >= MIN_VERTEX_COUNT);
+      return acceptEdit(remaining, isClosed && remaining.length >= MIN_VERTEX_COUNT);
     }
     case 'close':
       return closeOutline(outline);
     case 'reopen':
-      return accept(vertices, false);
+      return acceptEdit(vertices, false);
   }
 }
 

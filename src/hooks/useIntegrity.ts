@@ -12,7 +12,7 @@ import type { Registration } from '@/domain/registration';
 import {
   checkAllRegistrations,
   checkRegistrationIntegrity,
-  discardDamagedCopy,
+  discardCorruptCopy,
   findIntegrityProblems,
 } from '@/services/integrity';
 import { deletePhoto } from '@/services/photos';
@@ -76,7 +76,7 @@ export function useDropMissingPhoto(
 export function useDownloadAgain(): UseMutationResult<void, Error, string> {
   const dependencies = useDependencies();
   return useMutation({
-    mutationFn: (id) => discardDamagedCopy(dependencies, id),
+    mutationFn: (id) => discardCorruptCopy(dependencies, id),
     onSuccess: () => void dependencies.sync.refresh(),
   });
 }

@@ -35,8 +35,8 @@ export async function findIntegrityProblems(
   return [...findRecordProblems(registration), ...(await findMissingPhotos(context, registration))];
 }
 
-function getCheckedStatus(registration: Registration, isDamaged: boolean): RegistrationStatus {
-  if (isDamaged) return 'corrupt';
+function getCheckedStatus(registration: Registration, hasProblems: boolean): RegistrationStatus {
+  if (hasProblems) return 'corrupt';
   if (registration.status !== 'corrupt') return registration.status;
   return registration.platformId === null ? 'local' : 'uploaded';
 }
@@ -78,7 +78,7 @@ export async function checkAllRegistrations(
 }
 
 /** Deletes the phone's copy of an uploaded registration, which the next download restores. */
-export async function discardDamagedCopy(context: StorageContext, id: string): Promise<void> {
+export async function discardCorruptCopy(context: StorageContext, id: string): Promise<void> {
   const fileNames = await context.database.write(
     ['registrations', 'photos'],
     async (transaction) => {

@@ -44,7 +44,7 @@ function waitForDetail(registrationId: string): Promise<void> {
   );
 }
 
-async function pickPlace(name: RegExp): Promise<void> {
+async function selectScope(name: RegExp): Promise<void> {
   fireEvent.press(await screen.findByRole('button', { name: /Go to a project or site/ }));
   fireEvent.press(await screen.findByRole('radio', { name }));
 }
@@ -141,7 +141,7 @@ it('pans to the picked site and shows its totals', async () => {
   const { id: siteId, projectId } = FAKE_SITES.riverBend;
   await openMap([buildAreaRegistration({ projectId, siteId }), buildSingleRegistration()]);
 
-  await pickPlace(/River bend/);
+  await selectScope(/River bend/);
 
   expect(await screen.findByTestId(`boundary-${siteId}`)).toBeOnTheScreen();
   expect(screen.getByText(/^River bend · 1,200 trees · 1\.23\sha$/)).toBeOnTheScreen();
@@ -150,7 +150,7 @@ it('pans to the picked site and shows its totals', async () => {
 it('pans to the sites of a project that has no boundary', async () => {
   await openMap([buildSingleRegistration()]);
 
-  await pickPlace(/Gazi Bay/);
+  await selectScope(/Gazi Bay/);
 
   expect(await screen.findByTestId(`boundary-${FAKE_SITES.creek.id}`)).toBeOnTheScreen();
 });

@@ -24,7 +24,7 @@ function createRing(...offsets: [number, number][]): Ring {
 
 async function seedSite({ database, device }: TestContext): Promise<void> {
   const siteRing = createRing([0, 50], [180, 0], [370, 65], [376, 390], [255, 490], [20, 450]);
-  const place = { projectId: 'kijabe', siteId: 'ridge' };
+  const siteReference = { projectId: 'kijabe', siteId: 'ridge' };
   await seedProjects(
     database,
     [{ id: 'kijabe', name: 'Kijabe Escarpment', boundary: null }],
@@ -38,9 +38,9 @@ async function seedSite({ database, device }: TestContext): Promise<void> {
     ],
   );
   const createArea = (status: 'uploaded' | 'local', ...offsets: [number, number][]) =>
-    buildAreaRegistration({ ...place, status, polygon: createRing(...offsets) });
+    buildAreaRegistration({ ...siteReference, status, polygon: createRing(...offsets) });
   const createTree = (status: 'uploaded' | 'local' | 'error', point: Position) =>
-    buildSingleRegistration({ ...place, status, point });
+    buildSingleRegistration({ ...siteReference, status, point });
   await seedRegistrations(database, [
     createArea('uploaded', [36, 120], [138, 92], [176, 160], [126, 226], [48, 206]),
     createArea('local', [206, 95], [298, 86], [334, 158], [244, 186]),

@@ -12,7 +12,7 @@ export async function startSession({ pool }: ServerContext, userId: string): Pro
   return token;
 }
 
-export async function authenticateToken({ pool }: ServerContext, token: string): Promise<Member> {
+export async function resumeSession({ pool }: ServerContext, token: string): Promise<Member> {
   const member = await findSessionMember(pool, computeSha256(token));
   if (!member) throw new ApiError('unauthorized', 'The bearer token is unknown or has expired.');
   return member;

@@ -46,7 +46,8 @@ export function SpeciesResults({
   const allMatches = [...cachedMatches, ...serverMatches];
   const entries = filterUserSpecies(userSpecies, query, allMatches);
   const hasNoResult = query.trim() !== '' && entries.length + allMatches.length === 0;
-  const hasOnlyGuesses = entries.length === 0 && allMatches.every(({ isSimilar }) => isSimilar);
+  const hasOnlySimilarMatches =
+    entries.length === 0 && allMatches.every(({ isSimilar }) => isSimilar);
 
   function pressServerMatch(match: SpeciesMatch): void {
     cacheMatch.mutate(match, {
@@ -103,10 +104,10 @@ export function SpeciesResults({
       {cachedMatches.length === MAX_SPECIES_MATCH_COUNT && (
         <Note icon="filter-outline" text={t('search.truncated')} />
       )}
-      {hasOnlyGuesses && serverSearch.isSearching && (
+      {hasOnlySimilarMatches && serverSearch.isSearching && (
         <Note icon="cloud-search-outline" text={t('search.serverPending')} />
       )}
-      {hasOnlyGuesses && serverSearch.isError && (
+      {hasOnlySimilarMatches && serverSearch.isError && (
         <Note icon="cloud-off-outline" text={t('search.serverFailed')} />
       )}
     </>

@@ -50,7 +50,11 @@ export function useSyncSummary(): SyncSummary {
   const hasProjects = useProjects().length > 0;
   const queue = useUploadQueue().data ?? [];
 
-  function describe(activity: SyncActivity, title: string, progressFraction?: number): SyncSummary {
+  function createSummary(
+    activity: SyncActivity,
+    title: string,
+    progressFraction?: number,
+  ): SyncSummary {
     const time = formatTime(min(queue.flatMap((item) => item.nextAttemptAt ?? [])) ?? '');
     const message = t(`reason.${activity}`, { time });
     return { activity, ...ACTIVITY_STYLES[activity], title, message, progressFraction };
@@ -60,26 +64,30 @@ export function useSyncSummary(): SyncSummary {
     const { doneCount, totalCount } = upload;
     const counts = { position: formatCount(doneCount + 1), total: formatCount(totalCount) };
     // Half of the item in flight counts as done, so the bar is never empty.
-    return describe('uploading', t('status.uploading', counts), (doneCount + 0.5) / totalCount);
+    return createSummary(
+      'uploading',
+      t('status.uploading', counts),
+      (doneCount + 0.5) / totalCount,
+    );
   }
   if (download) {
     const { doneCount, totalCount } = download;
     const counts = { done: formatCount(doneCount), total: formatCount(totalCount) };
-    return describe('downloading', t('status.downloading', counts), doneCount / totalCount);
+    return createSummary('downloading', t('status.downloading', counts), doneCount / totalCount);
   }
   const waiting = findMainWaitReason(conditions, queue);
   if (waiting) {
     const { reason, itemCount: count } = waiting;
     if (reason === 'manual' || reason === 'retryAt') {
-      return describe(reason, t('status.failed', { count }));
+      return createSummary(reason, t('status.failed', { count }));
     }
-    return describe(
+    return createSummary(
       reason,
       t(reason === 'offline' ? 'status.offline' : 'status.waiting', { count }),
     );
   }
-  if (conditions.account?.hasToken === false) return describe('expired', t('status.expired'));
+  if (conditions.account?.hasToken === false) return createSummary('expired', t('status.expired'));
   // With cached projects, a failed sync is reported only beside "Sync projects".
-  if (projectsErrorCode && !hasProjects) return describe('noProjects', t('status.noProjects'));
-  return describe('idle', t('status.idle'));
+  if (projectsErrorCode && !hasProjects) return createSummary('noProjects', t('status.noProjects'));
+  return createSummary('idle', t('status.idle'));
 }

@@ -8,7 +8,7 @@ import { useFormatters } from '@/hooks/useFormatters';
 import { useCorruptRegistrations, useIntegrityCheck } from '@/hooks/useIntegrity';
 import type { RootScreenProps } from '@/navigation/types';
 
-import { DamagedRegistration } from './DamagedRegistration';
+import { CorruptRegistration } from './CorruptRegistration';
 
 export function IntegrityCheckScreen({
   navigation,
@@ -26,7 +26,7 @@ export function IntegrityCheckScreen({
         <>
           <Text tone="muted">{t('damaged')}</Text>
           {registrations.map((registration) => (
-            <DamagedRegistration key={registration.id} registration={registration} />
+            <CorruptRegistration key={registration.id} registration={registration} />
           ))}
         </>
       );

@@ -19,8 +19,8 @@ import { createStyles } from '@/styles';
 
 import { LayerSheet } from './LayerSheet';
 import { MapNotice } from './MapNotice';
-import { PlacePicker } from './PlacePicker';
-import { listBoundaries } from './places';
+import { ScopePicker } from './ScopePicker';
+import { listBoundaries } from './scopes';
 import { resolvePress } from './pressOutcome';
 import { RegistrationChoiceSheet } from './RegistrationChoiceSheet';
 import { useHomeCamera } from './useHomeCamera';
@@ -49,7 +49,7 @@ export function MapScreen(): ReactElement {
   const { data: features, isError, refetch } = useMapFeatures(viewport);
   const projects = useProjects();
   const boundaries = useMemo(() => listBoundaries(projects), [projects]);
-  const isCrowded = viewport !== null && viewport.size.height < BUTTON_COLUMN_HEIGHT;
+  const isMapShort = viewport !== null && viewport.size.height < BUTTON_COLUMN_HEIGHT;
 
   function openRegistration({ id, status }: Pick<Registration, 'id' | 'status'>): void {
     setPanel(null);
@@ -97,7 +97,7 @@ export function MapScreen(): ReactElement {
         style={[styles.top, { marginTop: insets.top }]}
         onLayout={({ nativeEvent }) => setTopHeight(nativeEvent.layout.height)}
       >
-        <PlacePicker
+        <ScopePicker
           onShowBounds={(bounds) => camera.setTarget(createSurroundingTarget(bounds, 1))}
         />
         <SyncChip />
@@ -108,7 +108,7 @@ export function MapScreen(): ReactElement {
           onDismiss={() => setIsNoticeDismissed(true)}
         />
       </View>
-      <View style={[styles.buttons, isCrowded && styles.buttonRow]}>
+      <View style={[styles.buttons, isMapShort && styles.buttonRow]}>
         <IconButton
           variant="floating"
           icon="layers-outline"

@@ -2,7 +2,7 @@ import { useMemo, type ReactElement } from 'react';
 
 import { IntegrityProblems } from '@/components/integrity/IntegrityProblems';
 import { MapDetailScreen } from '@/components/monitoring/MapDetailScreen';
-import { TreeOverview } from '@/components/monitoring/TreeOverview';
+import { TreeHistory } from '@/components/monitoring/TreeHistory';
 import { useRegistrationTitle } from '@/components/registration/RegistrationTitle';
 import { UploadNotice } from '@/components/sync/UploadNotice';
 import type { Registration } from '@/domain/registration';
@@ -49,9 +49,9 @@ export function RegistrationDetail({
       <UploadNotice registration={registration} />
       {type === 'multiple' && <AreaOverview registration={registration} />}
       {singleTree && (
-        <TreeOverview tree={singleTree} registration={registration}>
+        <TreeHistory tree={singleTree} registration={registration}>
           <NextVisitNote registration={registration} />
-        </TreeOverview>
+        </TreeHistory>
       )}
       <FieldValueList values={registration.fieldValues} />
       <RegistrationFacts registration={registration} singleTree={singleTree} />

@@ -7,7 +7,7 @@ import { Button, Row, Text } from '@/components/base';
 import { FactList } from '@/components/monitoring/FactList';
 import { MapDetailScreen } from '@/components/monitoring/MapDetailScreen';
 import { PlatformId } from '@/components/monitoring/PlatformId';
-import { TreeOverview } from '@/components/monitoring/TreeOverview';
+import { TreeHistory } from '@/components/monitoring/TreeHistory';
 import { useTreeText } from '@/components/monitoring/useTreeText';
 import { SpeciesName } from '@/components/registration/SpeciesName';
 import type { PlantLocation, Registration } from '@/domain/registration';
@@ -56,7 +56,7 @@ export function TreeDetail({ registration, tree }: TreeDetailProps): ReactElemen
           </Row>
         )}
       </View>
-      <TreeOverview tree={tree} registration={registration} />
+      <TreeHistory tree={tree} registration={registration} />
       <FactList
         tree={tree}
         facts={[

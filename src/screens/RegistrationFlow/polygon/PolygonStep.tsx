@@ -147,7 +147,7 @@ export function PolygonStep(props: PolygonStepProps): ReactElement {
   }
 
   const offSiteMode = isTooFarOut(camera.viewport) ? 'find' : 'draw';
-  const openMode = onSite ? 'walk' : offSiteMode;
+  const captureMode = onSite ? 'walk' : offSiteMode;
   const hasContent = vertices.length > 0 || fix !== null;
 
   return (
@@ -163,7 +163,7 @@ export function PolygonStep(props: PolygonStepProps): ReactElement {
         onPress={handleMapPress}
       />
       <OutlineHeader
-        mode={isClosed ? 'edit' : openMode}
+        mode={isClosed ? 'edit' : captureMode}
         fixState={fixState}
         recording={recording}
         onBack={props.onBack}

@@ -42,7 +42,7 @@ export function SampleTreeForm({
   const progress = useSampleProgress(draft, fixState);
   const { isInside, errorText, captureFix } = useSamplePosition(draft.polygon, fixState);
   const { showsErrors, scrollRef, checkTree } = useTreeCheck();
-  const { closeForm, deleteTree } = useSampleRemoval(flow, tree);
+  const { closeForm, deleteSample } = useSampleRemoval(flow, tree);
   const recentTags = useRecentTags(draft.id);
   const isAddingPhoto = useIsAddingPhoto();
   useBackButton(true, closeForm);
@@ -137,7 +137,7 @@ export function SampleTreeForm({
           variant="text"
           icon="trash-can-outline"
           label={t('samples.delete.label')}
-          onPress={deleteTree}
+          onPress={deleteSample}
         />
       )}
     </Screen>

@@ -11,7 +11,7 @@ import { usePhotoGuard } from '../usePhotoGuard';
 interface SampleRemoval {
   /** Closes the form without saving, and asks first when something would be lost. */
   closeForm: () => void;
-  deleteTree: () => void;
+  deleteSample: () => void;
 }
 
 export function useSampleRemoval({ draft, update }: Flow, tree: TreeDraft): SampleRemoval {
@@ -37,7 +37,7 @@ export function useSampleRemoval({ draft, update }: Flow, tree: TreeDraft): Samp
     if (isConfirmed) update({ openSampleTree: null });
   }
 
-  async function deleteTree(): Promise<void> {
+  async function deleteSample(): Promise<void> {
     const isConfirmed = await confirm({
       title: t('samples.delete.title'),
       message: t('samples.delete.message'),
@@ -49,5 +49,5 @@ export function useSampleRemoval({ draft, update }: Flow, tree: TreeDraft): Samp
     update({ sampleTrees, openSampleTree: null });
   }
 
-  return { closeForm: () => guardPhoto(closeForm), deleteTree: () => guardPhoto(deleteTree) };
+  return { closeForm: () => guardPhoto(closeForm), deleteSample: () => guardPhoto(deleteSample) };
 }

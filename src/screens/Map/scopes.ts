@@ -8,17 +8,17 @@ import type { SiteTotals } from '@/database/mapLookups';
 import type { Project, Site } from '@/domain/project';
 
 /** An entry of the picker: a site, a project (no `site`) or everything (neither). */
-export interface Place {
+export interface MapScope {
   id: string | null;
   project?: Project;
   site?: Site;
 }
 
-export const ALL_PLACES: Place = { id: null };
+export const UNRESTRICTED_SCOPE: MapScope = { id: null };
 
-export function listPlaces(projects: Project[]): Place[] {
+export function listScopes(projects: Project[]): MapScope[] {
   return [
-    ALL_PLACES,
+    UNRESTRICTED_SCOPE,
     ...projects.flatMap((project) => [
       { id: project.id, project },
       ...project.sites.map((site) => ({ id: site.id, project, site })),
@@ -26,8 +26,8 @@ export function listPlaces(projects: Project[]): Place[] {
   ];
 }
 
-export function sumPlaceTotals(
-  { project, site }: Place,
+export function sumScopeTotals(
+  { project, site }: MapScope,
   totals: SiteTotals[],
 ): { treeCount: number; areaM2: number } {
   const rows = totals.filter(
@@ -43,7 +43,7 @@ function getCombinedBounds(boundaries: Boundary[]): Bounds | null {
 }
 
 /** A project without a boundary of its own is as large as its sites together. */
-export function getPlaceBounds({ project, site }: Place): Bounds | null {
+export function getScopeBounds({ project, site }: MapScope): Bounds | null {
   const boundary = site?.boundary ?? project?.boundary;
   const siteBoundaries = project?.sites.map((each) => each.boundary) ?? [];
   return getCombinedBounds(boundary ? [boundary] : siteBoundaries);

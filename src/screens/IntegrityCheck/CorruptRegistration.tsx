@@ -10,7 +10,7 @@ import type { Registration } from '@/domain/registration';
 import { useFormatters } from '@/hooks/useFormatters';
 import { createStyles } from '@/styles';
 
-export function DamagedRegistration({
+export function CorruptRegistration({
   registration,
 }: {
   registration: Registration;

@@ -20,16 +20,22 @@ import { useFormatters } from '@/hooks/useFormatters';
 import { useProjects } from '@/hooks/useProjects';
 import { createStyles } from '@/styles';
 
-import { ALL_PLACES, getPlaceBounds, listPlaces, sumPlaceTotals, type Place } from './places';
+import {
+  UNRESTRICTED_SCOPE,
+  getScopeBounds,
+  listScopes,
+  sumScopeTotals,
+  type MapScope,
+} from './scopes';
 import { useSiteTotals } from './useMapQueries';
 
-function getPlaceIcon({ project, site }: Place): IconName {
+function getScopeIcon({ project, site }: MapScope): IconName {
   if (site) return 'vector-polygon';
   return project ? 'forest' : 'earth';
 }
 
 /** The top bar: the chosen project or site with its totals. It opens the list of all of them. */
-export function PlacePicker({
+export function ScopePicker({
   onShowBounds,
 }: {
   onShowBounds: (bounds: Bounds) => void;
@@ -39,20 +45,20 @@ export function PlacePicker({
   const styles = useStyles();
   const { showToast } = useDialogs();
   const { database } = useDependencies();
-  const places = listPlaces(useProjects());
+  const scopes = listScopes(useProjects());
   const totals = useSiteTotals();
   const [isOpen, setIsOpen] = useState(false);
-  const [placeId, setPlaceId] = useState<string | null>(null);
+  const [scopeId, setScopeId] = useState<string | null>(null);
 
-  // The chosen place disappears at sign-out.
-  const findPlace = (id: string | null): Place =>
-    places.find((each) => each.id === id) ?? ALL_PLACES;
-  const place = findPlace(placeId);
+  // The chosen scope disappears at sign-out.
+  const findScope = (id: string | null): MapScope =>
+    scopes.find((each) => each.id === id) ?? UNRESTRICTED_SCOPE;
+  const scope = findScope(scopeId);
 
-  function formatTotals(totalsPlace: Place): string {
+  function formatTotals(totalsScope: MapScope): string {
     if (!totals) return t('common:loading');
-    const { treeCount, areaM2 } = sumPlaceTotals(totalsPlace, totals);
-    if (treeCount === 0) return t('places.noTrees');
+    const { treeCount, areaM2 } = sumScopeTotals(totalsScope, totals);
+    if (treeCount === 0) return t('scopes.noTrees');
     const trees = t('common:treeCount', {
       count: treeCount,
       formattedCount: formatCount(treeCount),
@@ -60,30 +66,30 @@ export function PlacePicker({
     return areaM2 > 0 ? [trees, formatArea(areaM2)].join(' · ') : trees;
   }
 
-  async function readBounds(target: Place): Promise<Bounds | null> {
+  async function readBounds(target: MapScope): Promise<Bounds | null> {
     if (!target.project) return readTotalExtent(database);
-    return getPlaceBounds(target) ?? readProjectExtent(database, target.project.id);
+    return getScopeBounds(target) ?? readProjectExtent(database, target.project.id);
   }
 
-  function selectPlace(id: string | null): void {
-    setPlaceId(id);
-    readBounds(findPlace(id)).then(
-      (bounds) => (bounds ? onShowBounds(bounds) : showToast(t('places.nothingToShow'))),
+  function selectScope(id: string | null): void {
+    setScopeId(id);
+    readBounds(findScope(id)).then(
+      (bounds) => (bounds ? onShowBounds(bounds) : showToast(t('scopes.nothingToShow'))),
       () => showToast(t('common:loadFailed.title'), 'danger'),
     );
   }
 
-  const name = place.project?.name ?? t('places.all');
-  const details = [place.site?.name, formatTotals(place)].filter(Boolean).join(' · ');
+  const name = scope.project?.name ?? t('scopes.all');
+  const details = [scope.site?.name, formatTotals(scope)].filter(Boolean).join(' · ');
 
   return (
     <Card variant="floating" padded={false}>
       <Touchable
-        aria-label={t('places.label', { name, details })}
+        aria-label={t('scopes.label', { name, details })}
         style={styles.bar}
         onPress={() => setIsOpen(true)}
       >
-        <IconTile icon={getPlaceIcon(place)} />
+        <IconTile icon={getScopeIcon(scope)} />
         <View style={styles.texts}>
           <Text variant="bodyStrong" numberOfLines={1} maxFontSizeMultiplier={1.4}>
             {name}
@@ -97,15 +103,15 @@ export function PlacePicker({
       {isOpen && (
         <OptionSheet
           visible
-          title={t('places.title')}
-          options={places.map((each) => ({
+          title={t('scopes.title')}
+          options={scopes.map((each) => ({
             value: each.id,
-            label: (each.site ?? each.project)?.name ?? t('places.all'),
+            label: (each.site ?? each.project)?.name ?? t('scopes.all'),
             description: formatTotals(each),
-            icon: getPlaceIcon(each),
+            icon: getScopeIcon(each),
           }))}
-          value={place.id}
-          onSelect={selectPlace}
+          value={scope.id}
+          onSelect={selectScope}
           onClose={() => setIsOpen(false)}
         />
       )}

@@ -10,7 +10,7 @@ import { useFormatters } from '@/hooks/useFormatters';
 import { GrowthCard } from './GrowthCard';
 import { MeasurementRow } from './MeasurementRow';
 
-interface TreeOverviewProps {
+interface TreeHistoryProps {
   tree: PlantLocation;
   registration: Registration;
   /** Shown under the tree's current state. */
@@ -18,11 +18,11 @@ interface TreeOverviewProps {
 }
 
 /** One tree's current state, growth and history, newest first. */
-export function TreeOverview({
+export function TreeHistory({
   tree,
   registration,
   children,
-}: TreeOverviewProps): ReactElement | null {
+}: TreeHistoryProps): ReactElement | null {
   const { t } = useTranslation(['detail', 'monitoring']);
   const { formatDate, formatDiameter, formatHeight } = useFormatters();
   const trees = useMemo(() => [tree], [tree]);
