@@ -5,7 +5,6 @@ import type { Position } from '@common/types.ts';
 
 import { getViewport, NO_PADDING } from '@/components/map/camera';
 import { createProjection } from '@/components/map/projection';
-import type { RegistrationRecord } from '@/domain/registrationRecord';
 
 import {
   buildAreaRegistration,
@@ -14,16 +13,10 @@ import {
   POINT_INSIDE_SQUARE,
   seedRegistrations,
 } from '../../test/builders';
-import { createTestContext } from '../../test/support/testContext';
+import { createSeededDatabase } from '../../test/support/testContext';
 import type { Database } from './database';
 import { deleteRegistrationRows } from './deleteRegistrationRows';
 import { readMapFeatures, type MapFeatures } from './mapFeatures';
-
-async function createSeededDatabase(records: RegistrationRecord[]): Promise<Database> {
-  const { database } = await createTestContext();
-  await seedRegistrations(database, records);
-  return database;
-}
 
 function readAround(database: Database, center: Position, zoom: number): Promise<MapFeatures> {
   const projection = createProjection({ center, zoom }, { width: 390, height: 844 });

@@ -3,14 +3,12 @@ import {
   buildMeasurement,
   buildPlantLocation,
   buildSingleRegistration,
-  seedRegistrations,
 } from '../../test/builders';
-import { createTestContext } from '../../test/support/testContext';
+import { createSeededDatabase } from '../../test/support/testContext';
 import { readRegistration } from './readRegistrations';
 
 async function seedDatabase(record) {
-  const { database } = await createTestContext();
-  await seedRegistrations(database, [record]);
+  const database = await createSeededDatabase([record]);
   return database;
 }
 

@@ -1,25 +1,18 @@
 import times from 'lodash/times';
 
 import { EMPTY_FILTER, type RegistrationFilter } from '@/domain/registrationFilter';
-import type { PlantLocationRecord, RegistrationRecord } from '@/domain/registrationRecord';
+import type { PlantLocationRecord } from '@/domain/registrationRecord';
 
 import {
   buildAreaRegistration,
   buildPlantLocation,
   buildSingleRegistration,
   GREVILLEA,
-  seedRegistrations,
 } from '../../test/builders';
-import { createTestContext } from '../../test/support/testContext';
+import { createSeededDatabase } from '../../test/support/testContext';
 import type { Database, Reader } from './database';
 import { LIST_PAGE_SIZE, readListPage, type ListCursor } from './registrationList';
 import { BROAD_MATCH_COUNT } from './registrationSearch';
-
-async function createSeededDatabase(records: RegistrationRecord[]): Promise<Database> {
-  const { database } = await createTestContext();
-  await seedRegistrations(database, records);
-  return database;
-}
 
 async function readAllIds(database: Database, filter: Partial<RegistrationFilter> = {}) {
   const ids: string[] = [];

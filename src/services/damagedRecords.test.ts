@@ -7,10 +7,10 @@ import { buildSingleRegistration, seedRegistrations } from '../../test/builders'
 import { buildFormField, seedFormFields } from '../../test/draftBuilders';
 import { FAKE_ACCOUNTS } from '../../test/fakes/server';
 import { DAMAGE_KINDS, seedDamagedRecords } from '../../test/support/damagedRecords';
+import { exportText } from '../../test/support/exportText';
 import { readStoredRegistration, saveQueuedRegistration } from '../../test/support/queuedItems';
 import { setUpSyncEnvironment } from '../../test/support/syncPhones';
 import { createTestContext } from '../../test/support/testContext';
-import { exportRegistrations } from './exportRegistrations';
 import { checkAllRegistrations } from './integrity';
 
 const environment = setUpSyncEnvironment();
@@ -27,18 +27,13 @@ describe.each(Object.keys(DAMAGE_KINDS))(
       await seedRegistrations(context.database, [intactRecord]);
     });
 
-    async function exportText(format) {
-      await (await exportRegistrations(context, { format })).share();
-      return context.device.documents.exportedFiles.at(-1).text;
-    }
-
     it('exports an intact registration as GeoJSON', async () => {
-      const { features } = JSON.parse(await exportText('geojson'));
+      const { features } = JSON.parse(await exportText(context, { format: 'geojson' }));
       expect(features.map(({ id }) => id)).toContain(intactRecord.id);
     });
 
     it.each(['registrations', 'measurements'])('exports it in the CSV of %s', async (format) => {
-      const { data, errors } = Papa.parse(await exportText(format), {
+      const { data, errors } = Papa.parse(await exportText(context, { format: format }), {
         header: true,
         skipEmptyLines: true,
       });

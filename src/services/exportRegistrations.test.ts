@@ -5,41 +5,31 @@ import {
   buildFieldValue,
   buildPlantLocation,
   buildSingleRegistration,
-  seedRegistrations,
 } from '../../test/builders';
 import { buildFormField, seedFormFields } from '../../test/draftBuilders';
-import { createTestContext } from '../../test/support/testContext';
-import { exportRegistrations } from './exportRegistrations';
+import { exportText } from '../../test/support/exportText';
+import { createSeededContext } from '../../test/support/testContext';
 import { saveFormField } from './formFields';
-
-async function createContext(records) {
-  const context = await createTestContext();
-  await seedRegistrations(context.database, records);
-  return context;
-}
-
-async function exportText(context, request) {
-  await (await exportRegistrations(context, request)).share();
-  return context.device.documents.exportedFiles.at(-1).text;
-}
 
 async function exportFeatures(context, registrationId?) {
   return JSON.parse(await exportText(context, { format: 'geojson', registrationId })).features;
 }
 
 it('writes one valid collection across several chunks', async () => {
-  const context = await createContext(Array.from({ length: 250 }, () => buildSingleRegistration()));
+  const context = await createSeededContext(
+    Array.from({ length: 250 }, () => buildSingleRegistration()),
+  );
   expect(await exportFeatures(context)).toHaveLength(250);
 });
 
 it('exports only the requested registration', async () => {
   const records = [buildSingleRegistration(), buildAreaRegistration()];
-  const context = await createContext(records);
+  const context = await createSeededContext(records);
   expect(await exportFeatures(context, records[1].id)).toMatchObject([{ id: records[1].id }]);
 });
 
 it("leaves out drafts and another account's registrations", async () => {
-  const context = await createContext([
+  const context = await createSeededContext([
     buildSingleRegistration({ status: 'draft' }),
     buildSingleRegistration({ ownerId: 'another-user' }),
   ]);
@@ -51,7 +41,7 @@ it.each(['geojson', 'registrations', 'measurements'])(
   async (format) => {
     const damaged = buildAreaRegistration({ plantLocations: [buildPlantLocation()] });
     const intact = buildSingleRegistration();
-    const context = await createContext([damaged, intact]);
+    const context = await createSeededContext([damaged, intact]);
     await context.database.write([], (transaction) =>
       transaction.executeScript(`
         UPDATE registrations SET polygon = '[[0,', plant_date = '' WHERE type = 'multiple';
@@ -66,7 +56,7 @@ it.each(['geojson', 'registrations', 'measurements'])(
 it('drops the saved values of a field that is made private', async () => {
   const field = buildFormField();
   const fieldValues = [buildFieldValue({ fieldId: field.id })];
-  const context = await createContext([buildSingleRegistration({ fieldValues })]);
+  const context = await createSeededContext([buildSingleRegistration({ fieldValues })]);
   await seedFormFields(context.database, [field]);
 
   await saveFormField(context, { ...field, isPublic: false }, field.id);
@@ -80,7 +70,7 @@ it.each([
   ['\'; --, "é"\nnext', '\'; --, "é"\nnext'],
 ])('keeps the value %p as text in one CSV cell', async (value, expectedCell) => {
   const fieldValues = [buildFieldValue({ value })];
-  const context = await createContext([buildSingleRegistration({ fieldValues })]);
+  const context = await createSeededContext([buildSingleRegistration({ fieldValues })]);
 
   const text = await exportText(context, { format: 'measurements' });
 

@@ -7,12 +7,11 @@ import {
   buildSingleRegistration,
   seedRegistrations,
 } from '../../test/builders';
-import { createTestContext } from '../../test/support/testContext';
+import { createSeededContext, createTestContext } from '../../test/support/testContext';
 import { checkAllRegistrations, checkRegistrationIntegrity } from './integrity';
 
 async function checkRecord(record, damageSql = '') {
-  const context = await createTestContext();
-  await seedRegistrations(context.database, [record]);
+  const context = await createSeededContext([record]);
   if (damageSql) await context.database.write([], (writer) => writer.executeScript(damageSql));
   const problems = await checkRegistrationIntegrity(context, record.id);
   const { status } = await readRegistration(context.database, record.id);

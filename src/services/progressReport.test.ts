@@ -13,18 +13,16 @@ import {
   PRUNUS,
   buildAreaRegistration,
   buildSingleRegistration,
-  seedRegistrations,
 } from '../../test/builders';
 import { buildRemeasuredTree, buildRemeasurement } from '../../test/monitoringBuilders';
-import { createTestContext } from '../../test/support/testContext';
+import { createSeededContext } from '../../test/support/testContext';
 import { buildProgressReport } from './progressReport';
 
 async function summarizeRecords(
   records: RegistrationRecord[],
   { setUpSql = '', scope = {} }: { setUpSql?: string; scope?: ReportScope } = {},
 ) {
-  const context = await createTestContext();
-  await seedRegistrations(context.database, records);
+  const context = await createSeededContext(records);
   if (setUpSql) await context.database.write([], (writer) => writer.executeScript(setUpSql));
   return summarizeProgress(await buildProgressReport(context, { chunkSize: 2 }), scope);
 }
@@ -136,8 +134,7 @@ it('limits the totals to the chosen site', async () => {
 });
 
 it('stops after the current chunk when it is aborted', async () => {
-  const context = await createTestContext();
-  await seedRegistrations(context.database, [buildSingleRegistration(), buildSingleRegistration()]);
+  const context = await createSeededContext([buildSingleRegistration(), buildSingleRegistration()]);
   const controller = new AbortController();
 
   const groups = await buildProgressReport(context, {

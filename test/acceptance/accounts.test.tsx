@@ -4,7 +4,7 @@ import { readProjects } from '@/database/projects';
 import { signIn } from '@/services/signIn';
 
 import { FAKE_ACCOUNTS, type FakeServer, startFakeServer } from '../fakes/server';
-import { pressControl } from '../support/registrationFlow';
+import { pressControl } from '../support/controls';
 import { renderApp } from '../support/renderApp';
 import { submitSignIn } from '../support/signInForm';
 

@@ -1,17 +1,18 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
+import { pressControl } from '../support/controls';
 import { renderApp } from '../support/renderApp';
 
 it('acceptance check 1: a fresh install shows the empty list and opens the Menu without signing in', async () => {
   await renderApp({ hasSeenIntroduction: false });
-  fireEvent.press(await screen.findByRole('button', { name: 'Skip' }));
+  await pressControl('Skip');
 
-  fireEvent.press(await screen.findByRole('tab', { name: 'Registrations' }));
+  await pressControl('Registrations', 'tab');
 
   expect(await screen.findByText('No registrations yet')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Register trees' })).toBeOnTheScreen();
 
-  fireEvent.press(screen.getByRole('tab', { name: 'Menu' }));
+  await pressControl('Menu', 'tab');
 
   expect(await screen.findByText('Form builder')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Sign in' })).toBeOnTheScreen();

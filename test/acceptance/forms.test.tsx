@@ -4,14 +4,13 @@ import { readFormFields } from '@/database/formFields';
 
 import { buildFormField, buildSingleDraft, seedFormFields } from '../draftBuilders';
 import { spyOnActionSheet } from '../support/actionSheet';
+import { pressControl, typeText } from '../support/controls';
 import { exportAllAsGeoJson } from '../support/exportedFiles';
 import {
   fillTreeForm,
   markTreeOnSite,
   openStoredDraft,
-  pressControl,
   startRegistration,
-  typeText,
   waitForSavedRegistrations,
 } from '../support/registrationFlow';
 import { renderApp } from '../support/renderApp';

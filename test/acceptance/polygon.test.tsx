@@ -3,9 +3,9 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { readRegistration } from '@/database/readRegistrations';
 
 import { buildAreaRegistration, SQUARE } from '../builders';
+import { pressControl } from '../support/controls';
 import { dragOnMap, findSymbolPoint, tapMap } from '../support/map';
 import { openNewOutline, openSavedOutline } from '../support/outline';
-import { pressControl } from '../support/registrationFlow';
 
 it('acceptance check 3: saving a polygon of 2 vertices is blocked with "At least 3 points"', async () => {
   await openNewOutline('Off site');

@@ -4,13 +4,13 @@ import { signIn } from '@/services/signIn';
 
 import { buildAreaDraft, buildTreeDraft } from '../draftBuilders';
 import { FAKE_ACCOUNTS, startFakeServer } from '../fakes/server';
+import { pressControl } from '../support/controls';
 import { exportAllAsGeoJson } from '../support/exportedFiles';
 import {
   fillTreeForm,
   markTreeOnSite,
   movePhone,
   openStoredDraft,
-  pressControl,
   startRegistration,
   waitForSavedRegistrations,
 } from '../support/registrationFlow';

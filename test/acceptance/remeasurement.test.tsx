@@ -5,8 +5,8 @@ import { signIn } from '@/services/signIn';
 import { buildAreaRegistration, buildPlantLocation } from '../builders';
 import { FAKE_ACCOUNTS, startFakeServer } from '../fakes/server';
 import { spyOnActionSheet } from '../support/actionSheet';
+import { pressControl, typeText } from '../support/controls';
 import { saveQueuedRegistration } from '../support/queuedItems';
-import { pressControl, typeText } from '../support/registrationFlow';
 import { renderApp } from '../support/renderApp';
 
 let server: Awaited<ReturnType<typeof startFakeServer>>;

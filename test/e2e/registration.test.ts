@@ -5,6 +5,7 @@ import type { Position } from '@common/types.ts';
 import { signIn } from '@/services/signIn';
 
 import { PRUNUS, seedRegistrations, SQUARE } from '../builders';
+import { pressButton } from '../support/browser/controls';
 import { setUpEndToEnd } from '../support/browser/endToEnd';
 import type { Phone } from '../support/browser/phone';
 
@@ -28,14 +29,10 @@ async function openOfflinePhone(organizationSlug: string): Promise<Phone> {
   });
 }
 
-function pressButton(page: Page, name: string): Promise<void> {
-  return page.getByRole('button', { name, exact: true }).click();
-}
-
 async function chooseSpecies(page: Page, buttonName: string): Promise<void> {
   await pressButton(page, buttonName);
   await page.getByLabel('Search species').fill('pru afr');
-  await page.getByRole('button', { name: new RegExp(`^${PRUNUS.scientificName}`) }).click();
+  await pressButton(page, new RegExp(`^${PRUNUS.scientificName}`));
 }
 
 async function measureTree(page: Page): Promise<void> {

@@ -5,8 +5,8 @@ import { signIn } from '@/services/signIn';
 import { createSyncEngine } from '@/sync/engine';
 
 import { FAKE_ACCOUNTS, type FakeServer, startFakeServer } from '../fakes/server';
+import { pressControl } from '../support/controls';
 import { saveQueuedRegistration, saveQueuedRemeasurement } from '../support/queuedItems';
-import { pressControl } from '../support/registrationFlow';
 import { renderApp } from '../support/renderApp';
 import { submitSignIn } from '../support/signInForm';
 import type { PhoneOptions, TestContext } from '../support/testContext';

@@ -12,15 +12,14 @@ import {
 import { buildSingleDraft } from '../draftBuilders';
 import { SAMPLE_IMAGE } from '../fakes/camera';
 import { FAKE_ACCOUNTS, startFakeServer } from '../fakes/server';
+import { pressControl, typeText } from '../support/controls';
 import { openNewOutline } from '../support/outline';
 import {
   fillTreeForm,
   markTreeOnSite,
   movePhone,
   openStoredDraft,
-  pressControl,
   startRegistration,
-  typeText,
   waitForSavedRegistrations,
 } from '../support/registrationFlow';
 import { renderApp } from '../support/renderApp';

@@ -4,12 +4,8 @@ import { readFormFields } from '@/database/formFields';
 
 import { buildFormField, buildSingleDraft, seedFormFields } from '../draftBuilders';
 import { spyOnActionSheet } from '../support/actionSheet';
-import {
-  openStoredDraft,
-  pressControl,
-  typeText,
-  waitForSavedRegistrations,
-} from '../support/registrationFlow';
+import { pressControl, typeText } from '../support/controls';
+import { openStoredDraft, waitForSavedRegistrations } from '../support/registrationFlow';
 import { renderApp } from '../support/renderApp';
 
 async function openBuilder(fields = []) {

@@ -6,9 +6,8 @@ import { exportAllAsGeoJson } from '../support/exportedFiles';
 import {
   fillTreeForm,
   markTreeOnSite,
-  pressControl,
+  saveFromTreeForm,
   startRegistration,
-  waitForSavedRegistrations,
 } from '../support/registrationFlow';
 
 describe('a tree saved as 1 ft and 1 in', () => {
@@ -19,9 +18,7 @@ describe('a tree saved as 1 ft and 1 in', () => {
     });
     await markTreeOnSite();
     await fillTreeForm({ height: '1', diameter: '1' });
-    await pressControl('Continue');
-    await pressControl('Save');
-    const [{ id }] = await waitForSavedRegistrations(app);
+    const { id } = await saveFromTreeForm(app);
     return { app, registrationId: id };
   }
 

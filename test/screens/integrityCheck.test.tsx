@@ -9,7 +9,8 @@ import {
   buildSingleRegistration,
   seedRegistrations,
 } from '../builders';
-import { pressControl, typeText, waitForSavedRegistrations } from '../support/registrationFlow';
+import { pressControl, typeText } from '../support/controls';
+import { waitForSavedRegistrations } from '../support/registrationFlow';
 import { renderApp } from '../support/renderApp';
 
 async function checkRecord(record, damageRecord?) {

@@ -6,15 +6,14 @@ import {
   buildPlantLocation,
   buildSingleRegistration,
   POINT_INSIDE_SQUARE,
-  PRUNUS,
   seedRegistrations,
   SQUARE,
 } from '../builders';
+import { pressControl, typeText } from '../support/controls';
 import {
+  chooseSpecies,
   fillTreeForm,
   movePhone,
-  pressControl,
-  typeText,
   waitForSavedRegistrations,
 } from '../support/registrationFlow';
 import { renderApp, type RenderedApp } from '../support/renderApp';
@@ -24,12 +23,6 @@ interface RepairCase {
   problemText: string;
   /** Everything that the user does before the final Save. */
   repair?: (app: RenderedApp) => Promise<void>;
-}
-
-async function chooseSpecies(buttonName: string): Promise<void> {
-  await pressControl(buttonName);
-  await typeText('Search species', PRUNUS.scientificName);
-  await pressControl(new RegExp(`^${PRUNUS.scientificName}`));
 }
 
 async function addPlantedSpecies(): Promise<void> {

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { pressControl } from '../support/registrationFlow';
+import { pressControl } from '../support/controls';
 import { renderApp } from '../support/renderApp';
 
 it('opens the tabs after the last page', async () => {

@@ -4,6 +4,7 @@ import { noop } from 'lodash';
 import { App } from '@/App';
 
 import { buildSingleRegistration, seedRegistrations } from '../builders';
+import { pressControl } from '../support/controls';
 import { renderApp, type RenderedApp } from '../support/renderApp';
 
 const registration = buildSingleRegistration({ plantDate: '2026-04-12' });
@@ -18,7 +19,7 @@ function renderAppWithLanguageTags(languageTags: string[]): Promise<RenderedApp>
 }
 
 async function choosePortugueseInFrenchMenu(): Promise<void> {
-  fireEvent.press(await screen.findByRole('tab', { name: 'Menu' }));
+  await pressControl('Menu', 'tab');
   fireEvent.press(await screen.findByText('Langue'));
   fireEvent.press(await screen.findByText('Português'));
   await screen.findByText('Idioma');

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { useEffect, type ReactElement } from 'react';
 import { Text } from 'react-native';
 
@@ -15,9 +15,9 @@ import {
   seedRegistrations,
 } from '../builders';
 import { FAKE_SITES } from '../fakes/server/fixtures';
+import { pressControl } from '../support/controls';
 import { findSymbolPoint, tapMap, tapSymbol } from '../support/map';
 import { seedProjects } from '../support/projects';
-import { pressControl } from '../support/registrationFlow';
 import { renderApp, type RenderedApp } from '../support/renderApp';
 
 const LOCAL_MARKER = 'Registration on this device';
@@ -45,8 +45,8 @@ function waitForDetail(registrationId: string): Promise<void> {
 }
 
 async function selectScope(name: RegExp): Promise<void> {
-  fireEvent.press(await screen.findByRole('button', { name: /Go to a project or site/ }));
-  fireEvent.press(await screen.findByRole('radio', { name }));
+  await pressControl(/Go to a project or site/);
+  await pressControl(name, 'radio');
 }
 
 it('shows the world and a banner without permission or registrations', async () => {
@@ -132,7 +132,7 @@ it('lists registrations at the same position, and opens the chosen one', async (
   await openMap([buildSingleRegistration(), tagged]);
   await tapSymbol('2 registrations');
 
-  fireEvent.press(await screen.findByRole('button', { name: /A-102/ }));
+  await pressControl(/A-102/);
 
   await waitForDetail(tagged.id);
 });
@@ -200,7 +200,7 @@ describe('with a Google Maps key', () => {
     await renderApp({ GoogleMap: ReadyMap });
     await pressControl('Layers and legend');
 
-    fireEvent.press(await screen.findByRole('radio', { name: 'Grid' }));
+    await pressControl('Grid', 'radio');
     await pressControl('Close');
 
     expect(await screen.findByTestId('grid-map')).toBeOnTheScreen();

@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { buildSingleRegistration, seedRegistrations } from '../builders';
+import { pressControl } from '../support/controls';
 import { renderApp, type RenderedApp } from '../support/renderApp';
 
 async function renderMenu(): Promise<RenderedApp> {
@@ -16,7 +17,7 @@ it('shows the list in feet and inches after Imperial is chosen', async () => {
 
   fireEvent.press(await screen.findByText('Units'));
   fireEvent.press(await screen.findByText('Imperial'));
-  fireEvent.press(await screen.findByRole('tab', { name: 'Registrations' }));
+  await pressControl('Registrations', 'tab');
 
   expect(await screen.findByText('1.4 ft · 0.3 in')).toBeOnTheScreen();
 });

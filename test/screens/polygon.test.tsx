@@ -4,9 +4,10 @@ import type { Position, Ring } from '@common/types.ts';
 
 import { buildAreaRegistration, buildPlantLocation, buildSquare, SQUARE } from '../builders';
 import { spyOnBackButton } from '../support/backButton';
+import { pressControl, typeText } from '../support/controls';
 import { dragOnMap, dragSymbol, findSymbolPoint, tapMap, tapSymbol } from '../support/map';
 import { openNewOutline, openSavedOutline } from '../support/outline';
-import { movePhone, pressControl, typeText } from '../support/registrationFlow';
+import { movePhone } from '../support/registrationFlow';
 import type { RenderedApp } from '../support/renderApp';
 
 const FAR_POINT: Position = [36.8003, -1.3];

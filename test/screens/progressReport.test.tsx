@@ -6,7 +6,7 @@ import { signIn } from '@/services/signIn';
 import { PRUNUS, buildAreaRegistration, seedRegistrations } from '../builders';
 import { FAKE_ACCOUNTS, FAKE_SITES, startFakeServer } from '../fakes/server';
 import { buildRemeasuredTree, buildRemeasurement } from '../monitoringBuilders';
-import { pressControl } from '../support/registrationFlow';
+import { pressControl } from '../support/controls';
 import { renderApp, type RenderedApp } from '../support/renderApp';
 
 let server: Awaited<ReturnType<typeof startFakeServer>>;

@@ -5,15 +5,15 @@ import type { Position } from '@common/types.ts';
 import { buildUuid } from '../builders';
 import { buildAreaDraft, buildSingleDraft } from '../draftBuilders';
 import { FAKE_SITES } from '../fakes/server';
+import { pressControl } from '../support/controls';
 import { seedProjects } from '../support/projects';
 import {
   fillTreeForm,
   markTreeOnSite,
   movePhone,
   openStoredDraft,
-  pressControl,
+  saveFromTreeForm,
   startRegistration,
-  waitForSavedRegistrations,
 } from '../support/registrationFlow';
 
 const { northRidge, riverBend } = FAKE_SITES;
@@ -30,9 +30,7 @@ async function startInRiverBend() {
 async function saveTree(app) {
   await markTreeOnSite();
   await fillTreeForm();
-  await pressControl('Continue');
-  await pressControl('Save');
-  return (await waitForSavedRegistrations(app))[0];
+  return saveFromTreeForm(app);
 }
 
 it('preselects the site that the user stands in', async () => {

@@ -12,7 +12,7 @@ import {
 } from '../builders';
 import { buildRemeasuredTree, buildRemeasurement } from '../monitoringBuilders';
 import { spyOnActionSheet } from '../support/actionSheet';
-import { pressControl, typeText } from '../support/registrationFlow';
+import { pressControl, typeText } from '../support/controls';
 import { renderApp, type RenderedApp } from '../support/renderApp';
 
 const UPLOADED = { status: 'uploaded', platformId: 'RM-7K4Q2M' } as const;

@@ -11,7 +11,7 @@ import {
   seedRegistrations,
 } from '../builders';
 import { spyOnActionSheet } from '../support/actionSheet';
-import { pressControl } from '../support/registrationFlow';
+import { pressControl } from '../support/controls';
 import { renderApp, type RenderedApp } from '../support/renderApp';
 
 const TREE_TITLE = 'Prunus africana';
@@ -87,7 +87,7 @@ describe('filters', () => {
     await renderList([buildSingleRegistration(), buildAreaRegistration()]);
 
     await pressControl('Type');
-    fireEvent.press(await screen.findByRole('radio', { name: 'Planted area' }));
+    await pressControl('Planted area', 'radio');
 
     await expectOnlyRow(AREA_TITLE);
   });
@@ -116,7 +116,7 @@ describe('filters', () => {
   it('brings the rows back through "Show all" when nothing matches', async () => {
     await renderList([buildSingleRegistration()]);
     await pressControl('Status');
-    fireEvent.press(await screen.findByRole('radio', { name: 'Uploaded' }));
+    await pressControl('Uploaded', 'radio');
 
     await pressControl('Show all');
 

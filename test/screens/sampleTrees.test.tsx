@@ -5,13 +5,8 @@ import type { Position } from '@common/types.ts';
 import { GREVILLEA, POINT_INSIDE_SQUARE } from '../builders';
 import { buildAreaDraft, buildTreeDraft, NAMED_PRUNUS } from '../draftBuilders';
 import { spyOnBackButton } from '../support/backButton';
-import {
-  movePhone,
-  openStoredDraft,
-  pressControl,
-  typeText,
-  waitForSavedRegistrations,
-} from '../support/registrationFlow';
+import { pressControl, typeText } from '../support/controls';
+import { movePhone, openStoredDraft, waitForSavedRegistrations } from '../support/registrationFlow';
 
 async function openSampleForm(tree = {}, draft = {}) {
   const openSampleTree = buildTreeDraft({ point: null, ...tree });

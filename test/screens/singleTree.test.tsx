@@ -2,15 +2,15 @@ import { act, screen } from '@testing-library/react-native';
 
 import { buildPlantLocation, buildSingleRegistration, seedRegistrations } from '../builders';
 import { buildSingleDraft, buildTreeDraft } from '../draftBuilders';
+import { pressControl, typeText } from '../support/controls';
 import { tapMap } from '../support/map';
 import {
   fillTreeForm,
   markTreeOnSite,
   movePhone,
   openStoredDraft,
-  pressControl,
+  saveFromTreeForm,
   startRegistration,
-  typeText,
   waitForSavedRegistrations,
 } from '../support/registrationFlow';
 
@@ -19,13 +19,6 @@ function openTreeForm(tree = {}, options = {}) {
     buildSingleDraft({ step: 'tree', singleTree: buildTreeDraft(tree) }),
     options,
   );
-}
-
-async function saveFromTreeForm(app) {
-  await pressControl('Continue');
-  await pressControl('Save');
-  const [registration] = await waitForSavedRegistrations(app);
-  return registration;
 }
 
 describe('position', () => {

@@ -1,14 +1,14 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { searchSpecies } from '@/database/speciesSearch';
-import { readUserSpecies } from '@/database/userSpecies';
 import { addUnlistedSpecies } from '@/services/userSpecies';
 
 import { PRUNUS } from '../builders';
 import { startFakeServer, type FakeServer } from '../fakes/server';
 import { buildSpecies, seedCatalogue, seedUserSpecies } from '../speciesBuilders';
-import { pressControl, typeText } from '../support/registrationFlow';
+import { pressControl, typeText } from '../support/controls';
 import { renderApp, type RenderedApp } from '../support/renderApp';
+import { waitForUserSpecies } from '../support/userSpecies';
 
 let server: FakeServer;
 
@@ -36,12 +36,6 @@ function typeQuery(query: string): Promise<void> {
   return typeText('Search species', query);
 }
 
-function waitForEntries({ database }: RenderedApp, expectedEntries: object[]): Promise<void> {
-  return waitFor(async () =>
-    expect(await readUserSpecies(database)).toMatchObject(expectedEntries),
-  );
-}
-
 describe('search', () => {
   it('adds a catalogue species to my species while offline', async () => {
     const app = await openSpeciesTab();
@@ -50,7 +44,7 @@ describe('search', () => {
     await pressControl('Add Prunus africana to my species');
 
     expect(await screen.findByText('My species')).toBeVisible();
-    await waitForEntries(app, [{ speciesId: PRUNUS.id }]);
+    await waitForUserSpecies(app, [{ speciesId: PRUNUS.id }]);
   });
 
   it.each(['muir', 'muirri', 'pru afr', 'Prunus afrikana'])(
@@ -81,7 +75,7 @@ describe('search', () => {
     await typeQuery('bellis');
     await pressControl('Add Bellis perennis to my species');
 
-    await waitForEntries(app, [{ scientificName: 'Bellis perennis' }]);
+    await waitForUserSpecies(app, [{ scientificName: 'Bellis perennis' }]);
     expect(await searchSpecies(app.database, 'bel per')).toHaveLength(1);
   });
 
@@ -117,7 +111,9 @@ describe('a species that is not in the list', () => {
     await waitFor(() => expect(screen.queryByText('Gallery')).toBeNull());
     await pressControl('Use this name');
 
-    await waitForEntries(app, [{ speciesName: 'Mukau tree', photo: { id: expect.any(String) } }]);
+    await waitForUserSpecies(app, [
+      { speciesName: 'Mukau tree', photo: { id: expect.any(String) } },
+    ]);
   });
 
   it('keeps one entry, with the new picture, when its name is typed again', async () => {
@@ -131,7 +127,7 @@ describe('a species that is not in the list', () => {
     await waitFor(() => expect(screen.queryByText('Gallery')).toBeNull());
     await pressControl('Use this name');
 
-    await waitForEntries(app, [{ id: 'first', photo: { id: expect.any(String) } }]);
+    await waitForUserSpecies(app, [{ id: 'first', photo: { id: expect.any(String) } }]);
   });
 
   it('is refused without a name', async () => {
@@ -184,7 +180,7 @@ describe('one of my species', () => {
   it('is removed with its picture file after a confirmation', async () => {
     const app = await openEntry();
     await pressControl('Gallery');
-    await waitForEntries(app, [{ photo: { id: expect.any(String) } }]);
+    await waitForUserSpecies(app, [{ photo: { id: expect.any(String) } }]);
 
     await pressControl('Remove from my species');
     await pressControl('Remove');

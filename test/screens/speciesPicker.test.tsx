@@ -1,19 +1,13 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { readUserSpecies } from '@/database/userSpecies';
-
 import { buildSingleRegistration, PRUNUS, seedRegistrations } from '../builders';
 import { SAMPLE_IMAGE } from '../fakes/camera';
 import { seedCatalogue, seedUserSpecies } from '../speciesBuilders';
-import {
-  markTreeOnSite,
-  pressControl,
-  startRegistration,
-  typeText,
-  waitForSavedRegistrations,
-} from '../support/registrationFlow';
+import { pressControl, typeText } from '../support/controls';
+import { markTreeOnSite, saveFromTreeForm, startRegistration } from '../support/registrationFlow';
 import type { RenderedApp } from '../support/renderApp';
 import type { PhoneOptions } from '../support/testContext';
+import { waitForUserSpecies } from '../support/userSpecies';
 
 async function openPicker(seed?: PhoneOptions['seed']): Promise<RenderedApp> {
   const app = await startRegistration({ seed });
@@ -25,10 +19,8 @@ async function openPicker(seed?: PhoneOptions['seed']): Promise<RenderedApp> {
 async function saveTree(app: RenderedApp): Promise<unknown> {
   await typeText(/^Height/, '1.2');
   await typeText(/^Diameter/, '2.1');
-  await pressControl('Continue');
-  await pressControl('Save');
-  const [registration] = await waitForSavedRegistrations(app);
-  return registration?.plantLocations[0]?.species;
+  const registration = await saveFromTreeForm(app);
+  return registration.plantLocations[0]?.species;
 }
 
 it('registers the accepted species when a synonym is searched', async () => {
@@ -77,19 +69,13 @@ describe('a typed name whose picture is being taken', () => {
     return app;
   }
 
-  function waitForEntries({ database }: RenderedApp, expectedEntries: object[]): Promise<void> {
-    return waitFor(async () =>
-      expect(await readUserSpecies(database)).toMatchObject(expectedEntries),
-    );
-  }
-
   it('is among my species, with the picture, after the app is killed', async () => {
     const app = await openCamera();
     app.device.camera.pendingPhoto = SAMPLE_IMAGE;
 
     const restartedApp = await app.restartApp();
 
-    await waitForEntries(restartedApp, [
+    await waitForUserSpecies(restartedApp, [
       { speciesName: 'Mukau', photo: { id: expect.any(String) } },
     ]);
   });
@@ -100,7 +86,7 @@ describe('a typed name whose picture is being taken', () => {
     await typeText('Species name', 'Mukao');
     await pressControl('Use this name');
 
-    await waitForEntries(app, [{ speciesName: 'Mukao' }]);
+    await waitForUserSpecies(app, [{ speciesName: 'Mukao' }]);
   });
 
   it('is removed when the form is discarded', async () => {
@@ -109,7 +95,7 @@ describe('a typed name whose picture is being taken', () => {
     await pressControl('Close');
     await pressControl('Discard');
 
-    await waitForEntries(app, []);
+    await waitForUserSpecies(app, []);
   });
 });
 

@@ -1,9 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
+import { pressControl } from '../support/controls';
 import {
   fillTreeForm,
   markTreeOnSite,
-  pressControl,
+  saveFromTreeForm,
   startRegistration,
   waitForSavedRegistrations,
 } from '../support/registrationFlow';
@@ -20,9 +21,7 @@ it('keeps the dates of a tree saved at 00:30 in Auckland when it is edited in Me
   });
   await markTreeOnSite();
   await fillTreeForm();
-  await pressControl('Continue');
-  await pressControl('Save');
-  const [{ id }] = await waitForSavedRegistrations(app);
+  const { id } = await saveFromTreeForm(app);
 
   env.TZ = 'America/Mexico_City';
   const restartedApp = await app.restartApp();

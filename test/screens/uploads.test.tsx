@@ -5,8 +5,8 @@ import { withdrawRegistration } from '@/services/withdrawRegistration';
 import { createSyncEngine } from '@/sync/engine';
 
 import { FAKE_ACCOUNTS, FAKE_PROJECTS, type FakeServer, startFakeServer } from '../fakes/server';
+import { pressControl } from '../support/controls';
 import { saveQueuedRegistration, saveQueuedRemeasurement } from '../support/queuedItems';
-import { pressControl } from '../support/registrationFlow';
 import { renderApp } from '../support/renderApp';
 import type { PhoneOptions } from '../support/testContext';
 import { seedTreeOfColleague, seedUploadedTree, seedWaitForWifi } from '../support/uploadSeeds';

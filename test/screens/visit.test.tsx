@@ -7,8 +7,9 @@ import { buildAreaRegistration, buildPlantLocation, seedRegistrations } from '..
 import { SAMPLE_IMAGE } from '../fakes/camera';
 import type { FakeDevice } from '../fakes/device';
 import { buildRemeasuredTree, buildRemeasurement } from '../monitoringBuilders';
+import { pressControl, typeText } from '../support/controls';
 import { startRemeasurementDraft } from '../support/queuedItems';
-import { movePhone, pressControl, typeText } from '../support/registrationFlow';
+import { movePhone } from '../support/registrationFlow';
 import { renderApp, type RenderedApp } from '../support/renderApp';
 
 /** The phone starts at 36.8, -1.3: Near is 11 m east of it, Middle 44 m and Far 89 m. */

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { startFakeServer, type FakeServer } from '../fakes/server';
 import { spyOnActionSheet } from '../support/actionSheet';
-import { pressControl } from '../support/registrationFlow';
+import { pressControl } from '../support/controls';
 import { renderApp, type RenderedApp } from '../support/renderApp';
 import { seedUploadedTree } from '../support/uploadSeeds';
 

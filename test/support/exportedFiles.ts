@@ -1,6 +1,6 @@
 import { waitFor } from '@testing-library/react-native';
 
-import { pressControl } from './registrationFlow';
+import { pressControl } from './controls';
 import type { RenderedApp } from './renderApp';
 
 /** Shares every registration from the Export screen and resolves to the file's text. */

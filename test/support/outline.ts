@@ -3,7 +3,8 @@ import { screen } from '@testing-library/react-native';
 import type { RegistrationRecord } from '@/domain/registrationRecord';
 
 import { buildSingleRegistration, seedRegistrations } from '../builders';
-import { pressControl, startRegistration } from './registrationFlow';
+import { pressControl } from './controls';
+import { startRegistration } from './registrationFlow';
 import { renderApp, type RenderedApp } from './renderApp';
 
 /** Off site, the map opens on the last of `records`, or on the world when there is none. */

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import type { Position } from '@common/types.ts';
 
@@ -8,19 +8,9 @@ import type { Registration } from '@/domain/registration';
 
 import { PRUNUS, seedRegistrations } from '../builders';
 import { seedDraft } from '../draftBuilders';
+import { pressControl, typeText } from './controls';
 import { renderApp, type RenderedApp } from './renderApp';
 import type { PhoneOptions } from './testContext';
-
-/** Waits until the control is enabled. With several matches it presses the topmost, the last. */
-export async function pressControl(name: string | RegExp, role = 'button'): Promise<void> {
-  const controls = await screen.findAllByRole(role, { name, disabled: false });
-  await act(async () => fireEvent.press(controls.at(-1)!));
-}
-
-export async function typeText(label: string | RegExp, text: string): Promise<void> {
-  const input = await screen.findByLabelText(label);
-  await act(async () => fireEvent.changeText(input, text));
-}
 
 export async function movePhone(app: RenderedApp, point: Position, accuracyM = 4): Promise<void> {
   await act(async () => app.device.location.setPosition(point, accuracyM));
@@ -61,10 +51,14 @@ export async function markTreeOnSite(): Promise<void> {
   await pressControl('Use my position');
 }
 
-export async function fillTreeForm({ height = '1.2', diameter = '2.1' } = {}): Promise<void> {
-  await pressControl('Choose a species');
+export async function chooseSpecies(buttonName = 'Choose a species'): Promise<void> {
+  await pressControl(buttonName);
   await typeText('Search species', PRUNUS.scientificName);
   await pressControl(new RegExp(`^${PRUNUS.scientificName}`));
+}
+
+export async function fillTreeForm({ height = '1.2', diameter = '2.1' } = {}): Promise<void> {
+  await chooseSpecies();
   await typeText(/^Height/, height);
   await typeText(/^Diameter/, diameter);
 }
@@ -84,4 +78,12 @@ export async function waitForSavedRegistrations(
       rows.map((row) => row.id),
     );
   });
+}
+
+/** From the filled form of a single tree to the phone's only saved registration. */
+export async function saveFromTreeForm(app: RenderedApp): Promise<Registration> {
+  await pressControl('Continue');
+  await pressControl('Save');
+  const [registration] = await waitForSavedRegistrations(app);
+  return registration!;
 }

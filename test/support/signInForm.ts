@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { typeText } from './controls';
 import type { Credentials } from './realServer';
-import { typeText } from './registrationFlow';
 
 /** Fills the open sign-in screen and submits it from the keyboard. */
 export async function submitSignIn({ email, password }: Credentials): Promise<void> {

@@ -1,10 +1,13 @@
 import type { AxiosAdapter, AxiosStatic } from 'axios';
 
 import { createApiClient } from '@/api/client';
+import type { Database } from '@/database/database';
 import { openDatabase } from '@/database/openDatabase';
 import { writeSettings } from '@/database/settings';
+import type { RegistrationRecord } from '@/domain/registrationRecord';
 import type { ServiceContext } from '@/services/context';
 
+import { seedRegistrations } from '../builders';
 import { createFakeDevice, type FakeDevice } from '../fakes/device';
 import { createFakeNetwork } from '../fakes/network';
 import { requireInNode } from '../fakes/nodeModules';
@@ -49,6 +52,16 @@ export async function createTestContext(options: TestContextOptions = {}): Promi
     database: await openDatabase(device),
     api: createApiClient({ baseUrl: apiBaseUrl, device, adapter: apiAdapter }),
   };
+}
+
+export async function createSeededContext(records: RegistrationRecord[]): Promise<TestContext> {
+  const context = await createTestContext();
+  await seedRegistrations(context.database, records);
+  return context;
+}
+
+export async function createSeededDatabase(records: RegistrationRecord[]): Promise<Database> {
+  return (await createSeededContext(records)).database;
 }
 
 /** Returns a device in the state in which the app will find it. */

@@ -7,6 +7,7 @@ import {
   buildUuid,
   seedRegistrations,
 } from '../../../test/builders';
+import { pressButton } from '../../../test/support/browser/controls';
 import type { Phone } from '../../../test/support/browser/phone';
 import type { Scene } from '../scene';
 
@@ -20,15 +21,11 @@ const CORNERS: Ring = [
 const LAST_POSITION: Position = [36.80005, -1.30041];
 const REGISTRATION_ID = buildUuid();
 
-function pressButton({ page }: Phone, name: string): Promise<void> {
-  return page.getByRole('button', { name, exact: true }).click();
-}
-
 async function startOutline(phone: Phone, mode: 'On site' | 'Off site'): Promise<void> {
   await phone.navigate('RegistrationFlow');
   await phone.page.getByRole('radio', { name: /Many trees/ }).click();
   await phone.page.getByRole('radio', { name: mode }).click();
-  await pressButton(phone, 'Outline the area');
+  await pressButton(phone.page, 'Outline the area');
   await phone.page.getByRole('button', { name: 'Close shape' }).waitFor();
 }
 
@@ -42,7 +39,7 @@ async function walkCorners(phone: Phone, corners: Ring): Promise<void> {
   await startOutline(phone, 'On site');
   for (const [index, corner] of corners.entries()) {
     await walkTo(phone, corner, 6 + index);
-    await pressButton(phone, 'Add my position');
+    await pressButton(phone.page, 'Add my position');
   }
 }
 
@@ -82,7 +79,7 @@ export const scenes: Scene[] = [
     name: 'recording',
     async show(phone: Phone): Promise<void> {
       await startOutline(phone, 'On site');
-      await pressButton(phone, 'Record while walking');
+      await pressButton(phone.page, 'Record while walking');
       for (const [index, corner] of CORNERS.entries()) await walkTo(phone, corner, 6 + index);
       await walkTo(phone, LAST_POSITION, 42);
     },
@@ -92,7 +89,7 @@ export const scenes: Scene[] = [
     async show(phone: Phone): Promise<void> {
       await startOutline(phone, 'On site');
       await walkTo(phone, LAST_POSITION, 48);
-      await pressButton(phone, 'Add my position');
+      await pressButton(phone.page, 'Add my position');
     },
   },
   {
@@ -104,7 +101,7 @@ export const scenes: Scene[] = [
     name: 'too-few-points',
     async show(phone: Phone): Promise<void> {
       await walkCorners(phone, CORNERS.slice(0, 2));
-      await pressButton(phone, 'Save');
+      await pressButton(phone.page, 'Save');
     },
   },
   { name: 'off-site', show: (phone) => startOutline(phone, 'Off site') },
@@ -112,9 +109,9 @@ export const scenes: Scene[] = [
     name: 'coordinates',
     async show(phone: Phone): Promise<void> {
       await startOutline(phone, 'Off site');
-      await pressButton(phone, 'Type coordinates');
+      await pressButton(phone.page, 'Type coordinates');
       await phone.page.getByRole('textbox', { name: 'Latitude' }).fill('95');
-      await pressButton(phone, 'Use these coordinates');
+      await pressButton(phone.page, 'Use these coordinates');
     },
   },
   createEditScene('edit', CORNERS),
@@ -122,7 +119,7 @@ export const scenes: Scene[] = [
   createEditScene('edit-selected', CORNERS, selectVertex),
   createEditScene('edit-crosshair', CORNERS, async (phone) => {
     await selectVertex(phone);
-    await pressButton(phone, 'Move');
+    await pressButton(phone.page, 'Move');
   }),
   createEditScene('edit-crossing', [...CORNERS.slice(0, 3), ...CORNERS.slice(3).reverse()]),
   createEditScene('edit-tree-outside', [...CORNERS.slice(0, 1), ...CORNERS.slice(3)]),

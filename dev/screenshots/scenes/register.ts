@@ -19,6 +19,7 @@ import {
 } from '../../../test/draftBuilders';
 import type { FakeDevice } from '../../../test/fakes/device';
 import { FAKE_PROJECTS, FAKE_SITES } from '../../../test/fakes/server/fixtures';
+import { pressButton } from '../../../test/support/browser/controls';
 import { seedProjects } from '../../../test/support/projects';
 import type { Scene } from '../scene';
 
@@ -47,7 +48,7 @@ function createScene(scene: DraftScene): Scene {
     },
     async show({ page, navigate }) {
       if (!draft.isOpen) await navigate('RegistrationFlow', { registrationId: draft.id });
-      for (const name of buttons) await page.getByRole('button', { name, exact: true }).click();
+      for (const name of buttons) await pressButton(page, name);
       await page.getByText(expectedText).last().waitFor();
     },
   };

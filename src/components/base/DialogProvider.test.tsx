@@ -6,6 +6,7 @@ import { createI18n } from '@/i18n/createI18n';
 
 import { spyOnBackButton } from '../../../test/support/backButton';
 import { DialogProvider, Sheet, Text, TextField, useDialogs } from '.';
+import { pressControl } from '../../../test/support/controls';
 import type { Dialogs } from './useDialogs';
 
 const QUESTION = { title: 'Delete the tree?', confirmLabel: 'Delete' };
@@ -39,10 +40,6 @@ function renderDialogs(children?: ReactNode): Dialogs {
   return ref.current as Dialogs;
 }
 
-async function pressButton(name: string): Promise<void> {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
-
 it.each([
   ['Delete', true],
   ['Cancel', false],
@@ -50,7 +47,7 @@ it.each([
 ])('resolves confirm after "%s" to %s', async (buttonName, expectedAnswer) => {
   const answer = renderDialogs().confirm(QUESTION);
 
-  await pressButton(buttonName);
+  await pressControl(buttonName);
 
   expect(await answer).toBe(expectedAnswer);
 });
@@ -62,7 +59,7 @@ it('resolves choose to the value of the pressed choice', async () => {
   ];
   const answer = renderDialogs().choose({ title: 'Sign out?', choices });
 
-  await pressButton('Delete');
+  await pressControl('Delete');
 
   expect(await answer).toBe('delete');
 });
@@ -72,7 +69,7 @@ it('shows a second dialog only after the first is answered', async () => {
   void confirm(QUESTION);
   void showMessage({ title: 'Second dialog' });
 
-  await pressButton('Cancel');
+  await pressControl('Cancel');
 
   expect(await screen.findByText('Second dialog')).toBeOnTheScreen();
 });

@@ -1,0 +1,14 @@
+import { waitFor } from '@testing-library/react-native';
+
+import { readUserSpecies } from '@/database/userSpecies';
+
+import type { RenderedApp } from './renderApp';
+
+export function waitForUserSpecies(
+  { database }: RenderedApp,
+  expectedEntries: object[],
+): Promise<void> {
+  return waitFor(async () =>
+    expect(await readUserSpecies(database)).toMatchObject(expectedEntries),
+  );
+}
