@@ -2,6 +2,7 @@ import type { Reader, Transaction } from './database';
 import { deleteRegistrationRows } from './deleteRegistrationRows';
 import { deleteUnownedPhotoRows } from './photos';
 import { refreshRegistrationSummaries } from './registrationSummaries';
+import { selectIds } from './selectIds';
 import { requeueInterruptedUploads } from './uploadQueue';
 
 const IS_OWNED = 'owner_id = (SELECT user_id FROM account)';
@@ -12,10 +13,6 @@ export interface UnsentCounts {
   draftCount: number;
   remeasurementCount: number;
   remeasurementDraftCount: number;
-}
-
-async function selectIds(reader: Reader, sql: string): Promise<string[]> {
-  return (await reader.selectRows<{ id: string }>(sql)).map((row) => row.id);
 }
 
 /** Counts what the account has only on this phone. */

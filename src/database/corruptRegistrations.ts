@@ -2,6 +2,7 @@ import type { Registration } from '@/domain/registration';
 
 import type { Reader } from './database';
 import { readRegistrations } from './readRegistrations';
+import { selectIds } from './selectIds';
 
 /** The newest ones, up to `maxCount`; with `onlyId`, that one if it is corrupt. */
 export async function readCorruptRegistrations(
@@ -9,11 +10,11 @@ export async function readCorruptRegistrations(
   maxCount: number,
   onlyId?: string,
 ): Promise<Registration[]> {
-  const rows = await reader.selectRows<{ id: string }>(
+  const ids = await selectIds(
+    reader,
     `SELECT id FROM visible_registrations WHERE status = 'corrupt' AND id = coalesce(?, id)
      ORDER BY created_at DESC, id DESC LIMIT ?`,
     [onlyId ?? null, maxCount],
   );
-  const ids = rows.map((row) => row.id);
   return readRegistrations(reader, ids);
 }

@@ -3,6 +3,7 @@ import type { RegistrationRecord } from '@/domain/registrationRecord';
 
 import type { Reader, Transaction } from './database';
 import { deleteRegistrationRows } from './deleteRegistrationRows';
+import { selectIds } from './selectIds';
 import { type TableRow, upsertRows } from './upsertRows';
 import { writeRegistrations } from './writeRegistrations';
 
@@ -10,12 +11,13 @@ type FeedRegistration = Schemas['FeedRegistration'];
 
 /** Registrations that were never sent. One with a payload that the feed names has arrived. */
 async function readNeverSentIds(reader: Reader, ids: string[]): Promise<Set<string>> {
-  const rows = await reader.selectRows<{ id: string }>(
+  const neverSentIds = await selectIds(
+    reader,
     `SELECT id FROM registrations WHERE id IN (SELECT value FROM json_each(?))
        AND platform_id IS NULL AND sent_payload IS NULL`,
     [JSON.stringify(ids)],
   );
-  return new Set(rows.map((row) => row.id));
+  return new Set(neverSentIds);
 }
 
 /** A value that was made private on this phone stays private, although the server's is public. */

@@ -3,6 +3,7 @@ import type { Bounds } from '@common/types.ts';
 import type { SqlValue } from '@/device/types';
 
 import type { Reader } from './database';
+import { selectIds } from './selectIds';
 
 const CENTER_IN_BOUNDS = `center_latitude >= ? AND center_latitude < ?
   AND center_longitude >= ? AND center_longitude < ?`;
@@ -38,11 +39,11 @@ export function readTotalExtent(reader: Reader): Promise<Bounds | null> {
 
 /** The registrations whose centers lie in `bounds`, newest first. */
 export async function readClusterMemberIds(reader: Reader, bounds: Bounds): Promise<string[]> {
-  const rows = await reader.selectRows<{ id: string }>(
+  return selectIds(
+    reader,
     `SELECT id FROM visible_registrations WHERE ${CENTER_IN_BOUNDS} ORDER BY created_at DESC`,
     getBoundsParameters(bounds),
   );
-  return rows.map((row) => row.id);
 }
 
 /** The box around the newest registration that has a position. */

@@ -1,5 +1,3 @@
-import type { NamedSpecies } from '@/domain/registration';
-
 /** For a query whose table, aliased `item`, has the columns `species_id` and `species_name`. */
 export const NAMED_SPECIES_COLUMNS = `
   item.species_id AS speciesId, item.species_name AS speciesName,
@@ -7,8 +5,3 @@ export const NAMED_SPECIES_COLUMNS = `
   (SELECT alias FROM visible_user_species WHERE species_id = item.species_id) AS alias`;
 
 export const NAMED_SPECIES_JOINS = 'LEFT JOIN species ON species.id = item.species_id';
-
-export function pickNamedSpecies(row: NamedSpecies): NamedSpecies {
-  const { speciesId, speciesName, scientificName, alias } = row;
-  return { speciesId, speciesName, scientificName, alias };
-}

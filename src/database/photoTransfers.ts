@@ -1,4 +1,5 @@
 import type { Reader, Transaction } from './database';
+import { selectIds } from './selectIds';
 import type { QueueTable } from './uploadQueue';
 
 export interface UnsentPhoto {
@@ -65,7 +66,8 @@ export async function resetPhotoUploads(
   tableName: QueueTable,
   itemIds: string[],
 ): Promise<void> {
-  const rows = await transaction.selectRows<{ id: string }>(
+  const resetIds = await selectIds(
+    transaction,
     `UPDATE ${tableName} SET sent_payload = NULL
      WHERE id IN (SELECT value FROM json_each(?)) AND status = 'uploading' RETURNING id`,
     [JSON.stringify(itemIds)],
@@ -73,7 +75,7 @@ export async function resetPhotoUploads(
   await transaction.runStatement(
     `UPDATE photos SET remote_key = NULL
      WHERE id IN (SELECT id FROM (${ITEM_PHOTOS_SQL[tableName]}))`,
-    [JSON.stringify(rows.map((row) => row.id))],
+    [JSON.stringify(resetIds)],
   );
 }
 

@@ -44,6 +44,10 @@ export function deletePhotoRow(transaction: Transaction, id: string): Promise<st
   return deletePhotosWhere(transaction, 'id = ?', [id]);
 }
 
+export function deletePhotosOfOwner(transaction: Transaction, ownerRef: string): Promise<string[]> {
+  return deletePhotosWhere(transaction, 'owner_ref = ?', [ownerRef]);
+}
+
 /** Deletes the registrations' photos whose owner does not exist. Returns their file names. */
 export function deleteUnownedPhotoRows(
   transaction: Transaction,

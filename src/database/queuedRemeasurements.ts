@@ -3,7 +3,7 @@ import type { CalendarDate } from '@common/types.ts';
 import type { Reader, Transaction } from './database';
 import { deletePhotoRow } from './photos';
 import { readUnsentPhotos } from './photoTransfers';
-import { NO_ATTEMPTS } from './uploadQueue';
+import { RESET_ATTEMPTS_SQL } from './uploadQueue';
 
 export interface QueuedRemeasurement {
   treeLabel: string | null;
@@ -43,7 +43,7 @@ export async function requeueWithoutUnsentPhotos(
   id: string,
 ): Promise<string[]> {
   const { changedRowCount } = await transaction.runStatement(
-    `UPDATE measurements SET status = 'pending', ${NO_ATTEMPTS} WHERE id = ? AND status = 'error'`,
+    `UPDATE measurements SET status = 'pending', ${RESET_ATTEMPTS_SQL} WHERE id = ? AND status = 'error'`,
     [id],
   );
   if (changedRowCount === 0) return [];

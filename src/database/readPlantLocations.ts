@@ -9,9 +9,10 @@ import {
   type Photo,
   type PlantLocation,
 } from '@/domain/registration';
+import { toNamedSpecies } from '@/domain/species';
 
 import type { Reader } from './database';
-import { NAMED_SPECIES_COLUMNS, NAMED_SPECIES_JOINS, pickNamedSpecies } from './namedSpecies';
+import { NAMED_SPECIES_COLUMNS, NAMED_SPECIES_JOINS } from './namedSpecies';
 import { parseStoredChoice } from './storedChoices';
 import { parseStoredPoint } from './storedGeometry';
 
@@ -84,7 +85,7 @@ export async function readPlantLocations(
       id: row.id,
       point: parseStoredPoint(row.point),
       accuracyM: row.accuracyM,
-      species: pickNamedSpecies(row),
+      species: toNamedSpecies(row),
       tag: row.tag,
       platformId: row.platformId,
       measurements: getMeasurements(row.id),

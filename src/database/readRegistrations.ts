@@ -5,9 +5,10 @@ import { FIELD_VALUE_TYPES, REGISTRATION_TYPES } from '@common/types.ts';
 
 import { createKeyFromLabel } from '@/domain/form/fieldKeys';
 import type { FieldValue, NamedSpecies, Registration } from '@/domain/registration';
+import { toNamedSpecies } from '@/domain/species';
 
 import type { Reader } from './database';
-import { NAMED_SPECIES_COLUMNS, NAMED_SPECIES_JOINS, pickNamedSpecies } from './namedSpecies';
+import { NAMED_SPECIES_COLUMNS, NAMED_SPECIES_JOINS } from './namedSpecies';
 import { readPlantLocations } from './readPlantLocations';
 import { parseStoredChoice, parseStoredStatus } from './storedChoices';
 import { parseStoredPoint, parseStoredRing } from './storedGeometry';
@@ -86,7 +87,7 @@ export async function readRegistrations(reader: Reader, ids: string[]): Promise<
     point: parseStoredPoint(row.point),
     polygon: parseStoredRing(row.polygon),
     plantedSpecies: (plantedByRegistration[row.id] ?? []).map((planted) => ({
-      species: pickNamedSpecies(planted),
+      species: toNamedSpecies(planted),
       treeCount: planted.treeCount,
     })),
     plantLocations: getPlantLocations(row.id),

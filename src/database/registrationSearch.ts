@@ -2,6 +2,7 @@ import type { SqlValue } from '@/device/types';
 import { splitIntoWords } from '@/domain/speciesQuery';
 
 import type { Reader } from './database';
+import { buildPrefixCondition } from './prefixCondition';
 
 const PLATFORM_ID_PREFIX = 'RM-';
 /** From this many matches, testing rows in list order fills a page sooner than sorting them all. */
@@ -22,7 +23,7 @@ const SEARCH_TERMS_SQL = `
   WITH search (like_pattern, first_word, term_pattern, id_prefix) AS (VALUES (?, ?, ?, ?)),
   found_species AS (
     SELECT species_id FROM search CROSS JOIN species_terms
-    WHERE is_first_word IN (0, 1) AND term >= first_word AND term < first_word || char(1114111)
+    WHERE is_first_word IN (0, 1) AND ${buildPrefixCondition('term', 'first_word')}
       AND term GLOB term_pattern
     UNION
     SELECT species_id FROM search, visible_user_species WHERE alias LIKE like_pattern ESCAPE '\\'
@@ -30,7 +31,7 @@ const SEARCH_TERMS_SQL = `
 
 /** The tag comes last, because it scans an index, which enough earlier matches make unnecessary. */
 const MATCH_RULES: [tableName: string, idColumn: string, condition: string][] = [
-  ['registrations', 'id', 'platform_id >= id_prefix AND platform_id < id_prefix || char(1114111)'],
+  ['registrations', 'id', buildPrefixCondition('platform_id', 'id_prefix')],
   ...['plant_locations', 'planted_species'].flatMap((tableName): typeof MATCH_RULES => [
     [tableName, 'registration_id', 'species_id IN found_species'],
     [

@@ -2,6 +2,7 @@ import type { Registration, RegistrationStatus } from '@/domain/registration';
 
 import type { Transaction } from './database';
 import { parseStoredStatus } from './storedChoices';
+import { RESET_ATTEMPTS_SQL } from './uploadQueue';
 
 /** A move to `local` also clears the failed attempts, which no longer apply. */
 export async function writeRegistrationState(
@@ -15,7 +16,7 @@ export async function writeRegistrationState(
   );
   await transaction.runStatement(
     `UPDATE registrations
-     SET attempt_count = 0, next_attempt_at = NULL, error_code = NULL, error_message = NULL
+     SET ${RESET_ATTEMPTS_SQL}
      WHERE id = ? AND status = 'local'`,
     [id],
   );

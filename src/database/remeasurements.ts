@@ -3,8 +3,9 @@ import type { CalendarDate, Instant } from '@common/types.ts';
 import type { RemeasurementValues } from '@/domain/remeasurementInput';
 
 import type { Reader, Transaction } from './database';
-import { deletePhotosWhere } from './photos';
+import { deletePhotosOfOwner } from './photos';
 import type { TreeReference } from './remeasurementDrafts';
+import { RESET_ATTEMPTS_SQL } from './uploadQueue';
 
 interface MeasurementTime {
   takenAt: Instant;
@@ -77,8 +78,7 @@ export async function updateMeasurementTime(
   { takenAt, visitDate }: MeasurementTime,
 ): Promise<void> {
   await transaction.runStatement(
-    `UPDATE measurements SET taken_at = ?, visit_date = ?, status = 'pending', attempt_count = 0,
-       next_attempt_at = NULL, error_code = NULL, error_message = NULL
+    `UPDATE measurements SET taken_at = ?, visit_date = ?, status = 'pending', ${RESET_ATTEMPTS_SQL}
      WHERE id = ?`,
     [takenAt, visitDate, id],
   );
@@ -90,5 +90,5 @@ export async function deleteMeasurementRows(
   id: string,
 ): Promise<string[]> {
   await transaction.runStatement('DELETE FROM measurements WHERE id = ?', [id]);
-  return deletePhotosWhere(transaction, 'owner_ref = ?', [id]);
+  return deletePhotosOfOwner(transaction, id);
 }

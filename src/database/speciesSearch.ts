@@ -9,13 +9,12 @@ import { listSingleEdits, rotateWords, splitIntoWords } from '@/domain/speciesQu
 import { rankBySpelling, rankByWordStarts } from '@/domain/speciesRanking';
 
 import type { Reader } from './database';
+import { buildPrefixCondition } from './prefixCondition';
 
 const MAX_SIMILAR_CANDIDATE_COUNT = 100;
 const MISSPELLING_LENGTH_RANGE = { min: 4, max: 60 };
 const WORD_STEM_LENGTH = 3;
 const BINOMIAL_WORD_COUNT = 2;
-/** Sorts after every other character, so `prefix || this` bounds the terms with that prefix. */
-const LAST_CHARACTER = 'char(1114111)';
 
 /** json_patch drops the members whose value is null. */
 function formatSpeciesJson(table: string): string {
@@ -49,7 +48,7 @@ function findByWordStarts(reader: Reader, words: string[], limit: number) {
   const rotatedWords = rotateWords(words, lengths.indexOf(Math.max(...lengths)));
   const selectRange = (isFirstWord: number) => `SELECT * FROM (
     SELECT species_id FROM species_terms
-    WHERE is_first_word = ${isFirstWord} AND term >= ?1 AND term < ?1 || ${LAST_CHARACTER}
+    WHERE is_first_word = ${isFirstWord} AND ${buildPrefixCondition('term', '?1')}
       AND +term GLOB ?2
     LIMIT ${limit})`;
   return readCandidates(reader, `${selectRange(1)} UNION ALL ${selectRange(0)}`, [
@@ -63,7 +62,7 @@ function findBySingleEdit(reader: Reader, words: string[]) {
   return readCandidates(
     reader,
     `SELECT species_id FROM json_each(?1) AS edit CROSS JOIN species_terms
-     WHERE is_first_word IN (1, ?2) AND term >= edit.value AND term < edit.value || ${LAST_CHARACTER}
+     WHERE is_first_word IN (1, ?2) AND ${buildPrefixCondition('term', 'edit.value')}
      LIMIT ${MAX_SIMILAR_CANDIDATE_COUNT}`,
     // A query of several words is taken to begin with the name's first word.
     [JSON.stringify(listSingleEdits(words.join(' '))), Number(words.length > 1)],

@@ -1,9 +1,9 @@
 import type { Schemas } from '@/api/types';
 
 import type { Reader, Transaction } from './database';
-import { NO_ATTEMPTS, type QueueTable } from './uploadQueue';
+import { RESET_ATTEMPTS_SQL, type QueueTable } from './uploadQueue';
 
-const UPLOADED_ASSIGNMENTS = `status = 'uploaded', sent_payload = NULL, ${NO_ATTEMPTS}`;
+const UPLOADED_ASSIGNMENTS = `status = 'uploaded', sent_payload = NULL, ${RESET_ATTEMPTS_SQL}`;
 
 /**
  * Returns the body to send for each of `payloads` that is still uploading. A body is stored before

@@ -2,6 +2,7 @@ import { getStateAfterFailure, type QueueState, type UploadFailure } from '@/dom
 
 import { assignContainingSites } from './containingSites';
 import type { Reader, Transaction } from './database';
+import { selectIds } from './selectIds';
 
 const QUEUE_TABLES = ['registrations', 'measurements'] as const;
 
@@ -37,7 +38,8 @@ export async function claimItems(
   tableName: QueueTable,
   ids: string[],
 ): Promise<string[]> {
-  const rows = await transaction.selectRows<{ id: string }>(
+  return selectIds(
+    transaction,
     `UPDATE ${tableName} SET status = 'uploading', next_attempt_at = NULL
      WHERE id IN (
        SELECT queued.id FROM json_each(?) AS requested
@@ -45,7 +47,6 @@ export async function claimItems(
      ) RETURNING id`,
     [JSON.stringify(ids)],
   );
-  return rows.map((row) => row.id);
 }
 
 /** Call it only while no upload of the current session is running. */
@@ -87,14 +88,14 @@ export async function writeFailure(
   );
 }
 
-export const NO_ATTEMPTS =
+export const RESET_ATTEMPTS_SQL =
   'attempt_count = 0, next_attempt_at = NULL, error_code = NULL, error_message = NULL';
 
 /** Makes every failed item of the visible queue pending, with a new series of retries. */
 export async function requeueFailedItems(transaction: Transaction): Promise<void> {
   for (const tableName of QUEUE_TABLES) {
     await transaction.runStatement(
-      `UPDATE ${tableName} SET status = 'pending', ${NO_ATTEMPTS}
+      `UPDATE ${tableName} SET status = 'pending', ${RESET_ATTEMPTS_SQL}
        WHERE id IN (SELECT id FROM queued_${tableName} WHERE status = 'error')`,
     );
   }
@@ -105,13 +106,13 @@ export async function queueRegistration(transaction: Transaction, id: string): P
   await assignContainingSites(transaction, [id]);
   await transaction.runStatement(
     `UPDATE registrations
-     SET status = 'pending', owner_id = (SELECT user_id FROM account), ${NO_ATTEMPTS}
+     SET status = 'pending', owner_id = (SELECT user_id FROM account), ${RESET_ATTEMPTS_SQL}
      WHERE id IN (SELECT id FROM visible_registrations WHERE id = ?)
        AND status IN ('local', 'pending', 'error') AND NOT keep_local`,
     [id],
   );
   await transaction.runStatement(
-    `UPDATE measurements SET status = 'pending', ${NO_ATTEMPTS}
+    `UPDATE measurements SET status = 'pending', ${RESET_ATTEMPTS_SQL}
      WHERE id IN (SELECT id FROM queued_measurements WHERE registration_id = ? AND status = 'error')`,
     [id],
   );

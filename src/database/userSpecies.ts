@@ -2,7 +2,7 @@ import type { NamedSpecies, SpeciesReference } from '@/domain/registration';
 import type { UnlistedSpecies, UserSpecies, UserSpeciesNames } from '@/domain/species';
 
 import type { Reader, Transaction } from './database';
-import { deletePhotosWhere, readPhotos } from './photos';
+import { deletePhotosOfOwner, readPhotos } from './photos';
 
 const RECENT_REGISTRATION_COUNT = 20;
 const RECENT_SPECIES_COUNT = 5;
@@ -109,7 +109,7 @@ export async function deleteUserSpeciesRows(
   id: string,
 ): Promise<string[]> {
   await deleteUserSpeciesEntry(transaction, id);
-  return deletePhotosWhere(transaction, 'owner_ref = ?', [id]);
+  return deletePhotosOfOwner(transaction, id);
 }
 
 /** Gives the picture of `sourceId`, if it has one, to `targetId`. Resolves to the replaced files. */
@@ -118,7 +118,7 @@ export async function moveUserSpeciesPhoto(
   { sourceId, targetId }: { sourceId: string; targetId: string },
 ): Promise<string[]> {
   if (sourceId === targetId || (await readPhotos(transaction, sourceId)).length === 0) return [];
-  const replacedFileNames = await deletePhotosWhere(transaction, 'owner_ref = ?', [targetId]);
+  const replacedFileNames = await deletePhotosOfOwner(transaction, targetId);
   await transaction.runStatement('UPDATE photos SET owner_ref = ? WHERE owner_ref = ?', [
     targetId,
     sourceId,

@@ -4,13 +4,14 @@ import { useEffect, useRef, useState } from 'react';
 import { countSavedRegistrations } from '@/database/registrationChunks';
 import type { ExportFormat } from '@/domain/exportFormats';
 import { exportRegistrations } from '@/services/exportRegistrations';
+import { sendExportFile, type ExportDestination } from '@/services/sendExportFile';
 
 import { useDatabaseQuery } from './useDatabaseQuery';
 import { useDependencies } from './useDependencies';
 
 interface ExportChoice {
   format: ExportFormat;
-  destination: 'share' | 'directory';
+  destination: ExportDestination;
 }
 
 export function useSavedRegistrationCount(): UseQueryResult<number> {
@@ -38,7 +39,7 @@ export function useExport(registrationId: string | undefined): {
       const { signal } = controller.current;
       const request = { format, registrationId, signal, onProgress: setFraction };
       const file = await exportRegistrations(dependencies, request);
-      return destination === 'directory' ? file.saveToDirectory() : file.share().then(() => false);
+      return sendExportFile(file, destination);
     },
   });
   return { mutation, fraction };

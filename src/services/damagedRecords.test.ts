@@ -33,7 +33,7 @@ describe.each(Object.keys(DAMAGE_KINDS))(
     });
 
     it.each(['registrations', 'measurements'])('exports it in the CSV of %s', async (format) => {
-      const { data, errors } = Papa.parse(await exportText(context, { format: format }), {
+      const { data, errors } = Papa.parse(await exportText(context, { format }), {
         header: true,
         skipEmptyLines: true,
       });

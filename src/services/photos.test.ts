@@ -1,10 +1,11 @@
+import { MS_PER_DAY } from '@common/growth.ts';
+
 import { readPhotos } from '@/database/photos';
 
 import { createTestContext, type TestContext } from '../../test/support/testContext';
 import { addPhoto, deleteUnlinkedPhotoFiles } from './photos';
 
 const OWNER = { ownerRef: 'measurement', registrationId: 'registration' };
-const MS_PER_DAY = 86_400_000;
 
 let context: TestContext;
 beforeEach(async () => {

@@ -1,3 +1,5 @@
+import { MS_PER_DAY } from '@common/growth.ts';
+
 import { detachSavedPhoto } from '@/database/editedPhotos';
 import {
   deletePhotoRow,
@@ -16,7 +18,7 @@ export type PhotoSource = 'camera' | 'gallery';
 const PENDING_OWNER_KEY = 'pendingPhotoOwner';
 const CLEANUP_TIME_KEY = 'photoCleanupTimeMs';
 /** Listing thousands of files is too slow for every launch. */
-const CLEANUP_INTERVAL_MS = 7 * 24 * 60 * 60 * 1000;
+const CLEANUP_INTERVAL_MS = 7 * MS_PER_DAY;
 
 /** The file is stored before the row, so that a row never names a file that is not there yet. */
 async function storePhoto(

@@ -1,7 +1,7 @@
 import type { CalendarDate, Instant } from '@common/types.ts';
 
 import type { Reader } from '@/database/database';
-import { deletePhotosWhere } from '@/database/photos';
+import { deletePhotosOfOwner } from '@/database/photos';
 import { refreshRegistrationSummaries } from '@/database/registrationSummaries';
 import {
   deleteRemeasurementDraftRow,
@@ -75,7 +75,7 @@ export async function discardRemeasurementDraft(
   const fileNames = await context.database.write(['drafts', 'photos'], async (transaction) => {
     if (await hasMeasurement(transaction, id)) return [];
     await deleteRemeasurementDraftRow(transaction, id);
-    return deletePhotosWhere(transaction, 'owner_ref = ?', [id]);
+    return deletePhotosOfOwner(transaction, id);
   });
   await deletePhotoFiles(context, fileNames);
 }

@@ -70,7 +70,7 @@ it('saves the downloaded CSV with a byte order mark', async () => {
   const { device } = await openMemberReport();
 
   await pressControl(/^Download measurements/);
-  await pressControl('Save to device');
+  await pressControl('Save to this phone');
 
   await waitFor(() =>
     expect(device.documents.exportedFiles).toMatchObject([

@@ -14,12 +14,12 @@ import type { TestContext } from '../../../test/support/testContext';
 import type { Scene } from '../scene';
 
 /** `east` and `south` are in units of about 1.1 m from the site's north-west corner. */
-function locate(east: number, south: number): Position {
+function getSitePosition(east: number, south: number): Position {
   return [36.8 + east / 1e5, -1.3 - south / 1e5];
 }
 
 function createRing(...offsets: [number, number][]): Ring {
-  return offsets.map(([east, south]) => locate(east, south));
+  return offsets.map(([east, south]) => getSitePosition(east, south));
 }
 
 async function seedSite({ database, device }: TestContext): Promise<void> {
@@ -45,12 +45,12 @@ async function seedSite({ database, device }: TestContext): Promise<void> {
     createArea('uploaded', [36, 120], [138, 92], [176, 160], [126, 226], [48, 206]),
     createArea('local', [206, 95], [298, 86], [334, 158], [244, 186]),
     createArea('uploaded', [106, 298], [202, 270], [240, 350], [180, 416], [94, 380]),
-    createTree('local', locate(215, 225)),
-    createTree('uploaded', locate(284, 258)),
-    createTree('error', locate(52, 278)),
-    ...times(3, () => createTree('uploaded', locate(312, 350))),
+    createTree('local', getSitePosition(215, 225)),
+    createTree('uploaded', getSitePosition(284, 258)),
+    createTree('error', getSitePosition(52, 278)),
+    ...times(3, () => createTree('uploaded', getSitePosition(312, 350))),
   ]);
-  device.location.setPosition(locate(258, 416), 28);
+  device.location.setPosition(getSitePosition(258, 416), 28);
 }
 
 async function openPicker({ page }: Phone): Promise<void> {

@@ -1,5 +1,4 @@
-import { unwrapPositions } from '../../../common/coordinates.ts';
-import { calculateBounds, RADIANS_PER_DEGREE } from '../../../common/geometry.ts';
+import { fitRingToSquare } from '../../../common/outlineThumbnail.ts';
 import { findLatestMeasurement } from '../../../common/treeState.ts';
 import type { Position, Ring } from '../../../common/types.ts';
 import { simplifyRing } from '../boundaries/simplification.ts';
@@ -39,14 +38,8 @@ export function createRegistrationShapes(registration: ReportRegistration): MapS
 
 /** The `points` of an SVG polygon that fits a square from -1 to 1. */
 export function createOutlinePoints(ring: Ring): string {
-  const { west, south, east, north } = calculateBounds(ring);
-  const longitudeScale = Math.cos(south * RADIANS_PER_DEGREE);
-  const radius = Math.max((east - west) * longitudeScale, north - south) / 2;
-  return unwrapPositions(simplifyRing(ring), west)
-    .flatMap(([longitude, latitude]) => [
-      (longitude - (west + east) / 2) * longitudeScale,
-      (south + north) / 2 - latitude,
-    ])
-    .map((offset) => (offset / radius).toFixed(2))
+  return fitRingToSquare(simplifyRing(ring))
+    .flat()
+    .map((offset) => offset.toFixed(2))
     .join(' ');
 }

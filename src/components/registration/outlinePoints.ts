@@ -1,5 +1,4 @@
-import { unwrapLongitude } from '@common/coordinates.ts';
-import { calculateBounds, RADIANS_PER_DEGREE } from '@common/geometry.ts';
+import { fitRingToSquare } from '@common/outlineThumbnail.ts';
 import type { Ring } from '@common/types.ts';
 
 /** More vertices than this make no visible difference in a thumbnail. */
@@ -9,17 +8,7 @@ const MAX_VERTEX_COUNT = 100;
 export function buildOutlinePoints(ring: Ring, size: number): string {
   const stride = Math.ceil(ring.length / MAX_VERTEX_COUNT);
   const vertices = ring.filter((_, index) => index % stride === 0);
-  const { west, south, east, north } = calculateBounds(vertices);
-  const centerLongitude = (west + east) / 2;
-  const centerLatitude = (south + north) / 2;
-  const longitudeScale = Math.cos(centerLatitude * RADIANS_PER_DEGREE);
-  const scale = size / (Math.max((east - west) * longitudeScale, north - south) || 1);
-
-  return vertices
-    .map(([longitude, latitude]) => {
-      const x = (unwrapLongitude(longitude, centerLongitude) - centerLongitude) * longitudeScale;
-      const y = centerLatitude - latitude;
-      return [x, y].map((offset) => Math.round(size / 2 + offset * scale)).join(',');
-    })
+  return fitRingToSquare(vertices)
+    .map((point) => point.map((offset) => Math.round(((offset + 1) * size) / 2)).join(','))
     .join(' ');
 }

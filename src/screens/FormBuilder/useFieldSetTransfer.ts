@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { useDialogs } from '@/components/base';
+import { useFileDestination } from '@/components/useFileDestination';
 import { FieldSetError } from '@/domain/form/fieldSetFile';
 import type { FormField } from '@/domain/form/formField';
 import { useExportFieldSet, useImportFieldSet } from '@/hooks/useFormFields';
@@ -12,7 +13,8 @@ interface FieldSetTransfer {
 
 export function useFieldSetTransfer(fields: FormField[]): FieldSetTransfer {
   const { t } = useTranslation(['forms', 'export']);
-  const { choose, showMessage, showToast } = useDialogs();
+  const { showMessage, showToast } = useDialogs();
+  const { chooseDestination, sendFile } = useFileDestination();
   const fieldSetImport = useImportFieldSet();
   const fieldSetExport = useExportFieldSet();
 
@@ -39,19 +41,13 @@ export function useFieldSetTransfer(fields: FormField[]): FieldSetTransfer {
     const hasPrivateValue = fields.some(
       (field) => !field.isPublic && (field.staticValue ?? field.defaultValue) !== null,
     );
-    const destination = await choose({
+    const destination = await chooseDestination({
       title: t('transfer.exportTitle'),
       message: t(hasPrivateValue ? 'transfer.exportPrivateMessage' : 'transfer.exportMessage'),
-      choices: [
-        { value: 'share', label: t('export:share') },
-        { value: 'directory', label: t('export:saveToDevice') },
-      ],
     });
     if (!destination) return;
     try {
-      const file = await fieldSetExport.mutateAsync();
-      if (destination === 'share') await file.share();
-      else if (await file.saveToDirectory()) showToast(t('export:saved'));
+      await sendFile(await fieldSetExport.mutateAsync(), destination);
     } catch {
       showToast(t('export:failed'), 'danger');
     }

@@ -1,7 +1,7 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
-import { useDialogs } from '@/components/base';
+import { useFileDestination } from '@/components/useFileDestination';
 import { useDependencies } from '@/hooks/useDependencies';
 import { downloadOrganizationCsv, type OrganizationTable } from '@/services/organizationCsv';
 
@@ -9,21 +9,16 @@ import { downloadOrganizationCsv, type OrganizationTable } from '@/services/orga
 export function useOrganizationDownload(): UseMutationResult<void, Error, OrganizationTable> {
   const { t } = useTranslation('report');
   const dependencies = useDependencies();
-  const { choose, showToast } = useDialogs();
+  const { chooseDestination, sendFile } = useFileDestination();
 
   return useMutation({
     async mutationFn(table) {
       const file = await downloadOrganizationCsv(dependencies, table);
-      const destination = await choose({
+      const destination = await chooseDestination({
         title: t('download.readyTitle'),
         message: t('download.readyMessage'),
-        choices: [
-          { value: 'share', label: t('download.share') },
-          { value: 'save', label: t('download.save') },
-        ],
       });
-      if (destination === 'share') await file.share();
-      if (destination === 'save' && (await file.saveToDirectory())) showToast(t('download.saved'));
+      if (destination) await sendFile(file, destination);
     },
   });
 }

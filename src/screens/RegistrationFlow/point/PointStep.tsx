@@ -13,7 +13,7 @@ import type { LocationFix } from '@/device/types';
 import { isLocatedByGps } from '@/domain/draft/registrationDraft';
 import { useDependencies } from '@/hooks/useDependencies';
 import { useLocationFix } from '@/hooks/useLocationFix';
-import { createStyles } from '@/styles';
+import { createStyles, useTheme } from '@/styles';
 
 import type { StepProps } from '../flow';
 import { useDraftProject } from '../useDraftProject';
@@ -21,11 +21,10 @@ import { OffSitePanel } from './OffSitePanel';
 import { OnSitePanel } from './OnSitePanel';
 import { usePointCamera } from './usePointCamera';
 
-const PANEL_OVERLAP = 24;
-
 export function PointStep({ flow }: StepProps): ReactElement {
   const { t } = useTranslation('register');
   const styles = useStyles();
+  const { radii } = useTheme();
   const [headerBottom, setHeaderBottom] = useState(0);
   const { device } = useDependencies();
   const { singleTree } = flow.draft;
@@ -45,9 +44,10 @@ export function PointStep({ flow }: StepProps): ReactElement {
     () => (singleTree.point ? [{ id: 'tree', point: singleTree.point, kind: 'uploaded' }] : []),
     [singleTree.point],
   );
+  // BottomPanel overlaps the map by its corner radius.
   const padding = useMemo(
-    () => ({ top: headerBottom, right: 0, bottom: PANEL_OVERLAP, left: 0 }),
-    [headerBottom],
+    () => ({ top: headerBottom, right: 0, bottom: radii.xl, left: 0 }),
+    [headerBottom, radii],
   );
 
   function placeTree(point: Position): void {

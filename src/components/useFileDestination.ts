@@ -1,0 +1,34 @@
+import { useTranslation } from 'react-i18next';
+
+import { useDialogs } from '@/components/base';
+import type { ExportFile } from '@/device/types';
+import { sendExportFile, type ExportDestination } from '@/services/sendExportFile';
+
+interface FileDestination {
+  /** Resolves to null when the user cancels. */
+  chooseDestination: (text: {
+    title: string;
+    message: string;
+  }) => Promise<ExportDestination | null>;
+  /** Confirms a save with a toast. The share sheet gives its own feedback. */
+  sendFile: (file: ExportFile, destination: ExportDestination) => Promise<void>;
+}
+
+export function useFileDestination(): FileDestination {
+  const { t } = useTranslation('export');
+  const { choose, showToast } = useDialogs();
+
+  return {
+    chooseDestination: (text) =>
+      choose({
+        ...text,
+        choices: [
+          { value: 'share', label: t('share') },
+          { value: 'directory', label: t('saveToDevice') },
+        ],
+      }),
+    async sendFile(file, destination) {
+      if (await sendExportFile(file, destination)) showToast(t('saved'));
+    },
+  };
+}
