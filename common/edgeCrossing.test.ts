@@ -27,7 +27,7 @@ it('finds a vertex that touches another edge', () => {
   expect(findEdgeCrossing(parseRing('0,0 4,0 4,2 2,0 0,2'))?.position).toEqual([2, 0]);
 });
 
-it('finds an edge that doubles back on the previous one', () => {
+it('finds an edge that overlaps the previous one in reverse', () => {
   expect(findEdgeCrossing(parseRing('0,0 4,0 2,0 2,2'))).not.toBeNull();
 });
 

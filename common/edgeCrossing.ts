@@ -11,7 +11,7 @@ export interface EdgeCrossing {
 interface Edge extends Bounds {
   /** The index of `start` in the ring. */
   index: number;
-  /** The index among the edges that have a length; neighbours differ by 1. */
+  /** The index among the edges that have a length; neighbors differ by 1. */
   ordinal: number;
   start: Position;
   end: Position;
@@ -87,7 +87,7 @@ function findPairCrossing(first: Edge, second: Edge, edgeCount: number): EdgeCro
 }
 
 /**
- * Finds two edges that cross or touch without being neighbours. It sweeps from west to east and
+ * Finds two edges that cross or touch without being neighbors. It sweeps from west to east and
  * compares only edges whose longitudes overlap. `ring` may be open or closed.
  */
 export function findEdgeCrossing(ring: Ring): EdgeCrossing | null {

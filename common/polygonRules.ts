@@ -40,7 +40,7 @@ function isCollinear(ring: Ring): boolean {
 
 /**
  * The rules for any ring, open or closed, without size limits, as boundaries need them.
- * A vertex that repeats its neighbour counts once. Indexes refer to `ring` as given.
+ * A vertex that repeats its neighbor counts once. Indexes refer to `ring` as given.
  */
 export function findRingProblem(ring: Ring): RingProblem | null {
   const vertexIndex = ring.findIndex((vertex) => !isValidPosition(vertex));

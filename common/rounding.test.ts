@@ -23,7 +23,7 @@ it('returns 0, not -0, for a small negative value', () => {
   expect(roundHalfUp(-0.001, 2)).toBe(0);
 });
 
-it('agrees with integer arithmetic on every height in millimetres', () => {
+it('agrees with integer arithmetic on every height in millimeters', () => {
   fc.assert(
     fc.property(fc.nat(150_000), (heightMm) => {
       expect(roundHeight(heightMm / 1000)).toBe(Math.floor((heightMm + 5) / 10) / 100);

@@ -4,7 +4,7 @@ import type { MeasurementRecord, PlantLocationRecord } from '@/domain/registrati
 
 import { buildMeasurement, buildPlantLocation } from './builders';
 
-/** `state` is the height in metres of a living tree, or the cause of death. */
+/** `state` is the height in meters of a living tree, or the cause of death. */
 export function buildRemeasurement(
   visitDate: string,
   state: number | DeathCause,

@@ -31,7 +31,7 @@ function createPositionRecord(position: Position | null): ExportRecord {
   };
 }
 
-/** A planted area is located by the centre of its bounding box. */
+/** A planted area is located by the center of its bounding box. */
 function listRegistrationRecords(registration: ExportRegistration): ExportRecord[] {
   const { point, polygon } = registration;
   const position = polygon?.length ? getBoundsCenter(calculateBounds(polygon)) : point;

@@ -159,7 +159,7 @@ function createSingleTree(context: SiteContext, point: Position): DemoRegistrati
   };
 }
 
-/** Planted areas lie around the site's centre, and single trees between them. */
+/** Planted areas lie around the site's center, and single trees between them. */
 export function createSiteRegistrations(context: SiteContext): DemoRegistration[] {
   const { random, center, site } = context;
   const startTurn = random.pickNumber(0, 1);

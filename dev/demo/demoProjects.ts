@@ -9,7 +9,7 @@ export interface DemoSpecies {
 
 export interface DemoSitePlan {
   name: string;
-  /** Metres east and north of the project's centre. */
+  /** Meters east and north of the project's center. */
   offsetM: [east: number, north: number];
   /** One planted area for each entry. */
   plantedDaysAgo: number[];

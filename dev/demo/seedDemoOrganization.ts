@@ -15,7 +15,7 @@ import { type DemoPhoto, drawTreePhoto } from './drawTreePhoto';
 type RunAdmin = (args: string[], stdin?: string) => Promise<string>;
 type Sharp = (image: Buffer) => { jpeg(): { toBuffer(): Promise<Uint8Array<ArrayBuffer>> } };
 
-/** The app has no image encoder that runs in Node, so this borrows the server's. */
+/** The app has no image encoder that runs in Node, so this uses the server's. */
 const sharp: Sharp = createRequire(path.join(__dirname, '../../server/package.json'))('sharp');
 
 const ORGANIZATION_OPTION = ['--organization', DEMO_ORGANIZATION.slug];

@@ -82,7 +82,7 @@ describe('a member of another organization', () => {
     expect(await getRefusalCode(registration)).toBe('photo_not_found');
   });
 
-  it('cannot take over a tree in a new registration', async () => {
+  it('cannot reuse the ID of a tree in a new registration', async () => {
     const plantLocations = [buildTree({ id: tree.id })];
 
     expect(await getRefusalCode(buildPlantedArea({ plantLocations }))).toBe('id_conflict');

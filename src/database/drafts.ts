@@ -20,7 +20,7 @@ export async function readInterruptedDraftId(reader: Reader): Promise<string | n
   return row?.id ?? null;
 }
 
-/** Writes nothing unless the registration's status is `draft`, so a late write revives nothing. */
+/** Writes nothing unless the registration's status is `draft`, so a late write restores no row. */
 export async function writeDraft(
   transaction: Transaction,
   draft: RegistrationDraft,

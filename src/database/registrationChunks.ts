@@ -40,7 +40,7 @@ function readChunkKeys(reader: Reader, after: KeyRow | undefined): Promise<KeyRo
 
 /**
  * Visits every registration except drafts, oldest first. Small chunks keep memory flat and let
- * saves take their turn on the database queue. It rejects once `signal` is aborted.
+ * saves run between them on the database queue. It rejects once `signal` is aborted.
  */
 export async function scanRegistrations(
   reader: Reader,

@@ -13,7 +13,7 @@ export interface TreeReference {
   plantLocationId: string;
 }
 
-/** Writes nothing once the draft is saved or its tree is gone, so a late write revives nothing. */
+/** Writes nothing once the draft is saved or its tree is gone, so a late write restores no row. */
 export async function writeRemeasurementDraft(
   transaction: Transaction,
   plantLocationId: string,

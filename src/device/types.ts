@@ -129,7 +129,7 @@ export interface SystemDevice {
   keepScreenAwake(): Unsubscribe;
 }
 
-/** The platform's calendar. Mounting it opens it; it then calls `onSelect` or `onDismiss`. */
+/** The platform's calendar. It opens on mount; it then calls `onSelect` or `onDismiss`. */
 export interface DatePickerProps {
   value: CalendarDate;
   minimumDate?: CalendarDate;

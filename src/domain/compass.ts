@@ -13,7 +13,7 @@ const COMPASS_DIRECTIONS = [
 ] as const;
 export type CompassDirection = (typeof COMPASS_DIRECTIONS)[number];
 
-/** The way from the user to a target. */
+/** The distance and bearing from the user to a target. */
 export interface Course {
   distanceM: number;
   /** Degrees clockwise from north. */

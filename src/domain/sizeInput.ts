@@ -22,12 +22,12 @@ function parseSize(
   return isInRange(value) ? { value, error: null } : { value: null, error: 'out_of_range' };
 }
 
-/** Reads metres or feet, and returns rounded metres. */
+/** Reads meters or feet, and returns rounded meters. */
 export function parseHeight(text: string, units: Units): ParseResult {
   return parseSize(text, HEIGHT_UNITS[units], roundHeight, isHeightInRange);
 }
 
-/** Reads centimetres or inches, and returns rounded centimetres. */
+/** Reads centimeters or inches, and returns rounded centimeters. */
 export function parseDiameter(text: string, units: Units): ParseResult {
   return parseSize(text, DIAMETER_UNITS[units], roundDiameter, isDiameterInRange);
 }

@@ -10,7 +10,7 @@ export const METERS_PER_MILE = 1609.344;
 /** A unit for display and input. Storage is always metric. */
 export interface DisplayUnit {
   symbol: 'm' | 'ft' | 'cm' | 'in' | 'ha' | 'ac';
-  /** The size of this unit in the stored unit: metres, centimetres or square metres. */
+  /** The size of this unit in the stored unit: meters, centimeters or square meters. */
   factor: number;
   decimals: number;
 }

@@ -60,7 +60,7 @@ export function useIntegrityProblems(registration: Registration): IntegrityProbl
   return query.data ?? [];
 }
 
-/** Lets a registration go without a photo whose file is gone. Takes the photo's ID. */
+/** Deletes the row of a photo whose file is missing. The variable is the photo's ID. */
 export function useDropMissingPhoto(
   registrationId: string,
 ): UseMutationResult<void, Error, string> {

@@ -5,7 +5,7 @@ import { findWaitReason, type WaitingItem } from '@/domain/waitReason';
 import { useFormatters } from './useFormatters';
 import { useUploadConditions } from './useUploadConditions';
 
-/** Returns a function for the few words that say what an item waits for, or null if nothing. */
+/** Returns a function for the short text that says what an item waits for, or null if nothing. */
 export function useUploadNote(): (item: WaitingItem) => string | null {
   const { t } = useTranslation('sync');
   const { formatTime } = useFormatters();

@@ -20,7 +20,7 @@ const NO_BREAK_SPACE = '\u00a0';
 const MISSING_VALUE = '–';
 /** Smaller areas would lose their digits in hectares or acres. */
 const MIN_LARGE_AREA_M2 = 500;
-/** Counted in the short unit: metres or feet. */
+/** Counted in the short unit: meters or feet. */
 const MIN_LONG_DISTANCE = 1000;
 
 const SMALL_AREA_UNITS: Record<Units, Unit> = {

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useDialogs } from '@/components/base';
 import { useInterruptedDraftId } from '@/hooks/useDrafts';
 
-/** Offers back the registration that was open when the app was killed. */
+/** Offers to resume the registration that was open when the app was killed. */
 export function useResumeDraftPrompt(): void {
   const { t } = useTranslation(['register', 'common']);
   const navigation = useNavigation();

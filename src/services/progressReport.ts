@@ -8,7 +8,7 @@ import { sumTotals, type ProgressGroup } from '@/domain/progressReport';
 
 import type { ServiceContext } from './context';
 
-/** Short statements let saves and uploads take their turn on the database queue in between. */
+/** Short statements let saves and uploads run between them on the database queue. */
 const DEFAULT_CHUNK_SIZE = 500;
 
 interface ProgressReportOptions {

@@ -93,7 +93,7 @@ describe('saveRemeasurement', () => {
     expect(registration?.plantLocations[0]?.measurements[1]?.photos).toHaveLength(1);
   });
 
-  it('deletes the draft, which a late keystroke does not revive', async () => {
+  it('deletes the draft, which a late write does not restore', async () => {
     const { context, tree, remeasureTree, startDraft } = await setUpTree();
     const draft = await startDraft();
 
@@ -147,7 +147,7 @@ describe('an unsent remeasurement', () => {
     expect(await readSummary()).toEqual({ remeasured_count: 0, alive_count: 0 });
   });
 
-  it('takes its photo files with it when it is deleted', async () => {
+  it('is deleted together with its photo files', async () => {
     const { context, remeasureTree, startDraft } = await setUpTree();
     const { id } = await startDraft();
 

@@ -32,7 +32,7 @@ async function storeRemotePhoto(
   }
 }
 
-/** Downloads the full photo for good and returns its URI. */
+/** Downloads the full photo to permanent storage and returns its URI. */
 export function downloadPhoto(context: ServiceContext, photo: RemotePhoto): Promise<string> {
   return callWithSession(context, async (session) =>
     context.device.photoStorage.getUri(await storeRemotePhoto({ ...context, session }, photo)),

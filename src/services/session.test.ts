@@ -78,7 +78,7 @@ describe('signOut', () => {
     expect(phone.device.photoStorage.files.size).toBe(0);
   });
 
-  it("spares another account's kept registration with Delete", async () => {
+  it("does not delete another account's kept registration with Delete", async () => {
     const phone = await environment.openPhone();
     const record = await saveQueuedRegistration(phone);
     await signIn(phone, brian);

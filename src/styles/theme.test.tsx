@@ -2,7 +2,7 @@ import { darkTheme, lightTheme, type Theme } from './theme';
 
 const MIN_TEXT_CONTRAST = 4.5;
 
-/** WCAG 2 relative luminance of a #RRGGBB colour. */
+/** WCAG 2 relative luminance of a #RRGGBB color. */
 function calculateLuminance(color: string): number {
   return [0.2126, 0.7152, 0.0722].reduce((sum, weight, index) => {
     const channel = parseInt(color.slice(1 + index * 2, 3 + index * 2), 16) / 255;

@@ -41,7 +41,7 @@ async function pressTwice(name: string) {
 }
 
 describe('a new registration', () => {
-  it('offers back 4 vertices, 2 sample trees and half a form after the app is killed', async () => {
+  it('restores 4 vertices, 2 sample trees and half a form after the app is killed', async () => {
     const app = await openNewOutline('On site');
     for (const vertex of SQUARE) {
       await movePhone(app, vertex);

@@ -39,7 +39,7 @@ describe('a tree saved as 1 ft and 1 in', () => {
     expect(await screen.findByText(/1\.0\sft · 1\.0\sin/)).toBeOnTheScreen();
   });
 
-  it('is exported in metres and centimetres', async () => {
+  it('is exported in meters and centimeters', async () => {
     const { app } = await saveTree();
 
     const { features } = JSON.parse(await exportAllAsGeoJson(app));

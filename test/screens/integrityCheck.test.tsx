@@ -36,7 +36,7 @@ it('returns a registration to local once its empty required answer is filled in'
   expect(await waitForSavedRegistrations(app)).toMatchObject([{ status: 'local' }]);
 });
 
-it('lets a registration go without a photo whose file was deleted', async () => {
+it('removes a photo whose file was deleted from its registration', async () => {
   const record = buildSingleRegistration();
   const ownerRef = record.plantLocations[0].measurements[0].id;
   const photo = { id: 'photo', fileName: 'deleted.jpg', width: 1, height: 1 };
@@ -50,7 +50,7 @@ it('lets a registration go without a photo whose file was deleted', async () => 
   expect(await screen.findByText('Everything is in order')).toBeOnTheScreen();
 });
 
-it('deletes a damaged registration after a confirmation', async () => {
+it('deletes a corrupt registration after a confirmation', async () => {
   const plantLocations = [buildPlantLocation({ speciesId: 'unlisted' })];
   const app = await checkRecord(buildSingleRegistration({ plantLocations }));
   await pressControl('Delete');

@@ -13,7 +13,7 @@ it('opens the tabs after the last page', async () => {
   expect(await screen.findByRole('tab', { name: 'Map' })).toBeOnTheScreen();
 });
 
-it('stays away after a restart once it was skipped', async () => {
+it('is not shown after a restart once it was skipped', async () => {
   const app = await renderApp({ hasSeenIntroduction: false });
   await pressControl('Skip');
   await screen.findByRole('tab', { name: 'Map' });

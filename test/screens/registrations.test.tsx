@@ -113,7 +113,7 @@ describe('filters', () => {
     await expectOnlyRow(TREE_TITLE);
   });
 
-  it('brings the rows back through "Show all" when nothing matches', async () => {
+  it('restores the rows through "Show all" when nothing matches', async () => {
     await renderList([buildSingleRegistration()]);
     await pressControl('Status');
     await pressControl('Uploaded', 'radio');

@@ -173,7 +173,7 @@ describe('after the app is killed', () => {
     expect(screen.getByText('1 of 3 trees done')).toBeOnTheScreen();
   });
 
-  it('offers back half-typed text on its tree', async () => {
+  it('restores half-typed text on its tree', async () => {
     const app = await openNearTree();
     await pressControl('Skip');
     await typeText(/^Height/, '1,');
@@ -185,7 +185,7 @@ describe('after the app is killed', () => {
     expect(await findTreeHeading('Middle')).toBeOnTheScreen();
   });
 
-  it('offers back the photo that was being taken', async () => {
+  it('restores the photo that was being taken', async () => {
     const app = await openNearTree();
     const takePhoto = jest.fn(() => new Promise<never>(() => undefined));
     app.device.camera.takePhoto = takePhoto;

@@ -31,7 +31,7 @@ async function runStep(world: World): Promise<void> {
   }
   await runRandomAction(world, phone);
 
-  // The next action meets this phone idle, in the middle of a request, or about to start one.
+  // The next action finds this phone idle, in the middle of a request, or about to start one.
   const pause = random.pickItem(['untilIdle', 'untilUpload', 'none']);
   if (pause === 'untilIdle') await app.sync.refresh();
   if (pause === 'untilUpload') await Promise.race([network.waitForUpload(), app.sync.refresh()]);
@@ -57,7 +57,7 @@ export async function runSimulation(
   seed: number,
   { isIdempotent = true } = {},
 ): Promise<SimulationResult> {
-  // Small neighbouring seeds would start with nearly the same values.
+  // Small neighboring seeds would start with nearly the same values.
   const random = createRandom(seed * 104_729);
   const network = createFaultyNetwork(createRandom(random.pickInteger(1, 1e9)), isIdempotent);
   const members = await server.createMembers();

@@ -45,7 +45,7 @@ export function createSimulatedPhone(serverUrl: string, network: FaultyNetwork):
   async function launchApp(): Promise<AppProcess> {
     const isKilled = (): boolean => runningApp !== app;
 
-    // The promises of a killed app live on in this process, so they must lose all effects.
+    // The promises of a killed app keep running in this process, so they must lose all effects.
     function guardCall<Value>(value: Value): Value {
       if (typeof value !== 'function') return value;
       return ((...args: unknown[]) =>

@@ -11,7 +11,7 @@ beforeAll(async () => {
 
 afterAll(() => server.stop());
 
-it.each([1, 2, 3, 4, 5])('loses, doubles and leaks nothing with seed %i', async (seed) => {
+it.each([1, 2, 3, 4, 5])('loses, duplicates and leaks nothing with seed %i', async (seed) => {
   const { violations } = await runSimulation(server, seed);
 
   expect(violations).toEqual([]);

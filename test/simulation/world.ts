@@ -11,7 +11,7 @@ export interface SavedItem {
   /** Null when it was saved while signed out. */
   userId: string | null;
   photoCount: number;
-  /** `deletable`: the user asked to delete it, and the server may have had it or the app died. */
+  /** `deletable`: the user deleted it, but the server may have had it or the app was killed. */
   expectation: 'stored' | 'keptLocal' | 'deletable' | 'deleted';
 }
 

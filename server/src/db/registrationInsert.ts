@@ -11,7 +11,7 @@ export type RegistrationContent = Omit<
   'platformId' | 'authorId' | 'withdrawn' | 'point' | 'plantLocations'
 > & { plantLocations: Omit<FeedPlantLocation, 'platformId'>[] };
 
-/** The values derived from the content, which spare reports a scan of the child rows. */
+/** The values derived from the content, so that reports need not scan the child rows. */
 export interface RegistrationSummary extends SurvivalCounts {
   center: Position;
   areaM2: number | null;

@@ -100,7 +100,7 @@ export function buildSingleTree(overrides: Partial<RegistrationUpload> = {}): Re
   });
 }
 
-/** A single-colour image. Finish it with a format, such as `.jpeg().toBuffer()`. */
+/** A single-color image. Finish it with a format, such as `.jpeg().toBuffer()`. */
 export function buildImage(width = 64, height = 48): ReturnType<typeof sharp> {
   return sharp({ create: { width, height, channels: 3, background: 'green' } });
 }

@@ -11,7 +11,7 @@ interface IconProps {
   name: IconName;
   size?: number;
   tone?: TextTone;
-  /** A theme colour that overrides `tone`. */
+  /** A theme color that overrides `tone`. */
   color?: string;
 }
 

@@ -37,14 +37,14 @@ export function Input({
   const { colors } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
   // Inside an Overlay, `value` arrives one commit after the keystroke. Rendering the stale value
-  // would move the cursor, so the typed text stands in until the owner has handled the change.
+  // would move the cursor, so the typed text is shown until the owner has handled the change.
   const [typedText, setTypedText] = useState<string | null>(null);
   useEffect(() => startTransition(() => setTypedText(null)), [typedText]);
 
   const inputRef = useRef<TextInput>(null);
   useImperativeHandle(ref, () => inputRef.current as TextInput, []);
   // Android reports no event when focus moves under an open keyboard, so a KeyboardAvoidingView
-  // that mounts with this input would never make room. The keyboard has to close first.
+  // that mounts with this input would never add its padding. The keyboard has to close first.
   const [isFocusDeferred] = useState(() => autoFocus === true && Keyboard.isVisible());
   useEffect(() => {
     if (!isFocusDeferred) return;

@@ -114,7 +114,7 @@ it('draws the guide line of an open outline without dashes', async () => {
   expect(lines.map(({ props }) => props.lineDashPattern)).toEqual([undefined, undefined]);
 });
 
-it('keeps its target when the native camera rests before the map is ready', async () => {
+it('keeps its target when the native camera stops before the map is ready', async () => {
   const onViewportChange = jest.fn();
   await renderMap({ ...driver, finishLoading: undefined }, { onViewportChange });
   onViewportChange.mockClear();
@@ -142,7 +142,7 @@ it('does not animate to a camera that the user has panned to', async () => {
   expect(animateCamera).not.toHaveBeenCalled();
 });
 
-it('turns off the native behaviours that take over a press', async () => {
+it('turns off the native behaviors that intercept a press', async () => {
   await renderMap(driver, {});
 
   expect(screen.UNSAFE_getByType(maps.default).props).toMatchObject({

@@ -44,7 +44,7 @@ export interface MapScene {
 export type SceneContent = HandleOptions &
   Pick<MapProps, 'boundaries' | 'shapes' | 'markers' | 'clusters' | 'problemPoint'>;
 
-/** A boundary that is narrower on screen, in points, has no room for its name. */
+/** A boundary that is narrower on screen, in points, is too narrow for its name. */
 const MIN_LABELED_WIDTH = 110;
 const MAX_NUMBERED_VERTEX_COUNT = 99;
 

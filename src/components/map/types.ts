@@ -103,7 +103,7 @@ export interface MapProps {
   /** False ignores every touch, so that the map can sit in a scrolling page. Defaults to true. */
   isInteractive?: boolean;
   onPress?: (press: MapPress) => void;
-  /** Called after the first layout, and whenever the map comes to rest. */
+  /** Called after the first layout, and whenever the camera stops moving. */
   onViewportChange?: (viewport: MapViewport) => void;
 }
 

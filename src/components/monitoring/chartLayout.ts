@@ -4,7 +4,7 @@ import type { HeightPoint } from '@/domain/visit';
 export const CHART_HEIGHT = 132;
 export const BASELINE_Y = 108;
 const TOP_Y = 26;
-/** The room that one label needs. Half of it is the margin on each side. */
+/** The width that one label needs. Half of it is the margin on each side. */
 const LABEL_WIDTH = 62;
 
 interface PlottedPoint extends HeightPoint {

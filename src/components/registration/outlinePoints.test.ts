@@ -1,6 +1,6 @@
 import { buildOutlinePoints } from './outlinePoints';
 
-it('draws north at the top and centres the shorter side', () => {
+it('draws north at the top and centers the shorter side', () => {
   expect(
     buildOutlinePoints(
       [

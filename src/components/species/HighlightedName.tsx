@@ -9,7 +9,7 @@ interface HighlightedNameProps {
   italic?: boolean;
 }
 
-/** Colours the word starts that `query` matches. It takes the style of a surrounding `Text`. */
+/** Colors the word starts that `query` matches. It takes the style of a surrounding `Text`. */
 export function HighlightedName({ name, query, italic }: HighlightedNameProps): ReactElement {
   return (
     <Text italic={italic}>

@@ -39,7 +39,7 @@ export interface SyncSummary {
   progressFraction?: number;
 }
 
-/** The one thing that the user should know about syncing now. */
+/** The current sync activity with the highest priority. */
 export function useSyncSummary(): SyncSummary {
   const { t } = useTranslation('sync');
   const { formatCount, formatTime } = useFormatters();

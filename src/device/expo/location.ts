@@ -49,7 +49,7 @@ function watchPosition(listener: (fix: LocationFix) => void): Unsubscribe {
     void subscription.then((startedSubscription) => startedSubscription?.remove());
   }
 
-  // iOS ends a watch for good at its first error, such as location being off for a moment.
+  // iOS ends a watch permanently at its first error, such as location being off for a moment.
   function scheduleRestart(): void {
     if (!isWatching) return;
     removeWatch();

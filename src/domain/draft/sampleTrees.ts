@@ -57,7 +57,7 @@ export function openNextSampleTree(
   };
 }
 
-/** Replaces the sample with the same ID, or appends `tree` and uses up the nearest target. */
+/** Replaces the sample with the same ID, or appends `tree` and marks the nearest target visited. */
 export function saveSampleTree(
   draft: RegistrationDraft,
   tree: TreeDraft & { point: Position },

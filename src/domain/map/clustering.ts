@@ -105,7 +105,7 @@ function createGroup(cells: Cell[], level: number): CellGroup {
   };
 }
 
-/** Joins each cell to a fuller one nearby, so that a cell border does not split a planting. */
+/** Merges each cell into a nearby denser one, so that a cell border splits no planting. */
 export function groupCells(cells: Cell[], level: number, zoom: number): CellGroup[] {
   const minWorldSpacing = MIN_GROUP_SPACING / getWorldSize(zoom);
   const groups: { anchor: PlanePoint; cells: Cell[] }[] = [];

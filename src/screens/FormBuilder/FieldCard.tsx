@@ -8,7 +8,7 @@ import { useValueFormatter } from '@/components/form/useValueFormatter';
 import type { FormField } from '@/domain/form/formField';
 import { createStyles } from '@/styles';
 
-/** In points at the default text size. Below it, a badge beside the label leaves too little room. */
+/** In points at the default text size. Below it, a badge beside the label does not fit. */
 const MIN_WIDE_LAYOUT_WIDTH = 360;
 
 interface FieldCardProps {

@@ -16,7 +16,7 @@ interface MapNoticeProps {
   onDismiss: () => void;
 }
 
-/** One banner at a time, the most pressing first, so that a small phone still shows its map. */
+/** One banner at a time, the highest priority first, so that a small phone still shows its map. */
 export function MapNotice({
   hasLoadFailed,
   isDismissed,

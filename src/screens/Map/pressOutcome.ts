@@ -40,7 +40,7 @@ async function resolveClusterPress(
   return { type: 'zoom', target: { bounds } };
 }
 
-/** A symbol wins over the polygons under it. Overlapping polygons are offered as a list. */
+/** A symbol has priority over the polygons under it. Overlapping polygons open as a list. */
 export async function resolvePress(
   reader: Reader,
   { targets }: MapPress,

@@ -6,7 +6,7 @@ import { readMapFeatures, type MapFeatures } from '@/database/mapFeatures';
 import { readSiteTotals, type SiteTotals } from '@/database/mapLookups';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 
-// The tab stays mounted, so both queries rest while another screen is saving registrations.
+// The tab stays mounted, so both queries are disabled while another screen is saving registrations.
 
 export function useMapFeatures(viewport: MapViewport | null): UseQueryResult<MapFeatures | null> {
   return useDatabaseQuery({

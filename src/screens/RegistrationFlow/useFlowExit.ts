@@ -22,7 +22,7 @@ interface FlowExit {
   leave: () => void;
 }
 
-/** The ways out of the flow. The screen closes only after the database has committed the choice. */
+/** Saves or leaves the flow. The screen closes only after the database has committed the choice. */
 export function useFlowExit({
   session,
   onHardwareBack,

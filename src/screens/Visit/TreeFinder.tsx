@@ -24,7 +24,7 @@ interface TreeFinderProps {
   fixState: FixState;
 }
 
-/** The way to the tree, and what it looked like last time. */
+/** The course to the tree, with its latest measurement and photo. */
 export function TreeFinder({ registration, tree, fixState }: TreeFinderProps): ReactElement {
   const { t } = useTranslation('monitoring');
   const styles = useStyles();

@@ -20,7 +20,7 @@ export function useVisitDrafts(
 ): VisitDrafts {
   const { system } = useDependencies().device;
   const [drafts, setDrafts] = useState(storedDrafts);
-  // The ID of the next tree's draft. The first change to that tree uses it up.
+  // The ID of the next tree's draft. The first change to that tree consumes it.
   const [unusedId, setUnusedId] = useState(() => system.createUuid());
 
   return {

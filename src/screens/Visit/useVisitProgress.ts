@@ -15,7 +15,7 @@ export interface VisitProgress {
   /** Moves on to the nearest remaining tree. */
   finishTree: (tree: PlantLocation, outcome: 'skipped' | 'done') => void;
   resumeSkippedTrees: () => void;
-  /** Forgets the trees that were selected, saved or skipped on this screen. */
+  /** Clears the trees that were selected, saved or skipped on this screen. */
   resetOutcomes: () => void;
 }
 
@@ -51,7 +51,7 @@ export function useVisitProgress({
   const currentTree =
     trees.find((tree) => tree.id === selectedId) ??
     sortByDistance(treesByOutcome.remaining, userPosition)[0];
-  // The first fix settles the tree, so that GPS noise cannot switch it while the user measures.
+  // The first fix selects the tree, so that GPS noise cannot switch it while the user measures.
   if (userPosition && currentTree && currentTree.id !== selectedId) setSelectedId(currentTree.id);
 
   return {

@@ -9,7 +9,7 @@ import { expireSession, type SessionContext } from '@/services/session';
 import type { SyncStore } from '../syncState';
 import { uploadBatch } from './uploadBatch';
 
-/** Small enough that a short spell of signal completes a batch together with its photos. */
+/** Small enough that a brief connection completes a batch together with its photos. */
 const REMEASUREMENTS_PER_BATCH = 50;
 export const RECONNECT_DELAY_MS = 60_000;
 
@@ -51,7 +51,7 @@ export async function processQueue(
     const dueItems = items.filter((_, index) => delaysMs[index] === 0);
     if (!dueItems[0]) return min(delaysMs) ?? Infinity;
 
-    // Sending locks an item against editing, so none is sent while the server is known to be away.
+    // Sending locks an item against editing, so none is sent while the server is unreachable.
     if (store.getState().isServerUnreachable && !(await isServerHealthy(context.api))) {
       return RECONNECT_DELAY_MS;
     }

@@ -47,7 +47,7 @@ export function useGoogleCamera({ projection, padding, moveCamera }: MapCameraSt
   }, [readyCount, projection, padding, isMotionReduced]);
 
   async function handleIdle(): Promise<void> {
-    // Until it is ready, the map rests on `initialCamera`, which was computed before the layout.
+    // Until it is ready, the map stays at `initialCamera`, which was computed before the layout.
     if (readyCount === 0) return;
     // getCamera rejects when the native view has gone in the meantime.
     const googleCamera = await mapRef.current?.getCamera().catch(() => undefined);

@@ -12,7 +12,7 @@ export const MAX_COUNTRY_ZOOM = 7;
 /** Its ring encloses the pole, which Web Mercator cannot draw. */
 const ANTARCTICA_ID = '010';
 
-/** Decoded on first use, so that a map that opens on a site does not pay for it. */
+/** Decoded on first use, so that a map that opens on a site skips the decoding. */
 export const getCountryRings = once((): Position[][] => {
   const topology = atlas as unknown as Topology<{ countries: GeometryCollection }>;
   return feature(topology, topology.objects.countries)

@@ -11,7 +11,7 @@ import type { OutlineEditor } from './useOutlineEditor';
 interface OutlinePanelProps {
   editor: OutlineEditor;
   onSite: boolean;
-  /** The way to add a vertex, shown while the outline is open. */
+  /** The control that adds a vertex, shown while the outline is open. */
   children: ReactNode;
   onSave: () => void;
 }

@@ -51,7 +51,7 @@ const useStyles = createStyles(({ radii, spacing }) => ({
     alignSelf: 'flex-end',
     marginTop: spacing.sm,
     marginRight: spacing.lg,
-    // The panel below reaches up by its radius.
+    // BottomPanel overlaps the map by its corner radius.
     marginBottom: radii.xl + spacing.md,
     pointerEvents: 'box-none',
   },

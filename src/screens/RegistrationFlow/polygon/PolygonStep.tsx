@@ -34,7 +34,7 @@ interface PolygonStepProps extends OutlineEditorOptions {
   onBack: () => void;
 }
 
-/** What temporarily takes over from the usual panel. */
+/** The prompt that temporarily replaces the default panel. */
 type Prompt = 'weakFix' | 'coordinates' | 'crosshair' | null;
 
 export function PolygonStep(props: PolygonStepProps): ReactElement {

@@ -21,10 +21,10 @@ export interface OutlineCamera {
   isInView: (point: Position) => boolean;
 }
 
-/** Leaves room to walk on before the camera has to move again. */
+/** Leaves a margin to walk into before the camera has to move again. */
 const WALKING_ROOM_FACTOR = 1.6;
 const EDITING_ROOM_FACTOR = 1.35;
-/** Fractions of the view. They stay within the room that a fit leaves, or following would stop. */
+/** Fractions of the view. They must stay within the margin of a fit, or following stops. */
 const EDGE_MARGIN = { x: 0.06, y: 0.18 };
 
 /** What to show while there is no vertex. */

@@ -18,7 +18,7 @@ import {
 import { createHistory } from '@/domain/undoHistory';
 
 export interface OutlineEditorOptions {
-  /** The vertices to start from. Later values are ignored: the undo history is the truth. */
+  /** The vertices to start from. Later values are ignored: the undo history holds the state. */
   vertices: Ring;
   sampleTrees: SampleTreePoint[];
   /** Starts with the outline closed, ready to be reshaped. */

@@ -16,7 +16,7 @@ interface StepRowProps extends StepProps {
   isComplete?: boolean;
 }
 
-/** Sums up a step and opens it. */
+/** Summarizes a step and opens it. */
 export function StepRow({
   flow,
   step,

@@ -15,7 +15,7 @@ interface SampleProgress {
   text: string;
   hasSuggestedCount: boolean;
   targets: SampleTarget[];
-  /** The way to the nearest target. */
+  /** The distance and bearing to the nearest target. */
   course: Course | null;
 }
 
