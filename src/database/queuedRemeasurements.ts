@@ -43,7 +43,8 @@ export async function requeueWithoutUnsentPhotos(
   id: string,
 ): Promise<string[]> {
   const { changedRowCount } = await transaction.runStatement(
-    `UPDATE measurements SET status = 'pending', ${RESET_ATTEMPTS_SQL} WHERE id = ? AND status = 'error'`,
+    `UPDATE measurements SET status = 'pending', ${RESET_ATTEMPTS_SQL}
+     WHERE id = ? AND status = 'error'`,
     [id],
   );
   if (changedRowCount === 0) return [];

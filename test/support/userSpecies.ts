@@ -4,11 +4,9 @@ import { readUserSpecies } from '@/database/userSpecies';
 
 import type { RenderedApp } from './renderApp';
 
-export function waitForUserSpecies(
+export async function waitForUserSpecies(
   { database }: RenderedApp,
   expectedEntries: object[],
 ): Promise<void> {
-  return waitFor(async () =>
-    expect(await readUserSpecies(database)).toMatchObject(expectedEntries),
-  );
+  await waitFor(async () => expect(await readUserSpecies(database)).toMatchObject(expectedEntries));
 }

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Icon } from '@/components/base';
-import { STATUS_ICONS } from '@/components/registration/StatusBadge';
+import { STATUS_ICONS } from '@/components/registration/icons';
 import { createStyles, useTheme } from '@/styles';
 
 import { getMarkerColor } from '../paints';
