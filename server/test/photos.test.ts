@@ -159,7 +159,7 @@ describe('cleanUpPhotos', () => {
 
     await cleanUpAfterDays(60);
 
-    await uploadTestRegistration(member, buildPhotographedTree(id));
+    await member.request.get(`/photos/${id}`).expect(200);
   });
 
   it('keeps a referenced photo', async () => {
