@@ -46,7 +46,7 @@ it.each(['geojson', 'registrations', 'measurements'])(
       transaction.executeScript(`
         UPDATE registrations SET polygon = '[[0,', plant_date = '' WHERE type = 'multiple';
         UPDATE plant_locations SET point = '' WHERE registration_id = '${damaged.id}';
-        UPDATE measurements SET height_m = 'x', taken_at = '' WHERE registration_id = '${damaged.id}'`),
+        UPDATE measurements SET height_m = NULL, taken_at = '' WHERE registration_id = '${damaged.id}'`),
     );
 
     expect(await exportText(context, { format })).toContain(intact.id);
