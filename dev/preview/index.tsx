@@ -14,6 +14,7 @@ import { startWalkSimulation, useControls } from './controls';
 import { createPreviewDevice } from './device';
 
 const MAX_PHONE_WIDTH_PX = 600;
+const MIN_OPEN_PANEL_WIDTH_PX = 720;
 
 ignoreWarnings([
   // React Navigation objects to minified component names.
@@ -60,7 +61,8 @@ function showControlPanel(): void {
   const { body } = window.parent.document;
   body.querySelector('aside')?.remove();
   const container = body.appendChild(document.createElement('aside'));
-  createRoot(container).render(<ControlPanel isInitiallyOpen={window.parent !== window} />);
+  const hasRoomForPanel = window.parent.innerWidth >= MIN_OPEN_PANEL_WIDTH_PX;
+  createRoot(container).render(<ControlPanel isInitiallyOpen={hasRoomForPanel} />);
 }
 
 if (window.innerWidth > MAX_PHONE_WIDTH_PX) {

@@ -33,6 +33,12 @@
         border: 10px solid #1b1b1b;
         border-radius: 32px;
       }
+      /* In a narrow window, the panel would cover a centered phone. */
+      @media (max-width: 1020px) {
+        .phone-frame {
+          margin-left: 8px;
+        }
+      }
       .control-panel {
         position: fixed;
         top: 4px;
