@@ -44,3 +44,19 @@ it('acceptance check 4: a real drag, undo, redo and save stores the dragged posi
     SQUARE[3],
   ]);
 });
+
+it('opens a tall outline with its vertices clear of the zoom buttons', async () => {
+  const polygon = SQUARE.map(([longitude, latitude]) => [longitude, -1.3 + (latitude + 1.3) * 1.6]);
+  const area = buildAreaRegistration({ polygon });
+  const phone = await environment.openPhone({
+    seed: ({ database }) => seedRegistrations(database, [area]),
+  });
+  await phone.navigate('RegistrationFlow', { registrationId: area.id, step: 'polygon' });
+  const zoomButton = phone.page.getByRole('button', { name: 'Zoom out' });
+  await zoomButton.click({ trial: true });
+
+  const button = await zoomButton.boundingBox();
+  const vertex = await phone.page.getByRole('img', { name: 'Point 1' }).boundingBox();
+
+  expect(vertex.x).toBeGreaterThanOrEqual(button.x + button.width);
+});

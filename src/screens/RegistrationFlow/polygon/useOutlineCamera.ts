@@ -21,9 +21,8 @@ export interface OutlineCamera {
   isInView: (point: Position) => boolean;
 }
 
-/** Leaves a margin to walk into before the camera has to move again. */
-const WALKING_ROOM_FACTOR = 1.6;
-const EDITING_ROOM_FACTOR = 1.35;
+/** Keeps the vertices clear of the map's buttons, and leaves a margin to walk into. */
+const FIT_SIZE_FACTOR = 1.6;
 /** Fractions of the view. They must stay within the margin of a fit, or following stops. */
 const EDGE_MARGIN = { x: 0.06, y: 0.18 };
 
@@ -36,7 +35,7 @@ interface Landmarks {
 function getInitialTarget(vertices: Ring, { site, sampleTrees }: Landmarks): CameraTarget | null {
   const points = vertices.length > 0 ? vertices : sampleTrees.map((tree) => tree.point);
   if (points.length > 0) {
-    return createSurroundingTarget(calculateBounds(points), EDITING_ROOM_FACTOR);
+    return createSurroundingTarget(calculateBounds(points), FIT_SIZE_FACTOR);
   }
   return site ? { bounds: calculateBoundaryBounds(site.boundary) } : null;
 }
@@ -67,7 +66,7 @@ export function useOutlineCamera(
   function showWithOutline(point?: Position): void {
     const points = point ? [...vertices, point] : vertices;
     if (points.length === 0) return;
-    setTarget(createSurroundingTarget(calculateBounds(points), WALKING_ROOM_FACTOR));
+    setTarget(createSurroundingTarget(calculateBounds(points), FIT_SIZE_FACTOR));
   }
 
   if (!target && lastRegistrationTarget) setTarget(lastRegistrationTarget);
