@@ -16,12 +16,12 @@ it('never suggests a repeat of the tag that it follows', () => {
   fc.assert(
     fc.property(fc.string(), fc.nat(), (prefix, number) => {
       const tag = `${prefix}${number}`;
-      expect(isRepeatedTag(suggestNextTag(tag), [tag])).toBe(false);
+      expect(isRepeatedTag(suggestNextTag(tag), [{ tag, isOwn: true }])).toBe(false);
     }),
     { seed: 1 },
   );
 });
 
 it('does not count a blank tag as repeated', () => {
-  expect(isRepeatedTag(' ', [''])).toBe(false);
+  expect(isRepeatedTag(' ', [{ tag: '', isOwn: true }])).toBe(false);
 });

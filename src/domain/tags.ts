@@ -1,5 +1,11 @@
 import { cleanText } from './text';
 
+/** A tag on another tree. `isOwn` is false when a colleague registered that tree. */
+export interface UsedTag {
+  tag: string;
+  isOwn: boolean;
+}
+
 /** Increments the last number in `tag` and keeps its width: A-009 becomes A-010. */
 export function suggestNextTag(tag: string): string | null {
   const match = /^(.*?)(\d{1,15})(\D*)$/.exec(cleanText(tag));
@@ -8,10 +14,10 @@ export function suggestNextTag(tag: string): string | null {
   return prefix + String(Number(digits) + 1).padStart(digits.length, '0') + suffix;
 }
 
-export function isRepeatedTag(tag: string, otherTags: string[]): boolean {
+export function isRepeatedTag(tag: string, otherTags: UsedTag[]): boolean {
   const normalizedTag = cleanText(tag).toLowerCase();
   return (
     normalizedTag !== '' &&
-    otherTags.some((other) => cleanText(other).toLowerCase() === normalizedTag)
+    otherTags.some((other) => cleanText(other.tag).toLowerCase() === normalizedTag)
   );
 }

@@ -2,6 +2,7 @@ import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 
 import { readInterruptedDraftId } from '@/database/drafts';
 import { readRecentTags } from '@/database/recentTags';
+import type { UsedTag } from '@/domain/tags';
 import { createDraftSession, type DraftSession } from '@/services/drafts/draftSession';
 import { openDraft, type DraftRequest, type OpenedDraft } from '@/services/drafts/openDraft';
 
@@ -30,7 +31,7 @@ export function useInterruptedDraftId(): string | null {
   return query.data ?? null;
 }
 
-export function useRecentTags(excludedRegistrationId: string): string[] {
+export function useRecentTags(excludedRegistrationId: string): UsedTag[] {
   const query = useDatabaseQuery({
     key: ['recentTags', excludedRegistrationId],
     topics: ['registrations'],

@@ -211,3 +211,27 @@ it('offers the tag that follows the most recent one', async () => {
 
   expect(screen.getByLabelText('Tag (optional)')).toHaveDisplayValue('B-10');
 });
+
+it("continues the user's own tags when a colleague's tag is more recent", async () => {
+  const registrations = [
+    buildSingleRegistration({
+      createdAt: '2026-01-01T08:00:00.000Z',
+      plantLocations: [buildPlantLocation({ tag: 'B-09' })],
+    }),
+    buildSingleRegistration({
+      authorId: 'colleague',
+      createdAt: '2026-01-02T08:00:00.000Z',
+      plantLocations: [buildPlantLocation({ tag: 'A-7' })],
+    }),
+  ];
+
+  await openTreeForm({}, { seed: ({ database }) => seedRegistrations(database, registrations) });
+
+  expect(await screen.findByRole('button', { name: 'Use B-10' })).toBeOnTheScreen();
+});
+
+it('labels the marker on Review as the tree being registered', async () => {
+  await openStoredDraft(buildSingleDraft({ step: 'review' }));
+
+  expect(await screen.findByLabelText('The tree that you are registering')).toBeOnTheScreen();
+});

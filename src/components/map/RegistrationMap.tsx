@@ -5,18 +5,16 @@ import { isValidPosition } from '@common/coordinates.ts';
 import { calculateBounds } from '@common/geometry.ts';
 import type { Position, Ring } from '@common/types.ts';
 
-import type { RegistrationStatus } from '@/domain/registration';
-
 import { WORLD_TARGET } from './camera';
 import { MapCanvas } from './MapCanvas';
-import type { CameraTarget, MapMarker, MapPadding } from './types';
+import type { CameraTarget, MapMarker, MapPadding, MapShape } from './types';
 
 interface RegistrationMapProps {
   point: Position | null;
   polygon: Ring | null;
   /** The sample trees. A single tree is drawn at `point` instead. */
   trees?: { id: string; point: Position; isAlive: boolean }[];
-  status: RegistrationStatus;
+  status: MapShape['status'];
   padding?: MapPadding;
 }
 

@@ -12,6 +12,7 @@ export interface Paint {
 
 const MARKER_TONES: Record<MarkerKind, Tone> = {
   ...STATUS_TONES,
+  new: 'success',
   alive: 'success',
   dead: 'danger',
   suggested: 'info',

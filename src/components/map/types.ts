@@ -33,7 +33,7 @@ export type CameraTarget = { bounds: Bounds } | { center: Position; zoom?: numbe
 export interface MapShape {
   id: string;
   ring: Ring;
-  status: RegistrationStatus;
+  status: RegistrationStatus | 'new';
 }
 
 export interface MapBoundary {
@@ -43,8 +43,8 @@ export interface MapBoundary {
   boundary: Boundary;
 }
 
-/** A registration's status, a tree's state, or a position suggested for a sample tree. */
-export type MarkerKind = RegistrationStatus | 'alive' | 'dead' | 'suggested';
+/** A registration's status, `new` while it is entered, a tree's state, or a suggested position. */
+export type MarkerKind = RegistrationStatus | 'new' | 'alive' | 'dead' | 'suggested';
 
 export interface MapMarker {
   id: string;

@@ -29,7 +29,7 @@ export function MarkerSymbol({ kind }: { kind: MarkerKind }): ReactElement {
       return (
         <View style={[styles.circle, fill]}>
           <Icon
-            name={kind === 'uploaded' ? 'sprout' : STATUS_ICONS[kind]}
+            name={kind === 'uploaded' || kind === 'new' ? 'sprout' : STATUS_ICONS[kind]}
             size={18}
             color={theme.map.markerOutline}
           />

@@ -41,7 +41,7 @@ export function PointStep({ flow }: StepProps): ReactElement {
     [boundary],
   );
   const markers = useMemo<MapMarker[]>(
-    () => (singleTree.point ? [{ id: 'tree', point: singleTree.point, kind: 'uploaded' }] : []),
+    () => (singleTree.point ? [{ id: 'tree', point: singleTree.point, kind: 'new' }] : []),
     [singleTree.point],
   );
   // BottomPanel overlaps the map by its corner radius.

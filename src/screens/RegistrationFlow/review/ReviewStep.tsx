@@ -55,7 +55,7 @@ export function ReviewStep({ flow }: StepProps): ReactElement {
           point={isSingle ? draft.singleTree.point : null}
           polygon={isSingle ? null : draft.polygon}
           trees={isSingle ? undefined : trees}
-          status="uploaded"
+          status="new"
         />
       </MapFrame>
       <ReviewSummary flow={flow} />

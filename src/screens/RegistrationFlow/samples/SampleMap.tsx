@@ -25,10 +25,7 @@ export function SampleMap({ draft, targets, fix }: SampleMapProps): ReactElement
     () => (polygon.length > 0 ? { bounds: calculateBounds(polygon) } : WORLD_TARGET),
     [polygon],
   );
-  const shapes = useMemo<MapShape[]>(
-    () => [{ id, ring: polygon, status: 'uploaded' }],
-    [id, polygon],
-  );
+  const shapes = useMemo<MapShape[]>(() => [{ id, ring: polygon, status: 'new' }], [id, polygon]);
   const markers = useMemo<MapMarker[]>(
     () => [
       ...targets.map(({ index, point }) => ({

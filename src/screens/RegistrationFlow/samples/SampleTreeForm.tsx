@@ -51,7 +51,7 @@ export function SampleTreeForm({
   const isNew = savedIndex < 0;
   const number = (isNew ? draft.sampleTrees.length : savedIndex) + 1;
   const otherSamples = draft.sampleTrees.filter((sample) => sample.id !== tree.id);
-  const sampleTags = otherSamples.flatMap((sample) => sample.tag || []).reverse();
+  const sampleTags = otherSamples.flatMap(({ tag }) => (tag ? { tag, isOwn: true } : [])).reverse();
   const plantedSpecies = draft.plantedSpecies.map((planted) => planted.species);
   const { species } = tree;
   const isPlanted = !species || plantedSpecies.some((other) => isSameSpecies(other, species));

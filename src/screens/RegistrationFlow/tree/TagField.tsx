@@ -5,18 +5,19 @@ import { MAX_LABEL_LENGTH } from '@common/limits.ts';
 
 import { Chip, Row, TextField } from '@/components/base';
 import { isTagTooLong } from '@/domain/draft/treeDraft';
-import { isRepeatedTag, suggestNextTag } from '@/domain/tags';
+import { isRepeatedTag, suggestNextTag, type UsedTag } from '@/domain/tags';
 
 interface TagFieldProps {
   tag: string;
   /** Newest first. */
-  otherTags: string[];
+  otherTags: UsedTag[];
   onChange: (tag: string) => void;
 }
 
 export function TagField({ tag, otherTags, onChange }: TagFieldProps): ReactElement {
   const { t } = useTranslation('register');
-  const nextTag = suggestNextTag(otherTags[0] ?? '');
+  // A colleague's next tag is the one that their phone is about to use.
+  const nextTag = suggestNextTag(otherTags.find((other) => other.isOwn)?.tag ?? '');
 
   return (
     <>

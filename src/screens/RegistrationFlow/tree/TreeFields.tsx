@@ -6,6 +6,7 @@ import { PhotoField } from '@/components/photos/PhotoField';
 import { SizeFields } from '@/components/SizeFields';
 import type { TreeDraft } from '@/domain/draft/treeDraft';
 import type { NamedSpecies } from '@/domain/registration';
+import type { UsedTag } from '@/domain/tags';
 
 import { SpeciesField } from './SpeciesField';
 import { TagField } from './TagField';
@@ -18,7 +19,7 @@ interface TreeFieldsProps {
   suggestedSpecies: NamedSpecies[];
   speciesWarning?: string;
   /** Newest first. */
-  otherTags: string[];
+  otherTags: UsedTag[];
 }
 
 /** The fields that a single tree and a sample tree share. */
