@@ -1,7 +1,7 @@
 import { countSitePhotos } from '@/database/photoTransfers';
 import { readProjects } from '@/database/projects';
 import { writeFeedCursor } from '@/database/session';
-import { discardDamagedCopy } from '@/services/integrity';
+import { discardCorruptCopy } from '@/services/integrity';
 import { downloadSitePhotos } from '@/services/remotePhotos';
 import { withdrawRegistration } from '@/services/withdrawRegistration';
 
@@ -90,7 +90,7 @@ describe('the registration download', () => {
     const download = colleague.sync.downloadNow();
     await request;
 
-    await discardDamagedCopy(colleague, record.id);
+    await discardCorruptCopy(colleague, record.id);
     server.clearFaults();
     await download;
     await colleague.sync.downloadNow();
