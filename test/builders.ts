@@ -1,8 +1,8 @@
 import type { Position, Ring } from '@common/types.ts';
 
 import type { Database } from '@/database/database';
-import { writeSpecies } from '@/database/species';
-import { writeRegistrations } from '@/database/writeRegistrations';
+import { writeRegistrations } from '@/database/registrations/writeRegistrations';
+import { writeSpecies } from '@/database/species/species';
 import type { FieldValue } from '@/domain/registration';
 import type {
   MeasurementRecord,

@@ -1,6 +1,6 @@
-import { writeDraft } from '@/database/drafts';
-import { writeFormFields } from '@/database/formFields';
 import type { Database } from '@/database/database';
+import { writeFormFields } from '@/database/form/formFields';
+import { writeDraft } from '@/database/registrations/drafts';
 import { buildRecord } from '@/domain/draft/draftRecord';
 import { createDraft, type RegistrationDraft } from '@/domain/draft/registrationDraft';
 import { createTreeDraft, type TreeDraft } from '@/domain/draft/treeDraft';

@@ -1,7 +1,7 @@
 import type { Database } from '@/database/database';
-import { writeSpecies } from '@/database/species';
-import { insertUserSpecies, updateUserSpeciesNames } from '@/database/userSpecies';
-import type { CatalogueSpecies } from '@/domain/species';
+import { writeSpecies } from '@/database/species/species';
+import { insertUserSpecies, updateUserSpeciesNames } from '@/database/species/userSpecies';
+import type { CatalogueSpecies } from '@/domain/species/species';
 
 import { buildUuid, GREVILLEA, PRUNUS } from './builders';
 

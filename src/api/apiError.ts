@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import type { FailureKind } from '@/domain/uploadState';
+import type { FailureKind } from '@/domain/sync/uploadState';
 
 export class ApiError extends Error {
   constructor(

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import type { SpeciesCandidate } from '@/domain/species';
+import type { SpeciesCandidate } from '@/domain/species/species';
 
 import type { ApiClient } from './client';
 import type { Schemas } from './types';

@@ -5,8 +5,8 @@ import type { TextInput } from 'react-native';
 import { DIAMETER_RANGE_CM, HEIGHT_RANGE_M } from '@common/limits.ts';
 
 import { Row, TextField } from '@/components/base';
-import { parseDecimal, type ParseResult } from '@/domain/numberParsing';
-import { parseDiameter, parseHeight } from '@/domain/sizeInput';
+import { parseDecimal, type ParseResult } from '@/domain/input/numberParsing';
+import { parseDiameter, parseHeight } from '@/domain/input/sizeInput';
 import { DIAMETER_UNITS, HEIGHT_UNITS, toDisplayValue, type Units } from '@/domain/units';
 import { useFormatters } from '@/hooks/useFormatters';
 import { createStyles } from '@/styles';

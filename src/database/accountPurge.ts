@@ -1,9 +1,9 @@
 import type { Reader, Transaction } from './database';
-import { deleteRegistrationRows } from './deleteRegistrationRows';
 import { deleteUnownedPhotoRows } from './photos';
-import { refreshRegistrationSummaries } from './registrationSummaries';
+import { deleteRegistrationRows } from './registrations/deleteRegistrationRows';
+import { refreshRegistrationSummaries } from './registrations/registrationSummaries';
 import { selectIds } from './selectIds';
-import { requeueInterruptedUploads } from './uploadQueue';
+import { requeueInterruptedUploads } from './sync/uploadQueue';
 
 const IS_OWNED = 'owner_id = (SELECT user_id FROM account)';
 const IS_UNSENT_REMEASUREMENT = "status IN ('pending', 'uploading', 'error')";

@@ -3,7 +3,7 @@ import { signIn } from '@/services/signIn';
 import { FAKE_ACCOUNTS, FAKE_SITES } from '../../test/fakes/server';
 import { saveQueuedRegistration } from '../../test/support/queuedItems';
 import { setUpSyncEnvironment } from '../../test/support/syncPhones';
-import { adoptQueuedRegistrations, queueRegistration } from './uploadQueue';
+import { adoptQueuedRegistrations, queueRegistration } from './sync/uploadQueue';
 
 const environment = setUpSyncEnvironment();
 const { id: siteId, projectId } = FAKE_SITES.northRidge;

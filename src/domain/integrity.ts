@@ -3,10 +3,10 @@ import { MIN_VERTEX_COUNT } from '@common/limits.ts';
 import { isDiameterInRange, isHeightInRange } from '@common/measurementRules.ts';
 
 import { isCalendarDate, isInstant } from './calendarDate';
-import type { FlowStep } from './flowSteps';
+import type { FlowStep } from './draft/flowSteps';
 import { findAnswerError } from './form/formAnswers';
-import { isKnownSpecies } from './namedSpecies';
 import type { FieldValue, NamedSpecies, PlantLocation, Registration } from './registration';
+import { isKnownSpecies } from './species/namedSpecies';
 
 export interface IntegrityProblem {
   code:

@@ -1,8 +1,8 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 
-import { readInterruptedDraftId } from '@/database/drafts';
-import { readRecentTags } from '@/database/recentTags';
-import type { UsedTag } from '@/domain/tags';
+import { readInterruptedDraftId } from '@/database/registrations/drafts';
+import { readRecentTags } from '@/database/registrations/recentTags';
+import type { UsedTag } from '@/domain/input/tags';
 import { createDraftSession, type DraftSession } from '@/services/drafts/draftSession';
 import { openDraft, type DraftRequest, type OpenedDraft } from '@/services/drafts/openDraft';
 

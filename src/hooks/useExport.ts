@@ -1,7 +1,7 @@
 import { useMutation, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
 import { useEffect, useRef, useState } from 'react';
 
-import { countSavedRegistrations } from '@/database/registrationChunks';
+import { countSavedRegistrations } from '@/database/registrations/registrationChunks';
 import type { ExportFormat } from '@/domain/exportFormats';
 import { exportRegistrations } from '@/services/exportRegistrations';
 import { sendExportFile, type ExportDestination } from '@/services/sendExportFile';

@@ -7,7 +7,7 @@ import {
   readFormFields,
   readTakenKeys,
   writeFormFields,
-} from '@/database/formFields';
+} from '@/database/form/formFields';
 import type { ExportFile } from '@/device/types';
 import type { FieldDefinition } from '@/domain/form/fieldRules';
 import type { FormField } from '@/domain/form/formField';

@@ -6,7 +6,7 @@ import {
 } from '@tanstack/react-query';
 import { useState } from 'react';
 
-import { readCorruptRegistrations } from '@/database/corruptRegistrations';
+import { readCorruptRegistrations } from '@/database/registrations/corruptRegistrations';
 import type { IntegrityProblem } from '@/domain/integrity';
 import type { Registration } from '@/domain/registration';
 import {

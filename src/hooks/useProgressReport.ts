@@ -1,7 +1,7 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useState } from 'react';
 
-import type { ProgressGroup } from '@/domain/progressReport';
+import type { ProgressGroup } from '@/domain/monitoring/progressReport';
 import { buildProgressReport } from '@/services/progressReport';
 
 import { useDependencies } from './useDependencies';

@@ -1,6 +1,6 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 
-import { readRegistration } from '@/database/readRegistrations';
+import { readRegistration } from '@/database/registrations/readRegistrations';
 import type { Registration } from '@/domain/registration';
 
 import { useDatabaseQuery } from './useDatabaseQuery';

@@ -12,7 +12,7 @@ import {
   type ListCursor,
   type ListEntry,
   type ListPage,
-} from '@/database/registrationList';
+} from '@/database/registrations/registrationList';
 import type { RegistrationFilter } from '@/domain/registrationFilter';
 
 import { useDatabaseQuery } from './useDatabaseQuery';

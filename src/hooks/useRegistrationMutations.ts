@@ -1,6 +1,6 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 
-import { queueRegistration } from '@/database/uploadQueue';
+import { queueRegistration } from '@/database/sync/uploadQueue';
 import { deleteRegistration, setKeepLocal } from '@/services/registrations';
 import { withdrawRegistration } from '@/services/withdrawRegistration';
 

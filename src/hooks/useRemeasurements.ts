@@ -2,9 +2,12 @@ import { useMutation, type UseMutationResult, type UseQueryResult } from '@tanst
 
 import type { Instant } from '@common/types.ts';
 
-import { readRemeasurementDrafts } from '@/database/remeasurementDrafts';
-import { readPreviousVisitEnd, writePreviousVisitEnd } from '@/database/visitRestarts';
-import type { RemeasurementDraft, RemeasurementDrafts } from '@/domain/remeasurementInput';
+import { readRemeasurementDrafts } from '@/database/monitoring/remeasurementDrafts';
+import { readPreviousVisitEnd, writePreviousVisitEnd } from '@/database/monitoring/visitRestarts';
+import type {
+  RemeasurementDraft,
+  RemeasurementDrafts,
+} from '@/domain/monitoring/remeasurementInput';
 import {
   discardRemeasurementDraft,
   saveRemeasurement,

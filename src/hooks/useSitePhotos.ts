@@ -1,7 +1,7 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { useState } from 'react';
 
-import { countSitePhotos, type SitePhotoCounts } from '@/database/photoTransfers';
+import { countSitePhotos, type SitePhotoCounts } from '@/database/sync/photoTransfers';
 import { downloadSitePhotos } from '@/services/remotePhotos';
 
 import { useDatabaseQuery } from './useDatabaseQuery';

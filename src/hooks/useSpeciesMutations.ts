@@ -1,7 +1,7 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 
-import { updateUserSpeciesNames, writeUnlistedSpecies } from '@/database/userSpecies';
-import type { SpeciesMatch, UnlistedSpecies, UserSpeciesNames } from '@/domain/species';
+import { updateUserSpeciesNames, writeUnlistedSpecies } from '@/database/species/userSpecies';
+import type { SpeciesMatch, UnlistedSpecies, UserSpeciesNames } from '@/domain/species/species';
 import {
   addCatalogueSpecies,
   addUnlistedSpecies,

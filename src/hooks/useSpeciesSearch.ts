@@ -1,10 +1,10 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import { fetchSpeciesCandidates } from '@/api/species';
-import { searchSpecies } from '@/database/speciesSearch';
-import type { SpeciesMatch } from '@/domain/species';
-import { splitIntoWords } from '@/domain/speciesQuery';
-import { rankByWordStarts } from '@/domain/speciesRanking';
+import { searchSpecies } from '@/database/species/speciesSearch';
+import type { SpeciesMatch } from '@/domain/species/species';
+import { splitIntoWords } from '@/domain/species/speciesQuery';
+import { rankByWordStarts } from '@/domain/species/speciesRanking';
 
 import { useDatabaseQuery } from './useDatabaseQuery';
 import { useDebouncedValue } from './useDebouncedValue';

@@ -1,4 +1,4 @@
-import type { UploadConditions } from '@/domain/waitReason';
+import type { UploadConditions } from '@/domain/sync/waitReason';
 
 import { useAccount } from './useAccount';
 import { useSettings } from './useSettings';

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { findWaitReason, type WaitingItem } from '@/domain/waitReason';
+import { findWaitReason, type WaitingItem } from '@/domain/sync/waitReason';
 
 import { useFormatters } from './useFormatters';
 import { useUploadConditions } from './useUploadConditions';

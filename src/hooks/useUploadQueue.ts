@@ -2,13 +2,16 @@ import { useMutation, type UseMutationResult, type UseQueryResult } from '@tanst
 
 import { readAccount } from '@/database/account';
 import { readProjects } from '@/database/projects';
-import { type QueuedRemeasurement, readQueuedRemeasurement } from '@/database/queuedRemeasurements';
+import {
+  type QueuedRemeasurement,
+  readQueuedRemeasurement,
+} from '@/database/sync/queuedRemeasurements';
 import {
   adoptQueuedRegistrations,
   type QueueItem,
   readUploadQueue,
   requeueFailedItems,
-} from '@/database/uploadQueue';
+} from '@/database/sync/uploadQueue';
 import type { Account } from '@/domain/account';
 import { dropUnsentPhotos } from '@/services/dropUnsentPhotos';
 

@@ -1,8 +1,8 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 
-import { readRecentSpecies, readUserSpecies } from '@/database/userSpecies';
+import { readRecentSpecies, readUserSpecies } from '@/database/species/userSpecies';
 import type { NamedSpecies } from '@/domain/registration';
-import type { UserSpecies } from '@/domain/species';
+import type { UserSpecies } from '@/domain/species/species';
 
 import { useDatabaseQuery } from './useDatabaseQuery';
 

@@ -1,7 +1,7 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { StackScreenProps } from '@react-navigation/stack';
 
-import type { FlowStep } from '@/domain/flowSteps';
+import type { FlowStep } from '@/domain/draft/flowSteps';
 
 export type TabParamList = {
   Map: undefined;

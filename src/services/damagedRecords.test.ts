@@ -1,6 +1,6 @@
 import Papa from 'papaparse';
 
-import { readFormFields } from '@/database/formFields';
+import { readFormFields } from '@/database/form/formFields';
 import { readSettings } from '@/database/settings';
 
 import { buildSingleRegistration, seedRegistrations } from '../../test/builders';

@@ -1,4 +1,4 @@
-import { requeueWithoutUnsentPhotos } from '@/database/queuedRemeasurements';
+import { requeueWithoutUnsentPhotos } from '@/database/sync/queuedRemeasurements';
 
 import type { StorageContext } from './context';
 import { deletePhotoFiles } from './photos';

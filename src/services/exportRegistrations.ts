@@ -1,6 +1,6 @@
-import { readPublicFieldKeys } from '@/database/fieldValues';
-import { readRegistrations } from '@/database/readRegistrations';
-import { scanRegistrations, type ScanOptions } from '@/database/registrationChunks';
+import { readPublicFieldKeys } from '@/database/form/fieldValues';
+import { readRegistrations } from '@/database/registrations/readRegistrations';
+import { scanRegistrations, type ScanOptions } from '@/database/registrations/registrationChunks';
 import type { ExportFile } from '@/device/types';
 import { toCalendarDate } from '@/domain/calendarDate';
 import { createSerializer, type ExportFormat } from '@/domain/exportFormats';

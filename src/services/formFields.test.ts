@@ -1,5 +1,5 @@
-import { deleteFormFieldRow, readFormFields } from '@/database/formFields';
-import { readRegistration } from '@/database/readRegistrations';
+import { deleteFormFieldRow, readFormFields } from '@/database/form/formFields';
+import { readRegistration } from '@/database/registrations/readRegistrations';
 import { serializeFieldSet } from '@/domain/form/fieldSetFile';
 
 import { buildFieldValue, buildSingleRegistration, seedRegistrations } from '../../test/builders';

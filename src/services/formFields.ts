@@ -1,5 +1,5 @@
-import { concealFieldValues, stopConcealingField } from '@/database/fieldValues';
-import { readFormFields, readTakenKeys, writeFormFields } from '@/database/formFields';
+import { concealFieldValues, stopConcealingField } from '@/database/form/fieldValues';
+import { readFormFields, readTakenKeys, writeFormFields } from '@/database/form/formFields';
 import type { ExportFile } from '@/device/types';
 import { countPages } from '@/domain/form/builderRows';
 import type { FieldDefinition } from '@/domain/form/fieldRules';

@@ -1,4 +1,4 @@
-import { readRegistration } from '@/database/readRegistrations';
+import { readRegistration } from '@/database/registrations/readRegistrations';
 
 import {
   buildAreaRegistration,

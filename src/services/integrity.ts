@@ -1,7 +1,7 @@
-import { deleteRegistrationRows } from '@/database/deleteRegistrationRows';
-import { readRegistration } from '@/database/readRegistrations';
-import { scanRegistrations, type ScanOptions } from '@/database/registrationChunks';
-import { writeStatusIfUnchanged } from '@/database/registrationState';
+import { deleteRegistrationRows } from '@/database/registrations/deleteRegistrationRows';
+import { readRegistration } from '@/database/registrations/readRegistrations';
+import { scanRegistrations, type ScanOptions } from '@/database/registrations/registrationChunks';
+import { writeStatusIfUnchanged } from '@/database/registrations/registrationState';
 import { writeFeedCursor } from '@/database/session';
 import { findRecordProblems, getTreeStep, type IntegrityProblem } from '@/domain/integrity';
 import type { Registration, RegistrationStatus } from '@/domain/registration';

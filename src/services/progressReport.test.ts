@@ -5,7 +5,7 @@ import sumBy from 'lodash/sumBy';
 import { sumGrowthRates } from '@common/growth.ts';
 import { countSurvivors, sumSurvivalCounts } from '@common/survival.ts';
 
-import { summarizeProgress, type ReportScope } from '@/domain/progressReport';
+import { summarizeProgress, type ReportScope } from '@/domain/monitoring/progressReport';
 import type { RegistrationRecord } from '@/domain/registrationRecord';
 
 import {

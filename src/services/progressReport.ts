@@ -3,8 +3,8 @@ import {
   readChunkEnd,
   readProgressGroups,
   type CreationKey,
-} from '@/database/progressReport';
-import { sumTotals, type ProgressGroup } from '@/domain/progressReport';
+} from '@/database/monitoring/progressReport';
+import { sumTotals, type ProgressGroup } from '@/domain/monitoring/progressReport';
 
 import type { ServiceContext } from './context';
 

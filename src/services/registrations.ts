@@ -1,10 +1,10 @@
 import type { Reader } from '@/database/database';
-import { deleteRegistrationRows } from '@/database/deleteRegistrationRows';
-import { readRegistration } from '@/database/readRegistrations';
-import { writeRegistrationState } from '@/database/registrationState';
+import { deleteRegistrationRows } from '@/database/registrations/deleteRegistrationRows';
+import { readRegistration } from '@/database/registrations/readRegistrations';
+import { writeRegistrationState } from '@/database/registrations/registrationState';
 import { EditBlockedError, findEditBlocker } from '@/domain/editability';
 import type { Registration } from '@/domain/registration';
-import { isWaitingInQueue } from '@/domain/uploadState';
+import { isWaitingInQueue } from '@/domain/sync/uploadState';
 
 import type { ServiceContext, StorageContext } from './context';
 import { deletePhotoFiles } from './photos';

@@ -1,5 +1,5 @@
-import { readRegistration } from '@/database/readRegistrations';
-import { readRemeasurementDrafts } from '@/database/remeasurementDrafts';
+import { readRemeasurementDrafts } from '@/database/monitoring/remeasurementDrafts';
+import { readRegistration } from '@/database/registrations/readRegistrations';
 
 import {
   buildPlantLocation,

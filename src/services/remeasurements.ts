@@ -1,13 +1,11 @@
 import type { CalendarDate, Instant } from '@common/types.ts';
 
 import type { Reader } from '@/database/database';
-import { deletePhotosOfOwner } from '@/database/photos';
-import { refreshRegistrationSummaries } from '@/database/registrationSummaries';
 import {
   deleteRemeasurementDraftRow,
   writeRemeasurementDraft,
   type TreeReference,
-} from '@/database/remeasurementDrafts';
+} from '@/database/monitoring/remeasurementDrafts';
 import {
   deleteMeasurementRows,
   hasMeasurement,
@@ -15,10 +13,15 @@ import {
   readLatestTakenAt,
   readTreeOfEditableMeasurement,
   updateMeasurementTime,
-} from '@/database/remeasurements';
+} from '@/database/monitoring/remeasurements';
+import { deletePhotosOfOwner } from '@/database/photos';
+import { refreshRegistrationSummaries } from '@/database/registrations/registrationSummaries';
 import type { Clock } from '@/device/types';
 import { toCalendarDate, toLocalNoon } from '@/domain/calendarDate';
-import type { RemeasurementDraft, RemeasurementValues } from '@/domain/remeasurementInput';
+import type {
+  RemeasurementDraft,
+  RemeasurementValues,
+} from '@/domain/monitoring/remeasurementInput';
 
 import type { ServiceContext, StorageContext } from './context';
 import { deletePhotoFiles } from './photos';

@@ -6,7 +6,7 @@ import {
   readMissingSitePhotos,
   type RemotePhoto,
   writePhotoFileName,
-} from '@/database/photoTransfers';
+} from '@/database/sync/photoTransfers';
 
 import type { ServiceContext } from './context';
 import { callWithSession, type SessionContext, writeInSession } from './session';

@@ -1,7 +1,7 @@
 import { readAccount } from '@/database/account';
 import { countUnsentItems } from '@/database/accountPurge';
 import { readProjects } from '@/database/projects';
-import { adoptQueuedRegistrations, readUploadQueue } from '@/database/uploadQueue';
+import { adoptQueuedRegistrations, readUploadQueue } from '@/database/sync/uploadQueue';
 
 import { FAKE_ACCOUNTS } from '../../test/fakes/server';
 import {

@@ -1,11 +1,11 @@
-import { writeSpecies } from '@/database/species';
+import { writeSpecies } from '@/database/species/species';
 import {
   deleteUserSpeciesEntry,
   deleteUserSpeciesRows,
   insertUserSpecies,
   moveUserSpeciesPhoto,
-} from '@/database/userSpecies';
-import type { SpeciesMatch, UnlistedSpecies } from '@/domain/species';
+} from '@/database/species/userSpecies';
+import type { SpeciesMatch, UnlistedSpecies } from '@/domain/species/species';
 
 import type { ServiceContext, StorageContext } from './context';
 import { deletePhotoFiles } from './photos';

@@ -1,5 +1,5 @@
 import { deleteRemoteRegistration } from '@/api/registrations';
-import { deleteRegistrationRows } from '@/database/deleteRegistrationRows';
+import { deleteRegistrationRows } from '@/database/registrations/deleteRegistrationRows';
 
 import type { ServiceContext } from './context';
 import { deletePhotoFiles } from './photos';

@@ -1,4 +1,4 @@
-import { readUserSpecies } from '@/database/userSpecies';
+import { readUserSpecies } from '@/database/species/userSpecies';
 
 import { startFakeServer, type FakeServer } from '../../test/fakes/server';
 import {

@@ -7,9 +7,9 @@ import {
   type CatalogueCheckpoint,
   readCatalogueCheckpoint,
   writeCatalogueCheckpoint,
-} from '@/database/catalogueDownload';
-import { writeSpecies } from '@/database/species';
-import { moveUserSpeciesToAccepted } from '@/database/userSpecies';
+} from '@/database/species/catalogueDownload';
+import { writeSpecies } from '@/database/species/species';
+import { moveUserSpeciesToAccepted } from '@/database/species/userSpecies';
 import type { Unsubscribe } from '@/device/types';
 import type { ServiceContext } from '@/services/context';
 

@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { readRegistration } from '@/database/readRegistrations';
+import { readRegistration } from '@/database/registrations/readRegistrations';
 
 import { buildAreaRegistration, SQUARE } from '../builders';
 import { pressControl } from '../support/controls';

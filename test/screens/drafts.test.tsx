@@ -1,6 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { readRegistration } from '@/database/readRegistrations';
+import { readRegistration } from '@/database/registrations/readRegistrations';
 import { signIn } from '@/services/signIn';
 
 import {

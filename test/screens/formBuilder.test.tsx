@@ -1,6 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { readFormFields } from '@/database/formFields';
+import { readFormFields } from '@/database/form/formFields';
 
 import { buildFormField, buildSingleDraft, seedFormFields } from '../draftBuilders';
 import { spyOnActionSheet } from '../support/actionSheet';

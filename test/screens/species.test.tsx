@@ -1,6 +1,6 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
-import { searchSpecies } from '@/database/speciesSearch';
+import { searchSpecies } from '@/database/species/speciesSearch';
 import { addUnlistedSpecies } from '@/services/userSpecies';
 
 import { PRUNUS } from '../builders';

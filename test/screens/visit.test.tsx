@@ -1,6 +1,6 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
-import { deleteRegistrationRows } from '@/database/deleteRegistrationRows';
+import { deleteRegistrationRows } from '@/database/registrations/deleteRegistrationRows';
 import type { PlantLocationRecord } from '@/domain/registrationRecord';
 
 import { buildAreaRegistration, buildPlantLocation, seedRegistrations } from '../builders';

@@ -2,13 +2,13 @@ import { range } from 'lodash';
 
 import { ApiError } from '@/api/apiError';
 import { readAccount } from '@/database/account';
-import { readRegistration } from '@/database/readRegistrations';
+import { readRegistration } from '@/database/registrations/readRegistrations';
 import { writeSettings } from '@/database/settings';
 import {
   adoptQueuedRegistrations,
   queueRegistration,
   requeueFailedItems,
-} from '@/database/uploadQueue';
+} from '@/database/sync/uploadQueue';
 import { EditBlockedError } from '@/domain/editability';
 import { createDraftSession } from '@/services/drafts/draftSession';
 import { openDraft } from '@/services/drafts/openDraft';

@@ -1,5 +1,9 @@
 import { readAccount } from '@/database/account';
-import { queueRegistration, readUploadQueue, requeueFailedItems } from '@/database/uploadQueue';
+import {
+  queueRegistration,
+  readUploadQueue,
+  requeueFailedItems,
+} from '@/database/sync/uploadQueue';
 import { createDraftSession } from '@/services/drafts/draftSession';
 import { openDraft } from '@/services/drafts/openDraft';
 import { correctMeasurementDate } from '@/services/remeasurements';

@@ -1,9 +1,12 @@
 import { readAccount } from '@/database/account';
-import { readRegistration } from '@/database/readRegistrations';
+import { readRegistration } from '@/database/registrations/readRegistrations';
 import { toCalendarDate } from '@/domain/calendarDate';
+import {
+  createRemeasurementInput,
+  type RemeasurementDraft,
+} from '@/domain/monitoring/remeasurementInput';
 import type { Registration } from '@/domain/registration';
 import type { RegistrationRecord } from '@/domain/registrationRecord';
-import { createRemeasurementInput, type RemeasurementDraft } from '@/domain/remeasurementInput';
 import { addPhoto } from '@/services/photos';
 import { saveRemeasurement, saveRemeasurementDraft } from '@/services/remeasurements';
 

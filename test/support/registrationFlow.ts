@@ -2,7 +2,7 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 
 import type { Position } from '@common/types.ts';
 
-import { readRegistrations } from '@/database/readRegistrations';
+import { readRegistrations } from '@/database/registrations/readRegistrations';
 import type { RegistrationDraft } from '@/domain/draft/registrationDraft';
 import type { Registration } from '@/domain/registration';
 

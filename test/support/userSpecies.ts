@@ -1,6 +1,6 @@
 import { waitFor } from '@testing-library/react-native';
 
-import { readUserSpecies } from '@/database/userSpecies';
+import { readUserSpecies } from '@/database/species/userSpecies';
 
 import type { RenderedApp } from './renderApp';
 

@@ -1,7 +1,7 @@
 import type { Ring } from '@common/types.ts';
 
 import { readAccount } from '@/database/account';
-import { writeProjects } from '@/database/writeProjects';
+import { writeProjects } from '@/database/sync/writeProjects';
 import { signIn } from '@/services/signIn';
 
 import {

@@ -1,4 +1,4 @@
-import { writeCatalogueCheckpoint } from '@/database/catalogueDownload';
+import { writeCatalogueCheckpoint } from '@/database/species/catalogueDownload';
 import { addPhoto } from '@/services/photos';
 import { addUnlistedSpecies } from '@/services/userSpecies';
 

@@ -9,7 +9,7 @@ import {
   parseCoordinate,
   parseCoordinatePair,
   type CoordinateAxis,
-} from '@/domain/coordinateParsing';
+} from '@/domain/input/coordinateParsing';
 
 interface CoordinateSheetProps {
   visible: boolean;

@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 
-import { readLastRegistrationBounds } from '@/database/mapLookups';
+import { readLastRegistrationBounds } from '@/database/map/mapLookups';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 
 import { createSurroundingTarget, NEIGHBORHOOD_ZOOM, WORLD_TARGET } from './camera';

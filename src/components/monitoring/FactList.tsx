@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ListGroup, Row, Section, Text } from '@/components/base';
-import { formatPosition } from '@/domain/coordinateParsing';
+import { formatPosition } from '@/domain/input/coordinateParsing';
 import type { PlantLocation } from '@/domain/registration';
 import { useFormatters } from '@/hooks/useFormatters';
 import { createStyles } from '@/styles';

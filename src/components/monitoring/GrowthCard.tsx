@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { calculateGrowth } from '@common/growth.ts';
 
 import { Card } from '@/components/base';
+import { listMeanHeightsByVisit } from '@/domain/monitoring/visit';
 import type { PlantLocation } from '@/domain/registration';
-import { listMeanHeightsByVisit } from '@/domain/visit';
 
 import { CardHeading } from './CardHeading';
 import { GrowthChart } from './GrowthChart';

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Svg, { Circle, Line, Polygon, Polyline, Text as SvgText } from 'react-native-svg';
 
-import type { HeightPoint } from '@/domain/visit';
+import type { HeightPoint } from '@/domain/monitoring/visit';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useTheme } from '@/styles';
 

@@ -6,8 +6,8 @@ import { findLatestMeasurement } from '@common/treeState.ts';
 import { ListRow, Text } from '@/components/base';
 import { PhotoImage } from '@/components/photos/PhotoImage';
 import { SpeciesName } from '@/components/registration/SpeciesName';
+import { findLatestPhoto } from '@/domain/monitoring/visit';
 import type { PlantLocation, Registration } from '@/domain/registration';
-import { findLatestPhoto } from '@/domain/visit';
 import { createStyles } from '@/styles';
 
 import { useTreeText } from './useTreeText';

@@ -1,5 +1,5 @@
 import { countDaysBetween } from '@/domain/calendarDate';
-import type { HeightPoint } from '@/domain/visit';
+import type { HeightPoint } from '@/domain/monitoring/visit';
 
 export const CHART_HEIGHT = 132;
 export const BASELINE_Y = 108;

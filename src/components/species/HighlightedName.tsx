@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { Text } from '@/components/base';
-import { segmentByMatch } from '@/domain/speciesQuery';
+import { segmentByMatch } from '@/domain/species/speciesQuery';
 
 interface HighlightedNameProps {
   name: string;

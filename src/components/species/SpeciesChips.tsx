@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 
 import { Chip, Row, type IconName } from '@/components/base';
 import { getSpeciesLabel } from '@/components/registration/SpeciesName';
-import { getSpeciesKey, isSameSpecies } from '@/domain/namedSpecies';
 import type { NamedSpecies } from '@/domain/registration';
+import { getSpeciesKey, isSameSpecies } from '@/domain/species/namedSpecies';
 
 /** More would push the rest of a form off the screen. */
 const DEFAULT_MAX_COUNT = 6;

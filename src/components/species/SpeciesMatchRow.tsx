@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { Trans, useTranslation } from 'react-i18next';
 
 import { Icon, ListRow, Text } from '@/components/base';
-import type { SpeciesMatch } from '@/domain/species';
+import type { SpeciesMatch } from '@/domain/species/species';
 
 import { HighlightedName } from './HighlightedName';
 

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Note, Overlay, Screen, ScreenHeader, Section } from '@/components/base';
 import type { NamedSpecies } from '@/domain/registration';
-import { toNamedSpecies } from '@/domain/species';
+import { toNamedSpecies } from '@/domain/species/species';
 import { useRecentSpecies } from '@/hooks/useUserSpecies';
 
 import { SpeciesChips } from './SpeciesChips';

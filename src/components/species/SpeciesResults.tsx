@@ -3,8 +3,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner, ListGroup, Note, Section, useDialogs } from '@/components/base';
-import { MAX_SPECIES_MATCH_COUNT, type SpeciesMatch, type UserSpecies } from '@/domain/species';
-import { filterUserSpecies } from '@/domain/speciesRanking';
+import {
+  MAX_SPECIES_MATCH_COUNT,
+  type SpeciesMatch,
+  type UserSpecies,
+} from '@/domain/species/species';
+import { filterUserSpecies } from '@/domain/species/speciesRanking';
 import { useCacheSpeciesMatch } from '@/hooks/useSpeciesMutations';
 import { useServerSpeciesSearch } from '@/hooks/useSpeciesSearch';
 

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Icon, ListRow } from '@/components/base';
 import { getSpeciesLabel } from '@/components/registration/SpeciesName';
-import type { UserSpecies } from '@/domain/species';
+import type { UserSpecies } from '@/domain/species/species';
 import { useTheme } from '@/styles';
 
 import { HighlightedName } from './HighlightedName';

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useDialogs } from '@/components/base';
-import { cleanText } from '@/domain/text';
+import { cleanText } from '@/domain/input/text';
 import { MAX_LABEL_LENGTH } from '@common/limits.ts';
 
 interface SpeciesNameForm {

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Banner, Text, useDialogs } from '@/components/base';
 import type { Registration } from '@/domain/registration';
-import { findWaitReason } from '@/domain/waitReason';
+import { findWaitReason } from '@/domain/sync/waitReason';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useUploadRegistration } from '@/hooks/useRegistrationMutations';
 import { useSyncErrorText } from '@/hooks/useSyncErrorText';

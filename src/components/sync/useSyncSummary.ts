@@ -2,7 +2,7 @@ import min from 'lodash/min';
 import { useTranslation } from 'react-i18next';
 
 import type { IconName } from '@/components/base';
-import { findMainWaitReason, type WaitReason } from '@/domain/waitReason';
+import { findMainWaitReason, type WaitReason } from '@/domain/sync/waitReason';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useProjects } from '@/hooks/useProjects';
 import { useSyncState } from '@/hooks/useSyncState';

@@ -3,9 +3,9 @@ import { z } from 'zod';
 
 import { REGISTRATION_TYPES } from '@common/types.ts';
 
-import { FLOW_STEPS } from '../flowSteps';
 import { REGISTRATION_STATUSES } from '../registration';
 import { UNIT_SYSTEMS } from '../units';
+import { FLOW_STEPS } from './flowSteps';
 import type { RegistrationDraft } from './registrationDraft';
 
 const optionalTextSchema = z.string().nullable().catch(null);

@@ -3,7 +3,7 @@ import { MIN_VERTEX_COUNT } from '@common/limits.ts';
 import type { Instant } from '@common/types.ts';
 
 import { isInstant, toCalendarDate } from '../calendarDate';
-import { parseTreeCount } from '../numberParsing';
+import { parseTreeCount } from '../input/numberParsing';
 import type { FieldValue, RegistrationStatus } from '../registration';
 import type { PlantLocationRecord, RegistrationRecord } from '../registrationRecord';
 import { listDraftTrees, type RegistrationDraft } from './registrationDraft';

@@ -1,12 +1,12 @@
 import { MIN_VERTEX_COUNT } from '@common/limits.ts';
 
 import { isCalendarDate } from '../calendarDate';
-import type { FlowStep } from '../flowSteps';
 import { areAnswersValid, listFormPages } from '../form/formAnswers';
 import type { FormField } from '../form/formField';
 import { findPolygonProblem, isPointInRing } from '../geometry';
-import { isKnownSpecies } from '../namedSpecies';
-import { parseTreeCount } from '../numberParsing';
+import { parseTreeCount } from '../input/numberParsing';
+import { isKnownSpecies } from '../species/namedSpecies';
+import type { FlowStep } from './flowSteps';
 import { countPlantedTrees, type RegistrationDraft } from './registrationDraft';
 import { parseTreeValues, type TreeDraft } from './treeDraft';
 

@@ -5,12 +5,12 @@ import sumBy from 'lodash/sumBy';
 import type { CalendarDate, Instant, RegistrationType, Ring } from '@common/types.ts';
 
 import { toCalendarDate } from '../calendarDate';
-import type { FlowStep } from '../flowSteps';
 import type { FormAnswers } from '../form/formField';
-import { parseTreeCount } from '../numberParsing';
+import { parseTreeCount } from '../input/numberParsing';
+import { suggestNextTag } from '../input/tags';
 import type { NamedSpecies, Registration, RegistrationStatus } from '../registration';
-import { suggestNextTag } from '../tags';
 import type { Units } from '../units';
+import type { FlowStep } from './flowSteps';
 import { createTreeDraft, createTreeDraftFromSaved, type TreeDraft } from './treeDraft';
 
 export interface PlantedSpeciesDraft {

@@ -4,9 +4,9 @@ import { calculateDistanceM } from '@common/geometry.ts';
 import { MAX_SAMPLE_TREE_COUNT } from '@common/limits.ts';
 import type { Position } from '@common/types.ts';
 
-import { generateSamplePositions, suggestSampleCount } from '../sampling';
-import { suggestNextTag } from '../tags';
+import { suggestNextTag } from '../input/tags';
 import { countPlantedTrees, type RegistrationDraft } from './registrationDraft';
+import { generateSamplePositions, suggestSampleCount } from './sampling';
 import type { TreeDraft } from './treeDraft';
 
 export interface SampleTarget {

@@ -2,10 +2,15 @@ import { MAX_LABEL_LENGTH } from '@common/limits.ts';
 import type { CalendarDate, Instant, Position } from '@common/types.ts';
 
 import { isCalendarDate, toCalendarDate } from '../calendarDate';
-import { isKnownSpecies } from '../namedSpecies';
+import {
+  formatDiameterInput,
+  formatHeightInput,
+  parseDiameter,
+  parseHeight,
+} from '../input/sizeInput';
+import { cleanText } from '../input/text';
 import type { NamedSpecies, PlantLocation } from '../registration';
-import { formatDiameterInput, formatHeightInput, parseDiameter, parseHeight } from '../sizeInput';
-import { cleanText } from '../text';
+import { isKnownSpecies } from '../species/namedSpecies';
 import type { Units } from '../units';
 
 /** A tree as typed. Its photos are stored under `measurementId`. */

@@ -1,10 +1,10 @@
 import { FIELD_KEY_PATTERN, MAX_LABEL_LENGTH } from '@common/limits.ts';
 import { FIELD_VALUE_TYPES } from '@common/types.ts';
 
+import { cleanText } from '../input/text';
+import { createKeyFromLabel } from './fieldKeys';
 import { findAnswerError } from './formAnswers';
 import type { FormField } from './formField';
-import { cleanText } from '../text';
-import { createKeyFromLabel } from './fieldKeys';
 
 export const FORM_FIELD_TYPES = [...FIELD_VALUE_TYPES, 'gap'] as const;
 const MAX_OPTION_COUNT = 200;

@@ -3,10 +3,10 @@ import groupBy from 'lodash/groupBy';
 import { MAX_FORM_FIELD_COUNT, MAX_TEXT_VALUE_LENGTH } from '@common/limits.ts';
 
 import { isCalendarDate } from '../calendarDate';
-import type { FormAnswers, FormField } from './formField';
-import { normalizeDecimal, parseDecimal } from '../numberParsing';
+import { normalizeDecimal, parseDecimal } from '../input/numberParsing';
+import { cleanText } from '../input/text';
 import type { FieldValue } from '../registration';
-import { cleanText } from '../text';
+import type { FormAnswers, FormField } from './formField';
 
 export type AnswerError = 'required' | 'invalid' | 'tooLong';
 

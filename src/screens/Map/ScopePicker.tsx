@@ -14,7 +14,7 @@ import {
   useDialogs,
   type IconName,
 } from '@/components/base';
-import { readProjectExtent, readTotalExtent } from '@/database/mapLookups';
+import { readProjectExtent, readTotalExtent } from '@/database/map/mapLookups';
 import { useDependencies } from '@/hooks/useDependencies';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useProjects } from '@/hooks/useProjects';

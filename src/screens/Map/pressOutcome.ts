@@ -2,8 +2,8 @@ import { calculateDistanceM } from '@common/geometry.ts';
 
 import type { CameraTarget, MapPress } from '@/components/map/types';
 import type { Reader } from '@/database/database';
-import type { MapFeatures } from '@/database/mapFeatures';
-import { readClusterExtent, readClusterMemberIds } from '@/database/mapLookups';
+import type { MapFeatures } from '@/database/map/mapFeatures';
+import { readClusterExtent, readClusterMemberIds } from '@/database/map/mapLookups';
 import type { CellGroup } from '@/domain/map/clustering';
 import { MAX_ZOOM } from '@/domain/map/mercator';
 import type { RegistrationStatus } from '@/domain/registration';

@@ -2,8 +2,8 @@ import { useIsFocused } from '@react-navigation/native';
 import type { UseQueryResult } from '@tanstack/react-query';
 
 import type { MapViewport } from '@/components/map/types';
-import { readMapFeatures, type MapFeatures } from '@/database/mapFeatures';
-import { readSiteTotals, type SiteTotals } from '@/database/mapLookups';
+import { readMapFeatures, type MapFeatures } from '@/database/map/mapFeatures';
+import { readSiteTotals, type SiteTotals } from '@/database/map/mapLookups';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 
 // The tab stays mounted, so both queries are disabled while another screen is saving registrations.

@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import { estimateSurvival } from '@common/survival.ts';
 
 import { Button, ListGroup, ProgressBar, Row, Section, Text } from '@/components/base';
-import type { ProgressGroup } from '@/domain/progressReport';
+import type { ProgressGroup } from '@/domain/monitoring/progressReport';
 import { useFormatters } from '@/hooks/useFormatters';
 import { createStyles } from '@/styles';
 

@@ -9,7 +9,11 @@ import { CardHeading } from '@/components/monitoring/CardHeading';
 import { GrowthRates } from '@/components/monitoring/GrowthRates';
 import { SurvivalCard } from '@/components/monitoring/SurvivalCard';
 import { SpeciesName } from '@/components/registration/SpeciesName';
-import { summarizeProgress, type ProgressGroup, type ReportScope } from '@/domain/progressReport';
+import {
+  summarizeProgress,
+  type ProgressGroup,
+  type ReportScope,
+} from '@/domain/monitoring/progressReport';
 import { useFormatters } from '@/hooks/useFormatters';
 
 import { Breakdown } from './Breakdown';

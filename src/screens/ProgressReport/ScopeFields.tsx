@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { SelectField } from '@/components/base';
-import type { ProgressGroup, ReportScope } from '@/domain/progressReport';
+import type { ProgressGroup, ReportScope } from '@/domain/monitoring/progressReport';
 
 import { useScopeNames } from './useScopeNames';
 

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Card, Row, Text } from '@/components/base';
-import type { ProgressTotals } from '@/domain/progressReport';
+import type { ProgressTotals } from '@/domain/monitoring/progressReport';
 import { useFormatters } from '@/hooks/useFormatters';
 import { createStyles } from '@/styles';
 

@@ -5,8 +5,8 @@ import { ListGroup, ListRow, Note, Section, Text } from '@/components/base';
 import { GrowthCard } from '@/components/monitoring/GrowthCard';
 import { PhotoStrip } from '@/components/photos/PhotoStrip';
 import { SpeciesName } from '@/components/registration/SpeciesName';
+import { findLatestPhoto } from '@/domain/monitoring/visit';
 import type { Registration } from '@/domain/registration';
-import { findLatestPhoto } from '@/domain/visit';
 import { useFormatters } from '@/hooks/useFormatters';
 
 import { AreaStats } from './AreaStats';

@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 
 import { Button, Row } from '@/components/base';
 import { ACTION_ICONS } from '@/components/registration/icons';
+import { isRemeasuredInVisit } from '@/domain/monitoring/visit';
 import type { Registration } from '@/domain/registration';
 import { listRegistrationActions, type RegistrationAction } from '@/domain/registrationActions';
-import { isRemeasuredInVisit } from '@/domain/visit';
 import { useStoredVisit } from '@/hooks/useRemeasurements';
 import { useToday } from '@/hooks/useToday';
 import { createStyles } from '@/styles';

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { calculateNextVisitDate } from '@common/visitSchedule.ts';
 
 import { Note } from '@/components/base';
+import { findLatestKnownDate } from '@/domain/monitoring/visit';
 import type { Registration } from '@/domain/registration';
-import { findLatestKnownDate } from '@/domain/visit';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useToday } from '@/hooks/useToday';
 

@@ -5,9 +5,9 @@ import { MapDetailScreen } from '@/components/monitoring/MapDetailScreen';
 import { TreeHistory } from '@/components/monitoring/TreeHistory';
 import { useRegistrationTitle } from '@/components/registration/RegistrationTitle';
 import { UploadNotice } from '@/components/sync/UploadNotice';
+import { listTreeMarkers } from '@/domain/monitoring/visit';
 import type { Registration } from '@/domain/registration';
 import type { RegistrationAction } from '@/domain/registrationActions';
-import { listTreeMarkers } from '@/domain/visit';
 
 import { AreaOverview } from './AreaOverview';
 import { DetailFooter, listFooterActions } from './DetailFooter';

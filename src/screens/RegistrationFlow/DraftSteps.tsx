@@ -1,6 +1,6 @@
 import type { ComponentType, ReactElement } from 'react';
 
-import type { FlowStep } from '@/domain/flowSteps';
+import type { FlowStep } from '@/domain/draft/flowSteps';
 
 import type { StepProps } from './flow';
 import { FormStep } from './FormStep';

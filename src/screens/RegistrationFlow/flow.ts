@@ -1,5 +1,5 @@
+import type { FlowStep } from '@/domain/draft/flowSteps';
 import type { RegistrationDraft } from '@/domain/draft/registrationDraft';
-import type { FlowStep } from '@/domain/flowSteps';
 import type { FormField } from '@/domain/form/formField';
 
 /** What every step receives. */

@@ -4,11 +4,11 @@ import { Keyboard } from 'react-native';
 import { useStore } from 'zustand';
 
 import { useDialogs } from '@/components/base';
-import { findIncompleteStep, getNextStep, getPreviousStep } from '@/domain/draft/draftSteps';
 import { selectContainingSite } from '@/domain/draft/draftSite';
+import { findIncompleteStep, getNextStep, getPreviousStep } from '@/domain/draft/draftSteps';
+import type { FlowStep } from '@/domain/draft/flowSteps';
 import type { RegistrationDraft } from '@/domain/draft/registrationDraft';
-import type { FlowStep } from '@/domain/flowSteps';
-import { isWaitingInQueue } from '@/domain/uploadState';
+import { isWaitingInQueue } from '@/domain/sync/uploadState';
 import type { ActiveDraft } from '@/hooks/useDrafts';
 import { useProjects } from '@/hooks/useProjects';
 

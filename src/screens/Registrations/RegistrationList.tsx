@@ -4,7 +4,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useMemo, useRef, type ReactElement } from 'react';
 
 import { useRegistrationActions } from '@/components/registration/useRegistrationActions';
-import type { ListEntry } from '@/database/registrationList';
+import type { ListEntry } from '@/database/registrations/registrationList';
 import type { Registration } from '@/domain/registration';
 import { useAccount } from '@/hooks/useAccount';
 import { useDependencies } from '@/hooks/useDependencies';

@@ -1,6 +1,6 @@
 import type { CalendarDate } from '@common/types.ts';
 
-import type { ListEntry } from '@/database/registrationList';
+import type { ListEntry } from '@/database/registrations/registrationList';
 import { toCalendarDate } from '@/domain/calendarDate';
 import type { Registration } from '@/domain/registration';
 

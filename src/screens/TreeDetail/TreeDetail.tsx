@@ -10,9 +10,9 @@ import { PlatformId } from '@/components/monitoring/PlatformId';
 import { TreeHistory } from '@/components/monitoring/TreeHistory';
 import { useTreeText } from '@/components/monitoring/useTreeText';
 import { SpeciesName } from '@/components/registration/SpeciesName';
+import { listTreeMarkers } from '@/domain/monitoring/visit';
 import type { PlantLocation, Registration } from '@/domain/registration';
 import { listRegistrationActions } from '@/domain/registrationActions';
-import { listTreeMarkers } from '@/domain/visit';
 import { useFormatters } from '@/hooks/useFormatters';
 
 interface TreeDetailProps {

@@ -5,7 +5,7 @@ import type { CalendarDate } from '@common/types.ts';
 
 import { useDialogs } from '@/components/base';
 import { useMeasurementActions } from '@/components/monitoring/useMeasurementActions';
-import type { QueueItem } from '@/database/uploadQueue';
+import type { QueueItem } from '@/database/sync/uploadQueue';
 import { useDependencies } from '@/hooks/useDependencies';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useSyncErrorText } from '@/hooks/useSyncErrorText';

@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import { Card, Row, Text } from '@/components/base';
 import { SpeciesName } from '@/components/registration/SpeciesName';
 import { SpeciesThumbnail } from '@/components/species/SpeciesThumbnail';
-import type { UserSpecies } from '@/domain/species';
+import type { UserSpecies } from '@/domain/species/species';
 import { createStyles } from '@/styles';
 
 export function SpeciesSummary({ entry }: { entry: UserSpecies }): ReactElement {

@@ -6,7 +6,7 @@ import { Button, Screen, TextField, useDialogs } from '@/components/base';
 import { getSpeciesLabel } from '@/components/registration/SpeciesName';
 import { SpeciesPictureField } from '@/components/species/SpeciesPictureField';
 import { useSpeciesNameForm } from '@/components/species/useSpeciesNameForm';
-import type { UserSpecies } from '@/domain/species';
+import type { UserSpecies } from '@/domain/species/species';
 import { useRemoveUserSpecies, useRenameUserSpecies } from '@/hooks/useSpeciesMutations';
 
 import { SpeciesSummary } from './SpeciesSummary';

@@ -7,9 +7,9 @@ import { DEATH_CAUSES } from '@common/types.ts';
 import { Chip, Field, SegmentedControl } from '@/components/base';
 import { formatChange } from '@/components/monitoring/formatChange';
 import { SizeFields } from '@/components/SizeFields';
+import { parseDiameter, parseHeight } from '@/domain/input/sizeInput';
+import type { RemeasurementInput } from '@/domain/monitoring/remeasurementInput';
 import type { Measurement } from '@/domain/registration';
-import type { RemeasurementInput } from '@/domain/remeasurementInput';
-import { parseDiameter, parseHeight } from '@/domain/sizeInput';
 import { useFormatters } from '@/hooks/useFormatters';
 import { createStyles } from '@/styles';
 

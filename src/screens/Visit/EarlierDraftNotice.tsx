@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner, useDialogs } from '@/components/base';
-import type { RemeasurementDraft } from '@/domain/remeasurementInput';
+import type { RemeasurementDraft } from '@/domain/monitoring/remeasurementInput';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useDiscardRemeasurementDraft } from '@/hooks/useRemeasurements';
 

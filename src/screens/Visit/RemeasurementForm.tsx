@@ -8,14 +8,14 @@ import type { CalendarDate } from '@common/types.ts';
 
 import { Banner, Button, Note, Row, Screen } from '@/components/base';
 import { PhotoField } from '@/components/photos/PhotoField';
-import type { PlantLocation, Registration } from '@/domain/registration';
 import {
   createRemeasurementInput,
   parseRemeasurementInput,
   type RemeasurementDraft,
   type RemeasurementInput,
-} from '@/domain/remeasurementInput';
-import { findLatestKnownDate } from '@/domain/visit';
+} from '@/domain/monitoring/remeasurementInput';
+import { findLatestKnownDate } from '@/domain/monitoring/visit';
+import type { PlantLocation, Registration } from '@/domain/registration';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useIsAddingPhoto } from '@/hooks/usePhotos';
 import { useSaveRemeasurement, useSaveRemeasurementDraft } from '@/hooks/useRemeasurements';

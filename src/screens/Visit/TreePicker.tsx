@@ -9,8 +9,8 @@ import { useCourseText } from '@/components/location/useCourseText';
 import { TreeListSheet } from '@/components/monitoring/TreeListSheet';
 import { TreeRow } from '@/components/monitoring/TreeRow';
 import { calculateCourse } from '@/domain/compass';
+import { sortByDistance } from '@/domain/monitoring/visit';
 import type { PlantLocation, Registration } from '@/domain/registration';
-import { sortByDistance } from '@/domain/visit';
 
 import type { VisitProgress } from './useVisitProgress';
 

@@ -2,8 +2,8 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useDialogs } from '@/components/base';
+import { findVisitEnd, type VisitPeriod } from '@/domain/monitoring/visit';
 import type { Registration } from '@/domain/registration';
-import { findVisitEnd, type VisitPeriod } from '@/domain/visit';
 import { useStartNewVisit } from '@/hooks/useRemeasurements';
 
 /** Returns a function that asks, then makes every tree remaining. Undefined while none is done. */

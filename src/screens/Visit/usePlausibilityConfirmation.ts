@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import type { CalendarDate } from '@common/types.ts';
 
 import { useDialogs } from '@/components/base';
-import { listPlausibilityWarnings } from '@/domain/plausibility';
+import { listPlausibilityWarnings } from '@/domain/monitoring/plausibility';
+import type { RemeasurementValues } from '@/domain/monitoring/remeasurementInput';
 import type { Measurement } from '@/domain/registration';
-import type { RemeasurementValues } from '@/domain/remeasurementInput';
 import { useFormatters } from '@/hooks/useFormatters';
 
 /** The returned function asks once about all warnings, and resolves to whether to save. */

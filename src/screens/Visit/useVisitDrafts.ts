@@ -3,7 +3,10 @@ import { useState } from 'react';
 
 import type { CalendarDate } from '@common/types.ts';
 
-import type { RemeasurementDraft, RemeasurementDrafts } from '@/domain/remeasurementInput';
+import type {
+  RemeasurementDraft,
+  RemeasurementDrafts,
+} from '@/domain/monitoring/remeasurementInput';
 import { useDependencies } from '@/hooks/useDependencies';
 
 interface VisitDrafts {

@@ -2,8 +2,8 @@ import { useMemo, useState } from 'react';
 
 import type { Position } from '@common/types.ts';
 
+import { isRemeasuredInVisit, sortByDistance, type VisitPeriod } from '@/domain/monitoring/visit';
 import type { PlantLocation } from '@/domain/registration';
-import { isRemeasuredInVisit, sortByDistance, type VisitPeriod } from '@/domain/visit';
 
 export type TreeOutcome = 'remaining' | 'skipped' | 'done';
 

@@ -1,6 +1,6 @@
-import { claimItems } from '@/database/uploadQueue';
 import { readPhotos } from '@/database/photos';
-import { readRegistration } from '@/database/readRegistrations';
+import { readRegistration } from '@/database/registrations/readRegistrations';
+import { claimItems } from '@/database/sync/uploadQueue';
 import type { RegistrationRecord } from '@/domain/registrationRecord';
 
 import { buildSingleRegistration, seedRegistrations } from '../../../test/builders';

@@ -2,12 +2,16 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { readAccount } from '@/database/account';
 import type { Topic, Transaction } from '@/database/database';
-import { deleteRegistrationRows } from '@/database/deleteRegistrationRows';
-import { deleteDraftRow, deleteMeasurementsOfRemovedTrees, writeDraft } from '@/database/drafts';
 import { commitPhotoEdit, hasEditedPhotos, revertPhotoEdit } from '@/database/editedPhotos';
 import { deleteUnownedPhotoRows } from '@/database/photos';
-import { writeRegistrationState } from '@/database/registrationState';
-import { writeRegistrations } from '@/database/writeRegistrations';
+import { deleteRegistrationRows } from '@/database/registrations/deleteRegistrationRows';
+import {
+  deleteDraftRow,
+  deleteMeasurementsOfRemovedTrees,
+  writeDraft,
+} from '@/database/registrations/drafts';
+import { writeRegistrationState } from '@/database/registrations/registrationState';
+import { writeRegistrations } from '@/database/registrations/writeRegistrations';
 import { buildRecord } from '@/domain/draft/draftRecord';
 import { findIncompleteStep } from '@/domain/draft/draftSteps';
 import { hasDifferentEntries, type RegistrationDraft } from '@/domain/draft/registrationDraft';

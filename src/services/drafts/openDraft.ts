@@ -1,12 +1,13 @@
 import type { Reader } from '@/database/database';
-import { readDraftDocument, writeDraft } from '@/database/drafts';
 import { beginPhotoEdit } from '@/database/editedPhotos';
-import { readFormFields } from '@/database/formFields';
-import { readRegistration } from '@/database/readRegistrations';
-import { writeRegistrationState } from '@/database/registrationState';
+import { readFormFields } from '@/database/form/formFields';
+import { readDraftDocument, writeDraft } from '@/database/registrations/drafts';
+import { readRegistration } from '@/database/registrations/readRegistrations';
+import { writeRegistrationState } from '@/database/registrations/registrationState';
 import { readSettings } from '@/database/settings';
 import { parseDraftDocument } from '@/domain/draft/draftDocument';
 import { listSteps } from '@/domain/draft/draftSteps';
+import type { FlowStep } from '@/domain/draft/flowSteps';
 import {
   createDraft,
   createDraftFromSaved,
@@ -14,7 +15,6 @@ import {
   type DraftEnvironment,
   type RegistrationDraft,
 } from '@/domain/draft/registrationDraft';
-import type { FlowStep } from '@/domain/flowSteps';
 import { listFieldsForEditing } from '@/domain/form/formAnswers';
 import type { FormField } from '@/domain/form/formField';
 

@@ -1,6 +1,6 @@
-import { countSitePhotos } from '@/database/photoTransfers';
 import { readProjects } from '@/database/projects';
 import { writeFeedCursor } from '@/database/session';
+import { countSitePhotos } from '@/database/sync/photoTransfers';
 import { discardCorruptCopy } from '@/services/integrity';
 import { downloadSitePhotos } from '@/services/remotePhotos';
 import { withdrawRegistration } from '@/services/withdrawRegistration';

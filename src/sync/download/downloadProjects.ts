@@ -1,5 +1,5 @@
 import { fetchProjects } from '@/api/projects';
-import { writeProjects } from '@/database/writeProjects';
+import { writeProjects } from '@/database/sync/writeProjects';
 import { type SessionContext, writeInSession } from '@/services/session';
 
 /** A failure leaves the cached projects as they are. */

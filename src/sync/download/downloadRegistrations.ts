@@ -2,8 +2,8 @@ import { ApiError } from '@/api/apiError';
 import { fetchFeedPage } from '@/api/registrations';
 import type { Schemas } from '@/api/types';
 import type { Topic } from '@/database/database';
-import { applyFeedItems } from '@/database/feedChanges';
 import { readFeedCursor, writeFeedCursor } from '@/database/session';
+import { applyFeedItems } from '@/database/sync/feedChanges';
 import { deletePhotoFiles } from '@/services/photos';
 import { type SessionContext, writeInSession } from '@/services/session';
 

@@ -1,5 +1,5 @@
 import { countUnsentItems } from '@/database/accountPurge';
-import { readUploadQueue } from '@/database/uploadQueue';
+import { readUploadQueue } from '@/database/sync/uploadQueue';
 import { createDraftSession, type DraftSession } from '@/services/drafts/draftSession';
 import { openDraft } from '@/services/drafts/openDraft';
 import { setKeepLocal } from '@/services/registrations';

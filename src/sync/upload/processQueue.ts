@@ -2,8 +2,8 @@ import min from 'lodash/min';
 
 import { isServerHealthy } from '@/api/health';
 import { readSettings } from '@/database/settings';
-import { type QueueItem, readUploadQueue } from '@/database/uploadQueue';
-import { calculateAttemptDelayMs } from '@/domain/uploadState';
+import { type QueueItem, readUploadQueue } from '@/database/sync/uploadQueue';
+import { calculateAttemptDelayMs } from '@/domain/sync/uploadState';
 import { expireSession, type SessionContext } from '@/services/session';
 
 import type { SyncStore } from '../syncState';

@@ -1,6 +1,6 @@
 import { range } from 'lodash';
 
-import { queueRegistration, requeueFailedItems } from '@/database/uploadQueue';
+import { queueRegistration, requeueFailedItems } from '@/database/sync/uploadQueue';
 import { findEditBlocker } from '@/domain/editability';
 
 import { buildAreaRegistration, buildFieldValue, buildPlantLocation } from '../../../test/builders';

@@ -1,4 +1,4 @@
-import { readUploadQueue } from '@/database/uploadQueue';
+import { readUploadQueue } from '@/database/sync/uploadQueue';
 import { dropUnsentPhotos } from '@/services/dropUnsentPhotos';
 import { correctMeasurementDate } from '@/services/remeasurements';
 import { withdrawRegistration } from '@/services/withdrawRegistration';

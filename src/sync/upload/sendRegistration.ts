@@ -1,7 +1,7 @@
 import { postRegistration } from '@/api/registrations';
-import { readRegistrations } from '@/database/readRegistrations';
-import { freezePayloads, markRegistrationUploaded } from '@/database/uploadPayloads';
-import type { UploadFailure } from '@/domain/uploadState';
+import { readRegistrations } from '@/database/registrations/readRegistrations';
+import { freezePayloads, markRegistrationUploaded } from '@/database/sync/uploadPayloads';
+import type { UploadFailure } from '@/domain/sync/uploadState';
 import { checkRegistrationIntegrity } from '@/services/integrity';
 import { type SessionContext, writeInSession } from '@/services/session';
 

@@ -3,8 +3,8 @@ import {
   freezePayloads,
   markRemeasurementsUploaded,
   readRemeasurementPayloads,
-} from '@/database/uploadPayloads';
-import type { UploadFailure } from '@/domain/uploadState';
+} from '@/database/sync/uploadPayloads';
+import type { UploadFailure } from '@/domain/sync/uploadState';
 import { type SessionContext, writeInSession } from '@/services/session';
 
 import { toUploadFailure } from './uploadFailure';

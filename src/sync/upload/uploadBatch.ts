@@ -1,9 +1,9 @@
 import partition from 'lodash/partition';
 
 import { isServerHealthy } from '@/api/health';
-import { resetPhotoUploads } from '@/database/photoTransfers';
-import { claimItems, type QueueTable, writeFailure } from '@/database/uploadQueue';
-import type { UploadFailure } from '@/domain/uploadState';
+import { resetPhotoUploads } from '@/database/sync/photoTransfers';
+import { claimItems, type QueueTable, writeFailure } from '@/database/sync/uploadQueue';
+import type { UploadFailure } from '@/domain/sync/uploadState';
 import { type SessionContext, writeInSession } from '@/services/session';
 
 import { sendRegistration } from './sendRegistration';

@@ -1,5 +1,5 @@
 import { ApiError } from '@/api/apiError';
-import type { UploadFailure } from '@/domain/uploadState';
+import type { UploadFailure } from '@/domain/sync/uploadState';
 
 /** An error of the phone itself counts as transient, so that one record cannot block the queue. */
 export function toUploadFailure(id: string, error: unknown): UploadFailure {

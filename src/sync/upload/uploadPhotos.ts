@@ -3,9 +3,9 @@ import uniqBy from 'lodash/uniqBy';
 import pLimit from 'p-limit';
 
 import { MAX_PARALLEL_PHOTO_TRANSFERS, postPhoto } from '@/api/photos';
-import { readUnsentPhotos, type UnsentPhoto, writeRemoteKey } from '@/database/photoTransfers';
-import type { QueueTable } from '@/database/uploadQueue';
-import type { UploadFailure } from '@/domain/uploadState';
+import { readUnsentPhotos, type UnsentPhoto, writeRemoteKey } from '@/database/sync/photoTransfers';
+import type { QueueTable } from '@/database/sync/uploadQueue';
+import type { UploadFailure } from '@/domain/sync/uploadState';
 import { type SessionContext, writeInSession } from '@/services/session';
 
 import { toUploadFailure } from './uploadFailure';

@@ -1,4 +1,4 @@
-import { readUploadQueue, requeueInterruptedUploads } from '@/database/uploadQueue';
+import { readUploadQueue, requeueInterruptedUploads } from '@/database/sync/uploadQueue';
 import type { ServiceContext } from '@/services/context';
 import { callWithSession, NoSessionError } from '@/services/session';
 

@@ -6,8 +6,8 @@ import { MAX_TREES_PER_SPECIES } from '@common/limits.ts';
 import { Card, IconButton, IconTile, Note, Row, TextField } from '@/components/base';
 import { getSpeciesLabel, SpeciesName } from '@/components/registration/SpeciesName';
 import type { PlantedSpeciesDraft } from '@/domain/draft/registrationDraft';
-import { isKnownSpecies } from '@/domain/namedSpecies';
-import { parseTreeCount } from '@/domain/numberParsing';
+import { parseTreeCount } from '@/domain/input/numberParsing';
+import { isKnownSpecies } from '@/domain/species/namedSpecies';
 import { useFormatters } from '@/hooks/useFormatters';
 import { createStyles } from '@/styles';
 

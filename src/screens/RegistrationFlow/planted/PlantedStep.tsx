@@ -9,8 +9,8 @@ import { SpeciesChips } from '@/components/species/SpeciesChips';
 import { SpeciesPicker } from '@/components/species/SpeciesPicker';
 import { isStepComplete } from '@/domain/draft/draftSteps';
 import { countPlantedTrees, type PlantedSpeciesDraft } from '@/domain/draft/registrationDraft';
-import { getSpeciesKey, isSameSpecies } from '@/domain/namedSpecies';
 import type { NamedSpecies } from '@/domain/registration';
+import { getSpeciesKey, isSameSpecies } from '@/domain/species/namedSpecies';
 import { useRecentSpecies } from '@/hooks/useUserSpecies';
 
 import { ContinueButton } from '../ContinueButton';

@@ -5,7 +5,7 @@ import type { Position } from '@common/types.ts';
 
 import { Button, Note, Text } from '@/components/base';
 import { CoordinateSheet } from '@/components/map/CoordinateSheet';
-import { formatPosition } from '@/domain/coordinateParsing';
+import { formatPosition } from '@/domain/input/coordinateParsing';
 
 import { ContinueButton } from '../ContinueButton';
 import type { StepProps } from '../flow';

@@ -12,7 +12,7 @@ import type {
   MapPress,
   UserPosition,
 } from '@/components/map/types';
-import type { OutlineProblem, SampleTreePoint } from '@/domain/outline';
+import type { OutlineProblem, SampleTreePoint } from '@/domain/outline/outline';
 import type { Site } from '@/domain/project';
 import { createStyles } from '@/styles';
 

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { SQUARE_METERS_PER_HECTARE } from '@common/geometry.ts';
 
 import { Banner } from '@/components/base';
-import type { OutlineProblem } from '@/domain/outline';
+import type { OutlineProblem } from '@/domain/outline/outline';
 import { useFormatters } from '@/hooks/useFormatters';
 
 const MAX_NAMED_TREE_COUNT = 5;

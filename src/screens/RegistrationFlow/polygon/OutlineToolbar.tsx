@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { IconButton, Row } from '@/components/base';
-import { canRedo, canUndo } from '@/domain/undoHistory';
+import { canRedo, canUndo } from '@/domain/outline/undoHistory';
 import { createStyles } from '@/styles';
 
 import type { OutlineEditor } from './useOutlineEditor';

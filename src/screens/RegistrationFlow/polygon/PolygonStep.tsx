@@ -9,7 +9,7 @@ import { WeakFixPanel } from '@/components/location/WeakFixPanel';
 import { findZoomInTarget, isTooFarOut } from '@/components/map/camera';
 import { CoordinateSheet } from '@/components/map/CoordinateSheet';
 import type { MapPress } from '@/components/map/types';
-import { findOutlineProblem } from '@/domain/outline';
+import { findOutlineProblem } from '@/domain/outline/outline';
 import type { Site } from '@/domain/project';
 import { useDependencies } from '@/hooks/useDependencies';
 import { useLocationFix } from '@/hooks/useLocationFix';

@@ -7,7 +7,7 @@ import type { Position } from '@common/types.ts';
 
 import { Button, IconButton, Row, Text } from '@/components/base';
 import { CoordinateSheet } from '@/components/map/CoordinateSheet';
-import { formatPosition } from '@/domain/coordinateParsing';
+import { formatPosition } from '@/domain/input/coordinateParsing';
 
 import { panelStyles } from './panelStyles';
 import type { OutlineCamera } from './useOutlineCamera';

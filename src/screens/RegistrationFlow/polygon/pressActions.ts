@@ -1,8 +1,8 @@
 import { MIN_VERTEX_COUNT } from '@common/limits.ts';
 
 import type { MapPress } from '@/components/map/types';
-import type { Outline } from '@/domain/outline';
-import type { EditorAction } from '@/domain/outlineEditor';
+import type { Outline } from '@/domain/outline/outline';
+import type { EditorAction } from '@/domain/outline/outlineEditor';
 
 /** What a press on the map does. On site, vertices come from the GPS and never from a press. */
 export function getPressAction(

@@ -7,7 +7,7 @@ import { createSurroundingTarget, WORLD_TARGET } from '@/components/map/camera';
 import { createProjection, projectToScreen } from '@/components/map/projection';
 import type { CameraTarget, MapViewport } from '@/components/map/types';
 import { useLastRegistrationTarget } from '@/components/map/useLastRegistrationTarget';
-import type { SampleTreePoint } from '@/domain/outline';
+import type { SampleTreePoint } from '@/domain/outline/outline';
 import type { Site } from '@/domain/project';
 
 export interface OutlineCamera {

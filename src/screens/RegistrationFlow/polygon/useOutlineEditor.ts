@@ -8,14 +8,14 @@ import {
   type Outline,
   type OutlineProblem,
   type SampleTreePoint,
-} from '@/domain/outline';
+} from '@/domain/outline/outline';
 import {
   createEditorState,
   reduceEditor,
   type EditorAction,
   type EditorState,
-} from '@/domain/outlineEditor';
-import { createHistory } from '@/domain/undoHistory';
+} from '@/domain/outline/outlineEditor';
+import { createHistory } from '@/domain/outline/undoHistory';
 
 export interface OutlineEditorOptions {
   /** The vertices to start from. Later values are ignored: the undo history holds the state. */

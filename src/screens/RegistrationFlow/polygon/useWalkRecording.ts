@@ -3,7 +3,7 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import { MAX_VERTEX_COUNT } from '@common/limits.ts';
 
 import type { FixState } from '@/domain/locationFix';
-import { shouldRecordFix } from '@/domain/outline';
+import { shouldRecordFix } from '@/domain/outline/outline';
 
 import type { OutlineEditor } from './useOutlineEditor';
 

@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { ListGroup, Text } from '@/components/base';
 import { getSpeciesLabel } from '@/components/registration/SpeciesName';
 import { isCalendarDate } from '@/domain/calendarDate';
-import { formatPosition } from '@/domain/coordinateParsing';
 import { isStepComplete } from '@/domain/draft/draftSteps';
 import { countPlantedTrees } from '@/domain/draft/registrationDraft';
 import { calculateAreaM2 } from '@/domain/geometry';
+import { formatPosition } from '@/domain/input/coordinateParsing';
 import { useFormatters } from '@/hooks/useFormatters';
 
 import type { StepProps } from '../flow';

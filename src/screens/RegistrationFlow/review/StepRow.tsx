@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ListRow, Text, type IconName } from '@/components/base';
 import { isStepComplete } from '@/domain/draft/draftSteps';
-import type { FlowStep } from '@/domain/flowSteps';
+import type { FlowStep } from '@/domain/draft/flowSteps';
 
 import type { StepProps } from '../flow';
 

@@ -8,7 +8,7 @@ import type { RegistrationDraft } from '@/domain/draft/registrationDraft';
 import { findSampleLimit, saveSampleTree } from '@/domain/draft/sampleTrees';
 import type { TreeDraft } from '@/domain/draft/treeDraft';
 import type { FixState } from '@/domain/locationFix';
-import { isSameSpecies } from '@/domain/namedSpecies';
+import { isSameSpecies } from '@/domain/species/namedSpecies';
 import { useDependencies } from '@/hooks/useDependencies';
 import { useRecentTags } from '@/hooks/useDrafts';
 import { useIsAddingPhoto } from '@/hooks/usePhotos';

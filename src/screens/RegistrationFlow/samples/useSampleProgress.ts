@@ -8,8 +8,8 @@ import {
   listSampleTargets,
   type SampleTarget,
 } from '@/domain/draft/sampleTrees';
+import { suggestSampleCount } from '@/domain/draft/sampling';
 import type { FixState } from '@/domain/locationFix';
-import { suggestSampleCount } from '@/domain/sampling';
 
 interface SampleProgress {
   text: string;

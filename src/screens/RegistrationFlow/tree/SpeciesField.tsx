@@ -5,8 +5,8 @@ import { Field, ListGroup, ListRow, Text } from '@/components/base';
 import { getSpeciesLabel, SpeciesName } from '@/components/registration/SpeciesName';
 import { SpeciesChips } from '@/components/species/SpeciesChips';
 import { SpeciesPicker } from '@/components/species/SpeciesPicker';
-import { isSameSpecies } from '@/domain/namedSpecies';
 import type { NamedSpecies } from '@/domain/registration';
+import { isSameSpecies } from '@/domain/species/namedSpecies';
 
 interface SpeciesFieldProps {
   species: NamedSpecies | null;

@@ -5,7 +5,7 @@ import { MAX_LABEL_LENGTH } from '@common/limits.ts';
 
 import { Chip, Row, TextField } from '@/components/base';
 import { isTagTooLong } from '@/domain/draft/treeDraft';
-import { isRepeatedTag, suggestNextTag, type UsedTag } from '@/domain/tags';
+import { isRepeatedTag, suggestNextTag, type UsedTag } from '@/domain/input/tags';
 
 interface TagFieldProps {
   tag: string;

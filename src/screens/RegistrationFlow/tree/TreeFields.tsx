@@ -5,8 +5,8 @@ import { MAX_PHOTOS_PER_MEASUREMENT } from '@common/limits.ts';
 import { PhotoField } from '@/components/photos/PhotoField';
 import { SizeFields } from '@/components/SizeFields';
 import type { TreeDraft } from '@/domain/draft/treeDraft';
+import type { UsedTag } from '@/domain/input/tags';
 import type { NamedSpecies } from '@/domain/registration';
-import type { UsedTag } from '@/domain/tags';
 
 import { SpeciesField } from './SpeciesField';
 import { TagField } from './TagField';

@@ -1,0 +1,31 @@
+import type { Transaction } from '../database';
+import { deleteUnownedPhotoRows } from '../photos';
+
+/**
+ * Deletes registrations with their child rows. With `keepsUnsentRemeasurements`, those
+ * measurements, their drafts and their photos stay. Returns the photo file names to delete after
+ * the commit.
+ */
+export async function deleteRegistrationRows(
+  transaction: Transaction,
+  ids: string[],
+  { keepsUnsentRemeasurements = false } = {},
+): Promise<string[]> {
+  const idsJson = JSON.stringify(ids);
+  await transaction.runStatement(
+    `DELETE FROM measurements WHERE registration_id IN (SELECT value FROM json_each(?))
+       AND (NOT ? OR status IN ('initial', 'uploaded'))`,
+    [idsJson, Number(keepsUnsentRemeasurements)],
+  );
+  if (!keepsUnsentRemeasurements) {
+    await transaction.runStatement(
+      'DELETE FROM remeasurement_drafts WHERE registration_id IN (SELECT value FROM json_each(?))',
+      [idsJson],
+    );
+  }
+  await transaction.runStatement(
+    'DELETE FROM registrations WHERE id IN (SELECT value FROM json_each(?))',
+    [idsJson],
+  );
+  return deleteUnownedPhotoRows(transaction, ids);
+}

@@ -1,0 +1,58 @@
+import type { CalendarDate } from '@common/types.ts';
+import { calculateNextVisitDate } from '@common/visitSchedule.ts';
+
+import type { Transaction } from '../database';
+
+const REFRESH_COUNTS_SQL = `
+  UPDATE registrations SET
+    (tree_count, species_count) = (
+      SELECT
+        iif(registrations.type = 'single', 1, coalesce(sum(tree_count), 0)),
+        iif(registrations.type = 'single', 1, count(*))
+      FROM planted_species WHERE registration_id = registrations.id
+    ),
+    (plant_location_count, remeasured_count, alive_count) = (
+      SELECT count(*), count(alive), coalesce(sum(alive), 0) FROM (
+        SELECT (
+          SELECT alive FROM visible_measurements
+          WHERE plant_location_id = plant_locations.id AND status != 'initial'
+          ORDER BY taken_at DESC, id DESC LIMIT 1
+        ) AS alive
+        FROM plant_locations WHERE registration_id = registrations.id
+      )
+    )
+  WHERE id IN (SELECT value FROM json_each(?))`;
+
+const VISIT_DATES_SQL = `
+  SELECT id, plant_date AS plantDate,
+    (SELECT max(visit_date) FROM visible_measurements WHERE registration_id = registrations.id)
+      AS lastVisitDate
+  FROM registrations
+  WHERE id IN (SELECT value FROM json_each(?)) AND plant_location_count > 0`;
+
+/**
+ * Recomputes the columns that lists, the map and reports read instead of the child rows.
+ * Call it in every transaction that changes the trees or measurements of `ids`.
+ */
+export async function refreshRegistrationSummaries(
+  transaction: Transaction,
+  ids: string[],
+): Promise<void> {
+  const idsJson = JSON.stringify(ids);
+  await transaction.runStatement(REFRESH_COUNTS_SQL, [idsJson]);
+
+  const rows = await transaction.selectRows<{
+    id: string;
+    plantDate: CalendarDate;
+    lastVisitDate: CalendarDate | null;
+  }>(VISIT_DATES_SQL, [idsJson]);
+  const dueDates = new Map(
+    rows.map((row) => [row.id, calculateNextVisitDate(row.plantDate, row.lastVisitDate)]),
+  );
+  // A registration without trees has nothing to remeasure, so it is never due.
+  await transaction.runStatement(
+    `UPDATE registrations SET next_visit_date = due.value ->> 1
+     FROM json_each(?) AS due WHERE registrations.id = due.value ->> 0`,
+    [JSON.stringify(ids.map((id) => [id, dueDates.get(id) ?? null]))],
+  );
+}
