@@ -55,7 +55,13 @@ export function createSimulatedPhone(serverUrl: string, network: FaultyNetwork):
     const appDevice = {
       ...device,
       tokenStorage: mapValues(device.tokenStorage, guardCall),
-      photoStorage: mapValues(device.photoStorage, guardCall),
+      photoStorage: {
+        ...mapValues(device.photoStorage, guardCall),
+        // The app logs a failed deletion, and a killed app logs nothing.
+        deleteFile: async (fileName) => {
+          if (!isKilled()) await device.photoStorage.deleteFile(fileName);
+        },
+      },
     } as FakeDevice;
     const { apiAdapter } = createApiOptions(device, serverUrl);
     const adapter = guardCall(network.wrapAdapter(apiAdapter, device.clock));

@@ -20,7 +20,7 @@ interface ToastProps {
   onTimeout: () => void;
 }
 
-/** Shown at the top, where neither the keyboard nor the primary action is. */
+/** Shown below the header, clear of its buttons, the keyboard and the primary action. */
 export function Toast({ toast, onTimeout }: ToastProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -44,7 +44,7 @@ export function Toast({ toast, onTimeout }: ToastProps): ReactElement {
   );
 }
 
-const useStyles = createStyles(({ colors, radii, shadows, spacing, tones }) => ({
+const useStyles = createStyles(({ colors, radii, shadows, sizes, spacing, tones }) => ({
   toast: {
     position: 'absolute',
     left: spacing.lg,
@@ -52,7 +52,7 @@ const useStyles = createStyles(({ colors, radii, shadows, spacing, tones }) => (
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
-    marginTop: spacing.sm,
+    marginTop: sizes.touchTarget + spacing.xl,
     padding: spacing.lg,
     borderRadius: radii.lg,
     backgroundColor: colors.inverse,
