@@ -30,11 +30,11 @@ describe('admin organization', () => {
 describe('admin user', () => {
   it('creates a user who can sign in with the password from standard input', async () => {
     await runAdmin(
-      `user create Amina@example.org --organization ${existingSlug} --password-stdin`,
+      `user create Planter@example.org --organization ${existingSlug} --password-stdin`,
       'correct horse\n',
     );
 
-    expect(await getLoginStatus('amina@example.org', 'correct horse')).toBe(200);
+    expect(await getLoginStatus('planter@example.org', 'correct horse')).toBe(200);
   });
 
   it("lists only the chosen organization's users", async () => {
@@ -89,8 +89,8 @@ describe('a refused command', () => {
     ['already exists', `organization create ${existingSlug} --name Again`, ''],
     ['lower-case letters', 'organization create Green_Belt --name Green', ''],
     ['already exists', `${createUser} ${existing.email}`, 'correct horse'],
-    ['not an email address', `${createUser} brian`, 'correct horse'],
-    ['8 to 1024 characters', `${createUser} brian@example.org`, 'short'],
+    ['not an email address', `${createUser} colleague`, 'correct horse'],
+    ['8 to 1024 characters', `${createUser} colleague@example.org`, 'short'],
     ['No organization', 'user list --organization missing', ''],
     ['No user', 'user deactivate missing@example.org', ''],
     ['No registration', 'registration withdraw RM-000000', ''],

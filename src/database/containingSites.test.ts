@@ -14,7 +14,7 @@ it.each([
 ])('gives a tree saved while signed out its containing site on %s', async (_, queueTree) => {
   const phone = await environment.openPhone(null);
   const { id } = await saveQueuedRegistration(phone);
-  await signIn(phone, FAKE_ACCOUNTS.amina);
+  await signIn(phone, FAKE_ACCOUNTS.planter);
   await phone.sync.syncProjects();
 
   await phone.database.write([], (transaction) => queueTree(transaction, id));

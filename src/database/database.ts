@@ -4,14 +4,7 @@ import type { SqliteConnection, SqlValue, Unsubscribe } from '@/device/types';
 
 /** A group of tables. A write names the topics it changes; a query names the topics it reads. */
 export type Topic =
-  | 'account'
-  | 'settings'
-  | 'projects'
-  | 'registrations'
-  | 'drafts'
-  | 'photos'
-  | 'species'
-  | 'forms';
+  'account' | 'settings' | 'projects' | 'registrations' | 'drafts' | 'photos' | 'species' | 'forms';
 
 export interface Reader {
   selectRows<Row>(sql: string, parameters?: SqlValue[]): Promise<Row[]>;

@@ -8,7 +8,7 @@ function buildArea(overrides: Partial<ActionContext> = {}): ActionContext {
   return { ...record, isAwaitingReply: false, ...overrides };
 }
 
-const UPLOADED = { status: 'uploaded', platformId: 'RM-7K4Q2M', authorId: 'amina' } as const;
+const UPLOADED = { status: 'uploaded', platformId: 'RM-7K4Q2M', authorId: 'planter' } as const;
 
 describe('listRegistrationActions', () => {
   it('offers only continuing and deleting for a draft', () => {
@@ -29,7 +29,7 @@ describe('listRegistrationActions', () => {
   });
 
   it('offers remeasuring, exporting and withdrawing to the author of an uploaded area', () => {
-    expect(listRegistrationActions(buildArea(UPLOADED), 'amina')).toEqual([
+    expect(listRegistrationActions(buildArea(UPLOADED), 'planter')).toEqual([
       'remeasure',
       'export',
       'withdraw',
@@ -37,7 +37,7 @@ describe('listRegistrationActions', () => {
   });
 
   it('offers no withdrawal to another member', () => {
-    expect(listRegistrationActions(buildArea(UPLOADED), 'brian')).not.toContain('withdraw');
+    expect(listRegistrationActions(buildArea(UPLOADED), 'colleague')).not.toContain('withdraw');
   });
 
   it('offers no upload when keepLocal is set', () => {

@@ -47,7 +47,7 @@ describe.each(Object.keys(DAMAGE_KINDS))(
 
     it('uploads an intact registration and leaves none uploading', async () => {
       const phone = await environment.openPhone();
-      const ownerId = FAKE_ACCOUNTS.amina.id;
+      const ownerId = FAKE_ACCOUNTS.planter.id;
       await seedDamagedRecords(phone.database, kind, { status: 'pending', ownerId });
       const record = await saveQueuedRegistration(phone, { createdAt: intactRecord.createdAt });
 

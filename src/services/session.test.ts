@@ -14,7 +14,7 @@ import { setUpSyncEnvironment, type SyncPhone } from '../../test/support/syncPho
 import { signIn } from './signIn';
 import { signOut } from './signOut';
 
-const { amina, brian, carla } = FAKE_ACCOUNTS;
+const { planter, colleague, outsider } = FAKE_ACCOUNTS;
 const environment = setUpSyncEnvironment();
 
 async function countRows({ database }: SyncPhone): Promise<number> {
@@ -81,11 +81,11 @@ describe('signOut', () => {
   it("does not delete another account's kept registration with Delete", async () => {
     const phone = await environment.openPhone();
     const record = await saveQueuedRegistration(phone);
-    await signIn(phone, brian);
+    await signIn(phone, colleague);
 
     await signOut(phone, 'delete');
 
-    await signIn(phone, amina);
+    await signIn(phone, planter);
     expect(await readStoredRegistration(phone, record)).not.toBeNull();
   });
 
@@ -97,7 +97,7 @@ describe('signOut', () => {
     await signOut(phone, 'keep');
 
     phone.device.network.setConnectionType('wifi');
-    await signIn(phone, amina);
+    await signIn(phone, planter);
     await phone.sync.refresh();
     const [tree] = server.state.registrations.get(record.id)!.item.plantLocations;
     expect(tree?.measurements[1]).toMatchObject({ id, photoKeys: [expect.any(String)] });
@@ -124,7 +124,7 @@ describe('signOut', () => {
 });
 
 describe("another account's kept registration", () => {
-  async function setUpKeptTree(nextAccount: typeof amina) {
+  async function setUpKeptTree(nextAccount: typeof planter) {
     const phone = await environment.openPhone();
     const record = await saveQueuedRegistration(phone, { photoCount: 1 });
     await signOut(phone, 'keep');
@@ -133,7 +133,7 @@ describe("another account's kept registration", () => {
     return { phone, record, server: environment.server };
   }
 
-  it.each([brian, carla])('is neither shown to nor sent as $email', async (account) => {
+  it.each([colleague, outsider])('is neither shown to nor sent as $email', async (account) => {
     const { phone, record, server } = await setUpKeptTree(account);
 
     expect(await readStoredRegistration(phone, record)).toBeNull();
@@ -141,12 +141,12 @@ describe("another account's kept registration", () => {
   });
 
   it('uploads when its owner returns', async () => {
-    const { phone, record, server } = await setUpKeptTree(brian);
+    const { phone, record, server } = await setUpKeptTree(colleague);
 
-    await signIn(phone, amina);
+    await signIn(phone, planter);
     await phone.sync.refresh();
 
-    expect(server.state.registrations.get(record.id)?.item.authorId).toBe(amina.id);
+    expect(server.state.registrations.get(record.id)?.item.authorId).toBe(planter.id);
   });
 });
 
@@ -163,7 +163,10 @@ describe('a 401', () => {
     const { phone, uploaded, queued } = await setUpExpiredSession();
 
     expect(phone.device.tokenStorage.token).toBeNull();
-    expect(await readAccount(phone.database)).toMatchObject({ userId: amina.id, hasToken: false });
+    expect(await readAccount(phone.database)).toMatchObject({
+      userId: planter.id,
+      hasToken: false,
+    });
     expect((await readStoredRegistration(phone, uploaded))?.status).toBe('uploaded');
     expect((await readStoredRegistration(phone, queued))?.status).toBe('pending');
   });
@@ -171,7 +174,7 @@ describe('a 401', () => {
   it('lets the queue resume after the same user signs in', async () => {
     const { phone } = await setUpExpiredSession();
 
-    await signIn(phone, amina);
+    await signIn(phone, planter);
     await phone.sync.refresh();
 
     expect(await readUploadQueue(phone.database)).toEqual([]);
@@ -181,7 +184,7 @@ describe('a 401', () => {
     const { phone, server } = await setUpExpiredSession();
     await saveQueuedRegistration(phone);
 
-    await signIn(phone, carla);
+    await signIn(phone, outsider);
     await phone.sync.refresh();
 
     expect(await phone.database.selectRows('SELECT id FROM visible_registrations')).toEqual([]);
@@ -205,7 +208,7 @@ it('uploads work made while signed out only after the confirmation', async () =>
   const phone = await environment.openPhone(null);
   const record = await saveQueuedRegistration(phone);
   await saveQueuedRemeasurement(phone, record);
-  await signIn(phone, brian);
+  await signIn(phone, colleague);
   await phone.sync.uploadNow();
   expect(server.state.registrations.size).toBe(0);
 
@@ -213,7 +216,7 @@ it('uploads work made while signed out only after the confirmation', async () =>
   await phone.sync.uploadNow();
 
   expect(server.state.registrations.get(record.id)?.item).toMatchObject({
-    authorId: brian.id,
+    authorId: colleague.id,
     plantLocations: [{ measurements: [{}, {}] }],
   });
 });

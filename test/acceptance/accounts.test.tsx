@@ -18,7 +18,7 @@ afterEach(() => server.stop());
 it("acceptance check 11: shows none of A's projects after B signs in", async () => {
   const app = await renderApp({
     apiBaseUrl: server.baseUrl,
-    seed: (context) => signIn(context, FAKE_ACCOUNTS.amina),
+    seed: (context) => signIn(context, FAKE_ACCOUNTS.planter),
   });
   await pressControl('Menu', 'tab');
   await screen.findByText('1 project on this phone');
@@ -29,7 +29,7 @@ it("acceptance check 11: shows none of A's projects after B signs in", async () 
   await pressControl('Sign out');
   await screen.findByText('Share your work');
   await pressControl('Sign in');
-  await submitSignIn(FAKE_ACCOUNTS.carla);
+  await submitSignIn(FAKE_ACCOUNTS.outsider);
   await screen.findByText('1 project on this phone');
   await pressControl('Map', 'tab');
   await pressControl(/Go to a project or site/);

@@ -24,7 +24,7 @@ describe('with a server', () => {
     const app = await startRegistration({
       apiBaseUrl: server.baseUrl,
       async seed(context) {
-        await signIn(context, FAKE_ACCOUNTS.amina);
+        await signIn(context, FAKE_ACCOUNTS.planter);
         context.device.network.setConnectionType('none');
       },
     });

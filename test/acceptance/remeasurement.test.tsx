@@ -18,7 +18,7 @@ afterEach(() => server.stop());
 async function openUploadedRegistration(): Promise<string> {
   const app = await renderApp({
     apiBaseUrl: server.baseUrl,
-    seed: (context) => signIn(context, FAKE_ACCOUNTS.amina),
+    seed: (context) => signIn(context, FAKE_ACCOUNTS.planter),
   });
   const area = buildAreaRegistration({ status: 'pending', plantLocations: [buildPlantLocation()] });
   await saveQueuedRegistration(app, area);

@@ -39,8 +39,13 @@ async function startPreparedRealServer(): Promise<ContractServer> {
 }
 
 async function startPreparedFakeServer(): Promise<ContractServer> {
-  const { amina, brian, carla } = FAKE_ACCOUNTS;
-  return { ...(await startFakeServer()), author: amina, colleague: brian, outsider: carla };
+  const { planter, colleague, outsider } = FAKE_ACCOUNTS;
+  return {
+    ...(await startFakeServer()),
+    author: planter,
+    colleague: colleague,
+    outsider: outsider,
+  };
 }
 
 export const CONTRACT_SERVERS = [

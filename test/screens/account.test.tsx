@@ -11,7 +11,7 @@ import { renderApp } from '../support/renderApp';
 import { submitSignIn } from '../support/signInForm';
 import type { PhoneOptions, TestContext } from '../support/testContext';
 
-const { amina } = FAKE_ACCOUNTS;
+const { planter } = FAKE_ACCOUNTS;
 let server: FakeServer;
 
 beforeEach(async () => {
@@ -32,7 +32,7 @@ async function openMenu(seed: PhoneOptions['seed']) {
 }
 
 async function seedUnsentWorkOffline(context: TestContext): Promise<void> {
-  await signIn(context, amina);
+  await signIn(context, planter);
   const uploaded = await saveQueuedRegistration(context);
   await createSyncEngine(context).uploadNow();
   context.device.network.setConnectionType('none');
@@ -44,7 +44,7 @@ describe('signing in', () => {
   it('shows each missing value beside its field and sends nothing', async () => {
     await openSignIn();
 
-    await submitSignIn({ email: 'amina', password: '' });
+    await submitSignIn({ email: 'planter', password: '' });
 
     expect(await screen.findByText('Enter an address like name@example.org')).toBeOnTheScreen();
     expect(screen.getByText('Enter your password')).toBeOnTheScreen();
@@ -54,10 +54,10 @@ describe('signing in', () => {
   it('explains a wrong password and keeps the email', async () => {
     await openSignIn();
 
-    await submitSignIn({ ...amina, password: 'wrong' });
+    await submitSignIn({ ...planter, password: 'wrong' });
 
     expect(await screen.findByText(/don’t match an account/)).toBeOnTheScreen();
-    expect(screen.getByLabelText('Email')).toHaveDisplayValue(amina.email);
+    expect(screen.getByLabelText('Email')).toHaveDisplayValue(planter.email);
   });
 
   it('uploads what was saved while signed out after one confirmation', async () => {
@@ -66,7 +66,7 @@ describe('signing in', () => {
       await saveQueuedRegistration(context);
     });
 
-    await submitSignIn(amina);
+    await submitSignIn(planter);
     await screen.findByText('Upload 2 registrations?');
     await pressControl('Upload');
 
@@ -77,7 +77,7 @@ describe('signing in', () => {
 describe('the Menu', () => {
   it('asks for a new sign-in after a 401', async () => {
     await openMenu(async (context) => {
-      await signIn(context, amina);
+      await signIn(context, planter);
       server.state.accountsByToken.clear();
     });
 
@@ -85,7 +85,7 @@ describe('the Menu', () => {
   });
 
   it('shows a banner and keeps the projects when their sync fails', async () => {
-    await openMenu((context) => signIn(context, amina));
+    await openMenu((context) => signIn(context, planter));
     await screen.findByText('1 project on this phone');
     server.addFault({ type: 'serverError', route: 'GET /projects' });
 

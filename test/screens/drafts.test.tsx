@@ -111,7 +111,7 @@ describe('a new registration', () => {
     try {
       await openStoredDraft(buildSingleDraft(), {
         apiBaseUrl: server.baseUrl,
-        seed: (context) => signIn(context, FAKE_ACCOUNTS.amina),
+        seed: (context) => signIn(context, FAKE_ACCOUNTS.planter),
       });
 
       await pressControl('Save & upload');

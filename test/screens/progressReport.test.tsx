@@ -33,7 +33,7 @@ function buildSiteArea(
 async function openMemberReport(): Promise<RenderedApp> {
   const app = await renderApp({
     apiBaseUrl: server.baseUrl,
-    seed: (context) => signIn(context, FAKE_ACCOUNTS.amina),
+    seed: (context) => signIn(context, FAKE_ACCOUNTS.planter),
   });
   await app.sync.refresh();
   await seedRegistrations(app.database, [

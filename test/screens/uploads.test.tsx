@@ -35,7 +35,7 @@ describe('Uploads', () => {
   it('shows the retry time after a 500, and uploads on "Retry now"', async () => {
     server.addFault({ type: 'serverError', route: 'POST /registrations', count: 1 });
     await openUploads(async (context) => {
-      await signIn(context, FAKE_ACCOUNTS.amina);
+      await signIn(context, FAKE_ACCOUNTS.planter);
       await saveQueuedRegistration(context);
     });
     await screen.findByText(/^Next try at \d+:01/);
@@ -152,7 +152,7 @@ describe('the other screens', () => {
   it('offer to edit a registration whose project is refused', async () => {
     const app = await renderApp({
       apiBaseUrl: server.baseUrl,
-      seed: (context) => signIn(context, FAKE_ACCOUNTS.amina),
+      seed: (context) => signIn(context, FAKE_ACCOUNTS.planter),
     });
     const { id } = await saveQueuedRegistration(app, { projectId: FAKE_PROJECTS.gazi.id });
 

@@ -79,7 +79,16 @@ export function createSimulatedPhone(serverUrl: string, network: FaultyNetwork):
   const phone: SimulatedPhone = {
     device,
     killCount: 0,
-    getApp: async () => runningApp ?? launchApp(),
+    async getApp() {
+      const previousKillCount = phone.killCount;
+      try {
+        return runningApp ?? (await launchApp());
+      } catch (error) {
+        // A scheduled kill can also hit the launch itself.
+        if (phone.killCount > previousKillCount) return phone.getApp();
+        throw error;
+      }
+    },
     scheduleKill(statementCount) {
       statementsBeforeKill = statementCount;
     },

@@ -31,7 +31,7 @@ export function setUpSyncEnvironment(): SyncEnvironment {
   }
 
   const environment = {
-    async openPhone(account = FAKE_ACCOUNTS.amina) {
+    async openPhone(account = FAKE_ACCOUNTS.planter) {
       const phone = await launchApp();
       if (account) await signIn(phone, account);
       return phone;

@@ -12,7 +12,7 @@ export async function seedUploadedTree(
   context: TestContext,
   photoCount = 0,
 ): ReturnType<typeof saveQueuedRegistration> {
-  await signIn(context, FAKE_ACCOUNTS.amina);
+  await signIn(context, FAKE_ACCOUNTS.planter);
   const site = { projectId: FAKE_PROJECTS.kijabe.id, siteId: FAKE_SITES.northRidge.id };
   const record = await saveQueuedRegistration(context, { ...site, photoCount });
   await createSyncEngine(context).uploadNow();
@@ -23,12 +23,12 @@ export async function seedUploadedTree(
 export async function seedTreeOfColleague(context: TestContext): Promise<string> {
   const { id } = await seedUploadedTree(context, 1);
   await signOut(context, 'keep');
-  await signIn(context, FAKE_ACCOUNTS.brian);
+  await signIn(context, FAKE_ACCOUNTS.colleague);
   return id;
 }
 
 export async function seedWaitForWifi(context: TestContext): Promise<void> {
-  await signIn(context, FAKE_ACCOUNTS.amina);
+  await signIn(context, FAKE_ACCOUNTS.planter);
   context.device.network.setConnectionType('cellular');
   await context.database.write([], (transaction) => writeSettings(transaction, { wifiOnly: true }));
   await saveQueuedRegistration(context);

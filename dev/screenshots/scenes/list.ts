@@ -123,7 +123,7 @@ export const scenes: Scene[] = [
     name: 'offline',
     startServer: startFakeServer,
     seed: async (context: TestContext): Promise<void> => {
-      await signIn(context, FAKE_ACCOUNTS.amina);
+      await signIn(context, FAKE_ACCOUNTS.planter);
       await context.database.write(['projects'], (transaction) =>
         writeProjects(transaction, {
           projects: [FAKE_PROJECTS.kijabe],

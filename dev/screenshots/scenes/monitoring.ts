@@ -85,7 +85,7 @@ const SINGLE_TREE = buildSingleRegistration({
 });
 
 async function seedAccount(context: TestContext, records: RegistrationRecord[]): Promise<void> {
-  await signIn(context, FAKE_ACCOUNTS.amina);
+  await signIn(context, FAKE_ACCOUNTS.planter);
   await callWithSession(context, (session) => downloadProjects({ ...context, session }));
   await seedRegistrations(context.database, records);
   context.device.network.setConnectionType('none');

@@ -18,7 +18,7 @@ import {
 } from '../../../test/support/uploadSeeds';
 import type { Scene } from '../scene';
 
-const { amina } = FAKE_ACCOUNTS;
+const { planter } = FAKE_ACCOUNTS;
 
 async function seedQueue(context: TestContext): Promise<void> {
   const plantLocations = [buildPlantLocation({ speciesId: GREVILLEA.id })];
@@ -27,7 +27,7 @@ async function seedQueue(context: TestContext): Promise<void> {
 }
 
 async function seedSignedInQueue(context: TestContext): Promise<void> {
-  await signIn(context, amina);
+  await signIn(context, planter);
   await seedQueue(context);
 }
 
@@ -80,7 +80,7 @@ function showSignIn(password: string | null, expectedText: string) {
     const { navigate, page } = phone;
     await navigate('SignIn');
     if (password !== null) {
-      await page.getByLabel('Email').fill(amina.email);
+      await page.getByLabel('Email').fill(planter.email);
       await page.getByLabel('Password', { exact: true }).fill(password);
       await page.keyboard.press('Enter');
     }
@@ -102,7 +102,7 @@ export const scenes: Scene[] = [
     name: 'confirm-upload',
     startServer,
     seed: seedQueue,
-    show: showSignIn(amina.password, 'Not now'),
+    show: showSignIn(planter.password, 'Not now'),
   },
   {
     name: 'sign-out',
@@ -113,13 +113,13 @@ export const scenes: Scene[] = [
   {
     name: 'session-expired',
     startServer: startServerWithFault({ type: 'unauthorized', route: 'GET /projects' }),
-    seed: (context) => signIn(context, amina),
+    seed: (context) => signIn(context, planter),
     show: showMenu('Your session has ended'),
   },
   {
     name: 'projects-failed',
     startServer: startServerWithFault({ type: 'serverError', route: 'GET /projects' }),
-    seed: (context) => signIn(context, amina),
+    seed: (context) => signIn(context, planter),
     show: showMenu('The platform had a problem'),
   },
   { name: 'idle', startServer, seed: seedTreeOfColleague, show: showUploads('Download photos') },

@@ -9,7 +9,7 @@ import { setUpSyncEnvironment, type SyncPhone } from '../../../test/support/sync
 import { readPhotos } from '../photos';
 import { readRemeasurementDrafts } from './remeasurementDrafts';
 
-const { amina, brian } = FAKE_ACCOUNTS;
+const { planter, colleague } = FAKE_ACCOUNTS;
 const environment = setUpSyncEnvironment();
 
 async function setUpDraft(status: 'pending' | 'local' = 'pending') {
@@ -22,7 +22,7 @@ async function setUpDraft(status: 'pending' | 'local' = 'pending') {
   return { phone, record, draft, readDrafts };
 }
 
-async function switchAccount(phone: SyncPhone, account: typeof amina): Promise<void> {
+async function switchAccount(phone: SyncPhone, account: typeof planter): Promise<void> {
   await signOut(phone, 'keep');
   await signIn(phone, account);
   await phone.sync.refresh();
@@ -31,7 +31,7 @@ async function switchAccount(phone: SyncPhone, account: typeof amina): Promise<v
 it('returns with its photo after a sign-out with Keep', async () => {
   const { phone, draft, readDrafts } = await setUpDraft();
 
-  await switchAccount(phone, amina);
+  await switchAccount(phone, planter);
 
   expect(await readDrafts()).toEqual([draft]);
   expect(await readPhotos(phone.database, draft.id)).toHaveLength(1);
@@ -41,19 +41,19 @@ it('returns with its photo after a sign-out with Keep', async () => {
 it('is hidden from a colleague who signs in on the same phone', async () => {
   const { phone, readDrafts } = await setUpDraft();
 
-  await switchAccount(phone, brian);
+  await switchAccount(phone, colleague);
 
   expect(await readDrafts()).toEqual([]);
 });
 
 it("survives a colleague's draft of the same tree and their sign-out with Delete", async () => {
   const { phone, record, draft, readDrafts } = await setUpDraft();
-  await switchAccount(phone, brian);
+  await switchAccount(phone, colleague);
   await startRemeasurementDraft(phone, record);
 
   await signOut(phone, 'delete');
 
-  await signIn(phone, amina);
+  await signIn(phone, planter);
   expect(await readDrafts()).toEqual([draft]);
   expect(phone.device.photoStorage.files.size).toBe(1);
 });
@@ -63,7 +63,7 @@ it('is deleted with its photo by a sign-out with Delete', async () => {
 
   await signOut(phone, 'delete');
 
-  await signIn(phone, amina);
+  await signIn(phone, planter);
   expect(await readDrafts()).toEqual([]);
   expect(phone.device.photoStorage.files.size).toBe(0);
 });

@@ -41,10 +41,10 @@ it('keeps one entry when a species is added twice', async () => {
 });
 
 it("hides an account's species from another account", async () => {
-  await switchAccount('amina');
+  await switchAccount('planter');
   await seedUserSpecies(database, PRUNUS.id, 'Muiri');
 
-  await switchAccount('brian');
+  await switchAccount('colleague');
 
   expect(await readAliases()).toEqual([]);
 });
@@ -52,18 +52,18 @@ it("hides an account's species from another account", async () => {
 it('shows a species that was added while signed out to any account', async () => {
   await seedUserSpecies(database, PRUNUS.id, 'Muiri');
 
-  await switchAccount('brian');
+  await switchAccount('colleague');
 
   expect(await readAliases()).toEqual(['Muiri']);
 });
 
 it("prefers the account's entry to one that was added while signed out", async () => {
-  await switchAccount('amina');
+  await switchAccount('planter');
   await seedUserSpecies(database, PRUNUS.id, 'Muiri');
   await switchAccount(null);
   await seedUserSpecies(database, PRUNUS.id, 'Red stinkwood');
 
-  await switchAccount('amina');
+  await switchAccount('planter');
 
   expect(await readAliases()).toEqual(['Muiri']);
 });

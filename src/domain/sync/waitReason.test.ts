@@ -7,7 +7,7 @@ import {
 
 const account = {
   userId: 'user',
-  email: 'amina@example.org',
+  email: 'planter@example.org',
   organizationId: 'organization',
   organizationName: 'Highland Forest Trust',
   sessionId: 'session',

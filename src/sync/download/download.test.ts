@@ -22,7 +22,7 @@ async function setUpColleagues(options?: Parameters<typeof saveQueuedRegistratio
   const author = await environment.openPhone();
   const record = await saveQueuedRegistration(author, options);
   await author.sync.uploadNow();
-  const colleague = await environment.openPhone(FAKE_ACCOUNTS.brian);
+  const colleague = await environment.openPhone(FAKE_ACCOUNTS.colleague);
   return { author, colleague, record, server: environment.server };
 }
 
@@ -37,7 +37,7 @@ describe('the registration download', () => {
     const photos = [{ fileName: null, remoteKey: expect.any(String) }];
     expect(await readStoredRegistration(colleague, record)).toMatchObject({
       status: 'uploaded',
-      authorId: FAKE_ACCOUNTS.amina.id,
+      authorId: FAKE_ACCOUNTS.planter.id,
       plantLocations: [{ measurements: [{ status: 'initial', photos }, { status: 'uploaded' }] }],
     });
   });

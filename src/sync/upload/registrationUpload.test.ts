@@ -28,7 +28,7 @@ describe('a successful upload', () => {
     expect(await readTree()).toMatchObject({
       status: 'uploaded',
       platformId: 'RM-TEST01',
-      authorId: FAKE_ACCOUNTS.amina.id,
+      authorId: FAKE_ACCOUNTS.planter.id,
       isAwaitingReply: false,
       plantLocations: [{ platformId: 'RM-TEST01-1' }],
     });

@@ -74,7 +74,7 @@ it('stores one remeasurement when the reply is lost', async () => {
 
 it('flags a remeasurement of a withdrawn registration and uploads the rest', async () => {
   const { phone: author, record: withdrawn } = await setUpUploadedTree();
-  const colleague = await environment.openPhone(FAKE_ACCOUNTS.brian);
+  const colleague = await environment.openPhone(FAKE_ACCOUNTS.colleague);
   const other = await saveQueuedRegistration(colleague);
   await colleague.sync.refresh();
   const flaggedId = await saveQueuedRemeasurement(colleague, withdrawn);

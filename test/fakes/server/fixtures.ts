@@ -36,11 +36,11 @@ const HIGHLANDS = { orgId: createFixedUuid(1), orgName: 'Highland Forest Trust' 
 const COAST = { orgId: createFixedUuid(2), orgName: 'Coastal Mangrove Network' };
 const password = 'stand-in password';
 
-/** `amina` and `brian` share an organization; `carla` belongs to another. */
+/** `planter` and `colleague` share an organization; `outsider` belongs to another. */
 export const FAKE_ACCOUNTS = {
-  amina: { id: createFixedUuid(11), email: 'amina@example.org', password, ...HIGHLANDS },
-  brian: { id: createFixedUuid(12), email: 'brian@example.org', password, ...HIGHLANDS },
-  carla: { id: createFixedUuid(13), email: 'carla@example.org', password, ...COAST },
+  planter: { id: createFixedUuid(11), email: 'planter@example.org', password, ...HIGHLANDS },
+  colleague: { id: createFixedUuid(12), email: 'colleague@example.org', password, ...HIGHLANDS },
+  outsider: { id: createFixedUuid(13), email: 'outsider@example.org', password, ...COAST },
 } satisfies Record<string, FakeAccount>;
 
 export const FAKE_PROJECTS = {
