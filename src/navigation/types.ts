@@ -38,7 +38,6 @@ export type RootScreenProps<Name extends keyof RootStackParamList> = StackScreen
 
 declare global {
   // React Navigation reads this namespace to type `useNavigation`.
-  // eslint-disable-next-line @typescript-eslint/no-namespace
   namespace ReactNavigation {
     // eslint-disable-next-line @typescript-eslint/no-empty-object-type
     interface RootParamList extends RootStackParamList {}

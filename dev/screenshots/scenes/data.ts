@@ -36,7 +36,7 @@ export const scenes: Scene[] = [
   {
     name: 'export-writing',
     seed: seedIntact,
-    async show({ page, navigate, blockDatabase }) {
+    show: async ({ page, navigate, blockDatabase }) => {
       await navigate('Export');
       await page.getByText('File type').waitFor();
       await blockDatabase();
@@ -48,7 +48,7 @@ export const scenes: Scene[] = [
   {
     name: 'damaged-detail',
     seed: seedDamaged,
-    async show({ page, navigate }) {
+    show: async ({ page, navigate }) => {
       await navigate('RegistrationDetail', { registrationId: DAMAGED_AREA.id });
       await page.getByText('A required answer is missing').waitFor();
     },

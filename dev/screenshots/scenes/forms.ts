@@ -30,7 +30,7 @@ const seed: Scene['seed'] = async ({ database }) => {
 export const scenes: Scene[] = [
   {
     name: 'builder-empty',
-    async show({ page, navigate }) {
+    show: async ({ page, navigate }) => {
       await navigate('FormBuilder');
       await page.getByText('No questions yet').waitFor();
     },
@@ -38,7 +38,7 @@ export const scenes: Scene[] = [
   {
     name: 'builder',
     seed,
-    async show({ page, navigate }) {
+    show: async ({ page, navigate }) => {
       await navigate('FormBuilder');
       await page.getByRole('button', { name: 'Add page' }).click();
     },
@@ -46,14 +46,14 @@ export const scenes: Scene[] = [
   {
     name: 'builder-static',
     seed,
-    async show({ page, navigate }) {
+    show: async ({ page, navigate }) => {
       await navigate('FormBuilder');
       await page.getByRole('radio', { name: 'Static' }).click();
     },
   },
   {
     name: 'import-refused',
-    async show({ page, navigate }) {
+    show: async ({ page, navigate }) => {
       await navigate('FormBuilder');
       await page.getByRole('button', { name: 'More actions' }).click();
       const chooser = page.waitForEvent('filechooser');
@@ -66,7 +66,7 @@ export const scenes: Scene[] = [
   {
     name: 'editor',
     seed,
-    async show({ page, navigate }) {
+    show: async ({ page, navigate }) => {
       await navigate('FormBuilder');
       await page.getByRole('switch', { name: /Advanced mode/ }).click();
       await navigate('FieldEditor', { fieldId: SOIL.id });
@@ -75,7 +75,7 @@ export const scenes: Scene[] = [
   },
   {
     name: 'editor-errors',
-    async show({ page, navigate }) {
+    show: async ({ page, navigate }) => {
       await navigate('FieldEditor', { isStatic: true });
       await page.getByRole('button', { name: 'Save' }).click();
     },
@@ -83,7 +83,7 @@ export const scenes: Scene[] = [
   {
     name: 'preview',
     seed,
-    async show({ page, navigate }) {
+    show: async ({ page, navigate }) => {
       await navigate('FormPreview');
       await page.getByRole('radio', { name: 'Yes' }).click();
     },
@@ -91,7 +91,7 @@ export const scenes: Scene[] = [
   {
     name: 'page-errors',
     seed,
-    async show({ page, navigate }) {
+    show: async ({ page, navigate }) => {
       await navigate('RegistrationFlow', { registrationId: DRAFT.id });
       await page.getByRole('button', { name: 'Continue' }).click();
     },

@@ -69,7 +69,7 @@ function buildArea(visitedCount = 0, overrides: Partial<RegistrationRecord> = {}
     ),
     fieldValues: [
       buildFieldValue(),
-      buildFieldValue({ label: 'Landowner', value: 'J. Kamau', isPrivate: true }),
+      buildFieldValue({ label: 'Landowner', value: 'Parcel 12 cooperative', isPrivate: true }),
     ],
     ...overrides,
   });
