@@ -5,6 +5,7 @@ import {
   buildSingleRegistration,
   seedRegistrations,
 } from '../../../test/builders';
+import type { Phone } from '../../../test/support/browser/phone';
 import type { Scene } from '../scene';
 
 const DAMAGED_AREA = buildAreaRegistration({
@@ -36,7 +37,7 @@ export const scenes: Scene[] = [
   {
     name: 'export-writing',
     seed: seedIntact,
-    show: async ({ page, navigate, blockDatabase }) => {
+    async show({ page, navigate, blockDatabase }: Phone): Promise<void> {
       await navigate('Export');
       await page.getByText('File type').waitFor();
       await blockDatabase();
@@ -48,7 +49,7 @@ export const scenes: Scene[] = [
   {
     name: 'damaged-detail',
     seed: seedDamaged,
-    show: async ({ page, navigate }) => {
+    async show({ page, navigate }: Phone): Promise<void> {
       await navigate('RegistrationDetail', { registrationId: DAMAGED_AREA.id });
       await page.getByText('A required answer is missing').waitFor();
     },

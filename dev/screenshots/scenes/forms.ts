@@ -4,6 +4,7 @@ import {
   seedDraft,
   seedFormFields,
 } from '../../../test/draftBuilders';
+import type { Phone } from '../../../test/support/browser/phone';
 import type { Scene } from '../scene';
 
 const SOIL = buildFormField({
@@ -30,7 +31,7 @@ const seed: Scene['seed'] = async ({ database }) => {
 export const scenes: Scene[] = [
   {
     name: 'builder-empty',
-    show: async ({ page, navigate }) => {
+    async show({ page, navigate }: Phone): Promise<void> {
       await navigate('FormBuilder');
       await page.getByText('No questions yet').waitFor();
     },
@@ -38,7 +39,7 @@ export const scenes: Scene[] = [
   {
     name: 'builder',
     seed,
-    show: async ({ page, navigate }) => {
+    async show({ page, navigate }: Phone): Promise<void> {
       await navigate('FormBuilder');
       await page.getByRole('button', { name: 'Add page' }).click();
     },
@@ -46,14 +47,14 @@ export const scenes: Scene[] = [
   {
     name: 'builder-static',
     seed,
-    show: async ({ page, navigate }) => {
+    async show({ page, navigate }: Phone): Promise<void> {
       await navigate('FormBuilder');
       await page.getByRole('radio', { name: 'Static' }).click();
     },
   },
   {
     name: 'import-refused',
-    show: async ({ page, navigate }) => {
+    async show({ page, navigate }: Phone): Promise<void> {
       await navigate('FormBuilder');
       await page.getByRole('button', { name: 'More actions' }).click();
       const chooser = page.waitForEvent('filechooser');
@@ -66,7 +67,7 @@ export const scenes: Scene[] = [
   {
     name: 'editor',
     seed,
-    show: async ({ page, navigate }) => {
+    async show({ page, navigate }: Phone): Promise<void> {
       await navigate('FormBuilder');
       await page.getByRole('switch', { name: /Advanced mode/ }).click();
       await navigate('FieldEditor', { fieldId: SOIL.id });
@@ -75,7 +76,7 @@ export const scenes: Scene[] = [
   },
   {
     name: 'editor-errors',
-    show: async ({ page, navigate }) => {
+    async show({ page, navigate }: Phone): Promise<void> {
       await navigate('FieldEditor', { isStatic: true });
       await page.getByRole('button', { name: 'Save' }).click();
     },
@@ -83,7 +84,7 @@ export const scenes: Scene[] = [
   {
     name: 'preview',
     seed,
-    show: async ({ page, navigate }) => {
+    async show({ page, navigate }: Phone): Promise<void> {
       await navigate('FormPreview');
       await page.getByRole('radio', { name: 'Yes' }).click();
     },
@@ -91,7 +92,7 @@ export const scenes: Scene[] = [
   {
     name: 'page-errors',
     seed,
-    show: async ({ page, navigate }) => {
+    async show({ page, navigate }: Phone): Promise<void> {
       await navigate('RegistrationFlow', { registrationId: DRAFT.id });
       await page.getByRole('button', { name: 'Continue' }).click();
     },
