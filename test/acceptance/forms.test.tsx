@@ -66,7 +66,7 @@ it('acceptance check 10: exported, deleted and imported fields return in order',
   app.navigate('FormBuilder');
   await screen.findByText('Fenced');
   await pressControl('More actions');
-  actionSheet.chooseOption('Export fields');
+  await actionSheet.chooseOption('Export fields');
   await pressControl('Share');
   for (const { label } of fields) {
     await pressControl(new RegExp(`^${label}`));
@@ -78,7 +78,7 @@ it('acceptance check 10: exported, deleted and imported fields return in order',
   const [{ fileName, text }] = app.device.documents.exportedFiles;
   app.device.documents.setPickedFile({ name: fileName, text });
   await pressControl('More actions');
-  actionSheet.chooseOption('Import fields');
+  await actionSheet.chooseOption('Import fields');
   await screen.findByText('3 fields imported');
 
   expect(await readFormFields(app.database)).toEqual(

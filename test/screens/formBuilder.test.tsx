@@ -75,7 +75,7 @@ it('names the cause when a file is refused', async () => {
   app.device.documents.setPickedFile({ name: 'fields.json', text: '{"format":' });
   await pressControl('More actions');
 
-  actionSheet.chooseOption('Import fields');
+  await actionSheet.chooseOption('Import fields');
 
   expect(await screen.findByText(/not readable JSON/)).toBeOnTheScreen();
 });

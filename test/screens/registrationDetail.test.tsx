@@ -101,7 +101,7 @@ describe('an unsent remeasurement', () => {
     const app = await openDetail(buildSingleRegistration({ plantLocations }));
     const sheet = spyOnActionSheet();
     await pressControl('Change the remeasurement of Jun 1, 2026');
-    sheet.chooseOption(label);
+    await sheet.chooseOption(label);
     return app;
   }
 
@@ -143,7 +143,7 @@ it('closes after its registration is deleted', async () => {
   await openDetail(buildSingleRegistration());
   const sheet = spyOnActionSheet();
   await pressControl('More actions');
-  sheet.chooseOption('Delete');
+  await sheet.chooseOption('Delete');
 
   await pressControl('Delete');
 

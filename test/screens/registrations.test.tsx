@@ -26,7 +26,7 @@ async function renderList(records: RegistrationRecord[]): Promise<RenderedApp> {
 async function chooseTreeAction(label: string): Promise<void> {
   const actionSheet = spyOnActionSheet();
   await pressControl(`Actions for ${TREE_TITLE}`);
-  actionSheet.chooseOption(label);
+  await actionSheet.chooseOption(label);
 }
 
 async function expectOnlyRow(title: string): Promise<void> {

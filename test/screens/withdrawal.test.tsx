@@ -18,7 +18,7 @@ async function openWithdrawalDialog(): Promise<RenderedApp> {
   const actionSheet = spyOnActionSheet();
   app.navigate('Tabs', { screen: 'Registrations' });
   await pressControl(/^Actions for/);
-  actionSheet.chooseOption('Withdraw');
+  await actionSheet.chooseOption('Withdraw');
   return app;
 }
 

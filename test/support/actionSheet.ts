@@ -1,15 +1,22 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { ActionSheetIOS, Platform } from 'react-native';
 
 interface ActionSheetSpy {
   listOptions(): string[];
-  chooseOption(label: string): void;
+  chooseOption(label: string): Promise<void>;
 }
 
 /** On Android the library renders the sheet, and hides the other buttons from accessibility. */
 const ANDROID_SHEET: ActionSheetSpy = {
   listOptions: () => screen.getAllByRole('button').map(({ props }) => props.accessibilityLabel),
-  chooseOption: (label) => fireEvent.press(screen.getByRole('button', { name: label })),
+  async chooseOption(label) {
+    const option = await screen.findByRole('button', { name: label });
+    // The sheet ignores a press until it has finished sliding in.
+    await waitFor(() => {
+      if (screen.queryByRole('button', { name: label }) === option) fireEvent.press(option);
+      expect(option).not.toBeOnTheScreen();
+    });
+  },
 };
 
 /** Stands in for the native iOS action sheet. Call it before the sheet opens. */
@@ -23,7 +30,7 @@ export function spyOnActionSheet(): ActionSheetSpy {
 
   return {
     listOptions,
-    chooseOption(label) {
+    async chooseOption(label) {
       expect(listOptions()).toContain(label);
       act(() => spy.mock.lastCall?.[1](listOptions().indexOf(label)));
     },

@@ -7,7 +7,7 @@ import { createTestContext } from '../../../test/support/testContext';
 import type { Database } from '../database';
 import { searchSpecies } from './speciesSearch';
 
-const INCLUDED_CATALOGUE_PATH = path.join(__dirname, '../../server/data/catalogue.tsv');
+const INCLUDED_CATALOGUE_PATH = path.join(__dirname, '../../../server/data/catalogue.tsv');
 
 let database: Database;
 
