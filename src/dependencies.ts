@@ -49,6 +49,8 @@ export async function createDependencies({
     queryClient: createQueryClient(database),
     catalogue,
     // A downloaded registration can name a species that has just joined the phones' catalogue.
-    sync: createSyncEngine(context, { onChangesDownloaded: () => void catalogue.download() }),
+    sync: createSyncEngine(context, {
+      onChangesDownloaded: () => void catalogue.downloadChanges(),
+    }),
   };
 }

@@ -129,7 +129,7 @@ export function seedRegistrations(
   database: Database,
   records: RegistrationRecord[],
 ): Promise<void> {
-  return database.write(['registrations', 'species'], async (transaction) => {
+  return database.runTransaction(['registrations', 'species'], async (transaction) => {
     await writeSpecies(transaction, [PRUNUS, GREVILLEA]);
     await writeRegistrations(transaction, records);
   });

@@ -76,11 +76,13 @@ export async function seedDraft(database: Database, draft: RegistrationDraft): P
     now: draft.createdAt,
   };
   await seedRegistrations(database, [buildRecord(draft, options)]);
-  await database.write(['drafts'], (transaction) => writeDraft(transaction, draft));
+  await database.runTransaction(['drafts'], (transaction) => writeDraft(transaction, draft));
 }
 
 /** Stores `fields` in the given order. */
 export function seedFormFields(database: Database, fields: FormField[]): Promise<void> {
   const orderedFields = fields.map((field, order) => ({ ...field, order }));
-  return database.write(['forms'], (transaction) => writeFormFields(transaction, orderedFields));
+  return database.runTransaction(['forms'], (transaction) =>
+    writeFormFields(transaction, orderedFields),
+  );
 }

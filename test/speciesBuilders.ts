@@ -29,7 +29,7 @@ export const SMALL_CATALOGUE = [
 ];
 
 export function seedCatalogue(database: Database, items = SMALL_CATALOGUE): Promise<void> {
-  return database.write(['species'], (transaction) => writeSpecies(transaction, items));
+  return database.runTransaction(['species'], (transaction) => writeSpecies(transaction, items));
 }
 
 /** Resolves to the entry's ID. */
@@ -38,7 +38,7 @@ export function seedUserSpecies(
   speciesId: string,
   alias: string | null = null,
 ): Promise<string> {
-  return database.write(['species'], async (transaction) => {
+  return database.runTransaction(['species'], async (transaction) => {
     const id = await insertUserSpecies(transaction, buildUuid(), { speciesId, speciesName: null });
     await updateUserSpeciesNames(transaction, { id, alias, speciesName: null });
     return id;

@@ -12,6 +12,8 @@ import { ignoreWarnings } from '../../test/support/ignoreWarnings';
 import { ControlPanel } from './ControlPanel';
 import { startWalkSimulation, useControls } from './controls';
 import { createPreviewDevice } from './device';
+import { simulateFontScale } from './fontScale';
+import type { PreviewOptions } from './types';
 
 const MAX_PHONE_WIDTH_PX = 600;
 const MIN_OPEN_PANEL_WIDTH_PX = 720;
@@ -23,7 +25,7 @@ ignoreWarnings([
   'Ignoring inability to install OPFS',
 ]);
 
-const options = window.previewOptions ?? {
+const options: PreviewOptions = window.previewOptions ?? {
   apiBaseUrl: process.env.EXPO_PUBLIC_PREVIEW_API_URL ?? '',
 };
 
@@ -41,7 +43,7 @@ async function startApp(): Promise<Dependencies> {
     flushStorage,
     setControls: useControls.setState,
     setLanguage: (language) =>
-      dependencies.database.write(['settings'], (transaction) =>
+      dependencies.database.runTransaction(['settings'], (transaction) =>
         writeSettings(transaction, { language }),
       ),
   };
@@ -68,6 +70,7 @@ function showControlPanel(): void {
 if (window.innerWidth > MAX_PHONE_WIDTH_PX) {
   registerRootComponent(PhoneFrame);
 } else {
+  if (options.fontScale) simulateFontScale(options.fontScale);
   registerRootComponent(PreviewApp);
   startWalkSimulation();
   if (!window.previewOptions) showControlPanel();

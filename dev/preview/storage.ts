@@ -83,7 +83,7 @@ export async function openPreviewStorage(
   );
 
   return {
-    openSqlite: sqlite.open,
+    openSqlite: sqlite.openConnection,
     flushStorage,
     photoStorage: {
       ...photos,

@@ -18,6 +18,7 @@ export const VARIANTS: Record<string, PhoneDisplay> = {
     insets: { top: 20, bottom: 0 },
     colorScheme: 'light',
   },
+  large: { ...DEFAULT_DISPLAY, fontScale: 2 },
 };
 
 /** Captures until two consecutive pictures are equal, so queries and transitions have ended. */
@@ -31,7 +32,7 @@ async function saveSettledScreenshot(page: Page, path: string): Promise<void> {
   }
 }
 
-/** Also saves the picture when `scene.show` fails, since it shows where the scene stopped. */
+/** Also saves the picture when `scene.showState` fails, since it shows where the scene stopped. */
 export async function captureScene(
   browser: Browser,
   scene: Scene,
@@ -44,7 +45,7 @@ export async function captureScene(
     const phone = await openPhone(browser, { ...scene, apiBaseUrl: server?.baseUrl }, display);
     phone.page.setDefaultTimeout(ACTION_TIMEOUT_MS);
     try {
-      await scene.show?.(phone);
+      await scene.showState?.(phone);
       // Scenes find controls by their English names, so the language changes last. An open dialog
       // stays in English, and a scene that blocks the database cannot store the setting.
       if (language)

@@ -11,7 +11,7 @@ import { ROOT_DIRECTORY } from '../../test/support/commands';
 import { captureScene, VARIANTS } from './captureScene';
 import type { Scene } from './scene';
 
-// Usage: npm run screenshots -- [name prefix...] [--variant light|dark|small]
+// Usage: npm run screenshots -- [name prefix...] [--variant light|dark|small|large]
 //   [--language es|fr|pt] [--scale 2] [--reuse-preview]
 
 const SCENE_DIRECTORY = path.join(__dirname, 'scenes');

@@ -9,5 +9,5 @@ export interface Scene extends Pick<PhoneOptions, 'seed' | 'hasSeenIntroduction'
   /** Starts a server for the scene. Without one, every request fails as unreachable. */
   startServer?: () => Promise<LocalServer>;
   /** Brings the app from its first screen to the state, and waits until that is visible. */
-  show?: (phone: Phone) => Promise<unknown>;
+  showState?: (phone: Phone) => Promise<unknown>;
 }

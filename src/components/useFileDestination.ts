@@ -16,11 +16,11 @@ interface FileDestination {
 
 export function useFileDestination(): FileDestination {
   const { t } = useTranslation('export');
-  const { choose, showToast } = useDialogs();
+  const { askChoice, showToast } = useDialogs();
 
   return {
     chooseDestination: (text) =>
-      choose({
+      askChoice({
         ...text,
         choices: [
           { value: 'share', label: t('share') },

@@ -8,12 +8,12 @@ import { useFormatters } from '@/hooks/useFormatters';
 /** Returns a function that resolves to true for ordinary sizes, and asks about tall, thin ones. */
 export function useSizeConfirmation(): (heightM: number, diameterCm: number) => Promise<boolean> {
   const { t } = useTranslation('register');
-  const { confirm } = useDialogs();
+  const { askConfirmation } = useDialogs();
   const { formatHeight, formatDiameter } = useFormatters();
 
   return async (heightM, diameterCm) =>
     !isTallAndThin(heightM, diameterCm) ||
-    confirm({
+    askConfirmation({
       title: t('size.tallAndThin.title'),
       message: t('size.tallAndThin.message', {
         height: formatHeight(heightM),

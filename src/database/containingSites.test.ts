@@ -17,7 +17,7 @@ it.each([
   await signIn(phone, FAKE_ACCOUNTS.planter);
   await phone.sync.syncProjects();
 
-  await phone.database.write([], (transaction) => queueTree(transaction, id));
+  await phone.database.runTransaction([], (transaction) => queueTree(transaction, id));
   await phone.sync.uploadNow();
 
   expect(environment.server.state.registrations.get(id)?.item).toMatchObject({ projectId, siteId });
@@ -28,7 +28,7 @@ it('leaves a tree without a site when its member chose none', async () => {
   await phone.sync.syncProjects();
   const { id } = await saveQueuedRegistration(phone, { status: 'local' });
 
-  await phone.database.write([], (transaction) => queueRegistration(transaction, id));
+  await phone.database.runTransaction([], (transaction) => queueRegistration(transaction, id));
   await phone.sync.uploadNow();
 
   expect(environment.server.state.registrations.get(id)?.item.siteId).toBeNull();

@@ -9,11 +9,11 @@ it('rolls back a failed write without affecting a simultaneous one', async () =>
   const database = await openDatabase(createFakeDevice(), [CREATE_NOTES]);
 
   await Promise.allSettled([
-    database.write([], async (transaction) => {
+    database.runTransaction([], async (transaction) => {
       await insertNote(transaction, 'failed');
       throw new Error('Simulated failure');
     }),
-    database.write([], (transaction) => insertNote(transaction, 'committed')),
+    database.runTransaction([], (transaction) => insertNote(transaction, 'committed')),
   ]);
 
   expect(await database.selectRows('SELECT text FROM notes')).toEqual([{ text: 'committed' }]);
@@ -26,7 +26,9 @@ it('notifies no listener when the commit fails', async () => {
   database.watchChanges(listener);
   device.disk.isFull = true;
 
-  await database.write(['forms'], (transaction) => insertNote(transaction, 'x')).catch(() => null);
+  await database
+    .runTransaction(['forms'], (transaction) => insertNote(transaction, 'x'))
+    .catch(() => null);
 
   expect(listener).not.toHaveBeenCalled();
 });
@@ -34,7 +36,7 @@ it('notifies no listener when the commit fails', async () => {
 it('keeps stored rows through a later migration', async () => {
   const device = createFakeDevice();
   const oldDatabase = await openDatabase(device, [CREATE_NOTES]);
-  await oldDatabase.write([], (transaction) => insertNote(transaction, 'old'));
+  await oldDatabase.runTransaction([], (transaction) => insertNote(transaction, 'old'));
   device.killApp();
 
   const database = await openDatabase(device, [CREATE_NOTES, 'ALTER TABLE notes ADD author TEXT']);

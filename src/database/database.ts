@@ -21,7 +21,7 @@ export interface Database extends Reader {
    * Runs `work` in one transaction and notifies the change listeners after the commit.
    * `work` holds the queue: it must use `transaction`, never this object, and make no request.
    */
-  write<Result>(
+  runTransaction<Result>(
     topics: Topic[],
     work: (transaction: Transaction) => Promise<Result>,
   ): Promise<Result>;
@@ -63,7 +63,7 @@ export function createDatabase(connection: SqliteConnection): Database {
   return {
     selectRows: (sql, parameters) => enqueue(() => statements.selectRows(sql, parameters)),
     selectFirstRow: (sql, parameters) => enqueue(() => statements.selectFirstRow(sql, parameters)),
-    async write(topics, work) {
+    async runTransaction(topics, work) {
       const result = await enqueue(() => runTransaction(work));
       listeners.forEach((listener) => listener(topics));
       return result;

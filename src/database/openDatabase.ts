@@ -13,7 +13,7 @@ async function applyMigrations(database: Database, migrations: readonly string[]
   }
   for (const [index, script] of migrations.entries()) {
     if (index < appliedCount) continue;
-    await database.write([], (transaction) =>
+    await database.runTransaction([], (transaction) =>
       transaction.executeScript(`${script};PRAGMA user_version = ${index + 1}`),
     );
   }

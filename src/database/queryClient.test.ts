@@ -28,7 +28,7 @@ async function observeQuery() {
     results,
     resolvers,
     async commit(topic: Topic) {
-      await database.write([topic], async () => undefined);
+      await database.runTransaction([topic], async () => undefined);
       await flushPromises();
     },
     async finishRead(readIndex: number, result: string) {

@@ -75,7 +75,7 @@ export interface PhotoStorage {
 export interface ExportFile {
   appendText(text: string): Promise<void>;
   /** Opens the share sheet. It also resolves when the user cancels. */
-  share(): Promise<void>;
+  openShareSheet(): Promise<void>;
   /** Resolves to false when the user cancels the directory picker. */
   saveToDirectory(): Promise<boolean>;
 }

@@ -6,7 +6,7 @@ import type { Account } from '@/domain/account';
 import { useDatabaseQuery } from './useDatabaseQuery';
 
 export function useAccountQuery(): UseQueryResult<Account | null> {
-  return useDatabaseQuery({ key: ['account'], topics: ['account'], read: readAccount });
+  return useDatabaseQuery({ key: ['account'], topics: ['account'], readData: readAccount });
 }
 
 /** Null when signed out. The navigator renders only after the account has loaded. */

@@ -4,7 +4,7 @@ import type { CatalogueProgress } from '@/sync/catalogue';
 
 import { useDependencies } from './useDependencies';
 
-export function useCatalogueProgress(): CatalogueProgress & { retry: () => void } {
+export function useCatalogueProgress(): CatalogueProgress & { retryDownload: () => void } {
   const { catalogue } = useDependencies();
-  return { ...useStore(catalogue.progress), retry: () => void catalogue.download() };
+  return { ...useStore(catalogue.progress), retryDownload: () => void catalogue.downloadChanges() };
 }

@@ -13,7 +13,7 @@ interface DatabaseQueryOptions<Result> {
   key: QueryKey;
   /** The query is read again after a commit on any of these topics. */
   topics: Topic[];
-  read: (reader: Reader) => Promise<Result>;
+  readData: (reader: Reader) => Promise<Result>;
   enabled?: boolean;
   /** Shows the previous key's result while the next one loads. */
   keepsPreviousResult?: boolean;
@@ -22,14 +22,14 @@ interface DatabaseQueryOptions<Result> {
 export function useDatabaseQuery<Result>({
   key,
   topics,
-  read,
+  readData,
   enabled,
   keepsPreviousResult,
 }: DatabaseQueryOptions<Result>): UseQueryResult<Result> {
   const { database } = useDependencies();
   return useQuery({
     queryKey: key,
-    queryFn: () => read(database),
+    queryFn: () => readData(database),
     meta: { topics },
     enabled,
     placeholderData: keepsPreviousResult ? keepPreviousData : undefined,

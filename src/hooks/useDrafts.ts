@@ -26,7 +26,7 @@ export function useInterruptedDraftId(): string | null {
   const query = useDatabaseQuery({
     key: ['interruptedDraft'],
     topics: [],
-    read: readInterruptedDraftId,
+    readData: readInterruptedDraftId,
   });
   return query.data ?? null;
 }
@@ -35,7 +35,7 @@ export function useRecentTags(excludedRegistrationId: string): UsedTag[] {
   const query = useDatabaseQuery({
     key: ['recentTags', excludedRegistrationId],
     topics: ['registrations'],
-    read: (reader) => readRecentTags(reader, excludedRegistrationId),
+    readData: (reader) => readRecentTags(reader, excludedRegistrationId),
   });
   return query.data ?? [];
 }

@@ -18,7 +18,7 @@ export function useSavedRegistrationCount(): UseQueryResult<number> {
   return useDatabaseQuery({
     key: ['savedRegistrationCount'],
     topics: ['registrations'],
-    read: countSavedRegistrations,
+    readData: countSavedRegistrations,
   });
 }
 

@@ -19,7 +19,7 @@ import { useDependencies } from './useDependencies';
 const FORM_FIELDS_KEY = ['formFields'];
 
 export function useFormFields(): UseQueryResult<FormField[]> {
-  return useDatabaseQuery({ key: FORM_FIELDS_KEY, topics: ['forms'], read: readFormFields });
+  return useDatabaseQuery({ key: FORM_FIELDS_KEY, topics: ['forms'], readData: readFormFields });
 }
 
 export interface EditableField {
@@ -32,7 +32,7 @@ export function useEditableField(fieldId: string | undefined): UseQueryResult<Ed
   return useDatabaseQuery({
     key: ['editableField', fieldId],
     topics: ['forms'],
-    read: async (reader) => ({
+    readData: async (reader) => ({
       field: (await readFormFields(reader)).find((field) => field.id === fieldId),
       takenKeys: await readTakenKeys(reader, fieldId),
     }),
@@ -57,7 +57,7 @@ export function useArrangeFormFields(): UseMutationResult<void, Error, FormField
     },
     onError: () => queryClient.invalidateQueries({ queryKey: FORM_FIELDS_KEY }),
     mutationFn: (fields) =>
-      database.write(['forms'], (transaction) => writeFormFields(transaction, fields)),
+      database.runTransaction(['forms'], (transaction) => writeFormFields(transaction, fields)),
   });
 }
 
@@ -65,7 +65,7 @@ export function useDeleteFormField(): UseMutationResult<void, Error, string> {
   const { database } = useDependencies();
   return useMutation({
     mutationFn: (id) =>
-      database.write(['forms'], (transaction) => deleteFormFieldRow(transaction, id)),
+      database.runTransaction(['forms'], (transaction) => deleteFormFieldRow(transaction, id)),
   });
 }
 

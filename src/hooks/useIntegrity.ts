@@ -46,7 +46,7 @@ export function useCorruptRegistrations(
   return useDatabaseQuery({
     key: ['corruptRegistrations', registrationId],
     topics: ['registrations', 'photos', 'species'],
-    read: (reader) => readCorruptRegistrations(reader, MAX_LISTED_COUNT, registrationId),
+    readData: (reader) => readCorruptRegistrations(reader, MAX_LISTED_COUNT, registrationId),
   });
 }
 
@@ -77,6 +77,6 @@ export function useDownloadAgain(): UseMutationResult<void, Error, string> {
   const dependencies = useDependencies();
   return useMutation({
     mutationFn: (id) => discardCorruptCopy(dependencies, id),
-    onSuccess: () => void dependencies.sync.refresh(),
+    onSuccess: () => void dependencies.sync.syncRegistrations(),
   });
 }

@@ -13,7 +13,7 @@ export function usePhotos(ownerRef: string): Photo[] {
   const query = useDatabaseQuery({
     key: ['photos', ownerRef],
     topics: ['photos'],
-    read: (reader) => readPhotos(reader, ownerRef),
+    readData: (reader) => readPhotos(reader, ownerRef),
   });
   return query.data ?? [];
 }

@@ -6,6 +6,10 @@ import { useDatabaseQuery } from './useDatabaseQuery';
 const NO_PROJECTS: Project[] = [];
 
 export function useProjects(): Project[] {
-  const query = useDatabaseQuery({ key: ['projects'], topics: ['projects'], read: readProjects });
+  const query = useDatabaseQuery({
+    key: ['projects'],
+    topics: ['projects'],
+    readData: readProjects,
+  });
   return query.data ?? NO_PROJECTS;
 }

@@ -10,6 +10,6 @@ export function useRegistration(id: string): UseQueryResult<Registration | null>
   return useDatabaseQuery({
     key: ['registration', id],
     topics: ['registrations', 'photos', 'projects', 'species'],
-    read: (reader) => readRegistration(reader, id),
+    readData: (reader) => readRegistration(reader, id),
   });
 }

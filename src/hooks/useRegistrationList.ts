@@ -43,7 +43,7 @@ export function useCorruptRegistrationCount(): number {
   const query = useDatabaseQuery({
     key: ['corruptRegistrationCount'],
     topics: ['registrations'],
-    read: (reader) => countRegistrationsWithStatus(reader, 'corrupt'),
+    readData: (reader) => countRegistrationsWithStatus(reader, 'corrupt'),
   });
   return query.data ?? 0;
 }

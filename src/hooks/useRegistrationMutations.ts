@@ -27,7 +27,9 @@ export function useUploadRegistration(): UseMutationResult<void, Error, string> 
   const { database, sync } = useDependencies();
   return useMutation({
     async mutationFn(id) {
-      await database.write(['registrations'], (transaction) => queueRegistration(transaction, id));
+      await database.runTransaction(['registrations'], (transaction) =>
+        queueRegistration(transaction, id),
+      );
       void sync.uploadNow(id);
     },
   });

@@ -27,7 +27,7 @@ export function useStoredVisit(registrationId: string): UseQueryResult<StoredVis
   return useDatabaseQuery({
     key: ['storedVisit', registrationId],
     topics: ['drafts'],
-    read: async (reader) => ({
+    readData: async (reader) => ({
       drafts: await readRemeasurementDrafts(reader, registrationId),
       previousVisitEnd: await readPreviousVisitEnd(reader, registrationId),
     }),
@@ -39,7 +39,7 @@ export function useStartNewVisit(registrationId: string): UseMutationResult<void
   const { database } = useDependencies();
   return useMutation({
     mutationFn: (previousVisitEnd) =>
-      database.write(['drafts'], (transaction) =>
+      database.runTransaction(['drafts'], (transaction) =>
         writePreviousVisitEnd(transaction, registrationId, previousVisitEnd),
       ),
   });

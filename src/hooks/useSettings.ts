@@ -7,7 +7,7 @@ import { useDatabaseQuery } from './useDatabaseQuery';
 import { useDependencies } from './useDependencies';
 
 export function useSettingsQuery(): UseQueryResult<Settings> {
-  return useDatabaseQuery({ key: ['settings'], topics: ['settings'], read: readSettings });
+  return useDatabaseQuery({ key: ['settings'], topics: ['settings'], readData: readSettings });
 }
 
 /** The navigator renders only after the settings have loaded, so screens never see the defaults. */
@@ -19,6 +19,6 @@ export function useUpdateSetting(): UseMutationResult<void, Error, Partial<Setti
   const { database } = useDependencies();
   return useMutation({
     mutationFn: (changes) =>
-      database.write(['settings'], (transaction) => writeSettings(transaction, changes)),
+      database.runTransaction(['settings'], (transaction) => writeSettings(transaction, changes)),
   });
 }

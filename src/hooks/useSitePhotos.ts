@@ -19,7 +19,7 @@ export function useSitePhotos(siteId: string): SitePhotos {
   const { data: counts } = useDatabaseQuery({
     key: ['sitePhotoCounts', siteId],
     topics: ['registrations', 'photos'],
-    read: (reader) => countSitePhotos(reader, siteId),
+    readData: (reader) => countSitePhotos(reader, siteId),
   });
   const download = useMutation({
     mutationFn: () => downloadSitePhotos(dependencies, siteId, setDownloadedFraction),

@@ -32,7 +32,9 @@ export function useStoreProvisionalSpecies(): Mutation<UnlistedSpecies> {
   const { database } = useDependencies();
   return useMutation({
     mutationFn: (entry) =>
-      database.write(['species'], (transaction) => writeUnlistedSpecies(transaction, entry)),
+      database.runTransaction(['species'], (transaction) =>
+        writeUnlistedSpecies(transaction, entry),
+      ),
   });
 }
 
@@ -40,7 +42,9 @@ export function useRenameUserSpecies(): Mutation<UserSpeciesNames> {
   const { database } = useDependencies();
   return useMutation({
     mutationFn: (names) =>
-      database.write(['species'], (transaction) => updateUserSpeciesNames(transaction, names)),
+      database.runTransaction(['species'], (transaction) =>
+        updateUserSpeciesNames(transaction, names),
+      ),
   });
 }
 

@@ -20,7 +20,7 @@ export function useCachedSpeciesSearch(query: string): UseQueryResult<SpeciesMat
   return useDatabaseQuery({
     key: ['speciesSearch', query],
     topics: ['species'],
-    read: (reader) => searchSpecies(reader, query),
+    readData: (reader) => searchSpecies(reader, query),
     keepsPreviousResult: true,
   });
 }

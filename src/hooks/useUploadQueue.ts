@@ -22,7 +22,7 @@ export function useUploadQueue(): UseQueryResult<QueueItem[]> {
   return useDatabaseQuery({
     key: ['uploadQueue'],
     topics: ['registrations'],
-    read: readUploadQueue,
+    readData: readUploadQueue,
   });
 }
 
@@ -30,7 +30,7 @@ export function useQueuedRemeasurement(id: string): UseQueryResult<QueuedRemeasu
   return useDatabaseQuery({
     key: ['queuedRemeasurement', id],
     topics: ['registrations'],
-    read: (reader) => readQueuedRemeasurement(reader, id),
+    readData: (reader) => readQueuedRemeasurement(reader, id),
   });
 }
 
@@ -39,7 +39,7 @@ export function useRetryUploads(): UseMutationResult<void, Error, void> {
   const { database, sync } = useDependencies();
   return useMutation({
     async mutationFn() {
-      await database.write(['registrations'], requeueFailedItems);
+      await database.runTransaction(['registrations'], requeueFailedItems);
       await sync.uploadNow();
     },
   });
@@ -58,7 +58,7 @@ export function useAdoptRegistrations(
       if ((await readProjects(database)).length === 0) await sync.syncProjects();
       const account = await readAccount(database);
       if (account && (await askUser(account, unownedItems.length))) {
-        await database.write(['registrations'], adoptQueuedRegistrations);
+        await database.runTransaction(['registrations'], adoptQueuedRegistrations);
       }
     },
   });

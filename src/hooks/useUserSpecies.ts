@@ -10,7 +10,7 @@ export function useUserSpecies(): UseQueryResult<UserSpecies[]> {
   return useDatabaseQuery({
     key: ['userSpecies'],
     topics: ['species', 'photos'],
-    read: readUserSpecies,
+    readData: readUserSpecies,
   });
 }
 
@@ -18,7 +18,7 @@ export function useRecentSpecies(): NamedSpecies[] {
   const query = useDatabaseQuery({
     key: ['recentSpecies'],
     topics: ['species', 'registrations'],
-    read: readRecentSpecies,
+    readData: readRecentSpecies,
   });
   return query.data ?? [];
 }

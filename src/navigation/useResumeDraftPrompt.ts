@@ -9,11 +9,11 @@ import { useInterruptedDraftId } from '@/hooks/useDrafts';
 export function useResumeDraftPrompt(): void {
   const { t } = useTranslation(['register', 'common']);
   const navigation = useNavigation();
-  const { confirm } = useDialogs();
+  const { askConfirmation } = useDialogs();
   const draftId = useInterruptedDraftId();
 
   const offerDraft = useEffectEvent(async (registrationId: string) => {
-    const isAccepted = await confirm({
+    const isAccepted = await askConfirmation({
       title: t('resume.title'),
       message: t('resume.message'),
       confirmLabel: t('common:actions.continue'),

@@ -62,7 +62,7 @@ describe.each(Object.keys(DAMAGE_KINDS))(
 );
 
 function runScript({ database }, sql) {
-  return database.write([], (transaction) => transaction.executeScript(sql));
+  return database.runTransaction([], (transaction) => transaction.executeScript(sql));
 }
 
 it('uploads a registration whose frozen payload is damaged', async () => {

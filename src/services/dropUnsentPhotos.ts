@@ -8,8 +8,9 @@ export async function dropUnsentPhotos(
   context: StorageContext,
   measurementId: string,
 ): Promise<void> {
-  const fileNames = await context.database.write(['registrations', 'photos'], (transaction) =>
-    requeueWithoutUnsentPhotos(transaction, measurementId),
+  const fileNames = await context.database.runTransaction(
+    ['registrations', 'photos'],
+    (transaction) => requeueWithoutUnsentPhotos(transaction, measurementId),
   );
   await deletePhotoFiles(context, fileNames);
 }

@@ -42,7 +42,7 @@ it.each(['geojson', 'registrations', 'measurements'])(
     const damaged = buildAreaRegistration({ plantLocations: [buildPlantLocation()] });
     const intact = buildSingleRegistration();
     const context = await createSeededContext([damaged, intact]);
-    await context.database.write([], (transaction) =>
+    await context.database.runTransaction([], (transaction) =>
       transaction.executeScript(`
         UPDATE registrations SET polygon = '[[0,', plant_date = '' WHERE type = 'multiple';
         UPDATE plant_locations SET point = '' WHERE registration_id = '${damaged.id}';

@@ -20,7 +20,9 @@ it('keeps an answer intact after its field is deleted and a required one is adde
   const context = await createContext([field]);
   await seedRegistrations(context.database, [record]);
 
-  await context.database.write([], (transaction) => deleteFormFieldRow(transaction, field.id));
+  await context.database.runTransaction([], (transaction) =>
+    deleteFormFieldRow(transaction, field.id),
+  );
   await saveFormField(context, buildFormField({ key: 'crew', required: true }));
   await checkAllRegistrations(context);
 
@@ -55,7 +57,7 @@ it('imports nothing from a file whose last field is invalid', async () => {
 it("hides another account's fields", async () => {
   const context = await createContext([buildFormField()]);
 
-  await context.database.write([], (transaction) =>
+  await context.database.runTransaction([], (transaction) =>
     transaction.runStatement("UPDATE form_fields SET owner_id = 'another-user'"),
   );
 

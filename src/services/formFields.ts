@@ -23,7 +23,7 @@ export function saveFormField(
   definition: FieldDefinition,
   id = device.system.createUuid(),
 ): Promise<void> {
-  return database.write(['forms', 'registrations'], async (transaction) => {
+  return database.runTransaction(['forms', 'registrations'], async (transaction) => {
     const fields = await readFormFields(transaction);
     const previous = fields.find((field) => field.id === id);
     const order = previous?.order ?? getNextOrder(fields);
@@ -49,7 +49,7 @@ export async function importFieldSet({ database, device }: StorageContext): Prom
   if (document.sizeBytes > MAX_FIELD_SET_BYTES) throw new FieldSetError({ code: 'tooLarge' });
   const text = await document.readText();
 
-  return database.write(['forms'], async (transaction) => {
+  return database.runTransaction(['forms'], async (transaction) => {
     const definitions = parseFieldSet(text, await readTakenKeys(transaction));
     const existingFields = await readFormFields(transaction);
     const askedFields = existingFields.filter((field) => !field.isStatic);

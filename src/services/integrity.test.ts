@@ -12,7 +12,8 @@ import { checkAllRegistrations, checkRegistrationIntegrity } from './integrity';
 
 async function checkRecord(record, damageSql = '') {
   const context = await createSeededContext([record]);
-  if (damageSql) await context.database.write([], (writer) => writer.executeScript(damageSql));
+  if (damageSql)
+    await context.database.runTransaction([], (writer) => writer.executeScript(damageSql));
   const problems = await checkRegistrationIntegrity(context, record.id);
   const { status } = await readRegistration(context.database, record.id);
   return { status, codes: problems.map((problem) => problem.code) };

@@ -48,7 +48,7 @@ async function updateIntegrityStatus(
   const problems = await findIntegrityProblems(context, registration);
   const status = getCheckedStatus(registration, problems.length > 0);
   if (status !== registration.status) {
-    await context.database.write(['registrations'], (transaction) =>
+    await context.database.runTransaction(['registrations'], (transaction) =>
       writeStatusIfUnchanged(transaction, registration, status),
     );
   }
@@ -79,7 +79,7 @@ export async function checkAllRegistrations(
 
 /** Deletes the phone's copy of an uploaded registration, which the next download restores. */
 export async function discardCorruptCopy(context: StorageContext, id: string): Promise<void> {
-  const fileNames = await context.database.write(
+  const fileNames = await context.database.runTransaction(
     ['registrations', 'photos'],
     async (transaction) => {
       await writeFeedCursor(transaction, null);

@@ -31,7 +31,7 @@ async function storePhoto(
   const fileName = `${id}.jpg`;
   await device.photoStorage.importFile(uri, fileName);
   try {
-    await database.write(['photos'], (transaction) =>
+    await database.runTransaction(['photos'], (transaction) =>
       insertPhoto(transaction, { ...owner, id, fileName, width, height }),
     );
   } catch (error) {
@@ -48,7 +48,7 @@ export async function addPhoto(
 ): Promise<void> {
   const { camera } = context.device;
   // The queue is ordered, so every earlier draft write has committed when this one has.
-  await context.database.write([], (transaction) =>
+  await context.database.runTransaction([], (transaction) =>
     writeStoredValue(transaction, PENDING_OWNER_KEY, owner),
   );
   const image = await (source === 'camera' ? camera.takePhoto() : camera.pickPhoto());
@@ -77,7 +77,7 @@ export async function deletePhotoFiles(
 
 /** During an edit, a saved photo is deleted only when the edit is saved. */
 export async function deletePhoto(context: StorageContext, id: string): Promise<void> {
-  const fileNames = await context.database.write(['photos'], async (transaction) =>
+  const fileNames = await context.database.runTransaction(['photos'], async (transaction) =>
     (await detachSavedPhoto(transaction, id)) ? [] : deletePhotoRow(transaction, id),
   );
   await deletePhotoFiles(context, fileNames);
@@ -95,5 +95,7 @@ export async function deleteUnlinkedPhotoFiles(context: StorageContext): Promise
   const fileNames = await device.photoStorage.listFileNames();
   if (fileNames.length === 0) return;
   await deletePhotoFiles(context, await readUnlinkedFileNames(database, fileNames));
-  await database.write([], (transaction) => writeStoredValue(transaction, CLEANUP_TIME_KEY, nowMs));
+  await database.runTransaction([], (transaction) =>
+    writeStoredValue(transaction, CLEANUP_TIME_KEY, nowMs),
+  );
 }

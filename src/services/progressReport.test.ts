@@ -23,7 +23,8 @@ async function summarizeRecords(
   { setUpSql = '', scope = {} }: { setUpSql?: string; scope?: ReportScope } = {},
 ) {
   const context = await createSeededContext(records);
-  if (setUpSql) await context.database.write([], (writer) => writer.executeScript(setUpSql));
+  if (setUpSql)
+    await context.database.runTransaction([], (writer) => writer.executeScript(setUpSql));
   return summarizeProgress(await buildProgressReport(context, { chunkSize: 2 }), scope);
 }
 

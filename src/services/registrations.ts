@@ -20,7 +20,7 @@ export async function readEditableRegistration(reader: Reader, id: string): Prom
 
 /** Deletes an unsent registration or a draft, with its measurements and photos. */
 export async function deleteRegistration(context: StorageContext, id: string): Promise<void> {
-  const fileNames = await context.database.write(
+  const fileNames = await context.database.runTransaction(
     ['registrations', 'drafts', 'photos'],
     async (transaction) => {
       await readEditableRegistration(transaction, id);
@@ -36,7 +36,7 @@ export function setKeepLocal(
   id: string,
   keepLocal: boolean,
 ): Promise<void> {
-  return database.write(['registrations'], async (transaction) => {
+  return database.runTransaction(['registrations'], async (transaction) => {
     const { status } = await readEditableRegistration(transaction, id);
     await writeRegistrationState(transaction, id, {
       status: isWaitingInQueue(status) && keepLocal ? 'local' : status,

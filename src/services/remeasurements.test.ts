@@ -38,7 +38,7 @@ async function setUpTree() {
     },
     startDraft: () => startRemeasurementDraft(context, record),
     updateRows: (sql: string) =>
-      context.database.write([], (transaction) => transaction.executeScript(sql)),
+      context.database.runTransaction([], (transaction) => transaction.executeScript(sql)),
     readRow: (id: string) =>
       context.database.selectFirstRow('SELECT * FROM measurements WHERE id = ?', [id]),
     readSummary: () =>

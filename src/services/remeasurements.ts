@@ -66,7 +66,7 @@ export function saveRemeasurementDraft(
   plantLocationId: string,
   draft: RemeasurementDraft,
 ): Promise<void> {
-  return database.write(['drafts'], (transaction) =>
+  return database.runTransaction(['drafts'], (transaction) =>
     writeRemeasurementDraft(transaction, plantLocationId, draft),
   );
 }
@@ -75,11 +75,14 @@ export async function discardRemeasurementDraft(
   context: StorageContext,
   id: string,
 ): Promise<void> {
-  const fileNames = await context.database.write(['drafts', 'photos'], async (transaction) => {
-    if (await hasMeasurement(transaction, id)) return [];
-    await deleteRemeasurementDraftRow(transaction, id);
-    return deletePhotosOfOwner(transaction, id);
-  });
+  const fileNames = await context.database.runTransaction(
+    ['drafts', 'photos'],
+    async (transaction) => {
+      if (await hasMeasurement(transaction, id)) return [];
+      await deleteRemeasurementDraftRow(transaction, id);
+      return deletePhotosOfOwner(transaction, id);
+    },
+  );
   await deletePhotoFiles(context, fileNames);
 }
 
@@ -89,7 +92,7 @@ export function saveRemeasurement(
   remeasurement: NewRemeasurement,
 ): Promise<void> {
   const { id, registrationId, plantLocationId, visitDate } = remeasurement;
-  return database.write(['registrations', 'drafts'], async (transaction) => {
+  return database.runTransaction(['registrations', 'drafts'], async (transaction) => {
     if (await hasMeasurement(transaction, id)) return;
     const takenAt = await chooseTakenAt(transaction, device.clock, plantLocationId, visitDate);
     const isInserted = await insertRemeasurement(transaction, { ...remeasurement, takenAt });
@@ -105,7 +108,7 @@ export function correctMeasurementDate(
   id: string,
   visitDate: CalendarDate,
 ): Promise<void> {
-  return database.write(['registrations'], async (transaction) => {
+  return database.runTransaction(['registrations'], async (transaction) => {
     const { registrationId, plantLocationId } = await requireEditableMeasurement(transaction, id);
     const takenAt = await chooseTakenAt(transaction, device.clock, plantLocationId, visitDate);
     await updateMeasurementTime(transaction, id, { takenAt, visitDate });
@@ -115,7 +118,7 @@ export function correctMeasurementDate(
 
 /** Rejects with `MeasurementLockedError` once the server may have the measurement. */
 export async function deleteUnsentMeasurement(context: StorageContext, id: string): Promise<void> {
-  const fileNames = await context.database.write(
+  const fileNames = await context.database.runTransaction(
     ['registrations', 'photos'],
     async (transaction) => {
       const { registrationId } = await requireEditableMeasurement(transaction, id);

@@ -72,7 +72,7 @@ export function downloadSitePhotos(
     } finally {
       limit.clearQueue();
       // One notification for all files: each makes the open screens read their records again.
-      await context.database.write(['photos', 'registrations'], async () => undefined);
+      await context.database.runTransaction(['photos', 'registrations'], async () => undefined);
     }
   });
 }

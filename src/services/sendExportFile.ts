@@ -8,6 +8,6 @@ export async function sendExportFile(
   destination: ExportDestination,
 ): Promise<boolean> {
   if (destination === 'directory') return file.saveToDirectory();
-  await file.share();
+  await file.openShareSheet();
   return false;
 }

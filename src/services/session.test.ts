@@ -26,7 +26,7 @@ async function countRows({ database }: SyncPhone): Promise<number> {
 async function setUpUploadedTree() {
   const phone = await environment.openPhone();
   const record = await saveQueuedRegistration(phone, { photoCount: 1 });
-  await phone.sync.refresh();
+  await phone.sync.syncRegistrations();
   return { phone, record, server: environment.server };
 }
 
@@ -98,7 +98,7 @@ describe('signOut', () => {
 
     phone.device.network.setConnectionType('wifi');
     await signIn(phone, planter);
-    await phone.sync.refresh();
+    await phone.sync.syncRegistrations();
     const [tree] = server.state.registrations.get(record.id)!.item.plantLocations;
     expect(tree?.measurements[1]).toMatchObject({ id, photoKeys: [expect.any(String)] });
   });
@@ -111,7 +111,7 @@ describe('signOut', () => {
       const phone = await environment.openPhone();
       await saveQueuedRegistration(phone);
       server.addFault({ type: 'slow', route });
-      const refresh = phone.sync.refresh();
+      const refresh = phone.sync.syncRegistrations();
       await server.waitForRequest(route);
 
       await signOut(phone, 'delete');
@@ -129,7 +129,7 @@ describe("another account's kept registration", () => {
     const record = await saveQueuedRegistration(phone, { photoCount: 1 });
     await signOut(phone, 'keep');
     await signIn(phone, nextAccount);
-    await phone.sync.refresh();
+    await phone.sync.syncRegistrations();
     return { phone, record, server: environment.server };
   }
 
@@ -144,7 +144,7 @@ describe("another account's kept registration", () => {
     const { phone, record, server } = await setUpKeptTree(colleague);
 
     await signIn(phone, planter);
-    await phone.sync.refresh();
+    await phone.sync.syncRegistrations();
 
     expect(server.state.registrations.get(record.id)?.item.authorId).toBe(planter.id);
   });
@@ -175,7 +175,7 @@ describe('a 401', () => {
     const { phone } = await setUpExpiredSession();
 
     await signIn(phone, planter);
-    await phone.sync.refresh();
+    await phone.sync.syncRegistrations();
 
     expect(await readUploadQueue(phone.database)).toEqual([]);
   });
@@ -185,7 +185,7 @@ describe('a 401', () => {
     await saveQueuedRegistration(phone);
 
     await signIn(phone, outsider);
-    await phone.sync.refresh();
+    await phone.sync.syncRegistrations();
 
     expect(await phone.database.selectRows('SELECT id FROM visible_registrations')).toEqual([]);
     expect(await readProjects(phone.database)).toMatchObject([{ name: 'Gazi Bay' }]);
@@ -197,7 +197,7 @@ it('asks for a sign-in and purges nothing when the token is unreadable', async (
   const { phone, record } = await setUpUploadedTree();
   phone.device.tokenStorage.token = null;
 
-  await phone.sync.refresh();
+  await phone.sync.syncRegistrations();
 
   expect((await readAccount(phone.database))?.hasToken).toBe(false);
   expect(await readStoredRegistration(phone, record)).not.toBeNull();
@@ -212,7 +212,7 @@ it('uploads work made while signed out only after the confirmation', async () =>
   await phone.sync.uploadNow();
   expect(server.state.registrations.size).toBe(0);
 
-  await phone.database.write([], adoptQueuedRegistrations);
+  await phone.database.runTransaction([], adoptQueuedRegistrations);
   await phone.sync.uploadNow();
 
   expect(server.state.registrations.get(record.id)?.item).toMatchObject({

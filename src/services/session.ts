@@ -30,7 +30,7 @@ export async function expireSession(
   { device, database }: StorageContext,
   sessionId: string,
 ): Promise<void> {
-  const isCurrent = await database.write(['account'], (transaction) =>
+  const isCurrent = await database.runTransaction(['account'], (transaction) =>
     markTokenInvalid(transaction, sessionId),
   );
   if (isCurrent) await device.tokenStorage.deleteToken();
@@ -71,7 +71,7 @@ export function writeInSession<Result>(
   topics: Topic[],
   work: (transaction: Transaction) => Promise<Result>,
 ): Promise<Result> {
-  return database.write(topics, async (transaction) => {
+  return database.runTransaction(topics, async (transaction) => {
     const account = await readAccount(transaction);
     if (account?.sessionId !== session.sessionId) throw new NoSessionError();
     return work(transaction);

@@ -21,7 +21,7 @@ export async function signIn(
   }
   // The token is stored first: without an account row, a stored token is never used.
   await device.tokenStorage.writeToken(token);
-  await database.write(['account'], async (transaction) => {
+  await database.runTransaction(['account'], async (transaction) => {
     await writeAccount(transaction, {
       userId: user.id,
       email: user.email,

@@ -10,7 +10,7 @@ export type UnsentItemChoice = 'keep' | 'delete';
 export async function signOut(context: ServiceContext, choice: UnsentItemChoice): Promise<void> {
   const { api, database, device } = context;
   const token = await device.tokenStorage.readToken();
-  const fileNames = await database.write(['account'], async (transaction) => [
+  const fileNames = await database.runTransaction(['account'], async (transaction) => [
     ...(choice === 'delete' ? await deleteUnsentItems(transaction) : []),
     ...(await purgeAccount(transaction)),
   ]);

@@ -15,7 +15,7 @@ export function cacheSpeciesMatch(
   { database }: Pick<ServiceContext, 'database'>,
   { species, synonym }: SpeciesMatch,
 ): Promise<void> {
-  return database.write(['species'], (transaction) =>
+  return database.runTransaction(['species'], (transaction) =>
     writeSpecies(transaction, synonym ? [species, synonym] : [species]),
   );
 }
@@ -24,7 +24,7 @@ export async function addCatalogueSpecies(
   { database, device }: StorageContext,
   speciesId: string,
 ): Promise<void> {
-  await database.write(['species'], (transaction) =>
+  await database.runTransaction(['species'], (transaction) =>
     insertUserSpecies(transaction, device.system.createUuid(), { speciesId, speciesName: null }),
   );
 }
@@ -34,18 +34,21 @@ export async function addUnlistedSpecies(
   context: StorageContext,
   { id, speciesName }: UnlistedSpecies,
 ): Promise<void> {
-  const fileNames = await context.database.write(['species', 'photos'], async (transaction) => {
-    // The form stored the entry provisionally if it opened the camera.
-    await deleteUserSpeciesEntry(transaction, id);
-    const targetId = await insertUserSpecies(transaction, id, { speciesId: null, speciesName });
-    return moveUserSpeciesPhoto(transaction, { sourceId: id, targetId });
-  });
+  const fileNames = await context.database.runTransaction(
+    ['species', 'photos'],
+    async (transaction) => {
+      // The form stored the entry provisionally if it opened the camera.
+      await deleteUserSpeciesEntry(transaction, id);
+      const targetId = await insertUserSpecies(transaction, id, { speciesId: null, speciesName });
+      return moveUserSpeciesPhoto(transaction, { sourceId: id, targetId });
+    },
+  );
   await deletePhotoFiles(context, fileNames);
 }
 
 /** Deletes the entry and its picture. Registrations keep their species. */
 export async function removeUserSpecies(context: StorageContext, id: string): Promise<void> {
-  const fileNames = await context.database.write(['species', 'photos'], (transaction) =>
+  const fileNames = await context.database.runTransaction(['species', 'photos'], (transaction) =>
     deleteUserSpeciesRows(transaction, id),
   );
   await deletePhotoFiles(context, fileNames);

@@ -4,7 +4,7 @@ import type { Clock, Unsubscribe } from '@/device/types';
 
 export interface BackgroundTask {
   /** Resolves after a run that begins after this call. Calls made while one waits share it. */
-  request(): Promise<void>;
+  requestRun(): Promise<void>;
   /** Lets runs schedule their successor. */
   start(): void;
   /** Cancels the timer and the waiting run. The active run sees it through `isStopped`. */
@@ -31,17 +31,17 @@ export function createBackgroundTask(
     if (isStopped()) return;
     const delayMs = await run(isStopped);
     if (status === 'started' && delayMs !== Infinity) {
-      cancelTimer = clock.startTimer(() => void request(), delayMs);
+      cancelTimer = clock.startTimer(() => void requestRun(), delayMs);
     }
   }
 
-  function request(): Promise<void> {
+  function requestRun(): Promise<void> {
     waitingRun ??= enqueue(runAndSchedule);
     return waitingRun;
   }
 
   return {
-    request,
+    requestRun,
     start() {
       status = 'started';
     },

@@ -41,7 +41,7 @@ function waitForStatus(expectedStatus: CatalogueProgress['status']): Promise<voi
 }
 
 it('stores every page without a sign-in', async () => {
-  await downloader.download();
+  await downloader.downloadChanges();
 
   expect(await countSpecies()).toBe(SMALL_CATALOGUE.length);
 });
@@ -50,16 +50,16 @@ it('reports the downloaded count after each page', async () => {
   const counts = new Set<number | undefined>();
   downloader.progress.subscribe(({ checkpoint }) => counts.add(checkpoint?.downloadedCount));
 
-  await downloader.download();
+  await downloader.downloadChanges();
 
   expect([...counts]).toEqual([undefined, 4, 8, 10]);
 });
 
 it('makes one request when nothing changed', async () => {
-  await downloader.download();
+  await downloader.downloadChanges();
   server.requests.length = 0;
 
-  await createCatalogueDownloader(context).download();
+  await createCatalogueDownloader(context).downloadChanges();
 
   expect(server.requests).toHaveLength(1);
 });
@@ -69,11 +69,11 @@ it('resumes at the interrupted page after the app is killed', async () => {
     const isSecondCheckpoint = server.requests.length === 2 && sql.startsWith('REPLACE');
     if (isSecondCheckpoint) context.device.killApp();
   };
-  await downloader.download();
+  await downloader.downloadChanges();
   context.device.sqlite.onBeforeStatement = null;
   context = await createTestContext({ apiBaseUrl: server.baseUrl, device: context.device });
 
-  await createCatalogueDownloader(context).download();
+  await createCatalogueDownloader(context).downloadChanges();
 
   expect(server.requests.map(({ query }) => query.get('cursor'))).toEqual([null, '4', '4', '8']);
   expect(await countSpecies()).toBe(SMALL_CATALOGUE.length);
@@ -127,7 +127,7 @@ it('fetches a new species on foreground', async () => {
 it('reports a captive portal as offline', async () => {
   server.addFault({ type: 'captivePortal' });
 
-  await downloader.download();
+  await downloader.downloadChanges();
 
   expect(downloader.progress.getState()).toEqual({ status: 'offline', checkpoint: null });
 });
@@ -135,13 +135,13 @@ it('reports a captive portal as offline', async () => {
 it('reports a full disk as a storage error', async () => {
   context.device.disk.isFull = true;
 
-  await downloader.download();
+  await downloader.downloadChanges();
 
   expect(downloader.progress.getState().status).toBe('storageError');
 });
 
 it('writes nothing from a reply that arrives after stop', async () => {
-  const download = downloader.download();
+  const download = downloader.downloadChanges();
   await server.waitForRequest('GET /species');
 
   downloader.stop();
@@ -153,7 +153,7 @@ it('writes nothing from a reply that arrives after stop', async () => {
 it('moves an alias to the accepted species when its species becomes a synonym', async () => {
   await seedUserSpecies(context.database, ACACIA_SYNONYM.id, 'Hashab');
 
-  await downloader.download();
+  await downloader.downloadChanges();
 
   expect(await readUserSpecies(context.database)).toMatchObject([
     { speciesId: SENEGALIA.id, alias: 'Hashab' },

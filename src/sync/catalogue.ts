@@ -29,7 +29,7 @@ export interface CatalogueDownloader {
   start(): void;
   stop(): void;
   /** Fetches the changes since the stored cursor. A failure is reported through `progress`. */
-  download(): Promise<void>;
+  downloadChanges(): Promise<void>;
 }
 
 function classifyFailure(error: unknown): CatalogueProgress['status'] {
@@ -50,7 +50,7 @@ export function createCatalogueDownloader(context: ServiceContext): CatalogueDow
   async function storePage(page: SpeciesPage): Promise<void> {
     for (const items of chunk(page.items, SPECIES_PER_TRANSACTION)) {
       if (isStopped) return;
-      await database.write([], (transaction) => writeSpecies(transaction, items));
+      await database.runTransaction([], (transaction) => writeSpecies(transaction, items));
     }
     const previous = progress.getState().checkpoint;
     const previousCount = previous?.remainingCount ? previous.downloadedCount : 0;
@@ -59,14 +59,14 @@ export function createCatalogueDownloader(context: ServiceContext): CatalogueDow
       downloadedCount: previousCount + page.items.length,
       remainingCount: page.remainingCount,
     };
-    await database.write(['species'], async (transaction) => {
+    await database.runTransaction(['species'], async (transaction) => {
       await moveUserSpeciesToAccepted(transaction);
       await writeCatalogueCheckpoint(transaction, checkpoint);
     });
     progress.setState({ checkpoint });
   }
 
-  async function downloadChanges(): Promise<CatalogueProgress['status']> {
+  async function downloadPages(): Promise<CatalogueProgress['status']> {
     const checkpoint = await readCatalogueCheckpoint(database);
     const isOffline = (await device.network.getConnectionType()) === 'none';
     progress.setState({ checkpoint, status: isOffline ? 'offline' : 'downloading' });
@@ -83,7 +83,7 @@ export function createCatalogueDownloader(context: ServiceContext): CatalogueDow
 
   async function runDownload(): Promise<void> {
     cancelRetry?.();
-    const status = await downloadChanges().catch(classifyFailure);
+    const status = await downloadPages().catch(classifyFailure);
     activeDownload = null;
     progress.setState({ status });
     if (status !== 'complete' && subscriptions.length > 0) {
@@ -93,7 +93,7 @@ export function createCatalogueDownloader(context: ServiceContext): CatalogueDow
     }
   }
 
-  function download(): Promise<void> {
+  function downloadChanges(): Promise<void> {
     isStopped = false;
     wasTriggeredDuringDownload = activeDownload !== null;
     activeDownload ??= runDownload();
@@ -101,12 +101,12 @@ export function createCatalogueDownloader(context: ServiceContext): CatalogueDow
   }
 
   function triggerDownload(): void {
-    void download();
+    void downloadChanges();
   }
 
   return {
     progress,
-    download,
+    downloadChanges,
     start() {
       subscriptions.push(
         device.network.watchConnectionType(triggerDownload),

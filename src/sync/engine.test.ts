@@ -21,7 +21,9 @@ async function waitUntilStatus(
 }
 
 function setWifiOnly({ database }: SyncPhone, wifiOnly: boolean): Promise<void> {
-  return database.write(['settings'], (transaction) => writeSettings(transaction, { wifiOnly }));
+  return database.runTransaction(['settings'], (transaction) =>
+    writeSettings(transaction, { wifiOnly }),
+  );
 }
 
 /** A started engine with one registration that waits for its first retry. */
@@ -30,8 +32,8 @@ async function setUpScheduledRetry() {
   const record = await saveQueuedRegistration(phone);
   environment.server.addFault({ type: 'serverError', route: ROUTE, count: 1 });
   phone.sync.start();
-  await phone.sync.refresh();
-  await phone.sync.refresh();
+  await phone.sync.syncRegistrations();
+  await phone.sync.syncRegistrations();
   return { phone, record };
 }
 
@@ -41,14 +43,14 @@ async function setUpWaitForWifi() {
   await setWifiOnly(phone, true);
   const record = await saveQueuedRegistration(phone);
   phone.sync.start();
-  await phone.sync.refresh();
+  await phone.sync.syncRegistrations();
   return { phone, record };
 }
 
 it('uploads a registration as soon as it is saved', async () => {
   const phone = await environment.openPhone();
   phone.sync.start();
-  await phone.sync.refresh();
+  await phone.sync.syncRegistrations();
 
   const record = await saveQueuedRegistration(phone);
 
@@ -60,7 +62,7 @@ it('uploads when the connection returns', async () => {
   phone.device.network.setConnectionType('none');
   const record = await saveQueuedRegistration(phone);
   phone.sync.start();
-  await phone.sync.refresh();
+  await phone.sync.syncRegistrations();
 
   phone.device.network.setConnectionType('cellular');
 
@@ -72,8 +74,8 @@ it('uploads a minute after a captive portal stops answering', async () => {
   const record = await saveQueuedRegistration(phone);
   environment.server.addFault({ type: 'captivePortal' });
   phone.sync.start();
-  await phone.sync.refresh();
-  await phone.sync.refresh();
+  await phone.sync.syncRegistrations();
+  await phone.sync.syncRegistrations();
   environment.server.clearFaults();
 
   phone.device.clock.advanceTime(60_000);
@@ -131,7 +133,7 @@ describe('a stored retry time', () => {
   it('still applies after a restart', async () => {
     const { phone } = await setUpScheduledRetry();
 
-    await (await environment.restartPhone(phone)).sync.refresh();
+    await (await environment.restartPhone(phone)).sync.syncRegistrations();
 
     expect(environment.server.countRequests(ROUTE)).toBe(1);
   });

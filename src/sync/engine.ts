@@ -13,7 +13,7 @@ export interface SyncEngine {
   start(): void;
   stop(): void;
   /** Uploads what is due and downloads the changes. */
-  refresh(): Promise<void>;
+  syncRegistrations(): Promise<void>;
   /** Uploads what is due, for one registration or for all, whatever the Wi-Fi setting. */
   uploadNow(registrationId?: string): Promise<void>;
   /** Downloads the organization's changes. Resolves to whether that succeeded. */
@@ -34,13 +34,13 @@ export function createSyncEngine(
   const tasks = [uploadTask, projectsTask, feedTask];
   let subscriptions: Unsubscribe[] = [];
 
-  async function refresh(): Promise<void> {
-    await Promise.all(tasks.map((task) => task.request()));
+  async function syncRegistrations(): Promise<void> {
+    await Promise.all(tasks.map((task) => task.requestRun()));
   }
 
   function handleConnectionType(connectionType: ConnectionType): void {
     store.setState({ connectionType });
-    void refresh();
+    void syncRegistrations();
   }
 
   /** The network listener reports no initial state, and misses changes in the background. */
@@ -49,13 +49,14 @@ export function createSyncEngine(
   }
 
   function handleDatabaseChange(topics: Topic[]): void {
-    if (topics.includes('account')) void refresh();
-    if (topics.includes('registrations') || topics.includes('settings')) void uploadTask.request();
+    if (topics.includes('account')) void syncRegistrations();
+    if (topics.includes('registrations') || topics.includes('settings'))
+      void uploadTask.requestRun();
   }
 
   return {
     store,
-    refresh,
+    syncRegistrations,
     uploadNow: uploadTask.requestManual,
     downloadNow: feedTask.requestManual,
     syncProjects: projectsTask.requestManual,

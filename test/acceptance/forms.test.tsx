@@ -28,7 +28,7 @@ it('acceptance check 8: two registrations both get the static value', async () =
     await pressControl('Save');
     await waitForSavedRegistrations(app, count);
     await pressControl('Back');
-    app.navigate('RegistrationFlow');
+    app.openScreen('RegistrationFlow');
   }
 
   const withStaticValue = { fieldValues: [{ value: 'Nursery A' }] };
@@ -63,7 +63,7 @@ it('acceptance check 10: exported, deleted and imported fields return in order',
   ];
   const actionSheet = spyOnActionSheet();
   const app = await renderApp({ seed: ({ database }) => seedFormFields(database, fields) });
-  app.navigate('FormBuilder');
+  app.openScreen('FormBuilder');
   await screen.findByText('Fenced');
   await pressControl('More actions');
   await actionSheet.chooseOption('Export fields');

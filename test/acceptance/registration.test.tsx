@@ -53,7 +53,7 @@ it('acceptance check 6: 1.236 m is stored, listed, shown and exported as 1.24', 
   await screen.findByRole('button', { name: 'Add remeasurement' });
   expect(screen.getByText('1.24 m')).toBeOnTheScreen();
   await pressControl('Back');
-  app.navigate('Tabs', { screen: 'Registrations' });
+  app.openScreen('Tabs', { screen: 'Registrations' });
   expect(await screen.findByText(/^1\.24 m · 2\.1 cm/)).toBeOnTheScreen();
   expect(JSON.parse(await exportAllAsGeoJson(app)).features[0].properties.heightM).toBe(1.24);
 });

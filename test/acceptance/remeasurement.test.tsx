@@ -22,8 +22,8 @@ async function openUploadedRegistration(): Promise<string> {
   });
   const area = buildAreaRegistration({ status: 'pending', plantLocations: [buildPlantLocation()] });
   await saveQueuedRegistration(app, area);
-  await app.sync.refresh();
-  app.navigate('RegistrationDetail', { registrationId: area.id });
+  await app.sync.syncRegistrations();
+  app.openScreen('RegistrationDetail', { registrationId: area.id });
   await screen.findByText('RM-TEST01');
   return area.id;
 }

@@ -13,7 +13,7 @@ it('moves a field to another page with a real drag', async () => {
     seed: ({ database }) => seedFormFields(database, fields),
   });
   const { page } = phone;
-  await phone.navigate('FormBuilder');
+  await phone.openScreen('FormBuilder');
   await page.getByRole('button', { name: 'Move Soil' }).hover();
   const target = await page.getByRole('button', { name: 'Move Fenced' }).boundingBox();
 
@@ -38,7 +38,7 @@ it('moves no field when a swipe follows a tap on a handle', async () => {
     seed: ({ database }) => seedFormFields(database, fields),
   });
   const { page } = phone;
-  await phone.navigate('FormBuilder');
+  await phone.openScreen('FormBuilder');
   await page.getByRole('button', { name: 'Move Soil' }).click();
   await page.locator('[aria-selected=true][aria-label^=Move]').waitFor({ state: 'detached' });
 

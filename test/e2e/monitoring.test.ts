@@ -17,8 +17,8 @@ const AREA = buildAreaRegistration({
 const BOTH_UPLOADED_SQL = `SELECT count(*) FROM measurements
   WHERE status = 'uploaded' HAVING count(*) = 2`;
 
-async function remeasureBothTrees({ page, navigate }: Phone): Promise<void> {
-  await navigate('RegistrationDetail', { registrationId: AREA.id });
+async function remeasureBothTrees({ page, openScreen }: Phone): Promise<void> {
+  await openScreen('RegistrationDetail', { registrationId: AREA.id });
   await page.getByRole('button', { name: 'Add remeasurement' }).click();
   await page.getByText(/m north-east$/).waitFor();
   await page.getByRole('textbox', { name: 'Height' }).fill('0.62');
@@ -32,9 +32,9 @@ async function remeasureBothTrees({ page, navigate }: Phone): Promise<void> {
 }
 
 /** The survival text of the registration, and the history of its first tree. */
-async function readResults({ page, navigate, restartApp }: Phone): Promise<string[]> {
+async function readResults({ page, openScreen, restartApp }: Phone): Promise<string[]> {
   await restartApp();
-  await navigate('RegistrationDetail', { registrationId: AREA.id });
+  await openScreen('RegistrationDetail', { registrationId: AREA.id });
   const survival = await page
     .getByText(/ of 2 alive/)
     .locator('..')

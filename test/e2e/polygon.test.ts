@@ -19,7 +19,7 @@ it('acceptance check 4: a real drag, undo, redo and save stores the dragged posi
     seed: ({ database }) => seedRegistrations(database, [area]),
   });
   const { page } = phone;
-  await phone.navigate('RegistrationFlow', { registrationId: area.id, step: 'polygon' });
+  await phone.openScreen('RegistrationFlow', { registrationId: area.id, step: 'polygon' });
   // The trial click waits until the screen's transition has ended.
   await page.getByRole('button', { name: 'Add points' }).click({ trial: true });
   const first = await getVertexCenter(page, 'Point 1');
@@ -51,7 +51,7 @@ it('opens a tall outline with its vertices clear of the zoom buttons', async () 
   const phone = await environment.openPhone({
     seed: ({ database }) => seedRegistrations(database, [area]),
   });
-  await phone.navigate('RegistrationFlow', { registrationId: area.id, step: 'polygon' });
+  await phone.openScreen('RegistrationFlow', { registrationId: area.id, step: 'polygon' });
   const zoomButton = phone.page.getByRole('button', { name: 'Zoom out' });
   await zoomButton.click({ trial: true });
 

@@ -15,7 +15,7 @@ it('keeps the database when the preview reloads', async () => {
     seed: ({ device }) => device.network.setConnectionType('none'),
   });
   await phone.page.evaluate(() =>
-    window.preview.dependencies.database.write(['settings'], (transaction) =>
+    window.preview.dependencies.database.runTransaction(['settings'], (transaction) =>
       transaction.runStatement(`INSERT INTO settings VALUES ('units', '"imperial"')`),
     ),
   );

@@ -9,7 +9,7 @@ it('finds a misspelled species offline after the catalogue has downloaded', asyn
   await phone.setControls({ connectionType: 'none' });
   await phone.restartApp();
 
-  await phone.navigate('Tabs', { screen: 'Species' });
+  await phone.openScreen('Tabs', { screen: 'Species' });
   await page.getByLabel('Search species').fill('Grevilea robusta');
   await page.getByRole('button', { name: 'Add Grevillea robusta to my species' }).click();
 

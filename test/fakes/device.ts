@@ -44,7 +44,7 @@ export function createFakeDevice({ startTimeMs }: { startTimeMs?: number } = {})
   return {
     disk,
     sqlite,
-    openSqlite: sqlite.open,
+    openSqlite: sqlite.openConnection,
     clock,
     location: createFakeLocation(clock),
     camera: createFakeCamera(),

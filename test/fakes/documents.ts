@@ -42,7 +42,7 @@ export function createFakeDocuments(
           assertDiskHasSpace(disk);
           chunks.push(text);
         },
-        share: async () => recordExport('shareSheet'),
+        openShareSheet: async () => recordExport('shareSheet'),
         async saveToDirectory() {
           if (documents.cancelsDirectoryPicker) return false;
           assertDiskHasSpace(disk);

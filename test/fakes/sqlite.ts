@@ -7,7 +7,7 @@ import type { FakeDisk } from './disk';
 /** One database file on SQLite's WebAssembly build, which is the phone's SQLite version. */
 export interface FakeSqlite {
   /** Closes the previous connection first, as the end of the app's process does. */
-  open(): Promise<SqliteConnection>;
+  openConnection(): Promise<SqliteConnection>;
   /** Closes the connection. An open transaction rolls back, and later statements reject. */
   disconnect(): void;
   /** Called with the SQL before each statement. It can throw, or call `disconnect`. */
@@ -83,7 +83,7 @@ export function createFakeSqlite(
 
   const fakeSqlite: FakeSqlite = {
     onBeforeStatement: null,
-    async open() {
+    async openConnection() {
       const sqlite3 = await loadSqlite();
       fakeSqlite.disconnect();
       current = { sqlite3, database: new sqlite3.oo1.DB(filePath, 'c') };

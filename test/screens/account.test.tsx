@@ -21,13 +21,13 @@ afterEach(() => server.stop());
 
 async function openSignIn(seed?: PhoneOptions['seed']) {
   const app = await renderApp({ apiBaseUrl: server.baseUrl, seed });
-  app.navigate('SignIn');
+  app.openScreen('SignIn');
   return app;
 }
 
 async function openMenu(seed: PhoneOptions['seed']) {
   const app = await renderApp({ apiBaseUrl: server.baseUrl, seed });
-  app.navigate('Tabs', { screen: 'Menu' });
+  app.openScreen('Tabs', { screen: 'Menu' });
   return app;
 }
 

@@ -27,7 +27,7 @@ import { renderApp } from '../support/renderApp';
 async function editRegistration(overrides = {}) {
   const record = buildSingleRegistration(overrides);
   const app = await renderApp({ seed: ({ database }) => seedRegistrations(database, [record]) });
-  app.navigate('RegistrationFlow', { registrationId: record.id, step: 'tree' });
+  app.openScreen('RegistrationFlow', { registrationId: record.id, step: 'tree' });
   return app;
 }
 

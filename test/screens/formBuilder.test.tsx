@@ -10,7 +10,7 @@ import { renderApp } from '../support/renderApp';
 
 async function openBuilder(fields = []) {
   const app = await renderApp({ seed: ({ database }) => seedFormFields(database, fields) });
-  app.navigate('FormBuilder');
+  app.openScreen('FormBuilder');
   await screen.findByText('Advanced mode');
   return app;
 }
@@ -149,7 +149,7 @@ it('opens the preview from the header', async () => {
 it('counts the fields and pages in the Menu', async () => {
   const app = await openBuilder([buildFormField(), buildFormField({ page: 1 })]);
 
-  app.navigate('Tabs', { screen: 'Menu' });
+  app.openScreen('Tabs', { screen: 'Menu' });
 
   expect(await screen.findByText('2 fields on 2 pages')).toBeOnTheScreen();
 });

@@ -14,7 +14,9 @@ describe('a tree saved as 1 ft and 1 in', () => {
   async function saveTree() {
     const app = await startRegistration({
       seed: ({ database }) =>
-        database.write([], (transaction) => writeSettings(transaction, { units: 'imperial' })),
+        database.runTransaction([], (transaction) =>
+          writeSettings(transaction, { units: 'imperial' }),
+        ),
     });
     await markTreeOnSite();
     await fillTreeForm({ height: '1', diameter: '1' });
@@ -25,7 +27,7 @@ describe('a tree saved as 1 ft and 1 in', () => {
   it('reopens as 1.0 ft and 1.0 in', async () => {
     const { app, registrationId } = await saveTree();
 
-    (await app.restartApp()).navigate('RegistrationFlow', { registrationId, step: 'tree' });
+    (await app.restartApp()).openScreen('RegistrationFlow', { registrationId, step: 'tree' });
 
     expect(await screen.findByLabelText(/^Height/)).toHaveDisplayValue('1.0');
     expect(screen.getByLabelText(/^Diameter/)).toHaveDisplayValue('1.0');
@@ -34,7 +36,7 @@ describe('a tree saved as 1 ft and 1 in', () => {
   it('is shown as 1.0 ft and 1.0 in', async () => {
     const { app, registrationId } = await saveTree();
 
-    app.navigate('RegistrationDetail', { registrationId });
+    app.openScreen('RegistrationDetail', { registrationId });
 
     expect(await screen.findByText(/1\.0\sft · 1\.0\sin/)).toBeOnTheScreen();
   });

@@ -17,10 +17,10 @@ async function checkRecord(record, damageRecord?) {
   const app = await renderApp({
     async seed({ database }) {
       await seedRegistrations(database, [record]);
-      if (damageRecord) await database.write([], damageRecord);
+      if (damageRecord) await database.runTransaction([], damageRecord);
     },
   });
-  app.navigate('IntegrityCheck');
+  app.openScreen('IntegrityCheck');
   return app;
 }
 

@@ -22,7 +22,7 @@ interface RepairCase {
   damageSql: string;
   problemText: string;
   /** Everything that the user does before the final Save. */
-  repair?: (app: RenderedApp) => Promise<void>;
+  repairRecord?: (app: RenderedApp) => Promise<void>;
 }
 
 async function addPlantedSpecies(): Promise<void> {
@@ -43,7 +43,7 @@ const SHARED_CASES: RepairCase[] = [
   {
     damageSql: "UPDATE registrations SET plant_date = ''",
     problemText: 'The plant date is missing',
-    async repair({ device }) {
+    async repairRecord({ device }) {
       await pressControl('Plant date');
       await act(async () => device.getOpenDatePicker()!.onSelect('2026-04-12'));
     },
@@ -51,12 +51,12 @@ const SHARED_CASES: RepairCase[] = [
   {
     damageSql: "UPDATE plant_locations SET species_id = 'unlisted'",
     problemText: 'The species is missing',
-    repair: () => chooseSpecies('Choose a species'),
+    repairRecord: () => chooseSpecies('Choose a species'),
   },
   {
     damageSql: 'DELETE FROM measurements',
     problemText: 'The height or diameter is missing',
-    async repair() {
+    async repairRecord() {
       await typeText(/^Height/, '1.2');
       await typeText(/^Diameter/, '2.1');
     },
@@ -65,12 +65,12 @@ const SHARED_CASES: RepairCase[] = [
   {
     damageSql: "UPDATE field_values SET value = '', is_required = 1, type = 'dropdown'",
     problemText: 'A required answer is missing',
-    repair: () => typeText('Soil', 'loam'),
+    repairRecord: () => typeText('Soil', 'loam'),
   },
   {
     damageSql: "UPDATE field_values SET type = 'date'",
     problemText: 'A saved answer cannot be read',
-    repair: () => pressControl('Clear Soil'),
+    repairRecord: () => pressControl('Clear Soil'),
   },
   {
     damageSql: `UPDATE registrations SET created_at = '';
@@ -84,12 +84,12 @@ const SINGLE_TREE_CASES: RepairCase[] = [
   {
     damageSql: "UPDATE registrations SET point = '['; UPDATE plant_locations SET point = '['",
     problemText: 'The location cannot be read',
-    repair: () => typeVertices(SQUARE.length - 1),
+    repairRecord: () => typeVertices(SQUARE.length - 1),
   },
   {
     damageSql: 'DELETE FROM plant_locations',
     problemText: 'The tree’s details are missing',
-    repair: () => fillTreeForm(),
+    repairRecord: () => fillTreeForm(),
   },
 ];
 
@@ -97,22 +97,22 @@ const AREA_CASES: RepairCase[] = [
   {
     damageSql: "UPDATE registrations SET polygon = '[['",
     problemText: 'The location cannot be read',
-    repair: () => typeVertices(0),
+    repairRecord: () => typeVertices(0),
   },
   {
     damageSql: `UPDATE registrations SET polygon = '${JSON.stringify(SQUARE.slice(0, 2))}'`,
     problemText: 'The outline has fewer than 3 points',
-    repair: () => typeVertices(2),
+    repairRecord: () => typeVertices(2),
   },
   {
     damageSql: 'DELETE FROM planted_species',
     problemText: 'The number of trees planted is missing',
-    repair: addPlantedSpecies,
+    repairRecord: addPlantedSpecies,
   },
   {
     damageSql: "UPDATE planted_species SET species_id = 'unlisted'",
     problemText: 'A planted species is not in the catalogue',
-    async repair() {
+    async repairRecord() {
       await pressControl(/^Remove /);
       await addPlantedSpecies();
     },
@@ -120,7 +120,7 @@ const AREA_CASES: RepairCase[] = [
   {
     damageSql: "UPDATE plant_locations SET point = '['",
     problemText: 'The tree’s position cannot be read',
-    repair: (app) => movePhone(app, POINT_INSIDE_SQUARE),
+    repairRecord: (app) => movePhone(app, POINT_INSIDE_SQUARE),
   },
 ];
 
@@ -130,7 +130,7 @@ describe.each([
 ])('the step that a problem of %s opens', (_, buildRegistration, cases) => {
   it.each([...SHARED_CASES, ...cases])(
     'repairs it after $damageSql',
-    async ({ damageSql, problemText, repair }) => {
+    async ({ damageSql, problemText, repairRecord }) => {
       const record = buildRegistration({
         plantLocations: [buildPlantLocation()],
         fieldValues: [buildFieldValue()],
@@ -138,13 +138,13 @@ describe.each([
       const app = await renderApp({
         async seed({ database }) {
           await seedRegistrations(database, [record]);
-          await database.write([], (transaction) => transaction.executeScript(damageSql));
+          await database.runTransaction([], (transaction) => transaction.executeScript(damageSql));
         },
       });
-      app.navigate('IntegrityCheck');
+      app.openScreen('IntegrityCheck');
       await pressControl(new RegExp(problemText));
 
-      await repair?.(app);
+      await repairRecord?.(app);
       await pressControl('Save');
 
       await screen.findByText('Everything is in order');

@@ -59,7 +59,7 @@ it('returns to the phone’s language when that is chosen again', async () => {
 
 it('marks the three translations as machine-translated', async () => {
   const app = await renderAppWithLanguageTags(['en-US']);
-  app.navigate('Tabs', { screen: 'Menu' });
+  app.openScreen('Tabs', { screen: 'Menu' });
 
   fireEvent.press(await screen.findByText('Language'));
 
@@ -72,7 +72,7 @@ it.each([
 ])('on a phone set to %s, lists the sizes as %s', async (languageTag, expectedText) => {
   const app = await renderAppWithLanguageTags([languageTag]);
 
-  app.navigate('Tabs', { screen: 'Registrations' });
+  app.openScreen('Tabs', { screen: 'Registrations' });
 
   expect(await screen.findByText(expectedText)).toBeOnTheScreen();
 });
@@ -80,7 +80,7 @@ it.each([
 it('shows the plant date in the local format', async () => {
   const app = await renderAppWithLanguageTags(['fr-FR']);
 
-  app.navigate('RegistrationDetail', { registrationId: registration.id });
+  app.openScreen('RegistrationDetail', { registrationId: registration.id });
 
   expect(await screen.findByText('Planté le 12 avr. 2026')).toBeOnTheScreen();
 });

@@ -8,7 +8,7 @@ async function renderMenu(): Promise<RenderedApp> {
   const app = await renderApp({
     seed: ({ database }) => seedRegistrations(database, [buildSingleRegistration()]),
   });
-  app.navigate('Tabs', { screen: 'Menu' });
+  app.openScreen('Tabs', { screen: 'Menu' });
   return app;
 }
 

@@ -35,17 +35,17 @@ async function openMemberReport(): Promise<RenderedApp> {
     apiBaseUrl: server.baseUrl,
     seed: (context) => signIn(context, FAKE_ACCOUNTS.planter),
   });
-  await app.sync.refresh();
+  await app.sync.syncRegistrations();
   await seedRegistrations(app.database, [
     buildSiteArea(FAKE_SITES.northRidge, 9000, 9),
     buildSiteArea(FAKE_SITES.riverBend, 1000, 5),
   ]);
-  app.navigate('ProgressReport');
+  app.openScreen('ProgressReport');
   return app;
 }
 
 it('shows an empty state and no download when signed out', async () => {
-  (await renderApp()).navigate('ProgressReport');
+  (await renderApp()).openScreen('ProgressReport');
 
   expect(await screen.findByText('Nothing to report yet')).toBeOnTheScreen();
   expect(screen.queryByText('Download registrations')).toBeNull();

@@ -21,10 +21,10 @@ async function openDetail(record: RegistrationRecord, damageSql?: string): Promi
   const app = await renderApp({
     async seed({ database }) {
       await seedRegistrations(database, [record]);
-      if (damageSql) await database.write([], (writer) => writer.executeScript(damageSql));
+      if (damageSql) await database.runTransaction([], (writer) => writer.executeScript(damageSql));
     },
   });
-  app.navigate('RegistrationDetail', { registrationId: record.id });
+  app.openScreen('RegistrationDetail', { registrationId: record.id });
   return app;
 }
 

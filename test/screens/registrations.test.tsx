@@ -19,7 +19,7 @@ const AREA_TITLE = '1,200 trees · 1 species';
 
 async function renderList(records: RegistrationRecord[]): Promise<RenderedApp> {
   const app = await renderApp({ seed: ({ database }) => seedRegistrations(database, records) });
-  app.navigate('Tabs', { screen: 'Registrations' });
+  app.openScreen('Tabs', { screen: 'Registrations' });
   return app;
 }
 
@@ -73,7 +73,7 @@ describe('rows', () => {
   it('lists a registration with unreadable geometry and warns about it', async () => {
     const { database } = await renderList([buildAreaRegistration()]);
 
-    await database.write(['registrations'], (transaction) =>
+    await database.runTransaction(['registrations'], (transaction) =>
       transaction.runStatement("UPDATE registrations SET status = 'corrupt', polygon = '[[1,'"),
     );
 
@@ -147,7 +147,7 @@ describe('actions', () => {
 
   it('explains why Delete waits while a reply is awaited', async () => {
     const { database } = await renderList([buildSingleRegistration()]);
-    await database.write(['registrations'], (transaction) =>
+    await database.runTransaction(['registrations'], (transaction) =>
       transaction.runStatement("UPDATE registrations SET status = 'error', sent_payload = '{}'"),
     );
     await screen.findByText('Upload failed');

@@ -19,7 +19,7 @@ afterEach(() => server.stop());
 
 async function openSpeciesTab(options: Parameters<typeof renderApp>[0] = {}): Promise<RenderedApp> {
   const app = await renderApp({ seed: ({ database }) => seedCatalogue(database), ...options });
-  app.navigate('Tabs', { screen: 'Species' });
+  app.openScreen('Tabs', { screen: 'Species' });
   return app;
 }
 

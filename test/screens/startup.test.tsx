@@ -12,7 +12,7 @@ it('shows the tabs when the server is unreachable', async () => {
 
 it('keeps the settings when the app restarts', async () => {
   const app = await renderApp();
-  await app.database.write(['settings'], (transaction) =>
+  await app.database.runTransaction(['settings'], (transaction) =>
     writeSettings(transaction, { units: 'imperial' }),
   );
 

@@ -25,7 +25,7 @@ it('keeps the dates of a tree saved at 00:30 in Auckland when it is edited in Me
 
   env.TZ = 'America/Mexico_City';
   const restartedApp = await app.restartApp();
-  restartedApp.navigate('RegistrationFlow', { registrationId: id });
+  restartedApp.openScreen('RegistrationFlow', { registrationId: id });
   await screen.findByText('Review');
   await pressControl('Save');
 

@@ -21,7 +21,7 @@ afterEach(() => server.stop());
 
 async function openUploads(seed: PhoneOptions['seed']) {
   const app = await renderApp({ apiBaseUrl: server.baseUrl, seed });
-  app.navigate('Uploads');
+  app.openScreen('Uploads');
   return app;
 }
 
@@ -120,7 +120,7 @@ describe('the other screens', () => {
         registrationId = record.id;
       },
     });
-    app.navigate('RegistrationDetail', { registrationId });
+    app.openScreen('RegistrationDetail', { registrationId });
 
     await pressControl('Use the platform’s version');
     await pressControl('Replace');
@@ -131,7 +131,7 @@ describe('the other screens', () => {
   it('say in the list row that it waits for Wi-Fi', async () => {
     const app = await renderApp({ apiBaseUrl: server.baseUrl, seed: seedWaitForWifi });
 
-    app.navigate('Tabs', { screen: 'Registrations' });
+    app.openScreen('Tabs', { screen: 'Registrations' });
 
     expect(await screen.findByText('Waiting for Wi-Fi')).toBeOnTheScreen();
   });
@@ -142,9 +142,9 @@ describe('the other screens', () => {
       apiBaseUrl: server.baseUrl,
       seed: async (context) => (registrationId = await seedTreeOfColleague(context)),
     });
-    await app.sync.refresh();
+    await app.sync.syncRegistrations();
 
-    app.navigate('RegistrationDetail', { registrationId });
+    app.openScreen('RegistrationDetail', { registrationId });
 
     await waitFor(() => expect(server.requests.at(-1)?.query.get('size')).toBe('thumbnail'));
   });
@@ -156,7 +156,7 @@ describe('the other screens', () => {
     });
     const { id } = await saveQueuedRegistration(app, { projectId: FAKE_PROJECTS.gazi.id });
 
-    app.navigate('RegistrationDetail', { registrationId: id });
+    app.openScreen('RegistrationDetail', { registrationId: id });
 
     expect(await screen.findByText(/Choose another project/)).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Edit details' })).toBeOnTheScreen();

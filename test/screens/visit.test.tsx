@@ -31,7 +31,7 @@ async function openVisit(
       prepareDevice?.(device);
     },
   });
-  app.navigate('Visit', { registrationId: REGISTRATION_ID });
+  app.openScreen('Visit', { registrationId: REGISTRATION_ID });
   await screen.findByText('How is the tree?');
   return app;
 }
@@ -43,7 +43,7 @@ async function openNearTree(prepareDevice?: (device: FakeDevice) => void): Promi
 }
 
 async function reopenVisit(app: RenderedApp): Promise<void> {
-  (await app.restartApp()).navigate('Visit', { registrationId: REGISTRATION_ID });
+  (await app.restartApp()).openScreen('Visit', { registrationId: REGISTRATION_ID });
 }
 
 async function saveSizes(height = '0.9', diameter = '1.4'): Promise<void> {
@@ -202,7 +202,7 @@ describe('after the app is killed', () => {
 it('says so when the registration leaves the phone during the visit', async () => {
   const { database } = await openNearTree();
 
-  await database.write(['registrations'], (transaction) =>
+  await database.runTransaction(['registrations'], (transaction) =>
     deleteRegistrationRows(transaction, [REGISTRATION_ID], { keepsUnsentRemeasurements: true }),
   );
 
@@ -216,7 +216,7 @@ describe('a second visit within 14 days', () => {
     );
     const record = buildAreaRegistration({ id: REGISTRATION_ID, plantLocations });
     const app = await renderApp({ seed: ({ database }) => seedRegistrations(database, [record]) });
-    app.navigate('Visit', { registrationId: REGISTRATION_ID });
+    app.openScreen('Visit', { registrationId: REGISTRATION_ID });
     await pressControl('Start a new visit');
     await pressControl('Start visit');
     return app;
@@ -243,7 +243,7 @@ it('dates the draft of an earlier day, and clears it on "Start over"', async () 
       await startRemeasurementDraft(context, record, '2026-05-02');
     },
   });
-  app.navigate('Visit', { registrationId: record.id });
+  app.openScreen('Visit', { registrationId: record.id });
   await screen.findByText(/^Started on .*2026/);
 
   await pressControl('Start over');

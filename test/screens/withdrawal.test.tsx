@@ -16,7 +16,7 @@ afterEach(() => server.stop());
 async function openWithdrawalDialog(): Promise<RenderedApp> {
   const app = await renderApp({ apiBaseUrl: server.baseUrl, seed: seedUploadedTree });
   const actionSheet = spyOnActionSheet();
-  app.navigate('Tabs', { screen: 'Registrations' });
+  app.openScreen('Tabs', { screen: 'Registrations' });
   await pressControl(/^Actions for/);
   await actionSheet.chooseOption('Withdraw');
   return app;

@@ -123,7 +123,9 @@ const uploadRegistration: Action = async (context) => {
     'SELECT id FROM visible_registrations WHERE platform_id IS NULL',
   );
   if (!id) return;
-  await database.write(['registrations'], (transaction) => queueRegistration(transaction, id));
+  await database.runTransaction(['registrations'], (transaction) =>
+    queueRegistration(transaction, id),
+  );
   void sync.uploadNow(id);
 };
 
@@ -136,8 +138,8 @@ const editRegistration: Action = async (context) => {
   );
   if (!registrationId) return;
   const session = createDraftSession(app, await openDraft(app, { registrationId }));
-  session.update({ plantDate: `2009-04-${random.pickInteger(10, 28)}` });
-  await session.save('pending');
+  session.updateDraft({ plantDate: `2009-04-${random.pickInteger(10, 28)}` });
+  await session.saveRegistration('pending');
 };
 
 const withdrawOwnRegistration: Action = async (context) => {
@@ -154,7 +156,7 @@ const resumeSession: Action = async ({ app, members, random, userId }) => {
 };
 
 const setWifiOnly: Action = ({ app, random }) =>
-  app.database.write(['settings'], (transaction) =>
+  app.database.runTransaction(['settings'], (transaction) =>
     writeSettings(transaction, { wifiOnly: random.pickItem([true, false]) }),
   );
 
@@ -170,8 +172,8 @@ const WEIGHTED_ACTIONS: [number, Action][] = [
   [2, ({ app, members, random }) => signIn(app, random.pickItem(members))],
   [2, ({ app }) => signOut(app, 'keep')],
   [1, signOutAndDelete],
-  [2, ({ app }) => app.database.write(['registrations'], adoptQueuedRegistrations)],
-  [3, ({ app }) => app.database.write(['registrations'], requeueFailedItems)],
+  [2, ({ app }) => app.database.runTransaction(['registrations'], adoptQueuedRegistrations)],
+  [3, ({ app }) => app.database.runTransaction(['registrations'], requeueFailedItems)],
   [1, setWifiOnly],
   [
     2,

@@ -17,16 +17,17 @@ async function saveOpenEdits(app: AppProcess): Promise<void> {
   const rows = await app.database.selectRows<{ registrationId: string }>(
     `SELECT id AS registrationId FROM visible_registrations WHERE status = 'draft'`,
   );
-  for (const row of rows) await createDraftSession(app, await openDraft(app, row)).save('pending');
+  for (const row of rows)
+    await createDraftSession(app, await openDraft(app, row)).saveRegistration('pending');
 }
 
 /** Does what a user would: uploads everything, retries, and corrects a date that was refused. */
 async function uploadEverything(app: AppProcess): Promise<void> {
   const { database, sync } = app;
   // A request that met a fault before the recovery can still be in flight.
-  await sync.refresh();
+  await sync.syncRegistrations();
   await saveOpenEdits(app);
-  await database.write([], async (transaction) => {
+  await database.runTransaction([], async (transaction) => {
     const rows = await transaction.selectRows<{ id: string }>(
       'SELECT id FROM visible_registrations WHERE platform_id IS NULL',
     );
@@ -46,7 +47,7 @@ export async function recoverCurrentAccount(world: World, phone: SimulatedPhone)
   phone.scheduleKill(Infinity);
   phone.device.network.setConnectionType('wifi');
   const app = await phone.getApp();
-  await app.sync.refresh();
+  await app.sync.syncRegistrations();
   const account = await readAccount(app.database);
   if (!account?.hasToken) {
     await signIn(app, world.members.find(({ id }) => id === account?.userId) ?? world.members[0]!);

@@ -33,8 +33,9 @@ async function runStep(world: World): Promise<void> {
 
   // The next action finds this phone idle, in the middle of a request, or about to start one.
   const pause = random.pickItem(['untilIdle', 'untilUpload', 'none']);
-  if (pause === 'untilIdle') await app.sync.refresh();
-  if (pause === 'untilUpload') await Promise.race([network.waitForUpload(), app.sync.refresh()]);
+  if (pause === 'untilIdle') await app.sync.syncRegistrations();
+  if (pause === 'untilUpload')
+    await Promise.race([network.waitForUpload(), app.sync.syncRegistrations()]);
 }
 
 async function recoverAndCheck(world: World): Promise<string[]> {

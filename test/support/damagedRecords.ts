@@ -54,7 +54,7 @@ async function damageColumn(
   const idColumn = tableName === 'registrations' ? 'id' : 'registration_id';
   const ownerRef = record.plantLocations[0]!.measurements[0]!.id;
   const photo = { id: buildUuid(), fileName: 'photo.jpg', width: 1, height: 1, ownerRef };
-  await database.write([], async (transaction) => {
+  await database.runTransaction([], async (transaction) => {
     if (tableName === 'photos') {
       await insertPhoto(transaction, { ...photo, registrationId: record.id });
     }

@@ -8,6 +8,6 @@ export async function exportText(
   request: Parameters<typeof exportRegistrations>[1],
 ): Promise<string> {
   const file = await exportRegistrations(context, request);
-  await file.share();
+  await file.openShareSheet();
   return context.device.documents.exportedFiles.at(-1)!.text;
 }

@@ -21,7 +21,7 @@ export interface MapDriver {
   testId: string;
   /** Completes whatever the implementation needs before it draws. */
   finishLoading?: () => Promise<void>;
-  tap: (point: Position) => Promise<void>;
+  tapPoint: (point: Position) => Promise<void>;
   dragVertex: (label: string, to: Position) => Promise<void>;
   /** Pans until `center` is in the middle of the map. */
   panTo: (center: Position) => Promise<void>;
@@ -138,7 +138,7 @@ export function describeMapContract(driver: MapDriver): void {
     const onPress = jest.fn();
     await renderMap(driver, { shapes, onPress });
 
-    await driver.tap([36.8005, -1.2985]);
+    await driver.tapPoint([36.8005, -1.2985]);
 
     expect(onPress).toHaveBeenCalledWith({ point: expectNear([36.8005, -1.2985]), targets: [] });
   });
@@ -148,7 +148,7 @@ export function describeMapContract(driver: MapDriver): void {
     const markers = [{ id: 'tree', point: POINT_INSIDE_SQUARE, kind: 'local' as const }];
     await renderMap(driver, { shapes, markers, onPress });
 
-    await driver.tap(POINT_INSIDE_SQUARE);
+    await driver.tapPoint(POINT_INSIDE_SQUARE);
 
     expect(onPress.mock.lastCall[0].targets).toEqual([
       { type: 'marker', id: 'tree' },
@@ -160,7 +160,7 @@ export function describeMapContract(driver: MapDriver): void {
     const onPress = jest.fn();
     await renderMap(driver, { editableRing: buildEditableRing({ hasMidpoints: true }), onPress });
 
-    await driver.tap([36.801, -1.2995]);
+    await driver.tapPoint([36.801, -1.2995]);
 
     expect(onPress.mock.lastCall[0].targets).toEqual([
       { type: 'midpoint', edgeIndex: 1, point: expectNear([36.801, -1.2995]) },

@@ -26,7 +26,7 @@ export async function openNewOutline(
 
 export async function openSavedOutline(record: RegistrationRecord): Promise<RenderedApp> {
   const app = await renderApp({ seed: ({ database }) => seedRegistrations(database, [record]) });
-  app.navigate('RegistrationFlow', { registrationId: record.id, step: 'polygon' });
+  app.openScreen('RegistrationFlow', { registrationId: record.id, step: 'polygon' });
   await screen.findByText('Adjust the outline');
   return app;
 }

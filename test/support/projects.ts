@@ -10,7 +10,7 @@ export function seedProjects(
     FAKE_SITES,
   ),
 ): Promise<void> {
-  return database.write(['projects'], async (transaction) => {
+  return database.runTransaction(['projects'], async (transaction) => {
     for (const { id, name, boundary } of projects) {
       const values = [id, name, boundary && JSON.stringify(boundary)];
       await transaction.runStatement('INSERT INTO projects VALUES (?, ?, ?)', values);

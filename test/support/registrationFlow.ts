@@ -25,7 +25,7 @@ export async function startRegistration(options: PhoneOptions = {}): Promise<Ren
       await options.seed?.(context);
     },
   });
-  app.navigate('RegistrationFlow');
+  app.openScreen('RegistrationFlow');
   await screen.findByText('What did you plant?');
   return app;
 }
@@ -41,7 +41,7 @@ export async function openStoredDraft(
       await options.seed?.(context);
     },
   });
-  app.navigate('RegistrationFlow', { registrationId: draft.id });
+  app.openScreen('RegistrationFlow', { registrationId: draft.id });
   return app;
 }
 

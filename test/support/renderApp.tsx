@@ -14,8 +14,8 @@ interface RenderAppOptions extends PhoneOptions {
 
 export interface RenderedApp extends Dependencies {
   device: FakeDevice;
-  /** Opens a route directly: `navigate('Tabs', { screen: 'Menu' })`. */
-  navigate: typeof navigationRef.navigate;
+  /** Opens a route directly: `openScreen('Tabs', { screen: 'Menu' })`. */
+  openScreen: typeof navigationRef.navigate;
   /** Kills the app and starts it again on the same storage. Use the returned app afterwards. */
   restartApp(): Promise<RenderedApp>;
 }
@@ -58,7 +58,7 @@ async function launchApp(device: FakeDevice, options: RenderAppOptions): Promise
   return {
     ...dependencies,
     device,
-    navigate: (...route: never[]) =>
+    openScreen: (...route: never[]) =>
       act(() => Reflect.apply(navigationRef.navigate, navigationRef, route)),
     restartApp: () => launchApp(device, options),
   };

@@ -68,7 +68,7 @@ export async function createSeededDatabase(records: RegistrationRecord[]): Promi
 export async function createSeededDevice(options: PhoneOptions): Promise<FakeDevice> {
   const { hasSeenIntroduction = true, seed } = options;
   const context = await createTestContext(options);
-  await context.database.write(['settings'], (transaction) =>
+  await context.database.runTransaction(['settings'], (transaction) =>
     writeSettings(transaction, { hasSeenIntroduction }),
   );
   await seed?.(context);

@@ -30,6 +30,8 @@ export async function seedTreeOfColleague(context: TestContext): Promise<string>
 export async function seedWaitForWifi(context: TestContext): Promise<void> {
   await signIn(context, FAKE_ACCOUNTS.planter);
   context.device.network.setConnectionType('cellular');
-  await context.database.write([], (transaction) => writeSettings(transaction, { wifiOnly: true }));
+  await context.database.runTransaction([], (transaction) =>
+    writeSettings(transaction, { wifiOnly: true }),
+  );
   await saveQueuedRegistration(context);
 }

@@ -24,33 +24,41 @@ const seedIntact: Scene['seed'] = ({ database }) =>
 const seedDamaged: Scene['seed'] = ({ database }) =>
   seedRegistrations(database, [DAMAGED_COPY, DAMAGED_AREA]);
 
-function showScreen(name: 'Export' | 'IntegrityCheck', expectedText: string): Scene['show'] {
-  return async ({ page, navigate }) => {
-    await navigate(name);
+function showScreen(name: 'Export' | 'IntegrityCheck', expectedText: string): Scene['showState'] {
+  return async ({ page, openScreen }) => {
+    await openScreen(name);
     await page.getByText(expectedText).waitFor();
   };
 }
 
 export const scenes: Scene[] = [
-  { name: 'export-empty', show: showScreen('Export', 'Nothing to export yet') },
-  { name: 'export', seed: seedIntact, show: showScreen('Export', 'File type') },
+  { name: 'export-empty', showState: showScreen('Export', 'Nothing to export yet') },
+  { name: 'export', seed: seedIntact, showState: showScreen('Export', 'File type') },
   {
     name: 'export-writing',
     seed: seedIntact,
-    async show({ page, navigate, blockDatabase }: Phone): Promise<void> {
-      await navigate('Export');
+    async showState({ page, openScreen, blockDatabase }: Phone): Promise<void> {
+      await openScreen('Export');
       await page.getByText('File type').waitFor();
       await blockDatabase();
       await page.getByRole('button', { name: 'Share' }).click();
     },
   },
-  { name: 'check-intact', seed: seedIntact, show: showScreen('IntegrityCheck', 'is in order') },
-  { name: 'check-damaged', seed: seedDamaged, show: showScreen('IntegrityCheck', 'Tree A-103') },
+  {
+    name: 'check-intact',
+    seed: seedIntact,
+    showState: showScreen('IntegrityCheck', 'is in order'),
+  },
+  {
+    name: 'check-damaged',
+    seed: seedDamaged,
+    showState: showScreen('IntegrityCheck', 'Tree A-103'),
+  },
   {
     name: 'damaged-detail',
     seed: seedDamaged,
-    async show({ page, navigate }: Phone): Promise<void> {
-      await navigate('RegistrationDetail', { registrationId: DAMAGED_AREA.id });
+    async showState({ page, openScreen }: Phone): Promise<void> {
+      await openScreen('RegistrationDetail', { registrationId: DAMAGED_AREA.id });
       await page.getByText('A required answer is missing').waitFor();
     },
   },

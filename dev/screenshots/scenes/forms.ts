@@ -23,7 +23,7 @@ const FIELDS = [
 ];
 const DRAFT = buildSingleDraft({ step: 'form' });
 
-const seed: Scene['seed'] = async ({ database }) => {
+const seedFields: Scene['seed'] = async ({ database }) => {
   await seedFormFields(database, FIELDS);
   await seedDraft(database, DRAFT);
 };
@@ -31,31 +31,31 @@ const seed: Scene['seed'] = async ({ database }) => {
 export const scenes: Scene[] = [
   {
     name: 'builder-empty',
-    async show({ page, navigate }: Phone): Promise<void> {
-      await navigate('FormBuilder');
+    async showState({ page, openScreen }: Phone): Promise<void> {
+      await openScreen('FormBuilder');
       await page.getByText('No questions yet').waitFor();
     },
   },
   {
     name: 'builder',
-    seed,
-    async show({ page, navigate }: Phone): Promise<void> {
-      await navigate('FormBuilder');
+    seed: seedFields,
+    async showState({ page, openScreen }: Phone): Promise<void> {
+      await openScreen('FormBuilder');
       await page.getByRole('button', { name: 'Add page' }).click();
     },
   },
   {
     name: 'builder-static',
-    seed,
-    async show({ page, navigate }: Phone): Promise<void> {
-      await navigate('FormBuilder');
+    seed: seedFields,
+    async showState({ page, openScreen }: Phone): Promise<void> {
+      await openScreen('FormBuilder');
       await page.getByRole('radio', { name: 'Static' }).click();
     },
   },
   {
     name: 'import-refused',
-    async show({ page, navigate }: Phone): Promise<void> {
-      await navigate('FormBuilder');
+    async showState({ page, openScreen }: Phone): Promise<void> {
+      await openScreen('FormBuilder');
       await page.getByRole('button', { name: 'More actions' }).click();
       const chooser = page.waitForEvent('filechooser');
       await page.getByRole('button', { name: 'Import fields' }).click();
@@ -66,34 +66,34 @@ export const scenes: Scene[] = [
   },
   {
     name: 'editor',
-    seed,
-    async show({ page, navigate }: Phone): Promise<void> {
-      await navigate('FormBuilder');
+    seed: seedFields,
+    async showState({ page, openScreen }: Phone): Promise<void> {
+      await openScreen('FormBuilder');
       await page.getByRole('switch', { name: /Advanced mode/ }).click();
-      await navigate('FieldEditor', { fieldId: SOIL.id });
+      await openScreen('FieldEditor', { fieldId: SOIL.id });
       await page.getByLabel('Field name', { exact: true }).waitFor();
     },
   },
   {
     name: 'editor-errors',
-    async show({ page, navigate }: Phone): Promise<void> {
-      await navigate('FieldEditor', { isStatic: true });
+    async showState({ page, openScreen }: Phone): Promise<void> {
+      await openScreen('FieldEditor', { isStatic: true });
       await page.getByRole('button', { name: 'Save' }).click();
     },
   },
   {
     name: 'preview',
-    seed,
-    async show({ page, navigate }: Phone): Promise<void> {
-      await navigate('FormPreview');
+    seed: seedFields,
+    async showState({ page, openScreen }: Phone): Promise<void> {
+      await openScreen('FormPreview');
       await page.getByRole('radio', { name: 'Yes' }).click();
     },
   },
   {
     name: 'page-errors',
-    seed,
-    async show({ page, navigate }: Phone): Promise<void> {
-      await navigate('RegistrationFlow', { registrationId: DRAFT.id });
+    seed: seedFields,
+    async showState({ page, openScreen }: Phone): Promise<void> {
+      await openScreen('RegistrationFlow', { registrationId: DRAFT.id });
       await page.getByRole('button', { name: 'Continue' }).click();
     },
   },

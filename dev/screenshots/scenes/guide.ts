@@ -5,7 +5,7 @@ import type { Scene } from '../scene';
 const introductionScenes = range(3).map<Scene>((pageIndex) => ({
   name: `introduction-${pageIndex + 1}`,
   hasSeenIntroduction: false,
-  show: ({ page }) =>
+  showState: ({ page }) =>
     pageIndex === 0
       ? page.getByText('Skip').waitFor()
       : page.getByRole('button', { name: 'Next' }).click({ clickCount: pageIndex }),
@@ -18,8 +18,8 @@ const topicScenes = Object.entries({
   gps: 'A good GPS position',
 }).map<Scene>(([name, title]) => ({
   name,
-  show: async ({ page, navigate }) => {
-    await navigate('Guide');
+  showState: async ({ page, openScreen }) => {
+    await openScreen('Guide');
     await page
       .getByRole('heading', { name: title })
       .evaluate((heading) => heading.scrollIntoView());

@@ -89,8 +89,8 @@ async function seedList({ database, device }: TestContext): Promise<void> {
 
 /** Opens the list, then presses the buttons in order. */
 function showList(...buttonNames: string[]): (phone: Phone) => Promise<void> {
-  return async ({ page, navigate }) => {
-    await navigate('Tabs', { screen: 'Registrations' });
+  return async ({ page, openScreen }) => {
+    await openScreen('Tabs', { screen: 'Registrations' });
     for (const name of buttonNames) await page.getByRole('button', { name }).first().click();
   };
 }
@@ -104,10 +104,10 @@ function showSearch(text: string): (phone: Phone) => Promise<void> {
 }
 
 export const scenes: Scene[] = [
-  { name: 'empty', show: showList() },
+  { name: 'empty', showState: showList() },
   {
     name: 'loading',
-    show: async (phone: Phone): Promise<void> => {
+    showState: async (phone: Phone): Promise<void> => {
       await phone.blockDatabase();
       await showList()(phone);
     },
@@ -115,16 +115,18 @@ export const scenes: Scene[] = [
   {
     name: 'error',
     seed: ({ database }) =>
-      database.write([], (transaction) => transaction.executeScript('DROP TABLE field_values')),
-    show: showList(),
+      database.runTransaction([], (transaction) =>
+        transaction.executeScript('DROP TABLE field_values'),
+      ),
+    showState: showList(),
   },
-  { name: 'filled', seed: seedList, show: showList() },
+  { name: 'filled', seed: seedList, showState: showList() },
   {
     name: 'offline',
     startServer: startFakeServer,
     seed: async (context: TestContext): Promise<void> => {
       await signIn(context, FAKE_ACCOUNTS.planter);
-      await context.database.write(['projects'], (transaction) =>
+      await context.database.runTransaction(['projects'], (transaction) =>
         writeProjects(transaction, {
           projects: [FAKE_PROJECTS.kijabe],
           sites: [FAKE_SITES.northRidge],
@@ -133,12 +135,12 @@ export const scenes: Scene[] = [
       await seedList(context);
       context.device.network.setConnectionType('none');
     },
-    show: showList(),
+    showState: showList(),
   },
-  { name: 'status-filter', seed: seedList, show: showList('Status') },
-  { name: 'due', seed: seedList, show: showList('Due for a visit') },
-  { name: 'search', seed: seedList, show: showSearch('a-114') },
-  { name: 'no-match', seed: seedList, show: showSearch('baobab') },
-  { name: 'actions', seed: seedList, show: showList('Actions for') },
-  { name: 'delete', seed: seedList, show: showList('Actions for', 'Delete') },
+  { name: 'status-filter', seed: seedList, showState: showList('Status') },
+  { name: 'due', seed: seedList, showState: showList('Due for a visit') },
+  { name: 'search', seed: seedList, showState: showSearch('a-114') },
+  { name: 'no-match', seed: seedList, showState: showSearch('baobab') },
+  { name: 'actions', seed: seedList, showState: showList('Actions for') },
+  { name: 'delete', seed: seedList, showState: showList('Actions for', 'Delete') },
 ];

@@ -66,17 +66,17 @@ async function showSite(phone: Phone): Promise<void> {
 
 export const scenes: Scene[] = [
   { name: 'empty' },
-  { name: 'site', seed: seedSite, show: showSite },
-  { name: 'picker', seed: seedSite, show: openPicker },
+  { name: 'site', seed: seedSite, showState: showSite },
+  { name: 'picker', seed: seedSite, showState: openPicker },
   {
     name: 'legend',
     seed: seedSite,
-    show: ({ page }) => page.getByRole('button', { name: 'Layers and legend' }).click(),
+    showState: ({ page }) => page.getByRole('button', { name: 'Layers and legend' }).click(),
   },
   {
     name: 'same-position',
     seed: seedSite,
-    async show(phone: Phone): Promise<void> {
+    async showState(phone: Phone): Promise<void> {
       await showSite(phone);
       await phone.page.getByRole('img', { name: '3 registrations' }).click({ force: true });
       await phone.page.getByText('3 registrations here').waitFor();
@@ -85,7 +85,7 @@ export const scenes: Scene[] = [
   {
     name: 'region',
     seed: seedSite,
-    async show({ page }: Phone): Promise<void> {
+    async showState({ page }: Phone): Promise<void> {
       await page.getByRole('img', { name: 'Your position' }).waitFor();
       for (let step = 0; step < 12; step += 1) {
         await page.getByRole('button', { name: 'Zoom out' }).click();
@@ -103,7 +103,9 @@ export const scenes: Scene[] = [
   {
     name: 'error',
     seed: ({ database }) =>
-      database.write([], (transaction) => transaction.executeScript('DROP VIEW visible_map_cells')),
-    show: ({ page }) => page.getByText('The registrations could not be drawn').waitFor(),
+      database.runTransaction([], (transaction) =>
+        transaction.executeScript('DROP VIEW visible_map_cells'),
+      ),
+    showState: ({ page }) => page.getByText('The registrations could not be drawn').waitFor(),
   },
 ];

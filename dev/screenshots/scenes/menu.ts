@@ -2,22 +2,22 @@ import type { Phone } from '../../../test/support/browser/phone';
 import type { Scene } from '../scene';
 
 function showMenuRow(title: string): (phone: Phone) => Promise<void> {
-  return async ({ page, navigate }) => {
-    await navigate('Tabs', { screen: 'Menu' });
+  return async ({ page, openScreen }) => {
+    await openScreen('Tabs', { screen: 'Menu' });
     await page.getByRole('button', { name: title }).click();
   };
 }
 
 export const scenes: Scene[] = [
-  { name: 'top', show: ({ navigate }) => navigate('Tabs', { screen: 'Menu' }) },
+  { name: 'top', showState: ({ openScreen }) => openScreen('Tabs', { screen: 'Menu' }) },
   {
     name: 'settings',
-    show: async ({ page, navigate }: Phone): Promise<void> => {
-      await navigate('Tabs', { screen: 'Menu' });
+    showState: async ({ page, openScreen }: Phone): Promise<void> => {
+      await openScreen('Tabs', { screen: 'Menu' });
       await page.getByRole('button', { name: 'About' }).scrollIntoViewIfNeeded();
     },
   },
-  { name: 'units', show: showMenuRow('Units') },
-  { name: 'language', show: showMenuRow('Language') },
-  { name: 'about', show: showMenuRow('About') },
+  { name: 'units', showState: showMenuRow('Units') },
+  { name: 'language', showState: showMenuRow('Language') },
+  { name: 'about', showState: showMenuRow('About') },
 ];

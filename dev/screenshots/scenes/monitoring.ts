@@ -106,8 +106,8 @@ function createScene(
       await seedAccount(context, [record]);
       await adjustSeed?.(context);
     },
-    async show(phone) {
-      await phone.navigate(route, { registrationId: record.id });
+    async showState(phone) {
+      await phone.openScreen(route, { registrationId: record.id });
       const text = route === 'Visit' ? /trees done/ : 'Details';
       await phone.page.getByText(text, { exact: true }).waitFor();
       await interact?.(phone);
@@ -139,8 +139,8 @@ function createReportScene(name: string, interact?: (phone: Phone) => Promise<un
     name,
     startServer: startFakeServer,
     seed: (context) => seedAccount(context, records),
-    async show(phone) {
-      await phone.navigate('ProgressReport');
+    async showState(phone) {
+      await phone.openScreen('ProgressReport');
       await phone.page.getByText('trees planted').waitFor();
       await interact?.(phone);
     },
@@ -164,14 +164,14 @@ export const scenes: Scene[] = [
     'RegistrationDetail',
     undefined,
     ({ database }) =>
-      database.write([], (writer) =>
+      database.runTransaction([], (writer) =>
         writer.executeScript(`UPDATE registrations SET polygon = '[['`),
       ),
   ),
   {
     name: 'detail-missing',
-    show: async ({ navigate, page }: Phone): Promise<void> => {
-      await navigate('RegistrationDetail', { registrationId: 'missing' });
+    showState: async ({ openScreen, page }: Phone): Promise<void> => {
+      await openScreen('RegistrationDetail', { registrationId: 'missing' });
       await page.getByText('This is no longer on this phone').waitFor();
     },
   },
@@ -215,16 +215,16 @@ export const scenes: Scene[] = [
   }),
   {
     name: 'report-empty',
-    show: async ({ navigate, page }: Phone): Promise<void> => {
-      await navigate('ProgressReport');
+    showState: async ({ openScreen, page }: Phone): Promise<void> => {
+      await openScreen('ProgressReport');
       await page.getByText('Nothing to report yet').waitFor();
     },
   },
   {
     name: 'report-loading',
-    show: async ({ blockDatabase, navigate }: Phone): Promise<void> => {
+    showState: async ({ blockDatabase, openScreen }: Phone): Promise<void> => {
       await blockDatabase();
-      await navigate('ProgressReport');
+      await openScreen('ProgressReport');
     },
   },
 ];

@@ -22,7 +22,7 @@ const LAST_POSITION: Position = [36.80005, -1.30041];
 const REGISTRATION_ID = buildUuid();
 
 async function startOutline(phone: Phone, mode: 'On site' | 'Off site'): Promise<void> {
-  await phone.navigate('RegistrationFlow');
+  await phone.openScreen('RegistrationFlow');
   await phone.page.getByRole('radio', { name: /Many trees/ }).click();
   await phone.page.getByRole('radio', { name: mode }).click();
   await pressButton(phone.page, 'Outline the area');
@@ -43,7 +43,7 @@ async function walkCorners(phone: Phone, corners: Ring): Promise<void> {
   }
 }
 
-function createEditScene(name: string, polygon: Ring, show?: Scene['show']): Scene {
+function createEditScene(name: string, polygon: Ring, show?: Scene['showState']): Scene {
   const plantLocations = [buildPlantLocation({ point: [36.8005, -1.30005], tag: 'A-101' })];
   return {
     name,
@@ -51,8 +51,8 @@ function createEditScene(name: string, polygon: Ring, show?: Scene['show']): Sce
       seedRegistrations(database, [
         buildAreaRegistration({ id: REGISTRATION_ID, polygon, plantLocations }),
       ]),
-    async show(phone: Phone): Promise<void> {
-      await phone.navigate('RegistrationFlow', {
+    async showState(phone: Phone): Promise<void> {
+      await phone.openScreen('RegistrationFlow', {
         registrationId: REGISTRATION_ID,
         step: 'polygon',
       });
@@ -70,14 +70,14 @@ async function selectVertex({ page }: Phone): Promise<void> {
 export const scenes: Scene[] = [
   {
     name: 'walking',
-    async show(phone: Phone): Promise<void> {
+    async showState(phone: Phone): Promise<void> {
       await walkCorners(phone, CORNERS);
       await walkTo(phone, LAST_POSITION, 4);
     },
   },
   {
     name: 'recording',
-    async show(phone: Phone): Promise<void> {
+    async showState(phone: Phone): Promise<void> {
       await startOutline(phone, 'On site');
       await pressButton(phone.page, 'Record while walking');
       for (const [index, corner] of CORNERS.entries()) await walkTo(phone, corner, 6 + index);
@@ -86,7 +86,7 @@ export const scenes: Scene[] = [
   },
   {
     name: 'weak-fix',
-    async show(phone: Phone): Promise<void> {
+    async showState(phone: Phone): Promise<void> {
       await startOutline(phone, 'On site');
       await walkTo(phone, LAST_POSITION, 48);
       await pressButton(phone.page, 'Add my position');
@@ -95,19 +95,19 @@ export const scenes: Scene[] = [
   {
     name: 'searching',
     seed: ({ device }) => (device.location.hasSignal = false),
-    show: (phone) => startOutline(phone, 'On site'),
+    showState: (phone) => startOutline(phone, 'On site'),
   },
   {
     name: 'too-few-points',
-    async show(phone: Phone): Promise<void> {
+    async showState(phone: Phone): Promise<void> {
       await walkCorners(phone, CORNERS.slice(0, 2));
       await pressButton(phone.page, 'Save');
     },
   },
-  { name: 'off-site', show: (phone) => startOutline(phone, 'Off site') },
+  { name: 'off-site', showState: (phone) => startOutline(phone, 'Off site') },
   {
     name: 'coordinates',
-    async show(phone: Phone): Promise<void> {
+    async showState(phone: Phone): Promise<void> {
       await startOutline(phone, 'Off site');
       await pressButton(phone.page, 'Type coordinates');
       await phone.page.getByRole('textbox', { name: 'Latitude' }).fill('95');

@@ -46,8 +46,8 @@ function createScene(scene: DraftScene): Scene {
       if (!hasProjects) return;
       await seedProjects(database, [FAKE_PROJECTS.kijabe], [northRidge, riverBend]);
     },
-    async show({ page, navigate }) {
-      if (!draft.isOpen) await navigate('RegistrationFlow', { registrationId: draft.id });
+    async showState({ page, openScreen }) {
+      if (!draft.isOpen) await openScreen('RegistrationFlow', { registrationId: draft.id });
       for (const name of buttons) await pressButton(page, name);
       await page.getByText(expectedText).last().waitFor();
     },
@@ -199,8 +199,8 @@ function createEditScene(name: string, record: RegistrationRecord, expectedText:
   return {
     name,
     seed: ({ database }) => seedRegistrations(database, [record]),
-    async show({ page, navigate }) {
-      await navigate('RegistrationFlow', { registrationId: record.id });
+    async showState({ page, openScreen }) {
+      await openScreen('RegistrationFlow', { registrationId: record.id });
       await page.getByText(expectedText).waitFor();
     },
   };

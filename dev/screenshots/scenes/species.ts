@@ -16,7 +16,7 @@ import type { TestContext } from '../../../test/support/testContext';
 import type { Scene } from '../scene';
 
 function seedCheckpoint({ database }: TestContext, remainingCount: number): Promise<void> {
-  return database.write([], (transaction) =>
+  return database.runTransaction([], (transaction) =>
     writeCatalogueCheckpoint(transaction, { cursor: '3', downloadedCount: 40_000, remainingCount }),
   );
 }
@@ -44,14 +44,14 @@ function startServerWith(configure: (server: FakeServer) => void): Scene['startS
 }
 
 function showTab(expectedText: string, query = '') {
-  return async ({ navigate, page }: Phone): Promise<void> => {
-    await navigate('Tabs', { screen: 'Species' });
+  return async ({ openScreen, page }: Phone): Promise<void> => {
+    await openScreen('Tabs', { screen: 'Species' });
     if (query) await page.getByLabel('Search species').fill(query);
     await page.getByText(expectedText).first().waitFor();
   };
 }
 
-function showRowTarget(rowName: string, expectedText: string): Scene['show'] {
+function showRowTarget(rowName: string, expectedText: string): Scene['showState'] {
   return async (phone) => {
     await showTab(rowName)(phone);
     await phone.page.getByRole('button', { name: rowName }).click();
@@ -64,8 +64,8 @@ async function seedRecentSpecies(context: TestContext): Promise<void> {
   await seedRegistrations(context.database, [buildSingleRegistration()]);
 }
 
-async function showPicker({ navigate, page }: Phone): Promise<void> {
-  await navigate('RegistrationFlow');
+async function showPicker({ openScreen, page }: Phone): Promise<void> {
+  await openScreen('RegistrationFlow');
   for (const name of ['Mark the tree', 'Use my position', 'Choose a species']) {
     await page.getByRole('button', { name }).click();
   }
@@ -73,32 +73,36 @@ async function showPicker({ navigate, page }: Phone): Promise<void> {
 }
 
 export const scenes: Scene[] = [
-  { name: 'empty', seed: seedCompleteCatalogue, show: showTab('Keep your species at hand') },
-  { name: 'mine', seed: seedMySpecies, show: showTab('Muiri') },
-  { name: 'search', seed: seedMySpecies, show: showTab('Apricot', 'pru a') },
-  { name: 'synonym', seed: seedMySpecies, show: showTab('Current name of', 'Acacia senegal') },
-  { name: 'no-match', seed: seedMySpecies, show: showTab('No answer from the server', 'baobab') },
+  { name: 'empty', seed: seedCompleteCatalogue, showState: showTab('Keep your species at hand') },
+  { name: 'mine', seed: seedMySpecies, showState: showTab('Muiri') },
+  { name: 'search', seed: seedMySpecies, showState: showTab('Apricot', 'pru a') },
+  { name: 'synonym', seed: seedMySpecies, showState: showTab('Current name of', 'Acacia senegal') },
+  {
+    name: 'no-match',
+    seed: seedMySpecies,
+    showState: showTab('No answer from the server', 'baobab'),
+  },
   {
     name: 'found-online',
     seed: seedMySpecies,
     startServer: startServerWith(({ state }) => {
       state.uncachedSpecies = [buildSpecies('Musa acuminata', { family: 'Musaceae' })];
     }),
-    show: showTab('Found online', 'musa'),
+    showState: showTab('Found online', 'musa'),
   },
   {
     name: 'downloading',
     seed: (context) => seedCheckpoint(context, 53_208),
     startServer: startServerWith((server) => server.addFault({ type: 'slow' })),
-    show: showTab('Downloading the catalogue'),
+    showState: showTab('Downloading the catalogue'),
   },
-  { name: 'offline', show: showTab('The catalogue is not on this phone yet') },
+  { name: 'offline', showState: showTab('The catalogue is not on this phone yet') },
   {
     name: 'server-error',
     startServer: startServerWith((server) => server.addFault({ type: 'serverError' })),
-    show: showTab('The server is not answering'),
+    showState: showTab('The server is not answering'),
   },
-  { name: 'unlisted', show: showRowTarget('Not in the list', 'Use this name') },
-  { name: 'entry', seed: seedMySpecies, show: showRowTarget('Mwarobaini', 'Also known as') },
-  { name: 'picker', seed: seedRecentSpecies, show: showPicker },
+  { name: 'unlisted', showState: showRowTarget('Not in the list', 'Use this name') },
+  { name: 'entry', seed: seedMySpecies, showState: showRowTarget('Mwarobaini', 'Also known as') },
+  { name: 'picker', seed: seedRecentSpecies, showState: showPicker },
 ];

@@ -61,14 +61,14 @@ function waitForText({ page }: Phone, text: string): Promise<void> {
 
 function showUploads(expectedText: string) {
   return async (phone: Phone): Promise<void> => {
-    await phone.navigate('Uploads');
+    await phone.openScreen('Uploads');
     await waitForText(phone, expectedText);
   };
 }
 
 function showMenu(expectedText: string, buttonName?: string) {
   return async (phone: Phone): Promise<void> => {
-    await phone.navigate('Tabs', { screen: 'Menu' });
+    await phone.openScreen('Tabs', { screen: 'Menu' });
     if (buttonName) await phone.page.getByRole('button', { name: buttonName }).click();
     await waitForText(phone, expectedText);
     await phone.page.getByText(expectedText).last().scrollIntoViewIfNeeded();
@@ -77,8 +77,8 @@ function showMenu(expectedText: string, buttonName?: string) {
 
 function showSignIn(password: string | null, expectedText: string) {
   return async (phone: Phone): Promise<void> => {
-    const { navigate, page } = phone;
-    await navigate('SignIn');
+    const { openScreen, page } = phone;
+    await openScreen('SignIn');
     if (password !== null) {
       await page.getByLabel('Email').fill(planter.email);
       await page.getByLabel('Password', { exact: true }).fill(password);
@@ -91,52 +91,62 @@ function showSignIn(password: string | null, expectedText: string) {
 const startServer = startFakeServer;
 
 export const scenes: Scene[] = [
-  { name: 'sign-in', show: showSignIn(null, 'Join your organization') },
-  { name: 'sign-in-refused', startServer, show: showSignIn('wrong', 'Could not sign in') },
+  { name: 'sign-in', showState: showSignIn(null, 'Join your organization') },
+  { name: 'sign-in-refused', startServer, showState: showSignIn('wrong', 'Could not sign in') },
   {
     name: 'sign-in-offline',
     seed: ({ device }) => device.network.setConnectionType('none'),
-    show: showSignIn(null, 'You are offline'),
+    showState: showSignIn(null, 'You are offline'),
   },
   {
     name: 'confirm-upload',
     startServer,
     seed: seedQueue,
-    show: showSignIn(planter.password, 'Not now'),
+    showState: showSignIn(planter.password, 'Not now'),
   },
   {
     name: 'sign-out',
     startServer,
     seed: seedOfflineDay,
-    show: showMenu('Keep on device', 'Sign out'),
+    showState: showMenu('Keep on device', 'Sign out'),
   },
   {
     name: 'session-expired',
     startServer: startServerWithFault({ type: 'unauthorized', route: 'GET /projects' }),
     seed: (context) => signIn(context, planter),
-    show: showMenu('Your session has ended'),
+    showState: showMenu('Your session has ended'),
   },
   {
     name: 'projects-failed',
     startServer: startServerWithFault({ type: 'serverError', route: 'GET /projects' }),
     seed: (context) => signIn(context, planter),
-    show: showMenu('The platform had a problem'),
+    showState: showMenu('The platform had a problem'),
   },
-  { name: 'idle', startServer, seed: seedTreeOfColleague, show: showUploads('Download photos') },
-  { name: 'signed-out', seed: seedQueue, show: showUploads('Waiting for sign-in') },
-  { name: 'offline', startServer, seed: seedOfflineDay, show: showUploads('Remeasurement of') },
-  { name: 'wifi', startServer, seed: seedWaitForWifi, show: showUploads('Waiting for Wi-Fi') },
+  {
+    name: 'idle',
+    startServer,
+    seed: seedTreeOfColleague,
+    showState: showUploads('Download photos'),
+  },
+  { name: 'signed-out', seed: seedQueue, showState: showUploads('Waiting for sign-in') },
+  {
+    name: 'offline',
+    startServer,
+    seed: seedOfflineDay,
+    showState: showUploads('Remeasurement of'),
+  },
+  { name: 'wifi', startServer, seed: seedWaitForWifi, showState: showUploads('Waiting for Wi-Fi') },
   {
     name: 'uploading',
     startServer: startServerWithFault({ type: 'slow', route: 'POST /registrations' }),
     seed: seedSignedInQueue,
-    show: showUploads('Next in line'),
+    showState: showUploads('Next in line'),
   },
   {
     name: 'retry',
     startServer: startServerWithFault({ type: 'serverError', route: 'POST /registrations' }),
     seed: seedSignedInQueue,
-    show: showUploads('2 uploads failed'),
+    showState: showUploads('2 uploads failed'),
   },
-  { name: 'refused', startServer, seed: seedRefusals, show: showUploads('was withdrawn') },
+  { name: 'refused', startServer, seed: seedRefusals, showState: showUploads('was withdrawn') },
 ];

@@ -45,7 +45,7 @@ it.each([
   ['Cancel', false],
   ['Close', false],
 ])('resolves confirm after "%s" to %s', async (buttonName, expectedAnswer) => {
-  const answer = renderDialogs().confirm(QUESTION);
+  const answer = renderDialogs().askConfirmation(QUESTION);
 
   await pressControl(buttonName);
 
@@ -57,7 +57,7 @@ it('resolves choose to the value of the pressed choice', async () => {
     { value: 'keep', label: 'Keep on device' },
     { value: 'delete', label: 'Delete' },
   ];
-  const answer = renderDialogs().choose({ title: 'Sign out?', choices });
+  const answer = renderDialogs().askChoice({ title: 'Sign out?', choices });
 
   await pressControl('Delete');
 
@@ -65,8 +65,8 @@ it('resolves choose to the value of the pressed choice', async () => {
 });
 
 it('shows a second dialog only after the first is answered', async () => {
-  const { confirm, showMessage } = renderDialogs();
-  void confirm(QUESTION);
+  const { askConfirmation, showMessage } = renderDialogs();
+  void askConfirmation(QUESTION);
   void showMessage({ title: 'Second dialog' });
 
   await pressControl('Cancel');
@@ -82,7 +82,7 @@ it('hides the screen from screen readers while a sheet is open', () => {
 
 it('closes only the dialog above a sheet on the back button', async () => {
   const pressBackButton = spyOnBackButton();
-  const answer = renderDialogs(<TagSheet />).confirm(QUESTION);
+  const answer = renderDialogs(<TagSheet />).askConfirmation(QUESTION);
   await screen.findByText(QUESTION.title);
 
   await pressBackButton();

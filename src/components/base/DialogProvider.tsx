@@ -26,11 +26,11 @@ export function DialogProvider({ children }: { children: ReactNode }): ReactElem
         setQueue((requests) => [...requests, { ...options, resolve }]),
       );
     return {
-      choose: async (options) => {
+      askChoice: async (options) => {
         const choiceIndex = await openDialog(options);
         return options.choices.find((_, index) => index === choiceIndex)?.value ?? null;
       },
-      confirm: async ({ confirmLabel, destructive, ...text }) => {
+      askConfirmation: async ({ confirmLabel, destructive, ...text }) => {
         const variant = destructive ? 'danger' : 'primary';
         const choiceIndex = await openDialog({
           ...text,

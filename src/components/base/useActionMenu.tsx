@@ -21,11 +21,11 @@ export function useActionMenu(): (title: string, actions: MenuAction[]) => void 
   const { showActionSheetWithOptions } = useActionSheet();
   const { colors, isDark, radii, spacing, textVariants } = useTheme();
   const insets = useSafeAreaInsets();
-  const { choose } = useDialogs();
+  const { askChoice } = useDialogs();
   const isMotionReduced = useReducedMotion();
 
   async function showDialog(title: string, actions: MenuAction[]): Promise<void> {
-    const selectedLabel = await choose({
+    const selectedLabel = await askChoice({
       title,
       choices: actions.map(({ label, destructive }) => ({
         value: label,

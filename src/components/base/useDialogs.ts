@@ -17,11 +17,11 @@ export interface ChooseOptions<Value extends string> extends DialogText {
 
 export interface Dialogs {
   /** Resolves to false when the user cancels. */
-  confirm: (
+  askConfirmation: (
     options: DialogText & { confirmLabel: string; destructive?: boolean },
   ) => Promise<boolean>;
   /** Resolves to null when the user cancels. */
-  choose: <Value extends string>(options: ChooseOptions<Value>) => Promise<Value | null>;
+  askChoice: <Value extends string>(options: ChooseOptions<Value>) => Promise<Value | null>;
   /** A dialog with only an OK button. */
   showMessage: (options: Pick<DialogText, 'title' | 'message'>) => Promise<void>;
   showToast: (message: string, tone?: ToastContent['tone']) => void;

@@ -13,13 +13,13 @@ interface ProblemRepair {
 export function useProblemRepair(registrationId: string): ProblemRepair {
   const { t } = useTranslation('integrity');
   const navigation = useNavigation();
-  const { confirm, showSaveFailure } = useDialogs();
+  const { askConfirmation, showSaveFailure } = useDialogs();
   const dropMissingPhoto = useDropMissingPhoto(registrationId);
   const download = useDownloadAgain();
 
   async function repairProblem({ step, treeId, photoId }: IntegrityProblem): Promise<void> {
     if (!photoId) return navigation.navigate('RegistrationFlow', { registrationId, step, treeId });
-    const isConfirmed = await confirm({
+    const isConfirmed = await askConfirmation({
       title: t('problems.missingPhoto'),
       message: t('missingPhoto.message'),
       confirmLabel: t('missingPhoto.confirm'),
@@ -28,7 +28,7 @@ export function useProblemRepair(registrationId: string): ProblemRepair {
   }
 
   async function downloadAgain(): Promise<void> {
-    const isConfirmed = await confirm({
+    const isConfirmed = await askConfirmation({
       title: t('uploadedCopy.title'),
       message: t('uploadedCopy.confirmMessage'),
       confirmLabel: t('uploadedCopy.action'),

@@ -41,7 +41,8 @@ const driver: MapDriver = {
   Map: (props) => <GoogleMap {...props} layer="standard" onReady={jest.fn()} />,
   testId: 'google-map',
   finishLoading: () => fireNativeEvent(getNativeMap(), 'mapReady'),
-  tap: (point) => fireNativeEvent(getNativeMap(), 'press', createCoordinateEvent(point, 'press')),
+  tapPoint: (point) =>
+    fireNativeEvent(getNativeMap(), 'press', createCoordinateEvent(point, 'press')),
   async dragVertex(label, to) {
     await fireNativeEvent(screen.getByLabelText(label), 'drag', createCoordinateEvent(to));
     await fireNativeEvent(screen.getByLabelText(label), 'dragEnd', createCoordinateEvent(to));

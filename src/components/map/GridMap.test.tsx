@@ -18,7 +18,7 @@ const MAP_CENTER = { x: 200, y: 400 };
 const driver: MapDriver = {
   Map: GridMap,
   testId: 'grid-map',
-  tap: (point) => tapMap(projectToScreen(CONTRACT_PROJECTION, point)),
+  tapPoint: (point) => tapMap(projectToScreen(CONTRACT_PROJECTION, point)),
   dragVertex: async (label, to) =>
     dragOnMap(await findSymbolPoint(label), projectToScreen(CONTRACT_PROJECTION, to)),
   panTo: (center) => dragOnMap(projectToScreen(CONTRACT_PROJECTION, center), MAP_CENTER),

@@ -13,7 +13,7 @@ export function useLastRegistrationTarget(): CameraTarget | null {
   const { data: bounds, isPending } = useDatabaseQuery({
     key: ['lastRegistrationBounds'],
     topics: ['registrations'],
-    read: readLastRegistrationBounds,
+    readData: readLastRegistrationBounds,
   });
 
   return useMemo(() => {

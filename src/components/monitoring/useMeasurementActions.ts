@@ -19,7 +19,7 @@ interface MeasurementActions {
 export function useMeasurementActions(): MeasurementActions {
   const { t } = useTranslation(['monitoring', 'common']);
   const dependencies = useDependencies();
-  const { confirm, showMessage, showSaveFailure } = useDialogs();
+  const { askConfirmation, showMessage, showSaveFailure } = useDialogs();
 
   async function applyToEach(ids: string[], action: (id: string) => Promise<void>): Promise<void> {
     try {
@@ -34,7 +34,7 @@ export function useMeasurementActions(): MeasurementActions {
     correctDate: (ids, visitDate) =>
       applyToEach(ids, (id) => correctMeasurementDate(dependencies, id, visitDate)),
     async confirmDelete(ids) {
-      const isConfirmed = await confirm({
+      const isConfirmed = await askConfirmation({
         title: t('delete.title', { count: ids.length }),
         message: t('delete.message', { count: ids.length }),
         confirmLabel: t('common:actions.delete'),

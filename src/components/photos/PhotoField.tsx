@@ -29,7 +29,7 @@ export function PhotoField({
   onBeforeAdd,
 }: PhotoFieldProps): ReactElement {
   const { t } = useTranslation(['photos', 'common']);
-  const { confirm, showSaveFailure } = useDialogs();
+  const { askConfirmation, showSaveFailure } = useDialogs();
   const photos = usePhotos(ownerRef);
   const addPhoto = useAddPhoto({ ownerRef, registrationId });
   const deletePhoto = useDeletePhoto();
@@ -51,7 +51,7 @@ export function PhotoField({
   }
 
   async function removePhoto(photo: Photo): Promise<void> {
-    const isConfirmed = await confirm({
+    const isConfirmed = await askConfirmation({
       title: t('remove.title'),
       message: t('remove.message'),
       confirmLabel: t('common:actions.remove'),

@@ -11,12 +11,12 @@ import type { PhotoSource } from '@/services/photos';
 export function useCameraPermission(): () => Promise<PhotoSource | null> {
   const { t } = useTranslation(['photos', 'common']);
   const { camera, system } = useDependencies().device;
-  const { confirm, choose } = useDialogs();
+  const { askConfirmation, askChoice } = useDialogs();
 
   return async () => {
     let access = await camera.getAccess();
     if (access === 'undetermined') {
-      const isAccepted = await confirm({
+      const isAccepted = await askConfirmation({
         title: t('cameraPrompt.title'),
         message: t('cameraPrompt.message'),
         confirmLabel: t('common:actions.continue'),
@@ -26,7 +26,7 @@ export function useCameraPermission(): () => Promise<PhotoSource | null> {
     if (access === 'undetermined' || access === 'denied') access = await camera.requestAccess();
     if (access === 'granted') return 'camera';
 
-    const choice = await choose({
+    const choice = await askChoice({
       title: t('cameraDenied.title'),
       message: t('cameraDenied.message'),
       cancelLabel: t('common:actions.skip'),

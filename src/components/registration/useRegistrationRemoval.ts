@@ -14,7 +14,7 @@ interface RegistrationRemoval {
 
 export function useRegistrationRemoval(onRemoved?: () => void): RegistrationRemoval {
   const { t } = useTranslation(['list', 'common']);
-  const { confirm, showMessage, showToast } = useDialogs();
+  const { askConfirmation, showMessage, showToast } = useDialogs();
   const getTitle = useRegistrationTitle();
   const getErrorText = useSyncErrorText();
   const deletion = useDeleteRegistration();
@@ -22,7 +22,7 @@ export function useRegistrationRemoval(onRemoved?: () => void): RegistrationRemo
 
   async function confirmDeletion(registration: Registration): Promise<void> {
     const kind = registration.status === 'draft' ? 'draft' : registration.type;
-    const isConfirmed = await confirm({
+    const isConfirmed = await askConfirmation({
       title: t('deletion.title', { name: getTitle(registration) }),
       message: t(`deletion.${kind}`),
       confirmLabel: t('actions.delete'),
@@ -39,7 +39,7 @@ export function useRegistrationRemoval(onRemoved?: () => void): RegistrationRemo
   }
 
   async function confirmWithdrawal(registration: Registration): Promise<void> {
-    const isConfirmed = await confirm({
+    const isConfirmed = await askConfirmation({
       title: t('withdrawal.title', { name: getTitle(registration) }),
       message: t('withdrawal.message', { platformId: registration.platformId }),
       confirmLabel: t('actions.withdraw'),

@@ -12,7 +12,7 @@ export function CatalogueStatus(): ReactElement | null {
   const { t } = useTranslation(['species', 'common']);
   const styles = useStyles();
   const { formatCount } = useFormatters();
-  const { status, checkpoint, retry } = useCatalogueProgress();
+  const { status, checkpoint, retryDownload } = useCatalogueProgress();
   if (status === 'checking' || status === 'complete' || checkpoint?.remainingCount === 0) {
     return null;
   }
@@ -24,7 +24,7 @@ export function CatalogueStatus(): ReactElement | null {
         icon={status === 'offline' ? 'cloud-off-outline' : undefined}
         title={t(checkpoint ? 'catalogue.pausedTitle' : 'catalogue.missingTitle')}
         message={t(`catalogue.${status}`)}
-        action={{ label: t('common:actions.retry'), onPress: retry }}
+        action={{ label: t('common:actions.retry'), onPress: retryDownload }}
       />
     );
   }

@@ -37,7 +37,7 @@ export function UnlistedSpeciesSheet({
 
   /** Android may kill the app while the camera is open. The name is then among My species. */
   async function storeNameForPicture(): Promise<boolean> {
-    if (!form.validate()) return false;
+    if (!form.validateName()) return false;
     return storeProvisionally.mutateAsync({ id, speciesName: form.name }).then(
       () => true,
       () => false,
@@ -45,7 +45,7 @@ export function UnlistedSpeciesSheet({
   }
 
   function saveSpecies(): void {
-    if (!form.validate()) return;
+    if (!form.validateName()) return;
     const onSuccess = () => {
       onClose();
       onAdd(form.name);

@@ -11,14 +11,14 @@ interface SpeciesNameForm {
   name: string;
   isChanged: boolean;
   /** Shows the field's error, if any, and returns whether `name` can be saved. */
-  validate: () => boolean;
+  validateName: () => boolean;
   confirmDiscard: () => Promise<boolean>;
 }
 
 /** The state of a field for an alias or a typed species name. */
 export function useSpeciesNameForm(initialName: string, isRequired: boolean): SpeciesNameForm {
   const { t } = useTranslation('species');
-  const { confirm } = useDialogs();
+  const { askConfirmation } = useDialogs();
   const [value, setValue] = useState(initialName);
   const [wasSubmitted, setWasSubmitted] = useState(false);
   const name = cleanText(value).replace(/\s+/g, ' ');
@@ -34,12 +34,12 @@ export function useSpeciesNameForm(initialName: string, isRequired: boolean): Sp
     fieldProps: { value, onChangeText: setValue, error: getError() },
     name,
     isChanged: name !== initialName,
-    validate() {
+    validateName() {
       setWasSubmitted(true);
       return !isMissing && !isTooLong;
     },
     confirmDiscard: () =>
-      confirm({
+      askConfirmation({
         title: t('discard.title'),
         message: t('discard.message'),
         confirmLabel: t('discard.confirm'),

@@ -6,9 +6,9 @@ import { useAdoptRegistrations } from '@/hooks/useUploadQueue';
 /** Returns a function that asks whether to upload the registrations made while signed out. */
 export function useAdoptionDialog(): () => Promise<void> {
   const { t } = useTranslation('sync');
-  const { confirm, showSaveFailure } = useDialogs();
+  const { askConfirmation, showSaveFailure } = useDialogs();
   const adoption = useAdoptRegistrations(({ email, organizationName }, count) =>
-    confirm({
+    askConfirmation({
       title: t('adoption.title', { count }),
       message: t('adoption.message', { count, email, organization: organizationName }),
       confirmLabel: t('adoption.confirm'),

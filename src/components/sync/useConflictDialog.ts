@@ -6,11 +6,11 @@ import { useDownloadAgain } from '@/hooks/useIntegrity';
 /** Returns a function that offers to replace a registration with the version on the server. */
 export function useConflictDialog(): (registrationId: string) => Promise<void> {
   const { t } = useTranslation('sync');
-  const { confirm, showSaveFailure } = useDialogs();
+  const { askConfirmation, showSaveFailure } = useDialogs();
   const download = useDownloadAgain();
 
   return async (registrationId) => {
-    const isConfirmed = await confirm({
+    const isConfirmed = await askConfirmation({
       title: t('conflict.title'),
       message: t('conflict.message'),
       confirmLabel: t('conflict.confirm'),

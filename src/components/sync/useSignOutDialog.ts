@@ -8,7 +8,7 @@ import type { UnsentItemChoice } from '@/services/signOut';
 /** Returns a function that asks about unsent work and then signs out. */
 export function useSignOutDialog(): () => void {
   const { t } = useTranslation('account');
-  const { choose, confirm, showSaveFailure, showToast } = useDialogs();
+  const { askChoice, askConfirmation, showSaveFailure, showToast } = useDialogs();
 
   function listUnsentItems(counts: UnsentCounts): string {
     const entries = [
@@ -26,13 +26,13 @@ export function useSignOutDialog(): () => void {
   async function askUser(counts: UnsentCounts): Promise<UnsentItemChoice | null> {
     const itemList = listUnsentItems(counts);
     if (!itemList) {
-      return choose({
+      return askChoice({
         title: t('signOut.title'),
         message: t('signOut.message'),
         choices: [{ value: 'keep', label: t('signOut.action') }],
       });
     }
-    const choice = await choose({
+    const choice = await askChoice({
       title: t('signOut.unsentTitle'),
       message: `${itemList}\n\n${t('signOut.unsentMessage')}`,
       choices: [
@@ -41,7 +41,7 @@ export function useSignOutDialog(): () => void {
       ],
     });
     if (choice !== 'delete') return choice;
-    const isConfirmed = await confirm({
+    const isConfirmed = await askConfirmation({
       title: t('signOut.deleteTitle'),
       message: itemList,
       confirmLabel: t('signOut.deleteConfirm'),

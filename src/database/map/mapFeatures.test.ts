@@ -67,7 +67,7 @@ it('returns a tree at the center of a polygon as a marker', async () => {
 
 it('returns a polygon with unreadable geometry as a marker', async () => {
   const database = await createSeededDatabase([buildAreaRegistration()]);
-  await database.write([], (transaction) =>
+  await database.runTransaction([], (transaction) =>
     transaction.runStatement("UPDATE registrations SET polygon = '[['"),
   );
 
@@ -143,7 +143,9 @@ it('keeps no cell after the last registration is deleted', async () => {
   const tree = buildSingleRegistration();
   const database = await createSeededDatabase([tree]);
 
-  await database.write([], (transaction) => deleteRegistrationRows(transaction, [tree.id]));
+  await database.runTransaction([], (transaction) =>
+    deleteRegistrationRows(transaction, [tree.id]),
+  );
 
   expect(await database.selectRows('SELECT * FROM map_cells')).toEqual([]);
 });

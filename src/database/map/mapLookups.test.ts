@@ -39,7 +39,7 @@ describe('readSiteTotals', () => {
           }),
         ]);
         if (isDeletion) {
-          await database.write([], (transaction) =>
+          await database.runTransaction([], (transaction) =>
             deleteRegistrationRows(transaction, [overrides.id]),
           );
         }

@@ -15,7 +15,7 @@ const environment = setUpSyncEnvironment();
 async function setUpDraft(status: 'pending' | 'local' = 'pending') {
   const phone = await environment.openPhone();
   const record = await saveQueuedRegistration(phone, { status });
-  await phone.sync.refresh();
+  await phone.sync.syncRegistrations();
   const draft = await startRemeasurementDraft(phone, record);
   const readDrafts = async () =>
     Object.values(await readRemeasurementDrafts(phone.database, record.id));
@@ -25,7 +25,7 @@ async function setUpDraft(status: 'pending' | 'local' = 'pending') {
 async function switchAccount(phone: SyncPhone, account: typeof planter): Promise<void> {
   await signOut(phone, 'keep');
   await signIn(phone, account);
-  await phone.sync.refresh();
+  await phone.sync.syncRegistrations();
 }
 
 it('returns with its photo after a sign-out with Keep', async () => {

@@ -31,7 +31,7 @@ it.each(['[[36.8', '"text"', '[[200, 0], [0, 1], [1, 1]]'])(
   async (polygon) => {
     const record = buildAreaRegistration();
     const database = await seedDatabase(record);
-    await database.write([], (transaction) =>
+    await database.runTransaction([], (transaction) =>
       transaction.runStatement('UPDATE registrations SET polygon = ?', [polygon]),
     );
 

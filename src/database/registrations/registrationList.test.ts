@@ -145,7 +145,7 @@ describe('readListPage with searchText', () => {
 
   it("finds a species by the user's alias", async () => {
     const database = await createSeededDatabase([tagged, area]);
-    await database.write(['species'], (transaction) =>
+    await database.runTransaction(['species'], (transaction) =>
       transaction.runStatement(
         "INSERT INTO user_species (id, species_id, alias) VALUES ('1', ?, 'Mukima')",
         [GREVILLEA.id],

@@ -19,7 +19,7 @@ beforeEach(async () => {
 });
 
 function switchAccount(userId: string | null): Promise<void> {
-  return database.write(['account'], async (transaction) => {
+  return database.runTransaction(['account'], async (transaction) => {
     await transaction.runStatement('DELETE FROM account');
     await transaction.runStatement(
       `INSERT INTO account (singleton, user_id, email, organization_id, organization_name,

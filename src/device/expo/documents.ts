@@ -49,7 +49,7 @@ function createEmptyFile(fileName: string): File {
 function toExportFile(file: File, mimeType: string): ExportFile {
   return {
     appendText: async (text) => file.write(text, { append: true }),
-    share: () => shareAsync(file.uri, { mimeType }),
+    openShareSheet: () => shareAsync(file.uri, { mimeType }),
     async saveToDirectory() {
       const directory = await pickDirectory();
       if (!directory) return false;

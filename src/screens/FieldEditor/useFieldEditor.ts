@@ -33,7 +33,7 @@ export interface FieldEditorState {
 export function useFieldEditor(options: FieldEditorOptions): FieldEditorState {
   const { t } = useTranslation(['forms', 'common']);
   const navigation = useNavigation();
-  const { confirm, showSaveFailure } = useDialogs();
+  const { askConfirmation, showSaveFailure } = useDialogs();
   const saving = useSaveFormField(options.fieldId);
   const deletion = useDeleteFormField();
   const [initialField] = useState(options.initialField);
@@ -45,7 +45,7 @@ export function useFieldEditor(options: FieldEditorOptions): FieldEditorState {
 
   async function confirmDiscard(): Promise<boolean> {
     if (isStored.current) return true;
-    return confirm({
+    return askConfirmation({
       title: t('editor.confirmDiscard.title'),
       confirmLabel: t('editor.confirmDiscard.confirm'),
       cancelLabel: t('editor.confirmDiscard.cancel'),
@@ -71,7 +71,7 @@ export function useFieldEditor(options: FieldEditorOptions): FieldEditorState {
     if (!isEmpty(errors)) return setShowsErrors(true);
     const isConfirmed =
       !(initialField.isPublic && !field.isPublic) ||
-      (await confirm({
+      (await askConfirmation({
         title: t('editor.confirmPrivate.title'),
         message: t('editor.confirmPrivate.message'),
         confirmLabel: t('editor.confirmPrivate.confirm'),
@@ -80,7 +80,7 @@ export function useFieldEditor(options: FieldEditorOptions): FieldEditorState {
   }
 
   async function deleteField(id: string): Promise<void> {
-    const isConfirmed = await confirm({
+    const isConfirmed = await askConfirmation({
       title: t('editor.confirmDelete.title'),
       message: t('editor.confirmDelete.message'),
       confirmLabel: t('common:actions.delete'),

@@ -12,7 +12,7 @@ export function useMapFeatures(viewport: MapViewport | null): UseQueryResult<Map
   return useDatabaseQuery({
     key: ['mapFeatures', viewport?.bounds, viewport?.zoom],
     topics: ['registrations'],
-    read: async (reader) => viewport && readMapFeatures(reader, viewport.bounds, viewport.zoom),
+    readData: async (reader) => viewport && readMapFeatures(reader, viewport.bounds, viewport.zoom),
     enabled: useIsFocused(),
     keepsPreviousResult: true,
   });
@@ -22,7 +22,7 @@ export function useSiteTotals(): SiteTotals[] | undefined {
   return useDatabaseQuery({
     key: ['siteTotals'],
     topics: ['registrations'],
-    read: readSiteTotals,
+    readData: readSiteTotals,
     enabled: useIsFocused(),
   }).data;
 }

@@ -22,7 +22,7 @@ export function FormStep({ flow }: StepProps): ReactElement {
 
   function finishPage(): void {
     if (!isPageValid) setCheckedPageIndex(pageIndex);
-    else if (pageIndex < pages.length - 1) flow.update({ formPageIndex: pageIndex + 1 });
+    else if (pageIndex < pages.length - 1) flow.updateDraft({ formPageIndex: pageIndex + 1 });
     else flow.goForward({ formPageIndex: 0 });
   }
 
@@ -44,7 +44,7 @@ export function FormStep({ flow }: StepProps): ReactElement {
       <FormPage
         fields={pageFields}
         answers={draft.answers}
-        onChange={(answers) => flow.update({ answers })}
+        onChange={(answers) => flow.updateDraft({ answers })}
         showsErrors={showsErrors}
       />
     </Screen>

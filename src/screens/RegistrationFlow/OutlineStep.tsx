@@ -27,7 +27,7 @@ export function OutlineStep({ flow }: StepProps): ReactElement {
       vertices={draft.polygon}
       sampleTrees={sampleTrees}
       site={site}
-      onChange={(polygon) => flow.update({ polygon })}
+      onChange={(polygon) => flow.updateDraft({ polygon })}
       onSave={(polygon) => flow.goForward({ polygon })}
       onBack={flow.goBack}
     />

@@ -17,7 +17,7 @@ export function PlantDateField({ flow }: StepProps): ReactElement {
       value={plantDate}
       maximumDate={today}
       error={isCalendarDate(plantDate) ? null : t('tree.plantDateInvalid')}
-      onChange={(date) => flow.update({ plantDate: date })}
+      onChange={(date) => flow.updateDraft({ plantDate: date })}
     />
   );
 }

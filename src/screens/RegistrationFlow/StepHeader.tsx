@@ -18,10 +18,10 @@ export function StepHeader({ flow, title, subtitle, onBack }: StepHeaderProps): 
   const steps = listSteps(draft, fields);
   const isFirstStep = !onBack && (flow.isSingleStepEdit || !getPreviousStep(draft, fields));
   const exitProps = isFirstStep
-    ? { onClose: flow.leave }
+    ? { onClose: flow.leaveFlow }
     : {
         onBack: onBack ?? flow.goBack,
-        trailing: <IconButton icon="close" label={t('actions.close')} onPress={flow.leave} />,
+        trailing: <IconButton icon="close" label={t('actions.close')} onPress={flow.leaveFlow} />,
       };
 
   return (

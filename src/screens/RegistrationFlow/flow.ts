@@ -9,13 +9,13 @@ export interface Flow {
   isSaving: boolean;
   /** True when finishing the step saves the registration instead of opening another step. */
   isSingleStepEdit: boolean;
-  update: (changes: Partial<RegistrationDraft>) => void;
+  updateDraft: (changes: Partial<RegistrationDraft>) => void;
   /** Applies `changes` and finishes the step. The step checks its own input first. */
   goForward: (changes?: Partial<RegistrationDraft>) => void;
   goBack: () => void;
   goToStep: (step: FlowStep) => void;
-  leave: () => void;
-  save: (status: 'local' | 'pending') => void;
+  leaveFlow: () => void;
+  saveRegistration: (status: 'local' | 'pending') => void;
 }
 
 export interface StepProps {

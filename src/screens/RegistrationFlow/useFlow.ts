@@ -38,7 +38,7 @@ export function useFlow({ activeDraft, isSingleStepEdit, onRegisterAnother }: Fl
 
   function goToStep(step: FlowStep): void {
     Keyboard.dismiss();
-    session.update({ step, ...(step === 'review' && { hasReachedReview: true }) });
+    session.updateDraft({ step, ...(step === 'review' && { hasReachedReview: true }) });
   }
 
   function goForward(changes: Partial<RegistrationDraft> = {}): void {
@@ -46,9 +46,9 @@ export function useFlow({ activeDraft, isSingleStepEdit, onRegisterAnother }: Fl
     // The second press of a double tap must not finish the following step too.
     if (current.step !== draft.step) return;
     const next = selectContainingSite({ ...current, ...changes }, projects);
-    session.update(next);
+    session.updateDraft(next);
     if (isSingleStepEdit && findIncompleteStep(next, fields) === null) {
-      exit.save(isWaitingInQueue(next.previousStatus) ? 'pending' : 'local');
+      exit.saveRegistration(isWaitingInQueue(next.previousStatus) ? 'pending' : 'local');
     } else {
       goToStep(getNextStep(next, fields));
     }
@@ -56,12 +56,12 @@ export function useFlow({ activeDraft, isSingleStepEdit, onRegisterAnother }: Fl
 
   function openPreviousStep(): void {
     if (draft.step === 'form' && draft.formPageIndex > 0) {
-      session.update({ formPageIndex: draft.formPageIndex - 1 });
+      session.updateDraft({ formPageIndex: draft.formPageIndex - 1 });
       return;
     }
     const previousStep = isSingleStepEdit ? null : getPreviousStep(draft, fields);
     if (previousStep) goToStep(previousStep);
-    else exit.leave();
+    else exit.leaveFlow();
   }
 
   return {
@@ -69,10 +69,10 @@ export function useFlow({ activeDraft, isSingleStepEdit, onRegisterAnother }: Fl
     draft,
     fields,
     isSingleStepEdit,
-    update: session.update,
+    updateDraft: session.updateDraft,
     goForward,
     goBack,
     goToStep,
-    leave: () => guardPhoto(exit.leave),
+    leaveFlow: () => guardPhoto(exit.leaveFlow),
   };
 }

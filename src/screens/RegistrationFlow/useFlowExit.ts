@@ -18,8 +18,8 @@ type ExitRequest = 'local' | 'pending' | 'leave';
 
 interface FlowExit {
   isSaving: boolean;
-  save: (status: 'local' | 'pending') => void;
-  leave: () => void;
+  saveRegistration: (status: 'local' | 'pending') => void;
+  leaveFlow: () => void;
 }
 
 /** Saves or leaves the flow. The screen closes only after the database has committed the choice. */
@@ -31,7 +31,7 @@ export function useFlowExit({
   const { t } = useTranslation('register');
   const navigation = useNavigation();
   const { device } = useDependencies();
-  const { choose, showSaveFailure, showToast } = useDialogs();
+  const { askChoice, showSaveFailure, showToast } = useDialogs();
   const isClosing = useRef(false);
   // A ref, because the second press of a double tap can arrive before the next render.
   const isExiting = useRef(false);
@@ -59,7 +59,7 @@ export function useFlowExit({
 
   async function chooseOutcome(): Promise<'keep' | 'discard' | null> {
     if (!(await session.hasChanges())) return 'discard';
-    return choose({
+    return askChoice({
       title: t(isEdit ? 'leave.editTitle' : 'leave.title'),
       message: t(isEdit ? 'leave.editMessage' : 'leave.message'),
       cancelLabel: t('leave.stay'),
@@ -77,13 +77,13 @@ export function useFlowExit({
   /** Resolves to false when the user chooses to stay. */
   async function exitFlow(request: ExitRequest): Promise<boolean> {
     if (request !== 'leave') {
-      await session.save(request);
+      await session.saveRegistration(request);
       openNextScreen();
       return true;
     }
     const outcome = await chooseOutcome();
     if (outcome === null) return false;
-    await session[outcome]();
+    await (outcome === 'keep' ? session.keepDraft() : session.discardDraft());
     closeScreen();
     return true;
   }
@@ -104,7 +104,7 @@ export function useFlowExit({
 
   return {
     isSaving: exit.variables !== 'leave' && (exit.isPending || exit.isSuccess),
-    save: requestExit,
-    leave: () => requestExit('leave'),
+    saveRegistration: requestExit,
+    leaveFlow: () => requestExit('leave'),
   };
 }

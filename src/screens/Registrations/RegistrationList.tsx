@@ -32,7 +32,7 @@ export function RegistrationList({
   const navigation = useNavigation();
   const { sync } = useDependencies();
   const isSignedIn = useAccount() !== null;
-  const refresh = useMutation({ mutationFn: () => sync.refresh() });
+  const refresh = useMutation({ mutationFn: () => sync.syncRegistrations() });
   const { showActions, runAction } = useRegistrationActions();
   const getUploadNote = useUploadNote();
   const items = useMemo(() => buildListItems(entries), [entries]);

@@ -30,7 +30,7 @@ function findRepair(errorCode: string | null, isSharedRefusal: boolean): Repair 
 export function QueuedRemeasurementRow({ item }: { item: QueueItem }): ReactElement {
   const { t } = useTranslation(['sync', 'common']);
   const { DatePicker } = useDependencies().device;
-  const { choose, showSaveFailure } = useDialogs();
+  const { askChoice, showSaveFailure } = useDialogs();
   const { formatCount, formatDate } = useFormatters();
   const today = useToday();
   const getErrorText = useSyncErrorText();
@@ -49,7 +49,7 @@ export function QueuedRemeasurementRow({ item }: { item: QueueItem }): ReactElem
     const repair = findRepair(item.errorCode, sameRefusalIds.length > 1);
     const total = formatCount(sameRefusalIds.length);
     const variant = repair === 'deleteAll' ? 'danger' : undefined;
-    const choice = await choose<Repair | 'delete'>({
+    const choice = await askChoice<Repair | 'delete'>({
       title,
       message: item.errorCode ? getErrorText(item.errorCode) : undefined,
       choices: [

@@ -20,7 +20,7 @@ interface UserSpeciesFormProps {
 export function UserSpeciesForm({ entry, header }: UserSpeciesFormProps): ReactElement {
   const { t } = useTranslation(['species', 'common']);
   const navigation = useNavigation();
-  const { confirm, showSaveFailure } = useDialogs();
+  const { askConfirmation, showSaveFailure } = useDialogs();
   const renameSpecies = useRenameUserSpecies();
   const removeSpecies = useRemoveUserSpecies();
   const isUnlisted = entry.speciesId === null;
@@ -39,7 +39,7 @@ export function UserSpeciesForm({ entry, header }: UserSpeciesFormProps): ReactE
   }, [isFinished, navigation]);
 
   function saveName(): void {
-    if (!form.validate()) return;
+    if (!form.validateName()) return;
     const names = isUnlisted
       ? { alias: null, speciesName: form.name }
       : { alias: form.name || null, speciesName: null };
@@ -47,7 +47,7 @@ export function UserSpeciesForm({ entry, header }: UserSpeciesFormProps): ReactE
   }
 
   async function confirmRemoval(): Promise<void> {
-    const isConfirmed = await confirm({
+    const isConfirmed = await askConfirmation({
       title: t('entry.removeTitle', { name: getSpeciesLabel(entry) }),
       message: t('entry.removeMessage'),
       confirmLabel: t('common:actions.remove'),

@@ -14,12 +14,12 @@ interface EarlierDraftNoticeProps {
 /** Keeps the sizes and photos of an earlier day from being saved as today's unnoticed. */
 export function EarlierDraftNotice({ draft, onDiscarded }: EarlierDraftNoticeProps): ReactElement {
   const { t } = useTranslation(['monitoring', 'common']);
-  const { confirm, showSaveFailure } = useDialogs();
+  const { askConfirmation, showSaveFailure } = useDialogs();
   const { formatDate } = useFormatters();
   const discard = useDiscardRemeasurementDraft();
 
   async function confirmDiscard(): Promise<void> {
-    const isConfirmed = await confirm({
+    const isConfirmed = await askConfirmation({
       title: t('earlierDraft.discardTitle'),
       message: t('earlierDraft.discardMessage'),
       confirmLabel: t('common:actions.delete'),

@@ -13,7 +13,7 @@ export function useNewVisitDialog(
   onStarted: () => void,
 ): (() => void) | undefined {
   const { t } = useTranslation('monitoring');
-  const { confirm, showSaveFailure } = useDialogs();
+  const { askConfirmation, showSaveFailure } = useDialogs();
   const startNewVisit = useStartNewVisit(registration.id);
   const { visitDate, previousVisitEnd } = period;
   const visitEnd = useMemo(
@@ -23,7 +23,7 @@ export function useNewVisitDialog(
   if (!visitEnd) return undefined;
 
   const askUser = async () => {
-    const isConfirmed = await confirm({
+    const isConfirmed = await askConfirmation({
       title: t('newVisit.title'),
       message: t('newVisit.message'),
       confirmLabel: t('newVisit.confirm'),

@@ -13,7 +13,7 @@ export function usePlausibilityConfirmation(
   previous: Measurement | undefined,
 ): (values: RemeasurementValues, visitDate: CalendarDate) => Promise<boolean> {
   const { t } = useTranslation('monitoring');
-  const { confirm } = useDialogs();
+  const { askConfirmation } = useDialogs();
   const { formatDate, formatDiameter, formatHeight } = useFormatters();
 
   return async (values, visitDate) => {
@@ -28,7 +28,7 @@ export function usePlausibilityConfirmation(
       previousHeight: formatHeight(previous?.heightM ?? 0),
       previousDiameter: formatDiameter(previous?.diameterCm ?? 0),
     };
-    return confirm({
+    return askConfirmation({
       title: t('warnings.title'),
       message: warnings.map((warning) => t(`warnings.${warning}`, parameters)).join('\n\n'),
       confirmLabel: t('warnings.confirm'),

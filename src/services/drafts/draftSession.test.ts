@@ -26,7 +26,7 @@ async function openNewDraft(overrides = {}) {
 }
 
 function claimRegistration(id: string) {
-  return context.database.write([], (transaction) =>
+  return context.database.runTransaction([], (transaction) =>
     claimItems(transaction, 'registrations', [id]),
   );
 }
@@ -34,10 +34,10 @@ function claimRegistration(id: string) {
 describe('a new draft', () => {
   it('refuses a second save, which would reset the running upload', async () => {
     const { id, session } = await openNewDraft();
-    await session.save('pending');
+    await session.saveRegistration('pending');
     await claimRegistration(id);
 
-    await expect(session.save('local')).rejects.toThrow('already ended');
+    await expect(session.saveRegistration('local')).rejects.toThrow('already ended');
 
     expect(await readRegistration(context.database, id)).toMatchObject({ status: 'uploading' });
   });
@@ -45,7 +45,7 @@ describe('a new draft', () => {
   it('is not deleted by a discard that follows its save', async () => {
     const { id, session } = await openNewDraft();
 
-    await Promise.allSettled([session.save('local'), session.discard()]);
+    await Promise.allSettled([session.saveRegistration('local'), session.discardDraft()]);
 
     expect(await readRegistration(context.database, id)).toMatchObject({ status: 'local' });
   });
@@ -53,7 +53,7 @@ describe('a new draft', () => {
   it('is not queued when it is kept only on the device', async () => {
     const { id, session } = await openNewDraft({ keepLocal: true });
 
-    await session.save('pending');
+    await session.saveRegistration('pending');
 
     expect(await readRegistration(context.database, id)).toMatchObject({ status: 'local' });
   });
@@ -86,7 +86,7 @@ describe('an edit', () => {
 
   async function saveAtTime(now: string) {
     context.device.clock.setTime(Date.parse(now));
-    await (await openSession(record.id)).save('pending');
+    await (await openSession(record.id)).saveRegistration('pending');
     const saved = await readRegistration(context.database, record.id);
     return saved.plantLocations[0].measurements[0].takenAt;
   }
@@ -96,7 +96,7 @@ describe('an edit', () => {
   });
 
   it('replaces a measurement time that the server refused as future', async () => {
-    await context.database.write([], (transaction) =>
+    await context.database.runTransaction([], (transaction) =>
       transaction.runStatement(
         "UPDATE registrations SET status = 'error', error_code = 'taken_at_in_future'",
       ),
@@ -119,9 +119,9 @@ describe('an edit', () => {
     const session = await openSession(record.id);
     await deletePhoto(context, savedId);
     await addPhoto(context, owner, 'camera');
-    await session.keep();
+    await session.keepDraft();
 
-    await (await openSession(record.id)).discard();
+    await (await openSession(record.id)).discardDraft();
 
     expect(await listPhotoIds()).toEqual([savedId]);
     expect(await context.device.photoStorage.listFileNames()).toEqual([`${savedId}.jpg`]);
@@ -134,7 +134,7 @@ describe('an edit', () => {
     await addPhoto(context, owner, 'camera');
     const [addedId] = await listPhotoIds();
 
-    await session.save('pending');
+    await session.saveRegistration('pending');
 
     expect(await listPhotoIds()).toEqual([addedId]);
     expect(await context.device.photoStorage.listFileNames()).toEqual([`${addedId}.jpg`]);

@@ -36,12 +36,12 @@ interface DraftSessionState {
 export interface DraftSession {
   store: StoreApi<DraftSessionState>;
   /** Applies `changes` at once and stores them in the background. */
-  update(changes: Partial<RegistrationDraft>): void;
+  updateDraft(changes: Partial<RegistrationDraft>): void;
   /** False when leaving would lose nothing that the user entered. */
   hasChanges(): Promise<boolean>;
-  save(status: 'local' | 'pending'): Promise<void>;
-  keep(): Promise<void>;
-  discard(): Promise<void>;
+  saveRegistration(status: 'local' | 'pending'): Promise<void>;
+  keepDraft(): Promise<void>;
+  discardDraft(): Promise<void>;
 }
 
 export function createDraftSession(context: StorageContext, opened: OpenedDraft): DraftSession {
@@ -73,11 +73,14 @@ export function createDraftSession(context: StorageContext, opened: OpenedDraft)
   async function storeDraft(draft: RegistrationDraft, updatesRows: boolean): Promise<void> {
     const writesRows = updatesRows && previousStatus === null;
     queuedDraft = draft;
-    await database.write(writesRows ? ['registrations'] : ['drafts'], async (transaction) => {
-      if (writesRows) await writeRecord(transaction, 'draft');
-      // A later change that is already queued makes this write unnecessary.
-      if (writesRows || draft === queuedDraft) await writeDraft(transaction, draft);
-    });
+    await database.runTransaction(
+      writesRows ? ['registrations'] : ['drafts'],
+      async (transaction) => {
+        if (writesRows) await writeRecord(transaction, 'draft');
+        // A later change that is already queued makes this write unnecessary.
+        if (writesRows || draft === queuedDraft) await writeDraft(transaction, draft);
+      },
+    );
     isStored = true;
   }
 
@@ -98,7 +101,7 @@ export function createDraftSession(context: StorageContext, opened: OpenedDraft)
   return {
     store,
 
-    update(changes) {
+    updateDraft(changes) {
       if (isEnded) return;
       const previous = store.getState().draft;
       const draft = { ...previous, ...changes };
@@ -116,9 +119,9 @@ export function createDraftSession(context: StorageContext, opened: OpenedDraft)
       return hasDifferentEntries(draft, opened.draft) || hasEditedPhotos(database, id);
     },
 
-    save: (status) =>
+    saveRegistration: (status) =>
       endSession(() =>
-        database.write(ALL_TOPICS, async (transaction) => {
+        database.runTransaction(ALL_TOPICS, async (transaction) => {
           const { draft } = store.getState();
           const incompleteStep = findIncompleteStep(draft, opened.fields);
           if (incompleteStep) throw new Error(`Draft ${id} is incomplete at ${incompleteStep}`);
@@ -129,11 +132,12 @@ export function createDraftSession(context: StorageContext, opened: OpenedDraft)
         }),
       ),
 
-    keep: () => endSession(() => storeDraft({ ...store.getState().draft, isOpen: false }, true)),
+    keepDraft: () =>
+      endSession(() => storeDraft({ ...store.getState().draft, isOpen: false }, true)),
 
-    discard: () =>
+    discardDraft: () =>
       endSession(() =>
-        database.write(ALL_TOPICS, async (transaction) => {
+        database.runTransaction(ALL_TOPICS, async (transaction) => {
           if (previousStatus === null) return deleteRegistrationRows(transaction, [id]);
           await writeRegistrationState(transaction, id, { status: previousStatus });
           await deleteDraftRow(transaction, id);

@@ -23,7 +23,7 @@ beforeEach(async () => {
 });
 
 async function openWithDocument(registrationId: string, document: string) {
-  await context.database.write([], (transaction) =>
+  await context.database.runTransaction([], (transaction) =>
     transaction.runStatement('UPDATE registration_drafts SET document = ?', [document]),
   );
   return openDraft(context, { registrationId });

@@ -62,7 +62,7 @@ function openStoredDraft(
   id: string,
   { step, treeId }: DraftRequest,
 ): Promise<OpenedDraft> {
-  return context.database.write(['registrations'], async (transaction) => {
+  return context.database.runTransaction(['registrations'], async (transaction) => {
     const registration = await readEditableRegistration(transaction, id);
     const isNewEdit = registration.status !== 'draft';
     const base = parseDraftDocument(

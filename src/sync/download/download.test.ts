@@ -73,7 +73,9 @@ describe('the registration download', () => {
 
   it('starts again when the server refuses the stored cursor', async () => {
     const { colleague, record } = await setUpColleagues();
-    await colleague.database.write([], (transaction) => writeFeedCursor(transaction, 'unknown'));
+    await colleague.database.runTransaction([], (transaction) =>
+      writeFeedCursor(transaction, 'unknown'),
+    );
 
     await colleague.sync.downloadNow();
 
@@ -104,7 +106,7 @@ describe('the registration download', () => {
       fieldValues: [buildFieldValue()],
     });
     await saveQueuedRemeasurement(author, record, { photoCount: 1 });
-    await author.database.write([], (transaction) =>
+    await author.database.runTransaction([], (transaction) =>
       transaction.runStatement('UPDATE field_values SET is_private = 1'),
     );
     const expected = await readStoredRegistration(author, record);
@@ -162,8 +164,8 @@ describe('the project download', () => {
   it('runs once per session unless the user asks', async () => {
     const phone = await environment.openPhone();
 
-    await phone.sync.refresh();
-    await phone.sync.refresh();
+    await phone.sync.syncRegistrations();
+    await phone.sync.syncRegistrations();
     await phone.sync.syncProjects();
 
     expect(environment.server.countRequests('GET /projects')).toBe(2);

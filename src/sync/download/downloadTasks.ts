@@ -21,7 +21,7 @@ export interface DownloadTask extends BackgroundTask {
 }
 
 interface DownloadDefinition {
-  download(
+  downloadChanges(
     context: SessionContext,
     run: { isManual: boolean; isStopped(): boolean },
   ): Promise<void>;
@@ -34,7 +34,7 @@ interface DownloadDefinition {
 function createDownloadTask(
   context: ServiceContext,
   store: SyncStore,
-  { download, onEnd, intervalMs }: DownloadDefinition,
+  { downloadChanges, onEnd, intervalMs }: DownloadDefinition,
 ): DownloadTask {
   let isManualRequested = false;
   let successCount = 0;
@@ -47,7 +47,7 @@ function createDownloadTask(
       if (!isManual && (await context.device.network.getConnectionType()) === 'none')
         return Infinity;
       await callWithSession(context, (session) =>
-        download({ ...context, session }, { isManual, isStopped }),
+        downloadChanges({ ...context, session }, { isManual, isStopped }),
       );
       if (isManual) successCount += 1;
       return intervalMs;
@@ -68,7 +68,7 @@ function createDownloadTask(
     async requestManual() {
       const previousSuccessCount = successCount;
       isManualRequested = true;
-      await task.request();
+      await task.requestRun();
       return successCount > previousSuccessCount;
     },
   };
@@ -81,7 +81,7 @@ export function createFeedTask(
 ): DownloadTask {
   return createDownloadTask(context, store, {
     intervalMs: FEED_INTERVAL_MS,
-    async download(sessionContext, { isStopped }) {
+    async downloadChanges(sessionContext, { isStopped }) {
       const changeCount = await downloadRegistrations(sessionContext, {
         isStopped,
         onProgress: (downloadProgress) => store.setState({ downloadProgress }),
@@ -98,7 +98,7 @@ export function createProjectsTask(context: ServiceContext, store: SyncStore): D
   let syncedSessionId: string | null = null;
   return createDownloadTask(context, store, {
     intervalMs: Infinity,
-    async download(sessionContext, { isManual }) {
+    async downloadChanges(sessionContext, { isManual }) {
       const { sessionId } = sessionContext.session;
       if (!isManual && sessionId === syncedSessionId) return;
       syncedSessionId = null;

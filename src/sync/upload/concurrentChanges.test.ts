@@ -86,8 +86,8 @@ it('leaves nothing of a remeasured sample tree that an edit removes', async () =
   await startRemeasurementDraft(phone, record);
   const session = await openEdit(phone, record.id);
 
-  session.update({ sampleTrees: session.store.getState().draft.sampleTrees.slice(1) });
-  await session.save('pending');
+  session.updateDraft({ sampleTrees: session.store.getState().draft.sampleTrees.slice(1) });
+  await session.saveRegistration('pending');
   await phone.sync.uploadNow();
 
   expect(Object.values(await countUnsentItems(phone.database))).toEqual([0, 0, 0, 0]);
@@ -99,7 +99,7 @@ it('keeps a remeasurement and its photo through an edit of its registration', as
   const record = await saveQueuedRegistration(phone, { status: 'local' });
   await saveQueuedRemeasurement(phone, record, { photoCount: 1 });
 
-  await (await openEdit(phone, record.id)).save('pending');
+  await (await openEdit(phone, record.id)).saveRegistration('pending');
   await phone.sync.uploadNow();
 
   const [tree] = environment.server.state.registrations.get(record.id)!.item.plantLocations;

@@ -71,7 +71,9 @@ describe('what stays on the phone', () => {
     const { phone, record, server } = await setUpQueuedTree({ keepLocal: true, photoCount: 1 });
     server.requests.length = 0;
 
-    await phone.database.write([], (transaction) => queueRegistration(transaction, record.id));
+    await phone.database.runTransaction([], (transaction) =>
+      queueRegistration(transaction, record.id),
+    );
     await phone.sync.uploadNow(record.id);
 
     expect(server.requests).toEqual([]);
@@ -116,7 +118,7 @@ describe('a lost reply', () => {
     const { phone, readTree, server } = await setUpQueuedTree({ fieldValues: [buildFieldValue()] });
     server.addFault({ type: 'lostReply', route: ROUTE, count: 1 });
     await phone.sync.uploadNow();
-    await phone.database.write([], (transaction) =>
+    await phone.database.runTransaction([], (transaction) =>
       transaction.runStatement('UPDATE field_values SET is_private = 1'),
     );
 
@@ -162,7 +164,7 @@ describe('a failed upload', () => {
     server.addFault({ type: 'serverError', route: ROUTE, count: 1 });
     await phone.sync.uploadNow();
 
-    await phone.database.write([], requeueFailedItems);
+    await phone.database.runTransaction([], requeueFailedItems);
     await phone.sync.uploadNow();
 
     expect((await readTree()).status).toBe('uploaded');

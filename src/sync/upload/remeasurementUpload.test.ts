@@ -76,12 +76,12 @@ it('flags a remeasurement of a withdrawn registration and uploads the rest', asy
   const { phone: author, record: withdrawn } = await setUpUploadedTree();
   const colleague = await environment.openPhone(FAKE_ACCOUNTS.colleague);
   const other = await saveQueuedRegistration(colleague);
-  await colleague.sync.refresh();
+  await colleague.sync.syncRegistrations();
   const flaggedId = await saveQueuedRemeasurement(colleague, withdrawn);
   await saveQueuedRemeasurement(colleague, other);
   await withdrawRegistration(author, withdrawn.id);
 
-  await colleague.sync.refresh();
+  await colleague.sync.syncRegistrations();
 
   expect(await readUploadQueue(colleague.database)).toMatchObject([
     { id: flaggedId, status: 'error', errorCode: 'registration_withdrawn', nextAttemptAt: null },

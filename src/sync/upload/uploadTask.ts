@@ -15,7 +15,7 @@ export interface UploadTask extends BackgroundTask {
 async function recoverInterruptedUploads({ database }: ServiceContext): Promise<void> {
   const queue = await readUploadQueue(database);
   if (queue.some(({ status }) => status === 'uploading')) {
-    await database.write(['registrations'], requeueInterruptedUploads);
+    await database.runTransaction(['registrations'], requeueInterruptedUploads);
   }
 }
 
@@ -53,7 +53,7 @@ export function createUploadTask(context: ServiceContext, store: SyncStore): Upl
     ...task,
     requestManual(registrationId) {
       manualRequests.push({ registrationId });
-      return task.request();
+      return task.requestRun();
     },
   };
 }

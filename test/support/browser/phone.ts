@@ -16,6 +16,8 @@ export interface PhoneDisplay {
   insets: { top: number; bottom: number };
   colorScheme: 'light' | 'dark';
   deviceScaleFactor?: number;
+  /** The phone's text size setting, where 2 is 200%. */
+  fontScale?: number;
 }
 
 export const DEFAULT_DISPLAY: PhoneDisplay = {
@@ -29,7 +31,7 @@ export interface Phone {
   page: Page;
   /** The uncaught errors of the page so far. */
   pageErrors: Error[];
-  navigate<Name extends keyof RootStackParamList>(
+  openScreen<Name extends keyof RootStackParamList>(
     name: Name,
     params?: RootStackParamList[Name],
   ): Promise<void>;
@@ -47,15 +49,19 @@ export interface Phone {
 export async function openPhone(
   browser: Browser,
   options: PhoneOptions = {},
-  { insets, ...display }: PhoneDisplay = DEFAULT_DISPLAY,
+  { insets, fontScale, ...display }: PhoneDisplay = DEFAULT_DISPLAY,
 ): Promise<Phone> {
   const device = await createSeededDevice(options);
   const servers = await Promise.all([servePreview(), startCorsProxy(options.apiBaseUrl)]);
   const [preview, apiProxy] = servers;
-  const context = await browser.newContext({ ...display, reducedMotion: 'reduce' });
+  const context = await browser.newContext({
+    ...display,
+    isMobile: fontScale !== undefined,
+    reducedMotion: 'reduce',
+  });
   context.setDefaultTimeout(ACTION_TIMEOUT_MS);
   context.once('close', () => void Promise.all(servers.map((server) => server.stop())));
-  const previewOptions = await createPreviewOptions(device, apiProxy.baseUrl);
+  const previewOptions = { ...(await createPreviewOptions(device, apiProxy.baseUrl)), fontScale };
   await context.addInitScript(`window.previewOptions = ${JSON.stringify(previewOptions)}`);
 
   const page = await context.newPage();
@@ -76,7 +82,7 @@ export async function openPhone(
   return {
     page,
     pageErrors,
-    navigate: (name, params) =>
+    openScreen: (name, params) =>
       page.evaluate(
         `window.preview.navigation.navigate(...${JSON.stringify([name, params ?? {}])})`,
       ),
@@ -99,7 +105,10 @@ export async function openPhone(
     },
     blockDatabase: () =>
       page.evaluate(() => {
-        void window.preview.dependencies.database.write([], () => new Promise(() => undefined));
+        void window.preview.dependencies.database.runTransaction(
+          [],
+          () => new Promise(() => undefined),
+        );
       }),
     close: () => context.close(),
   };

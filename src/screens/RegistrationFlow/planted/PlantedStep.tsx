@@ -40,12 +40,12 @@ export function PlantedStep({ flow }: StepProps): ReactElement {
       showToast(t('planted.limit', { max: MAX_PLANTED_SPECIES_COUNT }), 'danger');
     } else {
       setShowsErrors(false);
-      flow.update({ plantedSpecies: [...plantedSpecies, { species, countText: '' }] });
+      flow.updateDraft({ plantedSpecies: [...plantedSpecies, { species, countText: '' }] });
     }
   }
 
   function replaceRow(row: PlantedSpeciesDraft, replacements: PlantedSpeciesDraft[]): void {
-    flow.update({
+    flow.updateDraft({
       plantedSpecies: plantedSpecies.flatMap((other) => (other === row ? replacements : other)),
     });
   }

@@ -52,7 +52,7 @@ export function PointStep({ flow }: StepProps): ReactElement {
 
   function placeTree(point: Position): void {
     device.system.playSuccessHaptic();
-    flow.update({ onSite: false, singleTree: { ...singleTree, point, accuracyM: null } });
+    flow.updateDraft({ onSite: false, singleTree: { ...singleTree, point, accuracyM: null } });
   }
 
   function placeTypedPoint(point: Position): void {

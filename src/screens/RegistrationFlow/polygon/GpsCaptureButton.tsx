@@ -31,7 +31,7 @@ export function GpsCaptureButton({
         {fixState.quality !== 'good' && (
           <Note icon="signal-cellular-1" tone="warning" text={t('recording.waiting')} />
         )}
-        <Button icon="pause" label={t('recording.pause')} onPress={recording.pause} />
+        <Button icon="pause" label={t('recording.pause')} onPress={recording.pauseRecording} />
       </>
     );
   }

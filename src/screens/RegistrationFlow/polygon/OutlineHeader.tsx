@@ -48,7 +48,7 @@ export function OutlineHeader({
           <Chip
             icon="walk"
             label={t(recording.status === 'paused' ? 'recording.resume' : 'recording.start')}
-            onPress={recording.start}
+            onPress={recording.startRecording}
           />
         </Row>
       )}

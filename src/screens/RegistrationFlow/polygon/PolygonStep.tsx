@@ -86,17 +86,17 @@ export function PolygonStep(props: PolygonStepProps): ReactElement {
     const zoomInTarget = findZoomInTarget(camera.viewport, press.point);
     if (action.type === 'append' && zoomInTarget) return camera.setTarget(zoomInTarget);
     if (action.type !== 'select') system.playSuccessHaptic();
-    else if (action.vertexIndex !== null) recording.pause();
+    else if (action.vertexIndex !== null) recording.pauseRecording();
     dispatch(action);
   }
 
   function stepHistory(direction: 'undo' | 'redo'): void {
-    recording.pause();
+    recording.pauseRecording();
     dispatch({ type: direction });
   }
 
   function saveOutline(): void {
-    recording.pause();
+    recording.pauseRecording();
     const problem = findOutlineProblem(vertices, sampleTrees);
     if (!problem) {
       system.playSuccessHaptic();

@@ -9,8 +9,8 @@ import type { OutlineEditor } from './useOutlineEditor';
 
 export interface WalkRecording {
   status: 'unused' | 'recording' | 'paused';
-  start: () => void;
-  pause: () => void;
+  startRecording: () => void;
+  pauseRecording: () => void;
 }
 
 /** Appends the user's position as they walk. */
@@ -31,7 +31,7 @@ export function useWalkRecording(editor: OutlineEditor, fixState: FixState): Wal
 
   return {
     status,
-    start: () => setStatus('recording'),
-    pause: () => setStatus(isRecording ? 'paused' : status),
+    startRecording: () => setStatus('recording'),
+    pauseRecording: () => setStatus(isRecording ? 'paused' : status),
   };
 }

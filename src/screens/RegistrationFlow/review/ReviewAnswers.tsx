@@ -19,7 +19,7 @@ export function ReviewAnswers({ flow }: StepProps): ReactElement | null {
   function createPageOpener(fieldId: string): (() => void) | undefined {
     const formPageIndex = pages.findIndex((page) => page.some((field) => field.id === fieldId));
     if (formPageIndex < 0) return undefined;
-    return () => flow.update({ step: 'form', formPageIndex });
+    return () => flow.updateDraft({ step: 'form', formPageIndex });
   }
 
   return (

@@ -23,7 +23,7 @@ export function ReviewStep({ flow }: StepProps): ReactElement {
   function saveDraft(status: 'local' | 'pending'): void {
     const incompleteStep = findIncompleteStep(draft, fields);
     if (incompleteStep) flow.goToStep(incompleteStep);
-    else flow.save(status);
+    else flow.saveRegistration(status);
   }
 
   return (
@@ -67,7 +67,7 @@ export function ReviewStep({ flow }: StepProps): ReactElement {
             title={t('review.registerAnother')}
             subtitle={t('review.registerAnotherHint')}
             value={draft.registersAnother}
-            onValueChange={(registersAnother) => flow.update({ registersAnother })}
+            onValueChange={(registersAnother) => flow.updateDraft({ registersAnother })}
           />
         )}
         <SwitchRow
@@ -75,7 +75,7 @@ export function ReviewStep({ flow }: StepProps): ReactElement {
           title={t('review.keepLocal')}
           subtitle={t('review.keepLocalHint')}
           value={draft.keepLocal}
-          onValueChange={(keepLocal) => flow.update({ keepLocal })}
+          onValueChange={(keepLocal) => flow.updateDraft({ keepLocal })}
         />
       </ListGroup>
     </Screen>

@@ -12,7 +12,7 @@ const INITIAL_ROW_COUNT = 20;
 
 interface SampleListProps {
   draft: RegistrationDraft;
-  update: Flow['update'];
+  update: Flow['updateDraft'];
 }
 
 /** Newest first. Memoized, because its parent renders on every GPS fix. */

@@ -72,10 +72,10 @@ export function SampleOverview({ flow, fixState, onAdd }: SampleOverviewProps): 
           title={t('samples.random')}
           subtitle={t('samples.randomHint')}
           value={draft.usesRandomPositions}
-          onValueChange={(usesRandomPositions) => flow.update({ usesRandomPositions })}
+          onValueChange={(usesRandomPositions) => flow.updateDraft({ usesRandomPositions })}
         />
       </ListGroup>
-      {hasSamples && <SampleList draft={draft} update={flow.update} />}
+      {hasSamples && <SampleList draft={draft} update={flow.updateDraft} />}
     </Screen>
   );
 }

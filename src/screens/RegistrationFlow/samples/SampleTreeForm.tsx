@@ -66,13 +66,13 @@ export function SampleTreeForm({
     system.playSuccessHaptic();
     if (addsNext && !findSampleLimit(nextDraft)) onAddNext(nextDraft);
     else if (flow.isSingleStepEdit) flow.goForward(nextDraft);
-    else flow.update(nextDraft);
+    else flow.updateDraft(nextDraft);
   }
 
   async function moveTree(): Promise<void> {
     const fix = await captureFix();
     if (!fix) return;
-    flow.update({ openSampleTree: { ...tree, point: fix.point, accuracyM: fix.accuracyM } });
+    flow.updateDraft({ openSampleTree: { ...tree, point: fix.point, accuracyM: fix.accuracyM } });
     showToast(t('samples.moved'));
   }
 
@@ -118,7 +118,7 @@ export function SampleTreeForm({
       <TreeFields
         registrationId={draft.id}
         tree={tree}
-        onChange={(openSampleTree) => flow.update({ openSampleTree })}
+        onChange={(openSampleTree) => flow.updateDraft({ openSampleTree })}
         showsErrors={showsErrors}
         suggestedSpecies={plantedSpecies}
         speciesWarning={isPlanted ? undefined : t('tree.notPlanted')}

@@ -20,7 +20,7 @@ export function SamplesStep({ flow }: StepProps): ReactElement {
 
   function openNextTree(draft: RegistrationDraft): void {
     const blankTree = createTreeDraft(() => system.createUuid(), units);
-    flow.update(openNextSampleTree(draft, blankTree));
+    flow.updateDraft(openNextSampleTree(draft, blankTree));
   }
 
   return tree ? (

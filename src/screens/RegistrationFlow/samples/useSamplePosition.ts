@@ -19,7 +19,7 @@ interface SamplePosition {
 
 export function useSamplePosition(polygon: Ring, { quality, fix }: FixState): SamplePosition {
   const { t } = useTranslation(['register', 'location', 'common']);
-  const { confirm } = useDialogs();
+  const { askConfirmation } = useDialogs();
   const getWeakFixMessage = useWeakFixMessage();
   const [wasRefused, setWasRefused] = useState(false);
   const isInside = fix !== null && isPointInRing(fix.point, polygon);
@@ -29,7 +29,7 @@ export function useSamplePosition(polygon: Ring, { quality, fix }: FixState): Sa
     if (!isInside) return null;
     const isAccepted =
       quality === 'good' ||
-      (await confirm({
+      (await askConfirmation({
         title: t('location:weakFix.title'),
         message: getWeakFixMessage(fix),
         confirmLabel: t('location:weakFix.accept'),

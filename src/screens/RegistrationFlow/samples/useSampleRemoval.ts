@@ -14,9 +14,9 @@ interface SampleRemoval {
   deleteSample: () => void;
 }
 
-export function useSampleRemoval({ draft, update }: Flow, tree: TreeDraft): SampleRemoval {
+export function useSampleRemoval({ draft, updateDraft }: Flow, tree: TreeDraft): SampleRemoval {
   const { t } = useTranslation(['register', 'common']);
-  const { confirm } = useDialogs();
+  const { askConfirmation } = useDialogs();
   const guardPhoto = usePhotoGuard();
   const photos = usePhotos(tree.measurementId);
   const savedTree = draft.sampleTrees.find((sample) => sample.id === tree.id);
@@ -27,18 +27,18 @@ export function useSampleRemoval({ draft, update }: Flow, tree: TreeDraft): Samp
       : tree.heightText !== '' || tree.diameterText !== '' || photos.length > 0;
     const isConfirmed =
       !hasEntries ||
-      (await confirm({
+      (await askConfirmation({
         title: t('samples.discard.title'),
         message: t('samples.discard.message'),
         confirmLabel: t('samples.discard.confirm'),
         cancelLabel: t('leave.stay'),
         destructive: true,
       }));
-    if (isConfirmed) update({ openSampleTree: null });
+    if (isConfirmed) updateDraft({ openSampleTree: null });
   }
 
   async function deleteSample(): Promise<void> {
-    const isConfirmed = await confirm({
+    const isConfirmed = await askConfirmation({
       title: t('samples.delete.title'),
       message: t('samples.delete.message'),
       confirmLabel: t('common:actions.delete'),
@@ -46,7 +46,7 @@ export function useSampleRemoval({ draft, update }: Flow, tree: TreeDraft): Samp
     });
     if (!isConfirmed) return;
     const sampleTrees = draft.sampleTrees.filter((sample) => sample !== savedTree);
-    update({ sampleTrees, openSampleTree: null });
+    updateDraft({ sampleTrees, openSampleTree: null });
   }
 
   return { closeForm: () => guardPhoto(closeForm), deleteSample: () => guardPhoto(deleteSample) };

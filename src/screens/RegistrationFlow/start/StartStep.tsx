@@ -21,7 +21,7 @@ import { TypeCard } from './TypeCard';
 /** The type and the mode of a saved registration are fixed, so an edit shows only the project. */
 export function StartStep({ flow }: StepProps): ReactElement {
   const { t } = useTranslation('register');
-  const { confirm } = useDialogs();
+  const { askConfirmation } = useDialogs();
   const { draft } = flow;
   const isEdit = draft.previousStatus !== null;
   const projects = useProjects();
@@ -43,13 +43,13 @@ export function StartStep({ flow }: StepProps): ReactElement {
     if (selectedOnSite === onSite) return;
     const isConfirmed =
       !hasLocation(draft) ||
-      (await confirm({
+      (await askConfirmation({
         title: t('start.changeMode.title'),
         message: t('start.changeMode.message'),
         confirmLabel: t('start.changeMode.confirm'),
         destructive: true,
       }));
-    if (isConfirmed) flow.update(changeMode(draft, selectedOnSite));
+    if (isConfirmed) flow.updateDraft(changeMode(draft, selectedOnSite));
   }
 
   async function finishStep(): Promise<void> {
@@ -83,7 +83,7 @@ export function StartStep({ flow }: StepProps): ReactElement {
                   key={type}
                   type={type}
                   isSelected={type === draft.type}
-                  onPress={() => flow.update({ type, hasReachedReview: false })}
+                  onPress={() => flow.updateDraft({ type, hasReachedReview: false })}
                 />
               ))}
             </Row>
@@ -102,7 +102,7 @@ export function StartStep({ flow }: StepProps): ReactElement {
         <ProjectChoice
           selection={selection}
           currentSiteId={currentSite?.id ?? null}
-          onSelect={(chosen) => flow.update({ ...chosen, isProjectChosen: true })}
+          onSelect={(chosen) => flow.updateDraft({ ...chosen, isProjectChosen: true })}
         />
       </Section>
     </Screen>

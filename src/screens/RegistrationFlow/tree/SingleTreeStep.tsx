@@ -33,7 +33,7 @@ export function SingleTreeStep({ flow }: StepProps): ReactElement {
       <TreeFields
         registrationId={draft.id}
         tree={draft.singleTree}
-        onChange={(singleTree) => flow.update({ singleTree })}
+        onChange={(singleTree) => flow.updateDraft({ singleTree })}
         showsErrors={showsErrors}
         suggestedSpecies={recentSpecies}
         otherTags={recentTags}
