@@ -15,6 +15,8 @@ interface SyncEnvironment {
   server: FakeServer;
   /** A phone that is signed in as `account`, or signed out for null. */
   openPhone(account?: Credentials | null): Promise<SyncPhone>;
+  /** Opens the storage of `device`, or of a new one. */
+  launchApp(device?: FakeDevice): Promise<SyncPhone>;
   /** Kills the app and opens the same storage again. */
   restartPhone(phone: SyncPhone): Promise<SyncPhone>;
 }
@@ -31,6 +33,7 @@ export function setUpSyncEnvironment(): SyncEnvironment {
   }
 
   const environment = {
+    launchApp,
     async openPhone(account = FAKE_ACCOUNTS.planter) {
       const phone = await launchApp();
       if (account) await signIn(phone, account);
