@@ -15,7 +15,7 @@ import { RunningApp } from './RunningApp';
 interface AppProps {
   /** Called at launch, and again when the user retries after a failure. */
   startApp: () => Promise<Dependencies>;
-  /** The phone's languages, for the screens that show before the settings are readable. */
+  /** The phone's languages: for its region, and until the settings are readable. */
   languageTags?: string[];
 }
 
@@ -23,7 +23,7 @@ type Startup =
   { state: 'starting' } | { state: 'failed' } | { state: 'running'; dependencies: Dependencies };
 
 export function App({ startApp, languageTags = [] }: AppProps): ReactElement {
-  const [i18n] = useState(() => createI18n(findPreferredLanguage(languageTags)));
+  const [i18n] = useState(() => createI18n(findPreferredLanguage(languageTags), languageTags));
   const [areFontsLoaded, fontError] = useFonts(fontAssets);
   const [startup, setStartup] = useState<Startup>({ state: 'starting' });
 

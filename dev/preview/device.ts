@@ -26,7 +26,7 @@ export async function createPreviewDevice(options: PreviewOptions): Promise<Prev
   const camera = createFakeCamera();
   const network = createFakeNetwork();
   const system = createFakeSystem();
-  system.languageTags = options.languageTags ?? [...navigator.languages];
+  system.languageTags = options.languageTags;
 
   function applyControls(controls: PreviewControls, previous?: PreviewControls): void {
     disk.isFull = controls.isDiskFull;

@@ -27,6 +27,7 @@ ignoreWarnings([
 
 const options: PreviewOptions = window.previewOptions ?? {
   apiBaseUrl: process.env.EXPO_PUBLIC_PREVIEW_API_URL ?? '',
+  languageTags: [...navigator.languages],
 };
 
 async function startApp(): Promise<Dependencies> {
@@ -51,7 +52,7 @@ async function startApp(): Promise<Dependencies> {
 }
 
 function PreviewApp(): ReactElement {
-  return <App startApp={startApp} />;
+  return <App startApp={startApp} languageTags={options.languageTags} />;
 }
 
 /** Loads this page again at a phone's size, so that modals and window dimensions follow it. */

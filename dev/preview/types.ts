@@ -32,7 +32,7 @@ export interface PreviewOptions {
   apiBaseUrl: string;
   /** Added to the browser's time. */
   clockOffsetMs?: number;
-  languageTags?: string[];
+  languageTags: string[];
   /** The phone's text size setting, where 2 is 200%. */
   fontScale?: number;
   /** The controls and the storage of the first load. A reload keeps what has changed since. */

@@ -58,13 +58,25 @@ describe('createI18n', () => {
     ['es', 0, '0 árboles'],
     ['fr', 0, '0 arbre'],
     ['pt', 0, '0 árvore'],
-    ['es', 1_000_000, '1000000 árboles'],
-    ['fr', 1_000_000, '1000000 arbres'],
-    ['pt', 1_000_000, '1000000 árvores'],
+    ['es', 1_000_000, '1.000.000 árboles'],
+    ['fr', 1_000_000, '1\u202f000\u202f000 arbres'],
+    ['pt', 1_000_000, '1.000.000 árvores'],
   ] as const)('selects the %s plural form for a count of %d', (language, count, expectedText) => {
-    const text = createI18n(language).t('treeCount', { count, formattedCount: String(count) });
+    const text = createI18n(language).t('treeCount', { count });
 
     expect(text).toBe(expectedText);
+  });
+
+  it.each([
+    ['en', 'en-KE', '12,480 trees'],
+    ['es', 'es-CO', '12.480 árboles'],
+    ['es', 'en-MX', '12,480 árboles'],
+  ] as const)('writes a count in %s on a phone set to %s as %s', (language, tag, expectedText) => {
+    expect(createI18n(language, [tag]).t('treeCount', { count: 12_480 })).toBe(expectedText);
+  });
+
+  it('leaves interpolated text as it is, even when it is all digits', () => {
+    expect(createI18n('en').t('menu:about.version', { version: '2027' })).toBe('Version 2027');
   });
 });
 

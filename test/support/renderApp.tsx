@@ -44,7 +44,7 @@ async function launchApp(device: FakeDevice, options: RenderAppOptions): Promise
       mutations: { gcTime: Infinity },
     }),
   );
-  render(<App startApp={async () => dependencies} />);
+  render(<App startApp={async () => dependencies} languageTags={device.system.languageTags} />);
   const { unmount } = screen;
 
   stopRunningApp = () => {

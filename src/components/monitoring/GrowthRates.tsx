@@ -16,7 +16,7 @@ interface GrowthRatesProps {
 
 export function GrowthRates({ growth, showsTreeCount = true }: GrowthRatesProps): ReactElement {
   const { t } = useTranslation('monitoring');
-  const { formatCount, formatDiameter, formatHeight } = useFormatters();
+  const { formatDiameter, formatHeight } = useFormatters();
   const { heightMPerYear, diameterCmPerYear, treeCount } = growth;
 
   return (
@@ -32,7 +32,7 @@ export function GrowthRates({ growth, showsTreeCount = true }: GrowthRatesProps)
       />
       {showsTreeCount && (
         <Text variant="caption" tone="muted">
-          {t('growth.basis', { count: treeCount, formattedCount: formatCount(treeCount) })}
+          {t('growth.basis', { count: treeCount })}
         </Text>
       )}
     </>

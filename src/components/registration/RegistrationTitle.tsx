@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 
 import { Text } from '@/components/base';
 import type { Registration } from '@/domain/registration';
-import { useFormatters } from '@/hooks/useFormatters';
 
 import { getSpeciesLabel, SpeciesName } from './SpeciesName';
 
@@ -14,7 +13,6 @@ const MAX_TITLE_LENGTH = 60;
 /** Returns a function for the plain-text title: a species, or "1,200 trees · 3 species". */
 export function useRegistrationTitle(): (registration: Registration) => string {
   const { t } = useTranslation('common');
-  const { formatCount } = useFormatters();
 
   return ({ type, status, treeCount, plantedSpecies, plantLocations: [tree] }) => {
     if (type === 'single') {
@@ -25,7 +23,7 @@ export function useRegistrationTitle(): (registration: Registration) => string {
     }
     if (plantedSpecies.length === 0) return t('type.multiple');
     return [
-      t('treeCount', { count: treeCount, formattedCount: formatCount(treeCount) }),
+      t('treeCount', { count: treeCount }),
       t('speciesCount', { count: plantedSpecies.length }),
     ].join(' · ');
   };

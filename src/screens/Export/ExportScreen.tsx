@@ -13,14 +13,12 @@ import {
 import { ProgressCard } from '@/components/ProgressCard';
 import type { ExportFormat } from '@/domain/exportFormats';
 import { useExport, useSavedRegistrationCount } from '@/hooks/useExport';
-import { useFormatters } from '@/hooks/useFormatters';
 import type { RootScreenProps } from '@/navigation/types';
 
 import { FormatChoice } from './FormatChoice';
 
 export function ExportScreen({ navigation, route }: RootScreenProps<'Export'>): ReactElement {
   const { t } = useTranslation('export');
-  const { formatCount } = useFormatters();
   const registrationId = route.params?.registrationId;
   const countQuery = useSavedRegistrationCount();
   const count = registrationId ? 1 : (countQuery.data ?? 0);
@@ -30,7 +28,7 @@ export function ExportScreen({ navigation, route }: RootScreenProps<'Export'>): 
   const header = (
     <ScreenHeader
       title={t(registrationId ? 'titleOne' : 'titleAll')}
-      subtitle={count ? t('subtitle', { count, formattedCount: formatCount(count) }) : undefined}
+      subtitle={count ? t('subtitle', { count }) : undefined}
       onBack={navigation.goBack}
     />
   );

@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { EmptyState, ErrorState, QueryState, Screen, ScreenHeader, Text } from '@/components/base';
 import { ProgressCard } from '@/components/ProgressCard';
 import type { Registration } from '@/domain/registration';
-import { useFormatters } from '@/hooks/useFormatters';
 import { useCorruptRegistrations, useIntegrityCheck } from '@/hooks/useIntegrity';
 import type { RootScreenProps } from '@/navigation/types';
 
@@ -15,7 +14,6 @@ export function IntegrityCheckScreen({
   route,
 }: RootScreenProps<'IntegrityCheck'>): ReactElement {
   const { t } = useTranslation(['integrity', 'common']);
-  const { formatCount } = useFormatters();
   const registrationId = route.params?.registrationId;
   const { query: check, fraction } = useIntegrityCheck(registrationId);
   const corruptQuery = useCorruptRegistrations(registrationId);
@@ -31,7 +29,7 @@ export function IntegrityCheckScreen({
         </>
       );
     }
-    const counts = { count: checkedCount, formattedCount: formatCount(checkedCount) };
+    const counts = { count: checkedCount };
     return (
       <EmptyState
         icon="shield-check-outline"

@@ -41,7 +41,7 @@ export function ScopePicker({
   onShowBounds: (bounds: Bounds) => void;
 }): ReactElement {
   const { t } = useTranslation(['map', 'common']);
-  const { formatArea, formatCount } = useFormatters();
+  const { formatArea } = useFormatters();
   const styles = useStyles();
   const { showToast } = useDialogs();
   const { database } = useDependencies();
@@ -59,10 +59,7 @@ export function ScopePicker({
     if (!totals) return t('common:loading');
     const { treeCount, areaM2 } = sumScopeTotals(totalsScope, totals);
     if (treeCount === 0) return t('scopes.noTrees');
-    const trees = t('common:treeCount', {
-      count: treeCount,
-      formattedCount: formatCount(treeCount),
-    });
+    const trees = t('common:treeCount', { count: treeCount });
     return areaM2 > 0 ? [trees, formatArea(areaM2)].join(' · ') : trees;
   }
 

@@ -51,9 +51,7 @@ export function Breakdown({ title, groups, renderName }: BreakdownProps): ReactE
                 <Text variant="bodyStrong" style={styles.fill}>
                   {renderName(group)}
                 </Text>
-                <Text variant="label">
-                  {t('common:treeCount', { count, formattedCount: formatCount(count) })}
-                </Text>
+                <Text variant="label">{t('common:treeCount', { count })}</Text>
               </Row>
               <Row gap="md">
                 <View style={styles.fill}>

@@ -6,14 +6,12 @@ import { Button, ListGroup, Section } from '@/components/base';
 import { TreeListSheet } from '@/components/monitoring/TreeListSheet';
 import { TreeRow } from '@/components/monitoring/TreeRow';
 import type { PlantLocation, Registration } from '@/domain/registration';
-import { useFormatters } from '@/hooks/useFormatters';
 
 const MAX_INLINE_TREE_COUNT = 10;
 
 export function SampleTreeList({ registration }: { registration: Registration }): ReactElement {
   const { t } = useTranslation('detail');
   const navigation = useNavigation();
-  const { formatCount } = useFormatters();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const { id: registrationId, plantLocations: trees } = registration;
 
@@ -35,7 +33,7 @@ export function SampleTreeList({ registration }: { registration: Registration })
       {trees.length > MAX_INLINE_TREE_COUNT && (
         <Button
           variant="secondary"
-          label={t('showAllTrees', { formattedCount: formatCount(trees.length) })}
+          label={t('showAllTrees', { count: trees.length })}
           onPress={() => setIsSheetOpen(true)}
         />
       )}

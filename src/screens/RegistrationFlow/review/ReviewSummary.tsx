@@ -17,7 +17,7 @@ import { StepRow } from './StepRow';
 
 export function ReviewSummary({ flow }: StepProps): ReactElement {
   const { t } = useTranslation(['register', 'common']);
-  const { formatArea, formatCount, formatDate, formatDistance } = useFormatters();
+  const { formatArea, formatDate, formatDistance } = useFormatters();
   const { draft } = flow;
   const { project, site, isUnknown } = useDraftProject(draft);
   const { point, accuracyM } = draft.singleTree;
@@ -39,10 +39,7 @@ export function ReviewSummary({ flow }: StepProps): ReactElement {
           flow={flow}
           step="planted"
           icon="sprout"
-          title={t('common:treeCount', {
-            count: treeCount,
-            formattedCount: formatCount(treeCount),
-          })}
+          title={t('common:treeCount', { count: treeCount })}
           subtitle={draft.plantedSpecies.map(({ species }) => getSpeciesLabel(species)).join(', ')}
         />
       )}
