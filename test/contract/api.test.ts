@@ -136,6 +136,22 @@ describe.each(CONTRACT_SERVERS)('the $name server', ({ startServer }) => {
       expect(second).toEqual(first);
     });
 
+    it.each([true, false])(
+      'keeps isPrivate %s when a repeat differs only in that flag',
+      async (isPrivate) => {
+        const fieldValue = omit(buildFieldValue({ isPrivate }), 'isRequired');
+        const { upload, receipt } = await uploadArea({ fieldValues: [fieldValue] });
+
+        const repeat = await uploadArea({
+          ...upload,
+          fieldValues: [{ ...fieldValue, isPrivate: !isPrivate }],
+        });
+
+        expect(repeat.receipt).toEqual(receipt);
+        expect(await findFeedItem(upload.id)).toMatchObject({ fieldValues: [{ isPrivate }] });
+      },
+    );
+
     it('refuses the same ID with other content', async () => {
       const { upload } = await uploadArea();
 

@@ -34,3 +34,12 @@ export async function findRegistrationByPlatformId(
   );
   return rows[0];
 }
+
+/** The `isPrivate` flag of each field value, in the order of the upload. */
+export async function selectPrivacyFlags(database: Queryable, id: string): Promise<boolean[]> {
+  const { rows } = await database.query<{ isPrivate: boolean }>(
+    'SELECT is_private AS "isPrivate" FROM field_values WHERE registration_id = $1 ORDER BY position',
+    [id],
+  );
+  return rows.map((row) => row.isPrivate);
+}

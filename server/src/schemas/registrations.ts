@@ -97,7 +97,8 @@ export const registrationOperations: RouteConfig[] = [
     path: '/registrations',
     operationId: 'uploadRegistration',
     summary: 'Upload a registration',
-    description: 'Idempotent on `id`. The same `id` with other content gives `id_conflict`.',
+    description:
+      'Idempotent on `id`. The same `id` with other content gives `id_conflict`. A repeat may differ in `isPrivate`; the stored flags stay.',
     security: BEARER_SECURITY,
     request: describeJsonBody(registrationUploadSchema),
     responses: {

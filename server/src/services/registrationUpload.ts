@@ -1,7 +1,11 @@
 import type { ServerContext } from '../context.ts';
 import { getViolatedConstraint } from '../db/failures.ts';
 import { runTransaction } from '../db/pool.ts';
-import { findRegistration, type StoredRegistration } from '../db/registrationLookup.ts';
+import {
+  findRegistration,
+  selectPrivacyFlags,
+  type StoredRegistration,
+} from '../db/registrationLookup.ts';
 import {
   insertRegistration,
   type RegistrationContent,
@@ -64,6 +68,19 @@ async function storeRegistration(
   return storeRegistration(context, upload, content, summary);
 }
 
+/** A field can become private between two attempts, so its flag does not make other content. */
+async function hashWithStoredPrivacy(
+  { pool }: ServerContext,
+  content: RegistrationContent,
+): Promise<Buffer> {
+  const storedFlags = await selectPrivacyFlags(pool, content.id);
+  const fieldValues = content.fieldValues.map((fieldValue, index) => ({
+    ...fieldValue,
+    isPrivate: storedFlags[index],
+  }));
+  return computeSha256(JSON.stringify({ ...content, fieldValues }));
+}
+
 /** Stores the registration once. A repeat, even a simultaneous one, gets the same receipt. */
 export async function uploadRegistration(
   context: ServerContext,
@@ -80,7 +97,10 @@ export async function uploadRegistration(
   };
   const summary = summarizeRegistration(content, contentJson.length);
   const stored = await storeRegistration(context, identity, content, summary);
-  assertSameUpload(stored, identity);
+  const contentHash = stored.contentHash.equals(identity.contentHash)
+    ? identity.contentHash
+    : await hashWithStoredPrivacy(context, content);
+  assertSameUpload(stored, { ...identity, contentHash });
   return {
     platformId: stored.platformId,
     plantLocations: content.plantLocations.map(({ id }, index) => ({

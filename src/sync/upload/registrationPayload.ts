@@ -57,3 +57,17 @@ export function buildRegistrationPayload(
     ),
   };
 }
+
+/** A stored payload may never have arrived, so a value that has since become private goes as such. */
+export function applyCurrentPrivacy(
+  payload: Schemas['RegistrationUpload'],
+  { fieldValues }: Registration,
+): Schemas['RegistrationUpload'] {
+  const privateIds = fieldValues.filter(({ isPrivate }) => isPrivate).map(({ fieldId }) => fieldId);
+  return {
+    ...payload,
+    fieldValues: payload.fieldValues.map((fieldValue) =>
+      privateIds.includes(fieldValue.fieldId) ? { ...fieldValue, isPrivate: true } : fieldValue,
+    ),
+  };
+}

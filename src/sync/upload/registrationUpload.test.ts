@@ -1,10 +1,11 @@
 import { range } from 'lodash';
 
+import { concealFieldValues } from '@/database/form/fieldValues';
 import { queueRegistration, requeueFailedItems } from '@/database/sync/uploadQueue';
 import { findEditBlocker } from '@/domain/editability';
 
 import { buildAreaRegistration, buildFieldValue, buildPlantLocation } from '../../../test/builders';
-import { FAKE_ACCOUNTS, FAKE_PROJECTS } from '../../../test/fakes/server';
+import { FAKE_ACCOUNTS, FAKE_PROJECTS, type Fault } from '../../../test/fakes/server';
 import { readStoredRegistration, saveQueuedRegistration } from '../../../test/support/queuedItems';
 import { setUpSyncEnvironment } from '../../../test/support/syncPhones';
 
@@ -119,11 +120,40 @@ describe('a lost reply', () => {
     server.addFault({ type: 'lostReply', route: ROUTE, count: 1 });
     await phone.sync.uploadNow();
     await phone.database.runTransaction([], (transaction) =>
-      transaction.runStatement('UPDATE field_values SET is_private = 1'),
+      transaction.runStatement('UPDATE field_values SET value = value || value'),
     );
 
     phone.device.clock.advanceTime(MINUTE_MS);
     await phone.sync.uploadNow();
+
+    expect((await readTree()).status).toBe('uploaded');
+  });
+});
+
+describe('a field that becomes private between two attempts', () => {
+  async function uploadWithConcealment(faultType: Fault['type']) {
+    const fieldValue = buildFieldValue();
+    const { phone, record, readTree, server } = await setUpQueuedTree({
+      fieldValues: [fieldValue],
+    });
+    server.addFault({ type: faultType, route: ROUTE, count: 1 });
+    await phone.sync.uploadNow();
+    await phone.database.runTransaction([], (transaction) =>
+      concealFieldValues(transaction, { id: fieldValue.fieldId, key: fieldValue.key }),
+    );
+    phone.device.clock.advanceTime(MINUTE_MS);
+    await phone.sync.uploadNow();
+    return { stored: server.state.registrations.get(record.id), readTree };
+  }
+
+  it('is stored as private when the first request never arrived', async () => {
+    const { stored } = await uploadWithConcealment('offline');
+
+    expect(stored?.item.fieldValues).toMatchObject([{ isPrivate: true }]);
+  });
+
+  it('causes no conflict when the first request arrived', async () => {
+    const { readTree } = await uploadWithConcealment('lostReply');
 
     expect((await readTree()).status).toBe('uploaded');
   });

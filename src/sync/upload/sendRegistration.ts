@@ -1,11 +1,11 @@
 import { postRegistration } from '@/api/registrations';
-import { readRegistrations } from '@/database/registrations/readRegistrations';
+import { readRegistration } from '@/database/registrations/readRegistrations';
 import { freezePayloads, markRegistrationUploaded } from '@/database/sync/uploadPayloads';
 import type { UploadFailure } from '@/domain/sync/uploadState';
 import { checkRegistrationIntegrity } from '@/services/integrity';
 import { type SessionContext, writeInSession } from '@/services/session';
 
-import { buildRegistrationPayload } from './registrationPayload';
+import { applyCurrentPrivacy, buildRegistrationPayload } from './registrationPayload';
 import { toUploadFailure } from './uploadFailure';
 import { uploadPhotos } from './uploadPhotos';
 
@@ -21,13 +21,13 @@ export async function sendRegistration(
     const photoFailures = await uploadPhotos(context, 'registrations', [id]);
     if (photoFailures.length > 0) return photoFailures;
 
-    const [payload] = await writeInSession(context, ['registrations'], async (transaction) => {
-      const registrations = await readRegistrations(transaction, [id]);
-      return freezePayloads(
-        transaction,
-        'registrations',
-        registrations.map(buildRegistrationPayload),
-      );
+    const payload = await writeInSession(context, ['registrations'], async (transaction) => {
+      const registration = await readRegistration(transaction, id);
+      if (!registration) return undefined;
+      const [frozenPayload] = await freezePayloads(transaction, 'registrations', [
+        buildRegistrationPayload(registration),
+      ]);
+      return frozenPayload && applyCurrentPrivacy(frozenPayload, registration);
     });
     if (!payload) return [];
 

@@ -1,4 +1,4 @@
-import { isEqual, sortBy } from 'lodash';
+import { isEqualWith, sortBy } from 'lodash';
 
 import type { Schemas } from '@/api/types';
 import { findPolygonProblem, isPointInRing } from '@/domain/geometry';
@@ -71,9 +71,10 @@ export function storeRegistration(
     stored = { orgId: account.orgId, item, upload, isWithdrawn: false, changeNumber };
     state.registrations.set(upload.id, stored);
   }
-  if (stored.orgId !== account.orgId || !isEqual(stored.upload, upload)) {
-    throw new RouteError(409, 'id_conflict');
-  }
+  const isRepeat = isEqualWith(stored.upload, upload, (_stored, _received, key) =>
+    key === 'isPrivate' ? true : undefined,
+  );
+  if (stored.orgId !== account.orgId || !isRepeat) throw new RouteError(409, 'id_conflict');
   return {
     platformId: stored.item.platformId,
     plantLocations: stored.item.plantLocations.map(({ id, platformId }) => ({ id, platformId })),
