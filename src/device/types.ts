@@ -91,6 +91,12 @@ export interface DownloadSource {
   headers: Record<string, string>;
 }
 
+export interface DownloadOptions {
+  signal: AbortSignal;
+  /** The total is unknown, because the server streams its reply. */
+  onProgress: (receivedByteCount: number) => void;
+}
+
 export interface DocumentDevice {
   createExportFile(fileName: string, mimeType: string): Promise<ExportFile>;
   /** Streams the reply to the file. Rejects on a status other than 2xx, a stall or a full disk. */
@@ -98,6 +104,7 @@ export interface DocumentDevice {
     fileName: string,
     mimeType: string,
     source: DownloadSource,
+    options: DownloadOptions,
   ): Promise<ExportFile>;
   pickDocument(): Promise<PickedDocument | null>;
 }

@@ -1,11 +1,12 @@
 import { useMutation, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
-import { useEffect, useRef, useState } from 'react';
+import { useState } from 'react';
 
 import { countSavedRegistrations } from '@/database/registrations/registrationChunks';
 import type { ExportFormat } from '@/domain/exportFormats';
 import { exportRegistrations } from '@/services/exportRegistrations';
 import { sendExportFile, type ExportDestination } from '@/services/sendExportFile';
 
+import { useAbortController } from './useAbortController';
 import { useDatabaseQuery } from './useDatabaseQuery';
 import { useDependencies } from './useDependencies';
 
@@ -29,15 +30,12 @@ export function useExport(registrationId: string | undefined): {
 } {
   const dependencies = useDependencies();
   const [fraction, setFraction] = useState(0);
-  const controller = useRef<AbortController>(null);
-  useEffect(() => () => controller.current?.abort(), []);
+  const { createSignal } = useAbortController();
 
   const mutation = useMutation({
     async mutationFn({ format, destination }: ExportChoice) {
       setFraction(0);
-      controller.current = new AbortController();
-      const { signal } = controller.current;
-      const request = { format, registrationId, signal, onProgress: setFraction };
+      const request = { format, registrationId, signal: createSignal(), onProgress: setFraction };
       const file = await exportRegistrations(dependencies, request);
       return sendExportFile(file, destination);
     },

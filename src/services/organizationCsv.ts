@@ -1,13 +1,13 @@
+import type { CsvTableName } from '@common/export/tables.ts';
+
 import { ApiError } from '@/api/apiError';
-import { isServerHealthy } from '@/api/health';
-import type { ExportFile } from '@/device/types';
+import { fetchProjects } from '@/api/projects';
+import type { DownloadOptions, ExportFile } from '@/device/types';
 import { toCalendarDate } from '@/domain/calendarDate';
 import { CSV_MIME_TYPE } from '@/domain/exportFormats';
 
 import type { ServiceContext } from './context';
 import { callWithSession } from './session';
-
-export type OrganizationTable = 'registrations' | 'measurements';
 
 /**
  * Downloads the whole organization's table, private values included, to a temporary file. It can
@@ -15,20 +15,21 @@ export type OrganizationTable = 'registrations' | 'measurements';
  */
 export function downloadOrganizationCsv(
   context: ServiceContext & { apiBaseUrl: string },
-  table: OrganizationTable,
+  tableName: CsvTableName,
+  options: DownloadOptions,
 ): Promise<ExportFile> {
   const { api, apiBaseUrl, device } = context;
-  const url = `${apiBaseUrl}/reports/${table}.csv`;
-  const fileName = `rootmark-organization-${table}-${toCalendarDate(device.clock.getTimeMs())}.csv`;
+  const url = `${apiBaseUrl}/reports/${tableName}.csv`;
+  const date = toCalendarDate(device.clock.getTimeMs());
+  const fileName = `rootmark-organization-${tableName}-${date}.csv`;
 
   return callWithSession(context, async ({ token }) => {
-    // The native download would save a captive portal's page as the file.
-    if (!(await isServerHealthy(api))) {
-      throw new ApiError('unreachable', 'no_connection', `GET /health failed before GET ${url}`);
-    }
+    // The native download reports no status code, and would save a captive portal's page as the
+    // file. An authenticated API request detects both a 401 and the portal first.
+    await fetchProjects(api, token);
     const source = { url, headers: { Authorization: `Bearer ${token}` } };
     return device.documents
-      .downloadExportFile(fileName, CSV_MIME_TYPE, source)
+      .downloadExportFile(fileName, CSV_MIME_TYPE, source, options)
       .catch((error: unknown) => {
         throw new ApiError('transient', 'download_failed', `GET ${url}: ${String(error)}`);
       });

@@ -51,9 +51,12 @@ export function createFakeDocuments(
         },
       };
     },
-    async downloadExportFile(fileName, mimeType, source) {
+    async downloadExportFile(fileName, mimeType, source, { signal, onProgress }) {
+      const text = await fetchText(source);
+      if (signal.aborted) throw new Error(`GET ${source.url} was aborted`);
+      onProgress(text.length);
       const file = await documents.createExportFile(fileName, mimeType);
-      await file.appendText(await fetchText(source));
+      await file.appendText(text);
       return file;
     },
     pickDocument: async () => pickedDocument,

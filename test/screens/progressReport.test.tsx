@@ -96,3 +96,50 @@ it('says that the download did not finish when the server fails', async () => {
 
   expect(await screen.findByText(/^The download did not finish/)).toBeOnTheScreen();
 });
+
+it('asks for a sign-in when the download finds that the token has expired', async () => {
+  await openMemberReport();
+  server.addFault({ type: 'unauthorized' });
+
+  await pressControl(/^Download registrations/);
+
+  expect(await screen.findByRole('button', { name: 'Sign in again' })).toBeOnTheScreen();
+});
+
+describe('a long download', () => {
+  async function startDownload(): Promise<AbortSignal> {
+    const app = await openMemberReport();
+    const download = jest
+      .spyOn(app.device.documents, 'downloadExportFile')
+      .mockImplementation((_fileName, _mimeType, _source, { signal, onProgress }) => {
+        onProgress(12_400_000);
+        return new Promise((_resolve, reject) => signal.addEventListener('abort', reject));
+      });
+    await pressControl(/^Download measurements/);
+    await waitFor(() => expect(download).toHaveBeenCalled());
+    return download.mock.calls[0][3].signal;
+  }
+
+  it('shows the size received so far', async () => {
+    await startDownload();
+
+    expect(await screen.findByText('12.4 MB so far')).toBeOnTheScreen();
+  });
+
+  it('shows no failure when it is cancelled', async () => {
+    await startDownload();
+
+    await pressControl('Cancel');
+
+    await screen.findByText('Download measurements');
+    expect(screen.queryByText('The file could not be downloaded')).toBeNull();
+  });
+
+  it('is aborted when the screen closes', async () => {
+    const signal = await startDownload();
+
+    await pressControl('Back');
+
+    await waitFor(() => expect(signal.aborted).toBe(true));
+  });
+});

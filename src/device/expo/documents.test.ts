@@ -83,24 +83,40 @@ it('reads a picked document whose size the picker omits', async () => {
 
 describe('downloadExportFile', () => {
   const source = { url: 'https://rootmark.invalid/a.csv', headers: { Authorization: 'Bearer t' } };
+  const options = { signal: new AbortController().signal, onProgress: jest.fn() };
 
-  it('passes the headers to the native download', async () => {
+  it('passes the headers and the signal to the native download', async () => {
     const download = jest
       .spyOn(File, 'downloadFileAsync')
       .mockResolvedValueOnce(new File(Paths.cache, 'a.csv'));
 
-    await documents.downloadExportFile('a.csv', 'text/csv', source);
+    await documents.downloadExportFile('a.csv', 'text/csv', source, options);
 
-    expect(download).toHaveBeenCalledWith(source.url, expect.any(File), {
-      headers: source.headers,
-      idempotent: true,
-    });
+    expect(download).toHaveBeenCalledWith(
+      source.url,
+      expect.any(File),
+      expect.objectContaining({ headers: source.headers, signal: options.signal }),
+    );
+  });
+
+  it('reports the received byte count when the total is unknown', async () => {
+    jest
+      .spyOn(File, 'downloadFileAsync')
+      .mockImplementationOnce(async (_url, _file, { onProgress }) => {
+        onProgress({ bytesWritten: 2048, totalBytes: -1 });
+      });
+
+    await documents.downloadExportFile('a.csv', 'text/csv', source, options);
+
+    expect(options.onProgress).toHaveBeenCalledWith(2048);
   });
 
   it('leaves no partial file when the download fails', async () => {
     jest.spyOn(File, 'downloadFileAsync').mockRejectedValueOnce(new Error('No space left'));
 
-    await expect(documents.downloadExportFile('b.csv', 'text/csv', source)).rejects.toThrow();
+    await expect(
+      documents.downloadExportFile('b.csv', 'text/csv', source, options),
+    ).rejects.toThrow();
 
     expect(new File(Paths.cache, 'exports', 'b.csv').exists).toBe(false);
   });

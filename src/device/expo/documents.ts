@@ -61,10 +61,15 @@ function toExportFile(file: File, mimeType: string): ExportFile {
 
 export const documents: DocumentDevice = {
   createExportFile: async (fileName, mimeType) => toExportFile(createEmptyFile(fileName), mimeType),
-  async downloadExportFile(fileName, mimeType, { url, headers }) {
+  async downloadExportFile(fileName, mimeType, { url, headers }, { signal, onProgress }) {
     const file = createEmptyFile(fileName);
     try {
-      await File.downloadFileAsync(url, file, { headers, idempotent: true });
+      await File.downloadFileAsync(url, file, {
+        headers,
+        idempotent: true,
+        signal,
+        onProgress: ({ bytesWritten }) => onProgress(bytesWritten),
+      });
     } catch (error) {
       // Android leaves the partial file, which may be what has filled the disk.
       if (file.exists) file.delete();

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { EmptyState, ErrorState, Screen, ScreenHeader } from '@/components/base';
 import { ProgressCard } from '@/components/ProgressCard';
+import { useAccount } from '@/hooks/useAccount';
 import { useProgressReport } from '@/hooks/useProgressReport';
 import type { RootScreenProps } from '@/navigation/types';
 
@@ -13,6 +14,7 @@ export function ProgressReportScreen({
   navigation,
 }: RootScreenProps<'ProgressReport'>): ReactElement {
   const { t } = useTranslation('report');
+  const account = useAccount();
   const { query, fraction } = useProgressReport();
 
   function renderContent(): ReactElement {
@@ -35,7 +37,7 @@ export function ProgressReportScreen({
       }
     >
       {renderContent()}
-      <OrganizationDownloads />
+      {account && <OrganizationDownloads account={account} />}
     </Screen>
   );
 }
