@@ -96,6 +96,19 @@ describe('createFeatures', () => {
     expect(getProperties({ fieldValues })).toMatchObject({ field_soil: 'clay; loam' });
   });
 
+  it.each([
+    ['1.50', 1.5],
+    ['.5', 0.5],
+    ['5.', 5],
+    ['+3', 3],
+    ['0', 0],
+    ['007', '007'],
+    ['12345678901234567890', '12345678901234567890'],
+  ])('writes the number answer %p as %p', (value, expectedValue) => {
+    const fieldValues = [buildField({ type: 'number', value })];
+    expect(getProperties({ fieldValues })).toMatchObject({ field_soil: expectedValue });
+  });
+
   it('gives a dead tree null sizes and keeps its history', () => {
     const plantLocations = [buildTree({ measurements: [INITIAL, DEATH] })];
     expect(getProperties({ plantLocations })).toMatchObject({

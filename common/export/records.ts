@@ -12,6 +12,8 @@ import type {
 } from './types.ts';
 
 const HECTARE_DECIMALS = 4;
+const DECIMAL_PATTERN = /^[+-]?(?!0\d)(\d+\.?\d*|\.\d+)$/;
+const MAX_EXACT_DIGIT_COUNT = 15;
 
 export const REGISTRATION_PROPERTIES = [
   'id',
@@ -121,14 +123,18 @@ export function getFieldColumn(field: Pick<ExportFieldValue, 'key' | 'isPrivate'
   return `${field.isPrivate ? 'private_' : ''}field_${field.key}`;
 }
 
+/** False for text that a number would alter: a code with leading zeros, or over 15 digits. */
+function isExactNumber(text: string): boolean {
+  return DECIMAL_PATTERN.test(text) && text.replace(/\D/g, '').length <= MAX_EXACT_DIGIT_COUNT;
+}
+
 /** Values that share a key, which a replaced form field can cause, are joined. */
 export function createFieldRecord(fieldValues: ExportFieldValue[]): ExportRecord {
   const record: ExportRecord = {};
   for (const fieldValue of fieldValues) {
     const { type, value } = fieldValue;
     const column = getFieldColumn(fieldValue);
-    // Text that a number would alter, such as leading zeros or 20 digits, stays text.
-    const isNumber = type === 'number' && Number.isFinite(+value) && String(+value) === value;
+    const isNumber = type === 'number' && isExactNumber(value);
     if (column in record) record[column] = `${record[column]}; ${value}`;
     else record[column] = isNumber ? Number(value) : value;
   }
