@@ -5,7 +5,13 @@ import { isDiameterInRange, isHeightInRange } from '@common/measurementRules.ts'
 import { isCalendarDate, isInstant } from './calendarDate';
 import type { FlowStep } from './draft/flowSteps';
 import { findAnswerError } from './form/formAnswers';
-import type { FieldValue, NamedSpecies, PlantLocation, Registration } from './registration';
+import type {
+  FieldValue,
+  Measurement,
+  NamedSpecies,
+  PlantLocation,
+  Registration,
+} from './registration';
 import { isKnownSpecies } from './species/namedSpecies';
 
 export interface IntegrityProblem {
@@ -18,6 +24,7 @@ export interface IntegrityProblem {
     | 'unknownPlantedSpecies'
     | 'unknownSpecies'
     | 'missingSizes'
+    | 'unreadableRemeasurement'
     | 'unreadableTreePosition'
     | 'missingRequiredValue'
     | 'emptyValue'
@@ -72,13 +79,25 @@ export function getTreeStep({ type }: Registration): FlowStep {
   return type === 'single' ? 'tree' : 'samples';
 }
 
+function hasValidSizes({ alive, heightM, diameterCm }: Measurement): boolean {
+  return !alive || (isHeightInRange(heightM ?? 0) && isDiameterInRange(diameterCm ?? 0));
+}
+
+function hasValidTime({ takenAt, visitDate }: Measurement): boolean {
+  return isInstant(takenAt) && isCalendarDate(visitDate);
+}
+
+/** An unsent remeasurement is excluded: a download cannot repair it, and its row offers Delete. */
+function isDamagedCopy(measurement: Measurement): boolean {
+  return (
+    measurement.status === 'uploaded' && !(hasValidSizes(measurement) && hasValidTime(measurement))
+  );
+}
+
 function findTreeProblems(registration: Registration, tree: PlantLocation): IntegrityProblem[] {
   const location = { step: getTreeStep(registration), treeId: tree.id };
   const [initial] = tree.measurements;
-  const hasSizes =
-    initial?.status === 'initial' &&
-    (!initial.alive ||
-      (isHeightInRange(initial.heightM ?? 0) && isDiameterInRange(initial.diameterCm ?? 0)));
+  const hasSizes = initial?.status === 'initial' && hasValidSizes(initial);
   const problems: IntegrityProblem[] = [];
   if (!tree.point && registration.type === 'multiple') {
     problems.push({ ...location, code: 'unreadableTreePosition' });
@@ -87,6 +106,9 @@ function findTreeProblems(registration: Registration, tree: PlantLocation): Inte
     problems.push({ ...location, code: 'unknownSpecies' });
   }
   if (!hasSizes) problems.push({ ...location, code: 'missingSizes' });
+  if (registration.platformId !== null && tree.measurements.some(isDamagedCopy)) {
+    problems.push({ ...location, code: 'unreadableRemeasurement' });
+  }
   return problems;
 }
 
@@ -107,12 +129,11 @@ function findDateProblems(registration: Registration): IntegrityProblem[] {
     problems.push({ code: 'missingPlantDate', step: type === 'single' ? 'tree' : 'planted' });
   }
   const hasReadableTimes = plantLocations.every(
-    ({ measurements: [initial] }) =>
-      initial?.status !== 'initial' ||
-      (isInstant(initial.takenAt) && isCalendarDate(initial.visitDate)),
+    ({ measurements: [initial] }) => initial?.status !== 'initial' || hasValidTime(initial),
   );
-  if (!isInstant(createdAt) || !hasReadableTimes)
+  if (!isInstant(createdAt) || !hasReadableTimes) {
     problems.push({ code: 'unreadableTime', step: 'review' });
+  }
   return problems;
 }
 

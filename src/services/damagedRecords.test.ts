@@ -1,7 +1,10 @@
 import Papa from 'papaparse';
 
+import { estimateSurvival } from '@common/survival.ts';
+
 import { readFormFields } from '@/database/form/formFields';
 import { readSettings } from '@/database/settings';
+import { summarizeProgress } from '@/domain/monitoring/progressReport';
 
 import { buildSingleRegistration, seedRegistrations } from '../../test/builders';
 import { buildFormField, seedFormFields } from '../../test/draftBuilders';
@@ -12,6 +15,7 @@ import { readStoredRegistration, saveQueuedRegistration } from '../../test/suppo
 import { setUpSyncEnvironment } from '../../test/support/syncPhones';
 import { createTestContext } from '../../test/support/testContext';
 import { checkAllRegistrations } from './integrity';
+import { buildProgressReport } from './progressReport';
 
 const environment = setUpSyncEnvironment();
 
@@ -39,6 +43,14 @@ describe.each(Object.keys(DAMAGE_KINDS))(
       });
       expect(errors).toEqual([]);
       expect(data.map((row) => row.id ?? row.registrationId)).toContain(intactRecord.id);
+    });
+
+    it('reports a survival interval between 0 and 1', async () => {
+      const { totals } = summarizeProgress(await buildProgressReport(context), {});
+      const { rate, interval } = estimateSurvival(totals);
+
+      const rates = [0, interval.low, rate, interval.high, 1];
+      expect(rates.filter(Number.isFinite).sort((a, b) => a - b)).toEqual(rates);
     });
 
     it('completes the integrity check', async () => {

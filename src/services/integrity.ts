@@ -1,4 +1,5 @@
 import { deleteRegistrationRows } from '@/database/registrations/deleteRegistrationRows';
+import { rebuildDerivedColumns, rebuildRunningSums } from '@/database/registrations/derivedValues';
 import { readRegistration } from '@/database/registrations/readRegistrations';
 import { scanRegistrations, type ScanOptions } from '@/database/registrations/registrationChunks';
 import { writeStatusIfUnchanged } from '@/database/registrations/registrationState';
@@ -64,16 +65,21 @@ export async function checkRegistrationIntegrity(
   return registration ? updateIntegrityStatus(context, registration) : [];
 }
 
-/** Checks every registration in the same way, and returns how many it checked. */
+/** Checks every registration, rebuilds the derived values, and returns how many it checked. */
 export async function checkAllRegistrations(
   context: StorageContext,
   options: ScanOptions = {},
 ): Promise<number> {
+  const { database } = context;
   let checkedCount = 0;
-  await scanRegistrations(context.database, options, async (registrations) => {
+  await scanRegistrations(database, options, async (registrations) => {
     for (const registration of registrations) await updateIntegrityStatus(context, registration);
-    checkedCount += registrations.length;
+    const ids = registrations.map(({ id }) => id);
+    // No topic: the last transaction invalidates the queries once for all chunks.
+    await database.runTransaction([], (transaction) => rebuildDerivedColumns(transaction, ids));
+    checkedCount += ids.length;
   });
+  await database.runTransaction(['registrations'], rebuildRunningSums);
   return checkedCount;
 }
 

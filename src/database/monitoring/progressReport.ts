@@ -21,6 +21,7 @@ const TOTALS_COLUMNS = `
   total(height_rate) AS heightRateSum, total(diameter_rate) AS diameterRateSum,
   total(growth_count) AS growthTreeCount`;
 
+// A damaged `tree_count` or `alive` is normalized, so that a survival rate stays between 0 and 1.
 const GROUPS_SQL = `
   WITH chunk AS MATERIALIZED (
     -- A project or site that has left the phone counts as none.
@@ -32,12 +33,12 @@ const GROUPS_SQL = `
       AND status != 'draft'
   ),
   items AS (
-    SELECT chunk.*, species_id, species_name, tree_count AS planted, NULL AS alive,
+    SELECT chunk.*, species_id, species_name, max(tree_count, 0) AS planted, NULL AS alive,
       NULL AS height_rate, NULL AS diameter_rate
     FROM chunk CROSS JOIN planted_species ON registration_id = chunk.id
     WHERE type = 'multiple'
     UNION ALL
-    SELECT chunk.*, species_id, species_name, type = 'single', latest.alive,
+    SELECT chunk.*, species_id, species_name, type = 'single', latest.alive != 0,
       (latest.height_m - initial.height_m) * ${DAYS_PER_YEAR}
         / (julianday(latest.taken_at) - julianday(initial.taken_at)),
       (latest.diameter_cm - initial.diameter_cm) * ${DAYS_PER_YEAR}

@@ -14,14 +14,16 @@ const EMPTY_QUEUE_STATE = {
   sent_payload: null,
 };
 
-function toGeometryColumns({ point, polygon }: RegistrationRecord): TableRow {
+/** The columns that are derived from the geometry. */
+export function toGeometryColumns({
+  point,
+  polygon,
+}: Pick<RegistrationRecord, 'point' | 'polygon'>): TableRow {
   const ring = polygon && polygon.length >= MIN_VERTEX_COUNT ? polygon : null;
   const positions = point ? [point] : ring;
   const bounds = positions && calculateBounds(positions);
   const center = bounds && getBoundsCenter(bounds);
   return {
-    point: point && JSON.stringify(point),
-    polygon: polygon && JSON.stringify(polygon),
     area_m2: ring && calculateAreaM2(ring),
     center_longitude: center && center[0],
     center_latitude: center && center[1],
@@ -47,6 +49,8 @@ export function toRegistrationRow(record: RegistrationRecord): TableRow {
     platform_id: record.platformId,
     created_at: record.createdAt,
     updated_at: record.updatedAt,
+    point: record.point && JSON.stringify(record.point),
+    polygon: record.polygon && JSON.stringify(record.polygon),
     ...EMPTY_QUEUE_STATE,
     ...toGeometryColumns(record),
   };
