@@ -2,17 +2,19 @@ import { useIsFocused } from '@react-navigation/native';
 import {
   keepPreviousData,
   useInfiniteQuery,
+  useMutation,
   type InfiniteData,
   type UseInfiniteQueryResult,
+  type UseMutationResult,
 } from '@tanstack/react-query';
 
 import {
   countRegistrationsWithStatus,
   readListPage,
   type ListCursor,
-  type ListEntry,
   type ListPage,
 } from '@/database/registrations/registrationList';
+import type { ListEntry } from '@/domain/listEntry';
 import type { RegistrationFilter } from '@/domain/registrationFilter';
 
 import { useDatabaseQuery } from './useDatabaseQuery';
@@ -37,6 +39,11 @@ export function useRegistrationList(
     enabled: useIsFocused(),
     meta: { topics: ['registrations', 'photos', 'projects', 'species'] },
   });
+}
+
+export function useRefreshRegistrations(): UseMutationResult<void, Error, void> {
+  const { sync } = useDependencies();
+  return useMutation({ mutationFn: () => sync.syncRegistrations() });
 }
 
 export function useCorruptRegistrationCount(): number {

@@ -1,7 +1,6 @@
 import { useMemo } from 'react';
 
-import { readLastRegistrationBounds } from '@/database/map/mapLookups';
-import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
+import { useLastRegistrationBounds } from '@/hooks/useMapQueries';
 
 import { createSurroundingTarget, NEIGHBORHOOD_ZOOM, WORLD_TARGET } from './camera';
 import type { CameraTarget } from './types';
@@ -10,11 +9,7 @@ const SURROUNDING_FACTOR = 3;
 
 /** The newest registration, or the world when there is none. Null while that is being read. */
 export function useLastRegistrationTarget(): CameraTarget | null {
-  const { data: bounds, isPending } = useDatabaseQuery({
-    key: ['lastRegistrationBounds'],
-    topics: ['registrations'],
-    readData: readLastRegistrationBounds,
-  });
+  const { data: bounds, isPending } = useLastRegistrationBounds();
 
   return useMemo(() => {
     if (isPending) return null;

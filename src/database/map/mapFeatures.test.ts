@@ -5,6 +5,7 @@ import type { Position } from '@common/types.ts';
 
 import { getViewport, NO_PADDING } from '@/components/map/camera';
 import { createProjection } from '@/components/map/projection';
+import type { MapFeatures } from '@/domain/map/mapFeatures';
 
 import {
   buildAreaRegistration,
@@ -16,7 +17,7 @@ import {
 import { createSeededDatabase } from '../../../test/support/testContext';
 import type { Database } from '../database';
 import { deleteRegistrationRows } from '../registrations/deleteRegistrationRows';
-import { readMapFeatures, type MapFeatures } from './mapFeatures';
+import { readMapFeatures } from './mapFeatures';
 
 function readAround(database: Database, center: Position, zoom: number): Promise<MapFeatures> {
   const projection = createProjection({ center, zoom }, { width: 390, height: 844 });

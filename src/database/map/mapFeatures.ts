@@ -1,5 +1,5 @@
 import { MIN_VERTEX_COUNT } from '@common/limits.ts';
-import type { Bounds, Position, Ring } from '@common/types.ts';
+import type { Bounds, Position } from '@common/types.ts';
 
 import {
   chooseCellLevel,
@@ -7,20 +7,13 @@ import {
   groupCells,
   subtractCenters,
   type Cell,
-  type CellGroup,
 } from '@/domain/map/clustering';
+import type { MapFeatures } from '@/domain/map/mapFeatures';
 import { getWorldSize, MAX_FEATURE_COUNT } from '@/domain/map/mercator';
-import type { RegistrationStatus } from '@/domain/registration';
 
 import type { Reader } from '../database';
 import { parseStoredStatus } from '../registrations/storedChoices';
 import { parseStoredRing } from '../registrations/storedGeometry';
-
-export interface MapFeatures {
-  shapes: { id: string; status: RegistrationStatus; ring: Ring; center: Position }[];
-  markers: { id: string; kind: RegistrationStatus; point: Position }[];
-  clusters: CellGroup[];
-}
 
 interface CenterRow {
   id: string;

@@ -1,5 +1,7 @@
 import fc from 'fast-check';
 
+import type { SiteTotals } from '@/domain/map/siteTotals';
+
 import {
   buildAreaRegistration,
   buildSquare,
@@ -8,7 +10,7 @@ import {
 } from '../../../test/builders';
 import { createTestContext } from '../../../test/support/testContext';
 import { deleteRegistrationRows } from '../registrations/deleteRegistrationRows';
-import { readSiteTotals, type SiteTotals } from './mapLookups';
+import { readSiteTotals } from './mapLookups';
 
 const AGGREGATE_SQL = `
   SELECT project_id AS projectId, site_id AS siteId, sum(tree_count) AS treeCount,

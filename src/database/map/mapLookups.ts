@@ -1,6 +1,7 @@
 import type { Bounds } from '@common/types.ts';
 
 import type { SqlValue } from '@/device/types';
+import type { SiteTotals } from '@/domain/map/siteTotals';
 
 import type { Reader } from '../database';
 import { selectIds } from '../selectIds';
@@ -29,16 +30,18 @@ export function readClusterExtent(reader: Reader, bounds: Bounds): Promise<Bound
   return selectExtent(reader, CENTER_IN_BOUNDS, getBoundsParameters(bounds));
 }
 
-export function readProjectExtent(reader: Reader, projectId: string): Promise<Bounds | null> {
-  return selectExtent(reader, 'project_id = ?', [projectId]);
-}
-
-export function readTotalExtent(reader: Reader): Promise<Bounds | null> {
-  return selectExtent(reader, 'TRUE', []);
+/** The box around a project's registrations, or around all of them when `projectId` is null. */
+export function readProjectExtent(
+  reader: Reader,
+  projectId: string | null,
+): Promise<Bounds | null> {
+  return projectId === null
+    ? selectExtent(reader, 'TRUE', [])
+    : selectExtent(reader, 'project_id = ?', [projectId]);
 }
 
 /** The registrations whose centers lie in `bounds`, newest first. */
-export async function readClusterMemberIds(reader: Reader, bounds: Bounds): Promise<string[]> {
+export function readClusterMemberIds(reader: Reader, bounds: Bounds): Promise<string[]> {
   return selectIds(
     reader,
     `SELECT id FROM visible_registrations WHERE ${CENTER_IN_BOUNDS} ORDER BY created_at DESC`,
@@ -52,13 +55,6 @@ export function readLastRegistrationBounds(reader: Reader): Promise<Bounds | nul
     `SELECT west, south, east, north FROM visible_registrations
     WHERE west IS NOT NULL ORDER BY created_at DESC, id DESC LIMIT 1`,
   );
-}
-
-export interface SiteTotals {
-  projectId: string | null;
-  siteId: string | null;
-  treeCount: number;
-  areaM2: number;
 }
 
 /** One row per project and site that has a saved registration. */

@@ -1,4 +1,5 @@
-import type { Registration, RegistrationStatus } from '@/domain/registration';
+import type { ListEntry } from '@/domain/listEntry';
+import type { RegistrationStatus } from '@/domain/registration';
 import type { RegistrationFilter } from '@/domain/registrationFilter';
 
 import type { Reader } from '../database';
@@ -11,11 +12,6 @@ export const LIST_PAGE_SIZE = 20;
 export interface ListCursor {
   sortKey: string;
   id: string;
-}
-
-export interface ListEntry {
-  sortKey: string;
-  registration: Registration;
 }
 
 export interface ListPage {
@@ -62,8 +58,10 @@ export async function readListPage(
   filter: RegistrationFilter,
   cursor: ListCursor | null,
 ): Promise<ListPage> {
-  const [sortColumn, direction, operator] =
-    filter.visitDueBy === null ? ['created_at', 'DESC', '<'] : ['next_visit_date', 'ASC', '>'];
+  const isSortedByDueDate = filter.visitDueBy !== null;
+  const [sortColumn, direction, operator] = isSortedByDueDate
+    ? ['next_visit_date', 'ASC', '>']
+    : ['created_at', 'DESC', '<'];
   const searchText = filter.searchText.trim();
   const search = searchText === '' ? null : await readSearchCondition(reader, searchText);
   const conditions = listConditions(filter, search);
@@ -86,7 +84,7 @@ export async function readListPage(
   return {
     entries: registrations.map((registration) => ({
       registration,
-      sortKey: sortKeys.get(registration.id) ?? registration.createdAt,
+      dueDate: isSortedByDueDate ? (sortKeys.get(registration.id) ?? null) : null,
     })),
     nextCursor: rows[LIST_PAGE_SIZE - 1] ?? null,
   };

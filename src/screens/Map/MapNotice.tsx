@@ -5,9 +5,8 @@ import { ScrollView } from 'react-native';
 import { Banner } from '@/components/base';
 import { LocationNotice } from '@/components/location/LocationNotice';
 import { useLocationAccess } from '@/hooks/useLocationAccess';
+import { useSiteTotals } from '@/hooks/useMapQueries';
 import { createStyles } from '@/styles';
-
-import { useSiteTotals } from './useMapQueries';
 
 interface MapNoticeProps {
   hasLoadFailed: boolean;

@@ -11,9 +11,9 @@ import type { MapPress, MapViewport } from '@/components/map/types';
 import { SyncChip } from '@/components/sync/SyncChip';
 import { canReceiveFixes } from '@/domain/locationFix';
 import type { Registration } from '@/domain/registration';
-import { useDependencies } from '@/hooks/useDependencies';
 import { useLocationAccess } from '@/hooks/useLocationAccess';
 import { useLocationFix } from '@/hooks/useLocationFix';
+import { useMapFeatures, useMapLookups } from '@/hooks/useMapQueries';
 import { useProjects } from '@/hooks/useProjects';
 import { createStyles } from '@/styles';
 
@@ -24,7 +24,6 @@ import { listBoundaries } from './scopes';
 import { resolvePress } from './pressOutcome';
 import { RegistrationChoiceSheet } from './RegistrationChoiceSheet';
 import { useHomeCamera } from './useHomeCamera';
-import { useMapFeatures } from './useMapQueries';
 
 type Panel = { type: 'layers' } | { type: 'choose'; registrationIds: string[] } | null;
 
@@ -37,7 +36,7 @@ export function MapScreen(): ReactElement {
   const insets = useSafeAreaInsets();
   const navigation = useNavigation();
   const { showToast } = useDialogs();
-  const { database } = useDependencies();
+  const lookups = useMapLookups();
   const [panel, setPanel] = useState<Panel>(null);
   const [viewport, setViewport] = useState<MapViewport | null>(null);
   const [topHeight, setTopHeight] = useState(0);
@@ -60,7 +59,7 @@ export function MapScreen(): ReactElement {
   async function handlePress(press: MapPress): Promise<void> {
     if (!features || !viewport) return;
     try {
-      const outcome = await resolvePress(database, press, features, viewport.zoom);
+      const outcome = await resolvePress(lookups, press, features, viewport.zoom);
       if (outcome.type === 'open') openRegistration(outcome);
       if (outcome.type === 'choose') setPanel(outcome);
       if (outcome.type === 'zoom') camera.setTarget(outcome.target);

@@ -14,9 +14,8 @@ import {
   useDialogs,
   type IconName,
 } from '@/components/base';
-import { readProjectExtent, readTotalExtent } from '@/database/map/mapLookups';
-import { useDependencies } from '@/hooks/useDependencies';
 import { useFormatters } from '@/hooks/useFormatters';
+import { useMapLookups, useSiteTotals } from '@/hooks/useMapQueries';
 import { useProjects } from '@/hooks/useProjects';
 import { createStyles } from '@/styles';
 
@@ -27,7 +26,6 @@ import {
   sumScopeTotals,
   type MapScope,
 } from './scopes';
-import { useSiteTotals } from './useMapQueries';
 
 function getScopeIcon({ project, site }: MapScope): IconName {
   if (site) return 'vector-polygon';
@@ -44,7 +42,7 @@ export function ScopePicker({
   const { formatArea } = useFormatters();
   const styles = useStyles();
   const { showToast } = useDialogs();
-  const { database } = useDependencies();
+  const { readProjectExtent } = useMapLookups();
   const scopes = listScopes(useProjects());
   const totals = useSiteTotals();
   const [isOpen, setIsOpen] = useState(false);
@@ -64,8 +62,7 @@ export function ScopePicker({
   }
 
   async function readBounds(target: MapScope): Promise<Bounds | null> {
-    if (!target.project) return readTotalExtent(database);
-    return getScopeBounds(target) ?? readProjectExtent(database, target.project.id);
+    return getScopeBounds(target) ?? readProjectExtent(target.project?.id ?? null);
   }
 
   function selectScope(id: string | null): void {

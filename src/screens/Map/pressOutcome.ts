@@ -1,12 +1,11 @@
 import { calculateDistanceM } from '@common/geometry.ts';
 
 import type { CameraTarget, MapPress } from '@/components/map/types';
-import type { Reader } from '@/database/database';
-import type { MapFeatures } from '@/database/map/mapFeatures';
-import { readClusterExtent, readClusterMemberIds } from '@/database/map/mapLookups';
 import type { CellGroup } from '@/domain/map/clustering';
+import type { MapFeatures } from '@/domain/map/mapFeatures';
 import { MAX_ZOOM } from '@/domain/map/mercator';
 import type { RegistrationStatus } from '@/domain/registration';
+import type { MapLookups } from '@/hooks/useMapQueries';
 
 export type PressOutcome =
   | { type: 'none' }
@@ -18,17 +17,17 @@ export type PressOutcome =
 const MIN_SEPARABLE_DISTANCE_M = 6;
 
 async function resolveClusterPress(
-  reader: Reader,
+  { readClusterExtent, readClusterMemberIds }: MapLookups,
   cluster: CellGroup,
   zoom: number,
 ): Promise<PressOutcome> {
-  const extent = await readClusterExtent(reader, cluster.bounds);
+  const extent = await readClusterExtent(cluster.bounds);
   if (!extent) return { type: 'none' };
 
   const { west, south, east, north } = extent;
   const diagonalM = calculateDistanceM([west, south], [east, north]);
   if (zoom > MAX_ZOOM - 0.5 || diagonalM < MIN_SEPARABLE_DISTANCE_M) {
-    return { type: 'choose', registrationIds: await readClusterMemberIds(reader, cluster.bounds) };
+    return { type: 'choose', registrationIds: await readClusterMemberIds(cluster.bounds) };
   }
   // A large polygon that is centered in the cluster would otherwise make the map zoom out.
   const bounds = {
@@ -42,7 +41,7 @@ async function resolveClusterPress(
 
 /** A symbol has priority over the polygons under it. Overlapping polygons open as a list. */
 export async function resolvePress(
-  reader: Reader,
+  lookups: MapLookups,
   { targets }: MapPress,
   { shapes, markers, clusters }: MapFeatures,
   zoom: number,
@@ -51,7 +50,7 @@ export async function resolvePress(
   const [nearestId] = ids;
 
   const cluster = clusters.find(({ id }) => id === nearestId);
-  if (cluster) return resolveClusterPress(reader, cluster, zoom);
+  if (cluster) return resolveClusterPress(lookups, cluster, zoom);
 
   const marker = markers.find(({ id }) => id === nearestId);
   if (marker) return { type: 'open', id: marker.id, status: marker.kind };

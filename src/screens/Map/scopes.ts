@@ -4,7 +4,7 @@ import { calculateBoundaryBounds, listBoundaryPolygons } from '@common/geometry.
 import type { Boundary, Bounds } from '@common/types.ts';
 
 import type { MapBoundary } from '@/components/map/types';
-import type { SiteTotals } from '@/database/map/mapLookups';
+import type { SiteTotals } from '@/domain/map/siteTotals';
 import type { Project, Site } from '@/domain/project';
 
 /** An entry of the picker: a site, a project (no `site`) or everything (neither). */

@@ -1,13 +1,12 @@
 import { useNavigation, useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useMutation } from '@tanstack/react-query';
 import { useMemo, useRef, type ReactElement } from 'react';
 
 import { useRegistrationActions } from '@/components/registration/useRegistrationActions';
-import type { ListEntry } from '@/database/registrations/registrationList';
+import type { ListEntry } from '@/domain/listEntry';
 import type { Registration } from '@/domain/registration';
 import { useAccount } from '@/hooks/useAccount';
-import { useDependencies } from '@/hooks/useDependencies';
+import { useRefreshRegistrations } from '@/hooks/useRegistrationList';
 import { useUploadNote } from '@/hooks/useUploadNote';
 import { createStyles } from '@/styles';
 
@@ -30,9 +29,8 @@ export function RegistrationList({
 }: RegistrationListProps): ReactElement {
   const styles = useStyles();
   const navigation = useNavigation();
-  const { sync } = useDependencies();
   const isSignedIn = useAccount() !== null;
-  const refresh = useMutation({ mutationFn: () => sync.syncRegistrations() });
+  const refresh = useRefreshRegistrations();
   const { showActions, runAction } = useRegistrationActions();
   const getUploadNote = useUploadNote();
   const items = useMemo(() => buildListItems(entries), [entries]);

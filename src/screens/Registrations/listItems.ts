@@ -1,7 +1,7 @@
 import type { CalendarDate } from '@common/types.ts';
 
-import type { ListEntry } from '@/database/registrations/registrationList';
 import { toCalendarDate } from '@/domain/calendarDate';
+import type { ListEntry } from '@/domain/listEntry';
 import type { Registration } from '@/domain/registration';
 
 export interface DayItem {
@@ -17,11 +17,11 @@ export type ListItem = DayItem | { kind: 'registration'; key: string; registrati
 export function buildListItems(entries: ListEntry[]): ListItem[] {
   const items: ListItem[] = [];
   let previousDate: CalendarDate | null = null;
-  for (const { sortKey, registration } of entries) {
-    const isDueDate = sortKey !== registration.createdAt;
-    const date = isDueDate ? sortKey : toCalendarDate(Date.parse(sortKey));
-    if (date !== previousDate)
-      items.push({ kind: 'day', key: `day-${registration.id}`, date, isDueDate });
+  for (const { dueDate, registration } of entries) {
+    const date = dueDate ?? toCalendarDate(Date.parse(registration.createdAt));
+    if (date !== previousDate) {
+      items.push({ kind: 'day', key: `day-${registration.id}`, date, isDueDate: dueDate !== null });
+    }
     items.push({ kind: 'registration', key: registration.id, registration });
     previousDate = date;
   }
