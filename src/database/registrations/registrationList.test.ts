@@ -124,6 +124,21 @@ describe('readListPage with searchText', () => {
     expect(await readAllIds(database, { searchText })).toEqual([expected.id]);
   });
 
+  it('does not read a tag as the start of a platform ID', async () => {
+    const other = buildSingleRegistration({ platformId: 'RM-A2B3C4' });
+    const database = await createSeededDatabase([tagged, other]);
+
+    expect(await readAllIds(database, { searchText: 'A-114' })).toEqual([tagged.id]);
+  });
+
+  it.each(['ébano', 'EBANO', 'guaiacã'])('finds "Ébano guaiaca" by "%s"', async (searchText) => {
+    const tree = buildPlantLocation({ speciesId: null, speciesName: 'Ébano guaiaca' });
+    const expected = buildSingleRegistration({ plantLocations: [tree] });
+    const database = await createSeededDatabase([expected, unlisted]);
+
+    expect(await readAllIds(database, { searchText })).toEqual([expected.id]);
+  });
+
   it('lists every kind of match, and nothing else, when a search is broad', async () => {
     const buildTree = (overrides: Partial<PlantLocationRecord>) =>
       buildSingleRegistration({ plantLocations: [buildPlantLocation(overrides)] });
@@ -155,9 +170,12 @@ describe('readListPage with searchText', () => {
     expect(await readAllIds(database, { searchText: 'mukima' })).toEqual([area.id]);
   });
 
-  it.each(['%', '_', '*', '\\', '-7', "'; --"])('treats "%s" as plain text', async (searchText) => {
-    const database = await createSeededDatabase([tagged, area, unlisted]);
+  it.each(['%', '_', '*', '?', '[', '\\', '-7', "'; --"])(
+    'treats "%s" as plain text',
+    async (searchText) => {
+      const database = await createSeededDatabase([tagged, area, unlisted]);
 
-    expect(await readAllIds(database, { searchText })).toEqual([]);
-  });
+      expect(await readAllIds(database, { searchText })).toEqual([]);
+    },
+  );
 });
