@@ -11,6 +11,7 @@ import {
   renderMap,
   type MapDriver,
 } from '../../../test/support/mapContract';
+import { NO_PADDING } from './camera';
 import { convertToLatLng } from './google/coordinates';
 
 // The library asks this when it is first imported.
@@ -19,6 +20,7 @@ const maps = jest.requireActual<typeof import('react-native-maps')>('react-nativ
 const { GoogleMap } = jest.requireActual<typeof import('./GoogleMap')>('./GoogleMap');
 
 const animateCamera = jest.spyOn(maps.default.prototype, 'animateCamera').mockImplementation();
+const setCamera = jest.spyOn(maps.default.prototype, 'setCamera').mockImplementation();
 const getCamera = jest.spyOn(maps.default.prototype, 'getCamera');
 
 function getNativeMap(): ReactTestInstance {
@@ -58,7 +60,10 @@ const driver: MapDriver = {
   },
 };
 
-beforeEach(() => animateCamera.mockClear());
+beforeEach(() => {
+  animateCamera.mockClear();
+  setCamera.mockClear();
+});
 
 describeMapContract(driver);
 
@@ -79,6 +84,22 @@ it('reports a marker when the native map reports its press', async () => {
   await fireNativeEvent(getNativeMap(), 'markerPress', createCoordinateEvent(POINT_INSIDE_SQUARE));
 
   expect(onPress.mock.lastCall[0].targets).toEqual([{ type: 'marker', id: 'tree' }]);
+});
+
+it("ignores a press on a site's label", async () => {
+  const onPress = jest.fn();
+  await renderMap(driver, { onPress });
+
+  const event = { ...createCoordinateEvent(POINT_INSIDE_SQUARE), id: 'label' };
+  await fireNativeEvent(getNativeMap(), 'markerPress', event);
+
+  expect(onPress).not.toHaveBeenCalled();
+});
+
+it('lets a tap pass through a marker that cannot be dragged', async () => {
+  await renderMap(driver, { markers: [{ id: 'tree', point: POINT_INSIDE_SQUARE, kind: 'local' }] });
+
+  expect(screen.UNSAFE_getByType(maps.Marker).props.tappable).toBe(false);
 });
 
 it('draws no polygon for an outline of two vertices', async () => {
@@ -127,16 +148,34 @@ it('keeps its target when the native camera stops before the map is ready', asyn
 
 it('moves the camera only once the map is ready, with a pitch and a heading', async () => {
   await renderMap({ ...driver, finishLoading: undefined }, {});
-  expect(animateCamera).not.toHaveBeenCalled();
+  expect(setCamera).not.toHaveBeenCalled();
 
   await driver.finishLoading?.();
 
-  expect(animateCamera.mock.lastCall?.[0]).toMatchObject({ zoom: 18, pitch: 0, heading: 0 });
+  expect(setCamera.mock.lastCall?.[0]).toMatchObject({ zoom: 18, pitch: 0, heading: 0 });
+});
+
+it('animates to a new camera target', async () => {
+  const changeProps = await renderMap(driver, {});
+
+  changeProps({ cameraTarget: { center: [10, 50], zoom: 12 } });
+
+  expect(animateCamera.mock.lastCall?.[0]).toMatchObject({ zoom: 12 });
+});
+
+it('sets the camera without an animation when the padding changes too', async () => {
+  const changeProps = await renderMap(driver, {});
+
+  changeProps({
+    cameraTarget: { center: [10, 50], zoom: 12 },
+    padding: { ...NO_PADDING, bottom: 200 },
+  });
+
+  expect(setCamera.mock.lastCall?.[0]).toMatchObject({ zoom: 12 });
 });
 
 it('does not animate to a camera that the user has panned to', async () => {
   await renderMap(driver, {});
-  animateCamera.mockClear();
 
   await driver.panTo([36.801, -1.299]);
 

@@ -72,7 +72,10 @@ export function GoogleMap(props: GoogleMapProps): ReactElement {
           const action: string | undefined = nativeEvent.action;
           if (action === 'press') handlePress(nativeEvent.coordinate);
         }}
-        onMarkerPress={({ nativeEvent }) => handlePress(nativeEvent.coordinate)}
+        onMarkerPress={({ nativeEvent }) => {
+          // `coordinate` is the marker's center, which on a wide label is far from the finger.
+          if (nativeEvent.id !== 'label') handlePress(nativeEvent.coordinate);
+        }}
       >
         {scene.boundaries.map(({ id, kind, boundary }) => (
           <GoogleBoundary key={id} id={id} kind={kind} boundary={boundary} />

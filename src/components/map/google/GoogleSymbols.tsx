@@ -54,6 +54,9 @@ function GoogleSymbol({ point, appearance, ...dragProps }: GoogleSymbolProps): R
       // Android captures a view again only when its size changes, not its color or text.
       key={appearanceKey}
       {...dragProps}
+      identifier={appearance.type}
+      // iOS centers the map on a tapped marker. Without `tappable`, the tap reaches the map instead.
+      tappable={dragProps.draggable ?? false}
       coordinate={convertToLatLng(point)}
       anchor={CENTER_ANCHOR}
       accessibilityLabel={getSymbolLabel(appearance)}

@@ -30,19 +30,24 @@ function isSameView(projection: Projection, camera: MapCamera): boolean {
 /** Keeps the native camera and `useMapCamera` equal, whichever of the two moves. */
 export function useGoogleCamera({ projection, padding, moveCamera }: MapCameraState): GoogleCamera {
   const mapRef = useRef<MapView>(null);
-  const reportedRef = useRef<{ camera: MapCamera; padding: MapPadding }>(null);
+  // What the native map last received or reported.
+  const nativeStateRef = useRef<{ camera: MapCamera; padding: MapPadding }>(null);
   const [initialCamera] = useState(() => convertToGoogleCamera(projection, padding));
   // Android reports readiness again after it reattaches the view, and the camera is then set again.
   const [readyCount, setReadyCount] = useState(0);
   const isMotionReduced = useReducedMotion();
 
   useEffect(() => {
-    // Animating to a camera that the map reported itself would cut off the user's next gesture.
-    const reported = reportedRef.current;
-    const isReported = reported?.camera === projection.camera && reported.padding === padding;
-    if (readyCount === 0 || isReported) return;
+    if (readyCount === 0) return;
+    const nativeState = nativeStateRef.current;
+    const hasSamePadding = nativeState?.padding === padding;
+    // Animating to the camera that the map already has would cut off the user's next gesture.
+    if (hasSamePadding && nativeState.camera === projection.camera) return;
+    nativeStateRef.current = { camera: projection.camera, padding };
+
     const camera = convertToGoogleCamera(projection, padding);
-    if (isMotionReduced) mapRef.current?.setCamera(camera);
+    // Android applies a new `mapPadding` with moveCamera, which cancels a running animation.
+    if (isMotionReduced || !hasSamePadding) mapRef.current?.setCamera(camera);
     else mapRef.current?.animateCamera(camera, { duration: ANIMATION_DURATION_MS });
   }, [readyCount, projection, padding, isMotionReduced]);
 
@@ -54,12 +59,12 @@ export function useGoogleCamera({ projection, padding, moveCamera }: MapCameraSt
     if (!googleCamera) return;
     const camera = convertFromGoogleCamera(googleCamera, projection, padding);
     if (isSameView(projection, camera)) return;
-    reportedRef.current = { camera, padding };
+    nativeStateRef.current = { camera, padding };
     moveCamera(camera);
   }
 
   function handleReady(): void {
-    reportedRef.current = null;
+    nativeStateRef.current = null;
     setReadyCount((count) => count + 1);
   }
 
