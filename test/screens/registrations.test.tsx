@@ -11,6 +11,7 @@ import {
   seedRegistrations,
 } from '../builders';
 import { spyOnActionSheet } from '../support/actionSheet';
+import { spyOnBackButton } from '../support/backButton';
 import { pressControl } from '../support/controls';
 import { renderApp, type RenderedApp } from '../support/renderApp';
 
@@ -111,6 +112,28 @@ describe('filters', () => {
     fireEvent.changeText(await screen.findByRole('searchbox'), 'a-11');
 
     await expectOnlyRow(TREE_TITLE);
+  });
+
+  it("closes the search when Android's back button is pressed", async () => {
+    const pressBackButton = spyOnBackButton();
+    await renderList([buildSingleRegistration()]);
+    await pressControl('Search registrations');
+
+    await pressBackButton();
+
+    expect(await screen.findByRole('button', { name: 'Search registrations' })).toBeOnTheScreen();
+  });
+
+  it('shows a visit that became due while "Due for a visit" stayed on', async () => {
+    const app = await renderList([buildSingleRegistration({ plantDate: '2025-12-16' })]);
+    await pressControl('Due for a visit');
+    await screen.findByText('No visits are due');
+    app.openScreen('Tabs', { screen: 'Menu' });
+
+    app.device.clock.setTime(Date.parse('2026-06-16T09:00:00.000Z'));
+    app.openScreen('Tabs', { screen: 'Registrations' });
+
+    expect(await screen.findByText('Due today')).toBeOnTheScreen();
   });
 
   it('restores the rows through "Show all" when nothing matches', async () => {

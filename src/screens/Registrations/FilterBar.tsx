@@ -6,11 +6,10 @@ import { REGISTRATION_TYPES } from '@common/types.ts';
 
 import { Chip } from '@/components/base';
 import { STATUS_ICONS, TYPE_ICONS } from '@/components/registration/icons';
-import { toCalendarDate } from '@/domain/calendarDate';
 import { REGISTRATION_STATUSES } from '@/domain/registration';
 import type { RegistrationFilter } from '@/domain/registrationFilter';
-import { useDependencies } from '@/hooks/useDependencies';
 import { useProjects } from '@/hooks/useProjects';
+import { useToday } from '@/hooks/useToday';
 import { createStyles, STATUS_TONES } from '@/styles';
 
 import { FilterChip } from './FilterChip';
@@ -23,7 +22,7 @@ interface FilterBarProps {
 export function FilterBar({ filter, onChange }: FilterBarProps): ReactElement {
   const { t } = useTranslation(['list', 'common']);
   const styles = useStyles();
-  const { clock } = useDependencies().device;
+  const today = useToday();
   const projects = useProjects();
   const isDueOnly = filter.visitDueBy !== null;
 
@@ -68,9 +67,7 @@ export function FilterBar({ filter, onChange }: FilterBarProps): ReactElement {
         label={t('filters.due')}
         selected={isDueOnly}
         trailingIcon={isDueOnly ? 'close' : undefined}
-        onPress={() =>
-          onChange({ visitDueBy: isDueOnly ? null : toCalendarDate(clock.getTimeMs()) })
-        }
+        onPress={() => onChange({ visitDueBy: isDueOnly ? null : today })}
       />
     </ScrollView>
   );

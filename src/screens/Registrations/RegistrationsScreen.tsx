@@ -1,10 +1,17 @@
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import isEqual from 'lodash/isEqual';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { EmptyState, IconButton, QueryState, SearchField, TabScreen } from '@/components/base';
+import {
+  EmptyState,
+  IconButton,
+  QueryState,
+  SearchField,
+  TabScreen,
+  useBackButton,
+} from '@/components/base';
 import { SyncBanner } from '@/components/sync/SyncBanner';
 import { EMPTY_FILTER } from '@/domain/registrationFilter';
 import { useDebouncedValue } from '@/hooks/useDebouncedValue';
@@ -38,6 +45,7 @@ export function RegistrationsScreen(): ReactElement {
     changeFilter({ searchText: '' });
     setIsSearchOpen(!isSearchOpen);
   };
+  useBackButton(useIsFocused() && isSearchOpen, toggleSearch);
 
   if (hasNoRegistrations) {
     return (

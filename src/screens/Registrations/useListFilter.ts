@@ -3,6 +3,7 @@ import { useState } from 'react';
 
 import { EMPTY_FILTER, type RegistrationFilter } from '@/domain/registrationFilter';
 import { useProjects } from '@/hooks/useProjects';
+import { useToday } from '@/hooks/useToday';
 
 interface ListFilter {
   filter: RegistrationFilter;
@@ -14,7 +15,13 @@ export function useListFilter(): ListFilter {
   const [chosenFilter, setChosenFilter] = useState(EMPTY_FILTER);
   // The chosen project can leave the phone, as at sign-out.
   const hasProject = useProjects().some(({ id }) => id === chosenFilter.projectId);
-  const filter = hasProject ? chosenFilter : { ...chosenFilter, projectId: null };
+  const today = useToday();
+  const filter = {
+    ...chosenFilter,
+    projectId: hasProject ? chosenFilter.projectId : null,
+    // The filter can stay on for days.
+    visitDueBy: chosenFilter.visitDueBy && today,
+  };
 
   return {
     filter,
