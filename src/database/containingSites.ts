@@ -1,21 +1,18 @@
 import { findSiteAtPoint } from '@/domain/project';
 
-import type { Transaction } from './database';
+import type { Reader, Transaction } from './database';
 import { readProjects } from './projects';
 
 /**
- * Gives each registration of `ids` that was made while signed out, when no site could be chosen,
- * the site that contains its centre. Call it before the registration gets its owner.
+ * Gives each registration that awaits a site the one that contains its centre, if any.
+ * Call it only when the account's projects are stored.
  */
-export async function assignContainingSites(
-  transaction: Transaction,
-  ids: string[],
-): Promise<void> {
+export async function assignAwaitedSites(transaction: Transaction): Promise<void> {
+  // Saving an open edit would overwrite the site, so a draft keeps waiting.
   const rows = await transaction.selectRows<{ id: string; longitude: number; latitude: number }>(
-    `SELECT id, center_longitude AS longitude, center_latitude AS latitude FROM registrations
-     WHERE id IN (SELECT value FROM json_each(?))
-       AND owner_id IS NULL AND project_id IS NULL AND center_longitude IS NOT NULL`,
-    [JSON.stringify(ids)],
+    `UPDATE registrations SET awaits_site = 0
+     WHERE id IN (SELECT id FROM visible_registrations WHERE awaits_site = 1 AND status != 'draft')
+     RETURNING id, center_longitude AS longitude, center_latitude AS latitude`,
   );
   if (rows.length === 0) return;
   const projects = await readProjects(transaction);
@@ -23,8 +20,35 @@ export async function assignContainingSites(
     const site = findSiteAtPoint(projects, [longitude, latitude]);
     if (!site) continue;
     await transaction.runStatement(
-      'UPDATE registrations SET project_id = ?, site_id = ? WHERE id = ?',
+      'UPDATE registrations SET project_id = ?, site_id = ? WHERE id = ? AND project_id IS NULL',
       [site.projectId, site.id, id],
     );
   }
+}
+
+/**
+ * Gives a site to each registration of `ids` that was made while signed out, when none could be
+ * chosen: now, or with the next project download. Call it before the registration gets its owner.
+ */
+export async function assignContainingSites(
+  transaction: Transaction,
+  ids: string[],
+): Promise<void> {
+  await transaction.runStatement(
+    `UPDATE registrations SET awaits_site = 1
+     WHERE id IN (SELECT value FROM json_each(?)) AND EXISTS (SELECT 1 FROM account)
+       AND owner_id IS NULL AND project_id IS NULL AND center_longitude IS NOT NULL`,
+    [JSON.stringify(ids)],
+  );
+  if (await transaction.selectFirstRow('SELECT 1 FROM projects LIMIT 1')) {
+    await assignAwaitedSites(transaction);
+  }
+}
+
+export async function isAwaitingSite(reader: Reader, id: string): Promise<boolean> {
+  const row = await reader.selectFirstRow(
+    'SELECT 1 FROM registrations WHERE id = ? AND awaits_site = 1',
+    [id],
+  );
+  return row !== null;
 }

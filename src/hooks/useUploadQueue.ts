@@ -1,7 +1,6 @@
 import { useMutation, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
 
 import { readAccount } from '@/database/account';
-import { readProjects } from '@/database/projects';
 import {
   type QueuedRemeasurement,
   readQueuedRemeasurement,
@@ -49,13 +48,11 @@ export function useRetryUploads(): UseMutationResult<void, Error, void> {
 export function useAdoptRegistrations(
   askUser: (account: Account, registrationCount: number) => Promise<boolean>,
 ): UseMutationResult<void, Error, void> {
-  const { database, sync } = useDependencies();
+  const { database } = useDependencies();
   return useMutation({
     async mutationFn() {
       const unownedItems = (await readUploadQueue(database)).filter((item) => !item.ownerId);
       if (unownedItems.length === 0) return;
-      // The registrations get their sites from the projects, which a new session lacks at first.
-      if ((await readProjects(database)).length === 0) await sync.syncProjects();
       const account = await readAccount(database);
       if (account && (await askUser(account, unownedItems.length))) {
         await database.runTransaction(['registrations'], adoptQueuedRegistrations);

@@ -5,6 +5,7 @@ import { createMapIndexes } from './004-map';
 import { createListIndexes } from './005-list';
 import { createMonitoringTables } from './006-monitoring';
 import { createSyncTables } from './007-sync';
+import { addAwaitedSites } from './008-awaited-sites';
 
 /** `PRAGMA user_version` counts the applied entries. Append only: a released entry never changes. */
 export const MIGRATIONS: readonly string[] = [
@@ -15,4 +16,5 @@ export const MIGRATIONS: readonly string[] = [
   createListIndexes,
   createMonitoringTables,
   createSyncTables,
+  addAwaitedSites,
 ];

@@ -1,4 +1,5 @@
 import { fetchProjects } from '@/api/projects';
+import { assignAwaitedSites } from '@/database/containingSites';
 import { writeProjects } from '@/database/sync/writeProjects';
 import { type SessionContext, writeInSession } from '@/services/session';
 
@@ -6,7 +7,8 @@ import { type SessionContext, writeInSession } from '@/services/session';
 export async function downloadProjects(context: SessionContext): Promise<void> {
   const projectList = await fetchProjects(context.api, context.session.token);
   // Registrations show their project's and site's names.
-  await writeInSession(context, ['projects', 'registrations'], (transaction) =>
-    writeProjects(transaction, projectList),
-  );
+  await writeInSession(context, ['projects', 'registrations'], async (transaction) => {
+    await writeProjects(transaction, projectList);
+    await assignAwaitedSites(transaction);
+  });
 }

@@ -1,10 +1,12 @@
 import { postRegistration } from '@/api/registrations';
+import { isAwaitingSite } from '@/database/containingSites';
 import { readRegistration } from '@/database/registrations/readRegistrations';
 import { freezePayloads, markRegistrationUploaded } from '@/database/sync/uploadPayloads';
 import type { UploadFailure } from '@/domain/sync/uploadState';
 import { checkRegistrationIntegrity } from '@/services/integrity';
 import { type SessionContext, writeInSession } from '@/services/session';
 
+import { downloadProjects } from '../download/downloadProjects';
 import { applyCurrentPrivacy, buildRegistrationPayload } from './registrationPayload';
 import { toUploadFailure } from './uploadFailure';
 import { uploadPhotos } from './uploadPhotos';
@@ -17,6 +19,9 @@ export async function sendRegistration(
   try {
     const problems = await checkRegistrationIntegrity(context, id);
     if (problems.length > 0) return [];
+
+    // The site cannot change after the upload.
+    if (await isAwaitingSite(context.database, id)) await downloadProjects(context);
 
     const photoFailures = await uploadPhotos(context, 'registrations', [id]);
     if (photoFailures.length > 0) return photoFailures;
