@@ -4,7 +4,8 @@ import type { TextInput } from 'react-native';
 
 import { DIAMETER_RANGE_CM, HEIGHT_RANGE_M } from '@common/limits.ts';
 
-import { Row, TextField } from '@/components/base';
+import { Row } from '@/components/base';
+import { DecimalField } from '@/components/DecimalField';
 import { parseDecimal, type ParseResult } from '@/domain/input/numberParsing';
 import { parseDiameter, parseHeight } from '@/domain/input/sizeInput';
 import { DIAMETER_UNITS, HEIGHT_UNITS, toDisplayValue, type Units } from '@/domain/units';
@@ -72,14 +73,14 @@ export function SizeFields({
 
   return (
     <Row gap="md" wrap style={styles.row}>
-      <TextField
+      <DecimalField
         {...buildFieldProps('height', heightText)}
         returnKeyType="next"
         submitBehavior="submit"
         onSubmitEditing={() => diameterInput.current?.focus()}
         onChangeText={(text) => onChange({ heightText: text })}
       />
-      <TextField
+      <DecimalField
         {...buildFieldProps('diameter', diameterText)}
         ref={diameterInput}
         returnKeyType="done"

@@ -3,7 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import type { Position } from '@common/types.ts';
 
-import { Button, Note, Sheet, TextField } from '@/components/base';
+import { Button, Note, Sheet } from '@/components/base';
+import { DecimalField } from '@/components/DecimalField';
 import {
   formatCoordinate,
   parseCoordinate,
@@ -74,7 +75,7 @@ function OpenCoordinateSheet({
     >
       {/* The default keyboard, because the iOS number pad has no minus sign. */}
       {AXES.map((axis) => (
-        <TextField
+        <DecimalField
           key={axis}
           label={t(`coordinates.${axis}.label`)}
           placeholder={t(`coordinates.${axis}.placeholder`)}
