@@ -4,7 +4,8 @@ import type { Position } from '@common/types.ts';
 
 import { signIn } from '@/services/signIn';
 
-import { PRUNUS, seedRegistrations, SQUARE } from '../builders';
+import { POINT_INSIDE_SQUARE, PRUNUS, seedRegistrations, SQUARE } from '../builders';
+import { buildSingleDraft, seedDraft } from '../draftBuilders';
 import { pressButton } from '../support/browser/controls';
 import { setUpEndToEnd } from '../support/browser/endToEnd';
 import type { Phone } from '../support/browser/phone';
@@ -123,5 +124,39 @@ it('uploads an area with 3 sample trees that was walked offline across a restart
       point,
       measurements: [{ photoKeys: [expect.any(String)] }],
     })),
+  });
+});
+
+describe('the second tap of a double tap', () => {
+  async function openDraftAt(step: 'point' | 'tree', accuracyM = 4): Promise<Phone> {
+    const draft = buildSingleDraft({ step });
+    const phone = await environment.openPhone({
+      seed({ device, database }) {
+        device.location.setPosition(POINT_INSIDE_SQUARE, accuracyM);
+        return seedDraft(database, draft);
+      },
+    });
+    await phone.openScreen('RegistrationFlow', { registrationId: draft.id });
+    return phone;
+  }
+
+  it('does not press Save & upload after Continue', async () => {
+    const { page, waitForRow } = await openDraftAt('tree');
+
+    await page.getByRole('button', { name: 'Continue' }).dblclick();
+
+    await pressButton(page, 'Save');
+    expect(await waitForRow("SELECT status FROM registrations WHERE status != 'draft'")).toEqual({
+      status: 'local',
+    });
+  });
+
+  it('does not accept the weak fix that the first tap warned about', async () => {
+    const { page } = await openDraftAt('point', 48);
+
+    await page.getByRole('button', { name: 'Use my position' }).dblclick();
+
+    await pressButton(page, 'Try again');
+    expect(await page.getByText('Stand next to it').isVisible()).toBe(true);
   });
 });

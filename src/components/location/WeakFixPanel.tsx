@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, IconTile, Row, Text } from '@/components/base';
+import { DoubleTapGuard } from '@/components/DoubleTapGuard';
 import type { LocationFix } from '@/device/types';
 
 import { useWeakFixMessage } from './useWeakFixMessage';
@@ -28,6 +29,7 @@ export function WeakFixPanel({ fix, onRetry, onAccept }: WeakFixPanelProps): Rea
       <Text tone="muted">{getWeakFixMessage(fix)}</Text>
       <Button label={t('common:actions.retry')} onPress={onRetry} />
       <Button variant="secondary" label={t('weakFix.accept')} onPress={onAccept} />
+      <DoubleTapGuard />
     </>
   );
 }

@@ -1,5 +1,6 @@
 import type { ComponentType, ReactElement } from 'react';
 
+import { DoubleTapGuard } from '@/components/DoubleTapGuard';
 import type { FlowStep } from '@/domain/draft/flowSteps';
 
 import type { StepProps } from './flow';
@@ -26,6 +27,12 @@ const STEP_COMPONENTS: Record<FlowStep, ComponentType<StepProps>> = {
 
 export function DraftSteps(props: FlowOptions): ReactElement {
   const flow = useFlow(props);
-  const Step = STEP_COMPONENTS[flow.draft.step];
-  return <Step flow={flow} />;
+  const { step, formPageIndex, openSampleTree } = flow.draft;
+  const Step = STEP_COMPONENTS[step];
+  return (
+    <>
+      <Step flow={flow} />
+      <DoubleTapGuard key={[step, formPageIndex, openSampleTree?.id].join()} />
+    </>
+  );
 }
