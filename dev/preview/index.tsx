@@ -1,11 +1,13 @@
 import { getAdapter } from 'axios';
 import { registerRootComponent } from 'expo';
+import { noop } from 'lodash';
 import type { ReactElement } from 'react';
 import { createRoot } from 'react-dom/client';
+import { AccessibilityInfo } from 'react-native';
 
 import { App } from '@/App';
-import { writeSettings } from '@/database/settings';
 import { createDependencies, type Dependencies } from '@/dependencies';
+import type { Settings } from '@/domain/settings';
 import { navigationRef } from '@/navigation/navigationRef';
 
 import { ignoreWarnings } from '../../test/support/ignoreWarnings';
@@ -24,6 +26,12 @@ ignoreWarnings([
   // The preview saves its own snapshots and does not use this file system driver.
   'Ignoring inability to install OPFS',
 ]);
+
+// react-native-web lacks these two functions.
+Object.assign(AccessibilityInfo, {
+  announceForAccessibilityWithOptions: noop,
+  sendAccessibilityEvent: noop,
+});
 
 const options: PreviewOptions = window.previewOptions ?? {
   apiBaseUrl: process.env.EXPO_PUBLIC_PREVIEW_API_URL ?? '',
@@ -44,8 +52,9 @@ async function startApp(): Promise<Dependencies> {
     flushStorage,
     setControls: useControls.setState,
     setLanguage: (language) =>
-      dependencies.database.runTransaction(['settings'], (transaction) =>
-        writeSettings(transaction, { language }),
+      void dependencies.queryClient.setQueriesData<Settings>(
+        { queryKey: ['settings'] },
+        (settings) => settings && { ...settings, language },
       ),
   };
   return dependencies;

@@ -44,8 +44,8 @@ export interface PreviewHandle {
   dependencies: Dependencies;
   navigation: NavigationContainerRefWithCurrent<RootStackParamList>;
   setControls(changes: Partial<PreviewControls>): void;
-  /** Stores the same setting as the Menu. */
-  setLanguage(language: Language): Promise<void>;
+  /** Changes only the cached settings, so it also works while the database is blocked. */
+  setLanguage(language: Language): void;
   /** Resolves when every commit so far would survive a reload. */
   flushStorage(): Promise<void>;
 }

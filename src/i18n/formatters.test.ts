@@ -45,6 +45,10 @@ describe('createFormatters', () => {
     expect(metric.formatDate('2026-03-01')).toBe('1 Mar 2026');
   });
 
+  it.each([NaN, Infinity])('formats %d as a dash', (value) => {
+    expect([metric.formatCount(value), metric.formatPercent(value)]).toEqual(['–', '–']);
+  });
+
   it('formats a damaged date as a dash', () => {
     expect(metric.formatDate('')).toBe('–');
   });

@@ -38,7 +38,7 @@ const LONG_DISTANCE_UNITS: Record<Units, Unit> = {
 
 const FLOAT_TOLERANCE = 1e-9;
 
-/** Quantities are passed in metric. A damaged date is formatted as a dash. */
+/** Quantities are passed in metric. A damaged date or a non-finite number is formatted as a dash. */
 export interface Formatters {
   formatNumber: (value: number, decimals: number) => string;
   formatCount: (count: number) => string;
@@ -94,7 +94,9 @@ export function createFormatters(
   getUnitLabel: (symbol: UnitSymbol) => string,
 ): Formatters {
   const formatNumber = (value: number, decimals: number) =>
-    getNumberFormat(locale, decimals, 'decimal').format(roundHalfUp(value, decimals));
+    Number.isFinite(value)
+      ? getNumberFormat(locale, decimals, 'decimal').format(roundHalfUp(value, decimals))
+      : MISSING_VALUE;
 
   const formatQuantity = (value: number, unit: Unit) =>
     formatNumber(value / unit.factor, unit.decimals) + NO_BREAK_SPACE + getUnitLabel(unit.symbol);
@@ -108,6 +110,7 @@ export function createFormatters(
     formatNumber,
     formatCount: (count) => formatNumber(count, 0),
     formatPercent(fraction) {
+      if (!Number.isFinite(fraction)) return MISSING_VALUE;
       const percentFormat = getNumberFormat(locale, 0, 'percent');
       const rounded = roundHalfUp(fraction, 2);
       // 999 of 1,000 must not read as all of them, nor 1 of 1,000 as none.

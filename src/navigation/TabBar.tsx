@@ -1,7 +1,7 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { Icon, Text, Touchable, type IconName } from '@/components/base';
 import { createStyles } from '@/styles';
@@ -18,6 +18,8 @@ const TAB_ICONS: Record<keyof TabParamList, { selected: IconName; unselected: Ic
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const { t } = useTranslation('common');
   const styles = useStyles();
+  // Enlarged labels do not fit tabs of equal width.
+  const flexBasis = useWindowDimensions().fontScale > 1 ? 'auto' : 0;
 
   return (
     <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
@@ -35,7 +37,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
             aria-label={t(`tabs.${name}`)}
             aria-selected={isSelected}
             onPress={selectTab}
-            style={styles.tab}
+            style={[styles.tab, { flexBasis }]}
           >
             <View style={[styles.indicator, isSelected && styles.selectedIndicator]}>
               <Icon
@@ -47,8 +49,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
               variant="badge"
               tone={isSelected ? 'primary' : 'muted'}
               numberOfLines={1}
-              adjustsFontSizeToFit
-              maxFontSizeMultiplier={1.3}
+              maxFontSizeMultiplier={1.4}
             >
               {t(`tabs.${name}`)}
             </Text>
@@ -66,7 +67,7 @@ const useStyles = createStyles(({ colors, radii, spacing }) => ({
     borderTopWidth: 1,
     borderTopColor: colors.border,
   },
-  tab: { flex: 1, alignItems: 'center', gap: 2, paddingVertical: spacing.sm },
+  tab: { flexGrow: 1, flexShrink: 1, alignItems: 'center', gap: 2, paddingVertical: spacing.sm },
   indicator: {
     width: 60,
     height: 32,

@@ -3,7 +3,8 @@ import { View } from 'react-native';
 
 import { createStyles, useTheme, type Tone } from '@/styles';
 
-import { Icon, type IconName } from './Icon';
+import type { IconName } from './Icon';
+import { LineIcon } from './LineIcon';
 import { Text } from './Text';
 
 interface BadgeProps {
@@ -20,7 +21,7 @@ export function Badge({ label, tone = 'muted', icon }: BadgeProps): ReactElement
     // The outer row keeps the pill at its content width inside a column.
     <View style={styles.container}>
       <View style={[styles.pill, { backgroundColor: tones[tone].background }]}>
-        {icon && <Icon name={icon} size={15} tone={tone} />}
+        {icon && <LineIcon name={icon} size={15} tone={tone} />}
         <Text variant="badge" tone={tone} style={styles.label}>
           {label}
         </Text>

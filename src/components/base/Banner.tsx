@@ -4,8 +4,10 @@ import { View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { createStyles, useTheme, type Tone } from '@/styles';
 
-import { Icon, type IconName } from './Icon';
+import type { IconName } from './Icon';
 import { IconButton } from './IconButton';
+import { LineIcon } from './LineIcon';
+import { useAnnouncement } from './screenReader';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -46,13 +48,12 @@ export function Banner({
   const { t } = useTranslation('common');
   const styles = useStyles();
   const { tones } = useTheme();
+  // A message may hold a live value, such as the GPS accuracy, so only a new title is announced.
+  useAnnouncement([title, message].filter(Boolean).join('. '), title ?? message);
 
   const banner = (
-    <View
-      aria-live="polite"
-      style={[styles.banner, { backgroundColor: tones[tone].background }, style]}
-    >
-      <Icon name={icon} size={20} tone={tone} />
+    <View style={[styles.banner, { backgroundColor: tones[tone].background }, style]}>
+      <LineIcon name={icon} size={20} tone={tone} />
       <View style={styles.texts}>
         {title ? (
           <Text variant="label" tone={tone}>
@@ -78,7 +79,7 @@ export function Banner({
           style={styles.dismissButton}
         />
       )}
-      {onPress && <Icon name="chevron-right" size={20} tone={tone} />}
+      {onPress && <LineIcon name="chevron-right" size={20} tone={tone} />}
     </View>
   );
   return onPress ? <Touchable onPress={() => onPress()}>{banner}</Touchable> : banner;

@@ -6,6 +6,7 @@ import { createStyles, useTheme } from '@/styles';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { useIsTextLarge } from './useTextSize';
 
 export type ButtonVariant = 'primary' | 'secondary' | 'danger' | 'text' | 'inverse';
 
@@ -13,6 +14,7 @@ interface ButtonProps {
   label: string;
   onPress: () => void;
   variant?: ButtonVariant;
+  /** Left out when the text is large. */
   icon?: IconName;
   /** Shows a spinner and ignores presses. */
   busy?: boolean;
@@ -33,6 +35,7 @@ export function Button({
 }: ButtonProps): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
+  const isTextLarge = useIsTextLarge();
   const color = {
     primary: colors.onPrimary,
     secondary: colors.primary,
@@ -52,7 +55,7 @@ export function Button({
       {busy ? (
         <ActivityIndicator color={color} />
       ) : (
-        icon && <Icon name={icon} size={22} color={color} />
+        icon && !isTextLarge && <Icon name={icon} size={22} color={color} />
       )}
       <Text variant="button" align="center" style={[styles.label, { color }]}>
         {label}
@@ -63,6 +66,7 @@ export function Button({
 
 const useStyles = createStyles(({ colors, radii, sizes, spacing }) => ({
   button: {
+    maxWidth: '100%',
     minHeight: sizes.control,
     flexDirection: 'row',
     alignItems: 'center',

@@ -1,11 +1,15 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
-import { createStyles } from '@/styles';
+import { createStyles, useTheme } from '@/styles';
 
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { useFontScale } from './useTextSize';
+
+/** At the default text size. */
+const MAX_WIDTH = 260;
 
 interface ChipProps {
   label: string;
@@ -27,6 +31,9 @@ export function Chip({
   accessibilityLabel = label,
 }: ChipProps): ReactElement {
   const styles = useStyles();
+  const { spacing } = useTheme();
+  const availableWidth = useWindowDimensions().width - 2 * spacing.lg;
+  const maxWidth = Math.min(MAX_WIDTH * useFontScale(), availableWidth);
   const tone = selected ? 'heading' : 'default';
 
   return (
@@ -34,7 +41,7 @@ export function Chip({
       aria-label={accessibilityLabel}
       aria-selected={selected}
       onPress={() => onPress()}
-      style={styles.target}
+      style={[styles.target, { maxWidth }]}
     >
       <View style={[styles.chip, selected && styles.selectedChip]}>
         {icon && <Icon name={icon} size={18} tone={tone} />}
@@ -55,7 +62,7 @@ export function Chip({
 }
 
 const useStyles = createStyles(({ colors, radii, sizes, spacing }) => ({
-  target: { maxWidth: 260, minHeight: sizes.touchTarget, justifyContent: 'center' },
+  target: { minHeight: sizes.touchTarget, justifyContent: 'center' },
   chip: {
     minHeight: 40,
     flexDirection: 'row',

@@ -8,8 +8,11 @@ import type { IconName } from './Icon';
 import { IconTile } from './IconTile';
 import { SeedlingIllustration } from './SeedlingIllustration';
 import { Text } from './Text';
+import { useFontScale } from './useTextSize';
 
 const MAX_ILLUSTRATION_SIZE = 176;
+const MAX_TEXT_WIDTH = 320;
+const MAX_BUTTON_WIDTH = 264;
 
 interface EmptyStateProps {
   title: string;
@@ -31,7 +34,9 @@ export function EmptyState({
   children,
 }: EmptyStateProps): ReactElement {
   const styles = useStyles();
-  const illustrationSize = Math.min(MAX_ILLUSTRATION_SIZE, useWindowDimensions().height / 4.5);
+  const fontScale = useFontScale();
+  const { height } = useWindowDimensions();
+  const illustrationSize = Math.min(MAX_ILLUSTRATION_SIZE, height / 4.5 / fontScale);
 
   return (
     <ScrollView
@@ -44,7 +49,7 @@ export function EmptyState({
       ) : (
         <SeedlingIllustration size={illustrationSize} />
       )}
-      <View style={styles.group}>
+      <View style={[styles.group, { maxWidth: MAX_TEXT_WIDTH * fontScale }]}>
         <Text role="heading" variant="title" align="center">
           {title}
         </Text>
@@ -54,7 +59,7 @@ export function EmptyState({
           </Text>
         ) : null}
       </View>
-      <View style={[styles.group, styles.actions]}>
+      <View style={[styles.group, styles.actions, { maxWidth: MAX_BUTTON_WIDTH * fontScale }]}>
         {action && <Button {...action} />}
         {children}
       </View>
@@ -70,6 +75,6 @@ const useStyles = createStyles(({ spacing }) => ({
     gap: spacing.lg,
     padding: spacing.xl,
   },
-  group: { width: '100%', maxWidth: 320, gap: spacing.sm },
-  actions: { maxWidth: 264, marginTop: spacing.xs },
+  group: { width: '100%', gap: spacing.sm },
+  actions: { marginTop: spacing.xs },
 }));

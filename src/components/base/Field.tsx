@@ -38,7 +38,14 @@ export function Field({
         {labelAction}
       </View>
       {children}
-      {error ? <Note icon="alert-circle-outline" tone="danger" text={error} /> : null}
+      {error ? (
+        <Note
+          icon="alert-circle-outline"
+          tone="danger"
+          text={error}
+          announcement={`${label}: ${error}`}
+        />
+      ) : null}
       {hint && !error ? (
         <Text variant="caption" tone={hintTone}>
           {hint}

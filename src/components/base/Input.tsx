@@ -13,6 +13,7 @@ import { Keyboard, TextInput, View, type TextInputProps } from 'react-native';
 import { useTheme } from '@/styles';
 
 import { useInputStyles } from './inputStyles';
+import { MAX_FONT_SCALE } from './useTextSize';
 
 export interface InputProps extends Omit<TextInputProps, 'style'> {
   ref?: Ref<TextInput>;
@@ -61,7 +62,7 @@ export function Input({
       <TextInput
         placeholderTextColor={colors.muted}
         cursorColor={colors.primary}
-        maxFontSizeMultiplier={2}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         {...inputProps}
         ref={inputRef}
         autoFocus={autoFocus && !isFocusDeferred}

@@ -7,16 +7,18 @@ import { Icon, type IconName } from './Icon';
 import { IconTile } from './IconTile';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { useIsTextLarge } from './useTextSize';
 
 export interface ListRowProps extends Pick<
   PressableProps,
-  'role' | 'aria-checked' | 'accessibilityLabel' | 'disabled'
+  'role' | 'aria-checked' | 'accessibilityLabel' | 'accessibilityHint' | 'disabled'
 > {
   /** A string, or nested `Text` elements. */
   title: ReactNode;
   subtitle?: ReactNode;
-  /** Truncates the title and the subtitle. */
+  /** Truncates the title and the subtitle. Large text gets twice as many lines. */
   maxLineCount?: number;
+  /** Left out when the text is large. */
   icon?: IconName;
   iconTone?: Tone;
   /** Replaces the icon tile, for example with a photo. */
@@ -44,17 +46,19 @@ export function ListRow({
   ...pressableProps
 }: ListRowProps): ReactElement {
   const styles = useStyles();
+  const isTextLarge = useIsTextLarge();
+  const lineCount = maxLineCount && maxLineCount * (isTextLarge ? 2 : 1);
   const hasChevron = onPress !== undefined && trailing === undefined && !action;
   const contentStyle = [styles.content, action ? styles.contentBesideAction : null];
   const content = (
     <>
-      {leading ?? (icon && <IconTile icon={icon} tone={iconTone} />)}
+      {leading ?? (icon && !isTextLarge && <IconTile icon={icon} tone={iconTone} />)}
       <View style={styles.texts}>
-        <Text variant="bodyStrong" numberOfLines={maxLineCount}>
+        <Text variant="bodyStrong" numberOfLines={lineCount}>
           {title}
         </Text>
         {subtitle ? (
-          <Text variant="caption" tone="muted" numberOfLines={maxLineCount}>
+          <Text variant="caption" tone="muted" numberOfLines={lineCount}>
             {subtitle}
           </Text>
         ) : null}

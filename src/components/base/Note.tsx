@@ -3,7 +3,9 @@ import { View } from 'react-native';
 
 import { createStyles } from '@/styles';
 
-import { Icon, type IconName } from './Icon';
+import type { IconName } from './Icon';
+import { LineIcon } from './LineIcon';
+import { useAnnouncement } from './screenReader';
 import { Text } from './Text';
 import type { TextTone } from './textTone';
 
@@ -11,18 +13,20 @@ interface NoteProps {
   icon: IconName;
   text: string;
   tone?: TextTone;
+  /** What the `danger` tone reads aloud. Defaults to `text`. */
+  announcement?: string;
 }
 
-/** One small line with an icon, such as "GPS is good". The `danger` tone is announced. */
-export function Note({ icon, text, tone = 'muted' }: NoteProps): ReactElement {
+/** One small line with an icon, such as "GPS is good". */
+export function Note({ icon, text, tone = 'muted', announcement = text }: NoteProps): ReactElement {
   const styles = useStyles();
   const isError = tone === 'danger';
+  useAnnouncement(isError ? announcement : null);
   return (
     <View style={styles.note}>
-      <Icon name={icon} size={18} tone={tone} />
+      <LineIcon name={icon} size={18} tone={tone} />
       <Text
         role={isError ? 'alert' : undefined}
-        aria-live={isError ? 'polite' : undefined}
         variant={tone === 'muted' ? 'caption' : 'captionStrong'}
         tone={tone}
         style={styles.text}

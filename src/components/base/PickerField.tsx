@@ -31,6 +31,7 @@ export function PickerField({
       <Touchable
         aria-label={fieldProps.label}
         aria-valuetext={text}
+        accessibilityHint={fieldProps.error ?? fieldProps.hint}
         onPress={() => onPress()}
         style={[styles.frame, fieldProps.error ? styles.invalidFrame : null]}
       >

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { createStyles } from '@/styles';
 
 import { IconButton } from './IconButton';
+import { useTitleFocus } from './screenReader';
 import { Text } from './Text';
 
 export interface ScreenHeaderProps {
@@ -29,6 +30,7 @@ export function ScreenHeader({
 }: ScreenHeaderProps): ReactElement {
   const { t } = useTranslation('common');
   const styles = useStyles();
+  const titleRef = useTitleFocus(title);
 
   return (
     <View>
@@ -36,7 +38,13 @@ export function ScreenHeader({
         {onBack && <IconButton icon="arrow-left" label={t('actions.back')} onPress={onBack} />}
         {onClose && <IconButton icon="close" label={t('actions.close')} onPress={onClose} />}
         <View style={[styles.titles, !onBack && !onClose && styles.indented]}>
-          <Text role="heading" variant="heading" numberOfLines={2} maxFontSizeMultiplier={1.4}>
+          <Text
+            ref={titleRef}
+            role="heading"
+            variant="heading"
+            numberOfLines={2}
+            maxFontSizeMultiplier={1.4}
+          >
             {title}
           </Text>
           {subtitle ? (

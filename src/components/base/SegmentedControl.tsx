@@ -6,6 +6,7 @@ import { createStyles } from '@/styles';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { useIsTextLarge } from './useTextSize';
 
 interface SegmentedControlProps<Value> {
   /** The accessible name of the group. */
@@ -22,6 +23,7 @@ export function SegmentedControl<Value extends string | number | boolean>({
   onChange,
 }: SegmentedControlProps<Value>): ReactElement {
   const styles = useStyles();
+  const isTextLarge = useIsTextLarge();
 
   return (
     <View role="radiogroup" aria-label={label} style={styles.track}>
@@ -35,7 +37,11 @@ export function SegmentedControl<Value extends string | number | boolean>({
             aria-label={option.label}
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}
-            style={[styles.segment, isSelected && styles.selectedSegment]}
+            style={[
+              styles.segment,
+              !isTextLarge && styles.equalSegment,
+              isSelected && styles.selectedSegment,
+            ]}
           >
             {option.icon && <Icon name={option.icon} size={20} tone={tone} />}
             <Text variant="label" tone={tone} align="center" style={styles.label}>
@@ -51,12 +57,14 @@ export function SegmentedControl<Value extends string | number | boolean>({
 const useStyles = createStyles(({ colors, radii, shadows, sizes, spacing }) => ({
   track: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     padding: 3,
     borderRadius: radii.md,
     backgroundColor: colors.track,
   },
   segment: {
-    flex: 1,
+    flexGrow: 1,
+    maxWidth: '100%',
     minHeight: sizes.touchTarget,
     flexDirection: 'row',
     alignItems: 'center',
@@ -65,6 +73,8 @@ const useStyles = createStyles(({ colors, radii, shadows, sizes, spacing }) => (
     padding: spacing.xs,
     borderRadius: radii.md - 3,
   },
+  // With large text, a segment is as wide as its label and wraps when the row is full.
+  equalSegment: { flexBasis: 0, flexShrink: 1 },
   selectedSegment: { backgroundColor: colors.thumb, boxShadow: shadows.raised },
   label: { flexShrink: 1 },
 }));

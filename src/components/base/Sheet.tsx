@@ -8,6 +8,7 @@ import { createStyles, useTheme } from '@/styles';
 
 import { IconButton } from './IconButton';
 import { Overlay } from './Overlay';
+import { useTitleFocus } from './screenReader';
 import { Text } from './Text';
 
 // Reanimated skips entering animations when the system asks for reduced motion.
@@ -57,9 +58,7 @@ export function Sheet({
           style={[styles.sheet, !scrollable && styles.fill, { paddingBottom: insets.bottom }]}
         >
           <View style={styles.header}>
-            <Text role="heading" variant="title" maxFontSizeMultiplier={1.4} style={styles.title}>
-              {title}
-            </Text>
+            <SheetTitle title={title} />
             <IconButton icon="close" tone="muted" label={t('actions.close')} onPress={onClose} />
           </View>
           {scrollable ? (
@@ -77,6 +76,16 @@ export function Sheet({
         </Animated.View>
       </KeyboardAvoidingView>
     </Overlay>
+  );
+}
+
+function SheetTitle({ title }: { title: string }): ReactElement {
+  const styles = useStyles();
+  const titleRef = useTitleFocus(title);
+  return (
+    <Text ref={titleRef} role="heading" variant="title" style={styles.title}>
+      {title}
+    </Text>
   );
 }
 

@@ -5,8 +5,9 @@ import { createStyles } from '@/styles';
 
 import { ListRow, type ListRowProps } from './ListRow';
 
-interface SwitchRowProps extends Pick<ListRowProps, 'subtitle' | 'icon' | 'disabled'> {
+interface SwitchRowProps extends Pick<ListRowProps, 'icon' | 'disabled'> {
   title: string;
+  subtitle?: string;
   value: boolean;
   onValueChange: (value: boolean) => void;
 }
@@ -20,6 +21,7 @@ export function SwitchRow({ value, onValueChange, ...rowProps }: SwitchRowProps)
       role="switch"
       aria-checked={value}
       accessibilityLabel={rowProps.title}
+      accessibilityHint={rowProps.subtitle}
       onPress={() => onValueChange(!value)}
       trailing={
         <View style={[styles.track, value && styles.checkedTrack]}>

@@ -1,11 +1,13 @@
-import { createContext, useContext, useMemo, type ReactElement } from 'react';
+import { createContext, useContext, useMemo, type ReactElement, type Ref } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
 import { useTheme, type TextVariant } from '@/styles';
 
 import { getToneColor, type TextTone } from './textTone';
+import { MAX_FONT_SCALE } from './useTextSize';
 
 interface TextProps extends NativeTextProps {
+  ref?: Ref<NativeText>;
   variant?: TextVariant;
   tone?: TextTone;
   italic?: boolean;
@@ -13,8 +15,13 @@ interface TextProps extends NativeTextProps {
 }
 
 const HEADING_VARIANTS: TextVariant[] = ['display', 'title', 'heading'];
-/** Text that is already large grows less, as it does in the systems' own scales. */
-const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = { display: 1.4, title: 1.5 };
+/** Headings grow less, as in the systems' own scales. So do buttons, which must stay in view. */
+const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
+  display: 1.4,
+  title: 1.7,
+  heading: 1.9,
+  button: 1.5,
+};
 
 const ParentTextContext = createContext<Pick<TextProps, 'variant' | 'tone' | 'italic'>>({});
 
@@ -45,7 +52,7 @@ export function Text({
   return (
     <ParentTextContext value={inheritedProps}>
       <NativeText
-        maxFontSizeMultiplier={MAX_FONT_SCALES[variant] ?? 2}
+        maxFontSizeMultiplier={MAX_FONT_SCALES[variant] ?? MAX_FONT_SCALE}
         {...textProps}
         style={[
           variantStyle,

@@ -26,7 +26,7 @@ export function Toast({ toast, onTimeout }: ToastProps): ReactElement {
   const insets = useSafeAreaInsets();
 
   useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(toast.message);
+    AccessibilityInfo.announceForAccessibilityWithOptions(toast.message, { queue: true });
     const durationMs = Math.max(MIN_DURATION_MS, toast.message.length * DURATION_PER_CHARACTER_MS);
     const timer = setTimeout(onTimeout, durationMs);
     return () => clearTimeout(timer);

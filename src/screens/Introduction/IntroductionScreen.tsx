@@ -8,6 +8,7 @@ import {
   ScreenHeader,
   StepProgress,
   Text,
+  useAnnouncement,
   useBackButton,
   useDialogs,
 } from '@/components/base';
@@ -31,6 +32,7 @@ export function IntroductionScreen(): ReactElement {
   const { name, PageDrawing } = PAGES[pageIndex] ?? PAGES[0];
   const isLastPage = pageIndex === PAGES.length - 1;
 
+  useAnnouncement(pageIndex > 0 ? t(`introduction.${name}.title`) : null);
   useBackButton(pageIndex > 0, () => setPageIndex(pageIndex - 1));
 
   // The navigator swaps this screen for the tabs once the setting is stored.
@@ -66,7 +68,7 @@ export function IntroductionScreen(): ReactElement {
     >
       <View style={styles.spacer} />
       <PageDrawing label={t(`introduction.${name}.drawing`)} />
-      <View aria-live="polite" style={styles.texts}>
+      <View style={styles.texts}>
         <Text role="heading" variant="display">
           {t(`introduction.${name}.title`)}
         </Text>
