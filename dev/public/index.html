@@ -51,6 +51,16 @@
         color-scheme: dark;
         font: 13px system-ui;
       }
+      /* Over the app, the closed panel is a tab on the left edge, where no screen has a control. */
+      @media (max-width: 600px) {
+        .control-panel:not([open]) {
+          inset: 30% auto auto 0;
+          padding: 8px 0;
+          border-radius: 0 6px 6px 0;
+          font-size: 11px;
+          writing-mode: vertical-rl;
+        }
+      }
       .control-panel summary {
         cursor: pointer;
       }
