@@ -2,8 +2,15 @@ import type { Browser, Page } from 'playwright-core';
 
 import type { Language } from '@/domain/settings';
 
-import { DEFAULT_DISPLAY, openPhone, type PhoneDisplay } from '../../test/support/browser/phone';
+import {
+  DEFAULT_DISPLAY,
+  openPhone,
+  type Phone,
+  type PhoneDisplay,
+} from '../../test/support/browser/phone';
+import { auditPage } from './auditPage';
 import type { Scene } from './scene';
+import { switchLanguage } from './switchLanguage';
 
 const SETTLE_INTERVAL_MS = 250;
 /** Bounds the wait on a screen that never settles, such as one with a spinner. */
@@ -32,30 +39,33 @@ async function saveSettledScreenshot(page: Page, path: string): Promise<void> {
   }
 }
 
-/** Also saves the picture when `scene.showState` fails, since it shows where the scene stopped. */
+/**
+ * Returns the audit's findings. It also saves the picture when `scene.showState` fails, since that
+ * shows where the scene stopped.
+ */
 export async function captureScene(
   browser: Browser,
   scene: Scene,
   display: PhoneDisplay,
   path: string,
   language?: Language,
-): Promise<void> {
+): Promise<string[]> {
   const server = await scene.startServer?.();
+  let phone: Phone | undefined;
   try {
-    const phone = await openPhone(browser, { ...scene, apiBaseUrl: server?.baseUrl }, display);
+    phone = await openPhone(browser, { ...scene, apiBaseUrl: server?.baseUrl }, display);
     phone.page.setDefaultTimeout(ACTION_TIMEOUT_MS);
     try {
       await scene.showState?.(phone);
-      // Scenes find controls by their English names, so the language changes last. An open dialog
-      // stays in English, and a scene that blocks the database cannot store the setting.
-      if (language)
-        await phone.page.evaluate((value) => void window.preview.setLanguage(value), language);
+      // Scenes find controls by their English names, so the language changes last.
+      if (language) await switchLanguage(phone.page, language);
     } finally {
       await saveSettledScreenshot(phone.page, path);
-      await phone.close();
     }
     if (phone.pageErrors[0]) throw phone.pageErrors[0];
+    return await auditPage(phone.page);
   } finally {
+    await phone?.close();
     await server?.stop();
   }
 }

@@ -1,7 +1,9 @@
 import { readdirSync } from 'node:fs';
 import path from 'node:path';
 import { pathToFileURL } from 'node:url';
-import { parseArgs } from 'node:util';
+import { inspect, parseArgs } from 'node:util';
+
+import pLimit from 'p-limit';
 
 import { LANGUAGES } from '@/domain/settings';
 
@@ -12,7 +14,7 @@ import { captureScene, VARIANTS } from './captureScene';
 import type { Scene } from './scene';
 
 // Usage: npm run screenshots -- [name prefix...] [--variant light|dark|small|large]
-//   [--language es|fr|pt] [--scale 2] [--reuse-preview]
+//   [--language es|fr|pt] [--scale 2] [--concurrency 2] [--reuse-preview]
 
 const SCENE_DIRECTORY = path.join(__dirname, 'scenes');
 
@@ -36,6 +38,7 @@ async function captureScreenshots(): Promise<void> {
       variant: { type: 'string', multiple: true, default: Object.keys(VARIANTS) },
       language: { type: 'string' },
       scale: { type: 'string', default: '1' },
+      concurrency: { type: 'string', default: '2' },
       'reuse-preview': { type: 'boolean' },
     },
   });
@@ -52,19 +55,22 @@ async function captureScreenshots(): Promise<void> {
 
   if (!values['reuse-preview']) await exportPreview();
   const browser = await launchChromium();
-  for (const scene of scenes) {
-    try {
-      for (const { variant, display } of displays) {
+  const limitConcurrency = pLimit(Number(values.concurrency));
+  const captures = scenes.flatMap((scene) =>
+    displays.map(({ variant, display }) =>
+      limitConcurrency(async () => {
         const baseName = [scene.name, variant, language].filter(Boolean).join('-');
         const filePath = path.join('screenshots', `${baseName}.png`);
-        await captureScene(browser, scene, display, path.join(ROOT_DIRECTORY, filePath), language);
-        console.log(filePath);
-      }
-    } catch (error) {
-      console.error(`Scene ${scene.name} failed:`, error);
-      process.exitCode = 1;
-    }
-  }
+        const outputPath = path.join(ROOT_DIRECTORY, filePath);
+        const failures = await captureScene(browser, scene, display, outputPath, language).catch(
+          (error: unknown) => [inspect(error)],
+        );
+        console.log([filePath, ...failures].join('\n  FAILED '));
+        if (failures.length > 0) process.exitCode = 1;
+      }),
+    ),
+  );
+  await Promise.all(captures);
   await browser.close();
 }
 
