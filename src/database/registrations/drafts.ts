@@ -2,13 +2,13 @@ import type { RegistrationDraft } from '@/domain/draft/registrationDraft';
 
 import type { Reader, Transaction } from '../database';
 
-/** The parsed JSON, which is not validated. Null when there is none or it is not JSON. */
-export async function readDraftDocument(reader: Reader, id: string): Promise<unknown> {
+/** The stored text, which may be damaged. Empty when there is none. */
+export async function readDraftDocument(reader: Reader, id: string): Promise<string> {
   const row = await reader.selectFirstRow<{ document: string }>(
-    'SELECT document FROM registration_drafts WHERE registration_id = ? AND json_valid(document)',
+    'SELECT document FROM registration_drafts WHERE registration_id = ?',
     [id],
   );
-  return row && JSON.parse(row.document);
+  return row?.document ?? '';
 }
 
 /** The newest draft that the user did not leave on purpose. */

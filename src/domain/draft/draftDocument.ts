@@ -1,4 +1,5 @@
 import get from 'lodash/get';
+import unionBy from 'lodash/unionBy';
 import { z } from 'zod';
 
 import { REGISTRATION_TYPES } from '@common/types.ts';
@@ -7,6 +8,7 @@ import { REGISTRATION_STATUSES } from '../registration';
 import { UNIT_SYSTEMS } from '../units';
 import { FLOW_STEPS } from './flowSteps';
 import type { RegistrationDraft } from './registrationDraft';
+import type { TreeDraft } from './treeDraft';
 
 const optionalTextSchema = z.string().nullable().catch(null);
 const positionSchema = z.tuple([z.number().min(-180).max(180), z.number().min(-90).max(90)]);
@@ -58,17 +60,44 @@ const PROPERTY_SCHEMAS: { [Key in keyof StoredProperties]: z.ZodType<StoredPrope
   answers: z.record(z.string(), z.string()),
 };
 
+// A quote inside a JSON string is escaped, so typed text cannot match these patterns.
+const PROPERTY_SEPARATOR = new RegExp(`,(?="(?:${Object.keys(PROPERTY_SCHEMAS).join('|')})":)`);
+const TREE_SEPARATOR = /[[,](?=\{"id":)/;
+
+function parseJson(text: string): unknown {
+  try {
+    return JSON.parse(text);
+  } catch {
+    return undefined;
+  }
+}
+
+/** Parses each top-level property by itself, so that damage to one leaves the others readable. */
+function salvageProperties(text: string): object {
+  const propertyTexts = text.replace(/}$/, '').split(PROPERTY_SEPARATOR);
+  return Object.assign({}, ...propertyTexts.map((property) => parseJson(`{${property}}`)));
+}
+
+function salvageSampleTrees(text: string): TreeDraft[] {
+  const listText = text.split(PROPERTY_SEPARATOR).find((part) => part.startsWith('"sampleTrees"'));
+  return (listText?.replace(/]$/, '').split(TREE_SEPARATOR) ?? []).flatMap(
+    (treeText) => treeSchema.safeParse(parseJson(treeText)).data ?? [],
+  );
+}
+
 /**
- * Takes each valid property from `document`, and the others from `fallback`. A document that is
- * damaged, or that another version of the app wrote, therefore loses as little as possible.
+ * Takes each valid property from the JSON in `text`, and the others from `fallback`. A document
+ * that is damaged, or that another version of the app wrote, therefore loses as little as possible.
  */
-export function parseDraftDocument(
-  document: unknown,
-  fallback: RegistrationDraft,
-): RegistrationDraft {
-  const validEntries = Object.entries(PROPERTY_SCHEMAS).flatMap(([key, schema]) => {
-    const result = schema.safeParse(get(document, key));
-    return result.success ? [[key, result.data] as const] : [];
-  });
-  return { ...fallback, ...Object.fromEntries(validEntries) };
+export function parseDraftDocument(text: string, fallback: RegistrationDraft): RegistrationDraft {
+  const document = parseJson(text) ?? salvageProperties(text);
+  const properties: Partial<StoredProperties> = Object.fromEntries(
+    Object.entries(PROPERTY_SCHEMAS).flatMap(([key, schema]) => {
+      const result = schema.safeParse(get(document, key));
+      return result.success ? [[key, result.data] as const] : [];
+    }),
+  );
+  const sampleTrees =
+    properties.sampleTrees ?? unionBy(salvageSampleTrees(text), fallback.sampleTrees, 'id');
+  return { ...fallback, ...properties, sampleTrees };
 }

@@ -32,7 +32,7 @@ interface DraftSessionState {
   hasWriteFailed: boolean;
 }
 
-/** One open draft. The first `save`, `keep` or `discard` to succeed ends it; later ones reject. */
+/** One open draft. The first call that saves, keeps or discards it ends the session; later ones reject. */
 export interface DraftSession {
   store: StoreApi<DraftSessionState>;
   /** Applies `changes` at once and stores them in the background. */

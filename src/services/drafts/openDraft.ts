@@ -66,7 +66,7 @@ function openStoredDraft(
     const registration = await readEditableRegistration(transaction, id);
     const isNewEdit = registration.status !== 'draft';
     const base = parseDraftDocument(
-      isNewEdit ? null : await readDraftDocument(transaction, id),
+      isNewEdit ? '' : await readDraftDocument(transaction, id),
       createDraftFromSaved(registration, await readEnvironment(context, transaction)),
     );
     const fields = await readDraftFields(transaction, base);
