@@ -56,6 +56,8 @@ export interface CameraDevice {
   getPendingPhoto(): Promise<ImageFile | null>;
   /** Re-encodes `image` as JPEG at quality 0.7, with a long edge of at most 1,600 px. */
   compressPhoto(image: ImageFile): Promise<ImageFile>;
+  /** Deletes the temporary file, which is a copy for a gallery photo. It never rejects. */
+  deleteImage(image: ImageFile): Promise<void>;
 }
 
 /** Photo files in permanent storage, addressed by file name because the directory can move. */
@@ -129,7 +131,10 @@ export interface SystemDevice {
   getLanguageTags(): string[];
   getAppVersion(): string;
   watchForeground(listener: () => void): Unsubscribe;
+  /** Opens the app's page in the system settings. */
   openSettings(): Promise<void>;
+  /** Opens the page with the phone's location switch, where the platform allows it. */
+  openLocationSettings(): Promise<void>;
   copyText(text: string): Promise<void>;
   shareLink(url: string): Promise<void>;
   playSuccessHaptic(): void;

@@ -2,8 +2,9 @@ import { MS_PER_DAY } from '@common/growth.ts';
 
 import { readPhotos } from '@/database/photos';
 
+import { SAMPLE_IMAGE } from '../../test/fakes/camera';
 import { createTestContext, type TestContext } from '../../test/support/testContext';
-import { addPhoto, deleteUnlinkedPhotoFiles } from './photos';
+import { addPhoto, deleteUnlinkedPhotoFiles, recoverPendingPhoto } from './photos';
 
 const OWNER = { ownerRef: 'measurement', registrationId: 'registration' };
 
@@ -56,4 +57,49 @@ it.each([
   await deleteUnlinkedPhotoFiles(context);
 
   expect(await listFileNames()).toEqual(expectedFileNames);
+});
+
+it('deletes the full-size image once the photo is stored', async () => {
+  await addPhoto(context, OWNER, 'camera');
+
+  expect(context.device.camera.deletedUris).toContain(SAMPLE_IMAGE.uri);
+});
+
+describe('at launch', () => {
+  async function killDuringCompression(startTask: () => Promise<void>): Promise<void> {
+    const { device } = context;
+    await new Promise<void>((resolve) => {
+      jest.spyOn(device.camera, 'compressPhoto').mockImplementationOnce(() => {
+        resolve();
+        return new Promise(() => undefined);
+      });
+      void startTask();
+    });
+    device.killApp();
+    context = await createTestContext({ device });
+  }
+
+  async function countRecoveredPhotos(): Promise<number> {
+    await recoverPendingPhoto(context);
+    return (await readPhotos(context.database, OWNER.ownerRef)).length;
+  }
+
+  it('stores the photo that was being compressed when the app was killed', async () => {
+    await killDuringCompression(() => addPhoto(context, OWNER, 'gallery'));
+
+    expect(await countRecoveredPhotos()).toBe(1);
+  });
+
+  it('does not compress an image again whose recovery killed the app', async () => {
+    await killDuringCompression(() => addPhoto(context, OWNER, 'camera'));
+    await killDuringCompression(() => recoverPendingPhoto(context));
+
+    expect(await countRecoveredPhotos()).toBe(0);
+  });
+
+  it('does not store a finished photo twice', async () => {
+    await addPhoto(context, OWNER, 'camera');
+
+    expect(await countRecoveredPhotos()).toBe(1);
+  });
 });

@@ -14,11 +14,22 @@ import type { ServiceContext, StorageContext } from './context';
 
 export type PhotoSource = 'camera' | 'gallery';
 
-/** Holds the owner of the open camera's photo, in case Android kills the app meanwhile. */
-const PENDING_OWNER_KEY = 'pendingPhotoOwner';
+/** The photo that is being added, stored in case the app is killed meanwhile. */
+interface PendingPhoto extends PhotoOwner {
+  /** Present from when the camera or the gallery returns until the photo has its row. */
+  image?: ImageFile;
+}
+
+const PENDING_PHOTO_KEY = 'pendingPhotoOwner';
 const CLEANUP_TIME_KEY = 'photoCleanupTimeMs';
 /** Listing thousands of files is too slow for every launch. */
 const CLEANUP_INTERVAL_MS = 7 * MS_PER_DAY;
+
+function writePendingPhoto({ database }: StorageContext, photo: PendingPhoto): Promise<void> {
+  return database.runTransaction([], (transaction) =>
+    writeStoredValue(transaction, PENDING_PHOTO_KEY, photo),
+  );
+}
 
 /** The file is stored before the row, so that a row never names a file that is not there yet. */
 async function storePhoto(
@@ -31,9 +42,10 @@ async function storePhoto(
   const fileName = `${id}.jpg`;
   await device.photoStorage.importFile(uri, fileName);
   try {
-    await database.runTransaction(['photos'], (transaction) =>
-      insertPhoto(transaction, { ...owner, id, fileName, width, height }),
-    );
+    await database.runTransaction(['photos'], async (transaction) => {
+      await insertPhoto(transaction, { ...owner, id, fileName, width, height });
+      await writeStoredValue(transaction, PENDING_PHOTO_KEY, owner);
+    });
   } catch (error) {
     await deletePhotoFiles({ device }, [fileName]);
     throw error;
@@ -48,18 +60,29 @@ export async function addPhoto(
 ): Promise<void> {
   const { camera } = context.device;
   // The queue is ordered, so every earlier draft write has committed when this one has.
-  await context.database.runTransaction([], (transaction) =>
-    writeStoredValue(transaction, PENDING_OWNER_KEY, owner),
-  );
+  await writePendingPhoto(context, owner);
   const image = await (source === 'camera' ? camera.takePhoto() : camera.pickPhoto());
-  if (image) await storePhoto(context, owner, image);
+  if (!image) return;
+  try {
+    await writePendingPhoto(context, { ...owner, image });
+    await storePhoto(context, owner, image);
+  } finally {
+    // After a failure too: the user has seen it, so the photo must not appear at the next launch.
+    await camera.deleteImage(image);
+  }
 }
 
-/** Stores the photo that was being taken when Android killed the app. */
+/** Stores the photo that was being taken or compressed when the app was killed. */
 export async function recoverPendingPhoto(context: StorageContext): Promise<void> {
-  const image = await context.device.camera.getPendingPhoto();
-  const owner = image && (await readStoredValue<PhotoOwner>(context.database, PENDING_OWNER_KEY));
-  if (image && owner) await storePhoto(context, owner, image);
+  const { camera } = context.device;
+  const pendingPhoto = await readStoredValue<PendingPhoto>(context.database, PENDING_PHOTO_KEY);
+  if (!pendingPhoto) return;
+  const { image: returnedImage, ...owner } = pendingPhoto;
+  const image = returnedImage ?? (await camera.getPendingPhoto());
+  if (!image) return;
+  // One attempt only: an image whose decoding exhausts the memory would end every launch.
+  await writePendingPhoto(context, owner);
+  await storePhoto(context, owner, image).finally(() => camera.deleteImage(image));
 }
 
 /**

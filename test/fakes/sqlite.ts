@@ -49,7 +49,7 @@ export function createFakeSqlite(
   let current: { sqlite3: Sqlite3Static; database: Database } | null = null;
 
   function createConnection(sqlite3: Sqlite3Static, database: Database): SqliteConnection {
-    async function execute(sql: string, parameters?: SqlValue[]): Promise<object[]> {
+    async function executeSql(sql: string, parameters?: SqlValue[]): Promise<object[]> {
       // Every call crosses the bridge on a phone, so other work can run between two statements.
       await Promise.resolve();
       fakeSqlite.onBeforeStatement?.(sql);
@@ -70,13 +70,13 @@ export function createFakeSqlite(
     }
 
     return {
-      executeScript: async (sql) => void (await execute(sql)),
+      executeScript: async (sql) => void (await executeSql(sql)),
       async runStatement(sql, parameters) {
-        await execute(sql, parameters);
+        await executeSql(sql, parameters);
         return { changedRowCount: database.isOpen() ? database.changes() : 0 };
       },
       selectRows: <Row>(sql: string, parameters: SqlValue[]) =>
-        execute(sql, parameters) as Promise<Row[]>,
+        executeSql(sql, parameters) as Promise<Row[]>,
       close: async () => database.close(),
     };
   }

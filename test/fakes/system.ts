@@ -7,6 +7,7 @@ export interface FakeSystem extends SystemDevice {
   copiedTexts: string[];
   sharedLinks: string[];
   settingsOpenCount: number;
+  locationSettingsOpenCount: number;
   hapticCount: number;
   keepAwakeCount: number;
   /** Tells the app that it has returned to the foreground. */
@@ -21,6 +22,7 @@ export function createFakeSystem(): FakeSystem {
     copiedTexts: [],
     sharedLinks: [],
     settingsOpenCount: 0,
+    locationSettingsOpenCount: 0,
     hapticCount: 0,
     keepAwakeCount: 0,
     createUuid: () => crypto.randomUUID(),
@@ -30,6 +32,9 @@ export function createFakeSystem(): FakeSystem {
     enterForeground: () => foregroundListeners.emit(),
     async openSettings() {
       system.settingsOpenCount += 1;
+    },
+    async openLocationSettings() {
+      system.locationSettingsOpenCount += 1;
     },
     async copyText(text) {
       system.copiedTexts.push(text);

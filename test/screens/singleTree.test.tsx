@@ -56,6 +56,16 @@ describe('position', () => {
     expect(screen.getByRole('button', { name: 'Use my position' })).toBeDisabled();
   });
 
+  it("opens the phone's location settings when location is switched off", async () => {
+    const app = await startRegistration({
+      seed: ({ device }) => (device.location.access = 'servicesDisabled'),
+    });
+
+    await pressControl('Open Settings');
+
+    expect(app.device.system.locationSettingsOpenCount).toBe(1);
+  });
+
   it('zooms in instead of placing the tree when the map shows the world', async () => {
     await openStoredDraft(
       buildSingleDraft({

@@ -8,14 +8,16 @@ import { useLocationAccess } from '@/hooks/useLocationAccess';
 /** Says why there is no precise position and offers the next step. Empty once access is granted. */
 export function LocationNotice({ onDismiss }: { onDismiss?: () => void }): ReactElement | null {
   const { t } = useTranslation(['location', 'common']);
-  const { device } = useDependencies();
+  const { system } = useDependencies().device;
   const { access, requestAccess } = useLocationAccess();
   if (access === undefined || access === 'granted') return null;
 
+  const openSettings = () =>
+    access === 'servicesDisabled' ? system.openLocationSettings() : system.openSettings();
   const canPrompt = access === 'undetermined' || access === 'denied';
   const action = canPrompt
     ? { label: t('allow'), onPress: () => void requestAccess() }
-    : { label: t('common:actions.openSettings'), onPress: () => void device.system.openSettings() };
+    : { label: t('common:actions.openSettings'), onPress: () => void openSettings() };
 
   return (
     <Banner

@@ -11,13 +11,13 @@ const openDialog = jest.mocked(DateTimePickerAndroid.open);
 
 beforeEach(() => openDialog.mockClear());
 
-function createPicker(onSelect = jest.fn()) {
+function createPicker(onSelect = jest.fn(), onDismiss = jest.fn()) {
   return (
     <AndroidDatePicker
       value="2026-04-12"
       maximumDate="2026-04-12"
       onSelect={onSelect}
-      onDismiss={jest.fn()}
+      onDismiss={onDismiss}
     />
   );
 }
@@ -43,4 +43,13 @@ it('does not reset the dialog when its parent renders again', () => {
   screen.rerender(createPicker());
 
   expect(openDialog).toHaveBeenCalledTimes(1);
+});
+
+it('reports a dismissal when the dialog fails to open', () => {
+  const onDismiss = jest.fn();
+  render(createPicker(jest.fn(), onDismiss));
+
+  openDialog.mock.calls[0][0].onError?.(new Error('No activity'));
+
+  expect(onDismiss).toHaveBeenCalledTimes(1);
 });

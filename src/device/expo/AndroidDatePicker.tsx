@@ -23,6 +23,8 @@ export function AndroidDatePicker(props: DatePickerProps): null {
       mode: 'date',
       onValueChange: (_event, date) => handleSelect(date),
       onDismiss: () => handleDismiss(),
+      // Otherwise the owner would count the dialog as open, and never open it again.
+      onError: () => handleDismiss(),
     });
     return () => void DateTimePickerAndroid.dismiss('date');
   }, []);

@@ -1,3 +1,4 @@
+import { File } from 'expo-file-system';
 import * as ImagePicker from 'expo-image-picker';
 
 import type { CameraDevice, ImageFile } from '../types';
@@ -12,6 +13,15 @@ function getFirstImage({ assets }: ImagePicker.ImagePickerResult): ImageFile | n
   return asset ? { uri: asset.uri, width: asset.width, height: asset.height } : null;
 }
 
+// The picker never deletes its full-size files, and a crew takes hundreds a day.
+async function deleteImage({ uri }: ImageFile): Promise<void> {
+  try {
+    new File(uri).delete();
+  } catch (error) {
+    console.warn(error);
+  }
+}
+
 export const camera: CameraDevice = {
   getAccess: async () => getPermissionAccess(await ImagePicker.getCameraPermissionsAsync()),
   requestAccess: async () => getPermissionAccess(await ImagePicker.requestCameraPermissionsAsync()),
@@ -22,4 +32,5 @@ export const camera: CameraDevice = {
     return result && 'assets' in result ? getFirstImage(result) : null;
   },
   compressPhoto,
+  deleteImage,
 };

@@ -5,7 +5,7 @@ import { getCompressedPhotoSize, PHOTO_JPEG_QUALITY } from '../photoSize';
 import type { ImageFile } from '../types';
 
 // A decoded 12-megapixel photo takes 48 MB, so only one is held at a time.
-const enqueue = pLimit(1);
+const enqueueTask = pLimit(1);
 
 async function encodeJpeg(sourceUri: string): Promise<ImageFile> {
   const context = ImageManipulator.manipulate(sourceUri);
@@ -33,5 +33,5 @@ async function encodeJpeg(sourceUri: string): Promise<ImageFile> {
 
 /** Encodes a small photo too, because the gallery may return HEIC. */
 export function compressPhoto(image: ImageFile): Promise<ImageFile> {
-  return enqueue(() => encodeJpeg(image.uri));
+  return enqueueTask(() => encodeJpeg(image.uri));
 }

@@ -1,4 +1,4 @@
-import { getNetworkStateAsync, NetworkStateType } from 'expo-network';
+import { addNetworkStateListener, getNetworkStateAsync, NetworkStateType } from 'expo-network';
 
 import { network } from './network';
 
@@ -14,4 +14,18 @@ it.each([
   jest.mocked(getNetworkStateAsync).mockResolvedValue(state);
 
   expect(await network.getConnectionType()).toBe(expectedType);
+});
+
+it.each([
+  ['ignores a repeated state', false, 1],
+  ['notifies again when a captive portal has been passed', true, 2],
+])('%s', (_, isInternetReachable, expectedCallCount) => {
+  const listener = jest.fn();
+  network.watchConnectionType(listener);
+  const [emitState] = jest.mocked(addNetworkStateListener).mock.lastCall!;
+
+  emitState({ type: NetworkStateType.WIFI, isConnected: true, isInternetReachable: false });
+  emitState({ type: NetworkStateType.WIFI, isConnected: true, isInternetReachable });
+
+  expect(listener).toHaveBeenCalledTimes(expectedCallCount);
 });

@@ -4,6 +4,7 @@ import {
   type NetworkState,
   NetworkStateType,
 } from 'expo-network';
+import isEqual from 'lodash/isEqual';
 
 import type { ConnectionType, NetworkDevice } from '../types';
 
@@ -19,7 +20,12 @@ function classifyConnection({ type, isConnected }: NetworkState): ConnectionType
 export const network: NetworkDevice = {
   getConnectionType: async () => classifyConnection(await getNetworkStateAsync()),
   watchConnectionType(listener) {
-    const subscription = addNetworkStateListener((state) => listener(classifyConnection(state)));
+    let previousState: NetworkState | undefined;
+    const subscription = addNetworkStateListener((state) => {
+      // Android repeats the state for every change of capabilities, such as the signal strength.
+      if (!isEqual(state, previousState)) listener(classifyConnection(state));
+      previousState = state;
+    });
     return () => subscription.remove();
   },
 };

@@ -1,5 +1,5 @@
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
-import { AppState, Platform, Share } from 'react-native';
+import { AppState, Linking, Platform, Share } from 'react-native';
 
 import { system } from './system';
 
@@ -49,4 +49,24 @@ it('releases only its own keep-awake lock when two callers hold one', async () =
   const [[firstTag], [secondTag]] = activate.mock.calls;
   expect(jest.mocked(deactivateKeepAwake).mock.calls).toEqual([[firstTag]]);
   expect(firstTag).not.toBe(secondTag);
+});
+
+describe('openLocationSettings', () => {
+  const sendIntent = jest.spyOn(Linking, 'sendIntent');
+
+  it("opens the phone's location page", async () => {
+    sendIntent.mockResolvedValue();
+
+    await system.openLocationSettings();
+
+    expect(sendIntent).toHaveBeenCalledWith('android.settings.LOCATION_SOURCE_SETTINGS');
+  });
+
+  it("opens the app's page where the platform has no such link", async () => {
+    sendIntent.mockRejectedValue(new Error('Unsupported'));
+
+    await system.openLocationSettings();
+
+    expect(Linking.openSettings).toHaveBeenCalledTimes(1);
+  });
 });

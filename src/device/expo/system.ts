@@ -4,7 +4,8 @@ import { randomUUID } from 'expo-crypto';
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { getLocales } from 'expo-localization';
-import { noop, uniqueId } from 'lodash';
+import noop from 'lodash/noop';
+import uniqueId from 'lodash/uniqueId';
 import { AppState, Linking, Platform, Share } from 'react-native';
 
 import type { SystemDevice } from '../types';
@@ -24,6 +25,12 @@ export const system: SystemDevice = {
     return () => subscriptions.forEach((subscription) => subscription.remove());
   },
   openSettings: () => Linking.openSettings(),
+  async openLocationSettings() {
+    // iOS has no public link to its location switch, and `sendIntent` rejects there.
+    await Linking.sendIntent('android.settings.LOCATION_SOURCE_SETTINGS').catch(() =>
+      Linking.openSettings(),
+    );
+  },
   async copyText(text) {
     await setStringAsync(text);
   },
