@@ -7,11 +7,15 @@ import type { CalendarDate, Instant, RegistrationType, Ring } from '@common/type
 import { toCalendarDate } from '../calendarDate';
 import type { FormAnswers } from '../form/formField';
 import { parseTreeCount } from '../input/numberParsing';
-import { suggestNextTag } from '../input/tags';
 import type { NamedSpecies, Registration, RegistrationStatus } from '../registration';
 import type { Units } from '../units';
 import type { FlowStep } from './flowSteps';
-import { createTreeDraft, createTreeDraftFromSaved, type TreeDraft } from './treeDraft';
+import {
+  createTreeDraft,
+  createTreeDraftFromSaved,
+  getFollowingValues,
+  type TreeDraft,
+} from './treeDraft';
 
 export interface PlantedSpeciesDraft {
   species: NamedSpecies;
@@ -102,11 +106,7 @@ export function createFollowingDraft(
     plantDate,
     keepLocal,
     registersAnother: true,
-    singleTree: {
-      ...draft.singleTree,
-      species: singleTree.species,
-      tag: suggestNextTag(singleTree.tag) ?? '',
-    },
+    singleTree: { ...draft.singleTree, ...getFollowingValues(singleTree) },
   };
 }
 

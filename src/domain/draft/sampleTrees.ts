@@ -4,10 +4,9 @@ import { calculateDistanceM } from '@common/geometry.ts';
 import { MAX_SAMPLE_TREE_COUNT } from '@common/limits.ts';
 import type { Position } from '@common/types.ts';
 
-import { suggestNextTag } from '../input/tags';
 import { countPlantedTrees, type RegistrationDraft } from './registrationDraft';
 import { generateSamplePositions, suggestSampleCount } from './sampling';
-import type { TreeDraft } from './treeDraft';
+import { getFollowingValues, type TreeDraft } from './treeDraft';
 
 export interface SampleTarget {
   index: number;
@@ -47,14 +46,8 @@ export function openNextSampleTree(
 ): RegistrationDraft {
   const previous = draft.sampleTrees.at(-1);
   const onlySpecies = draft.plantedSpecies.length === 1 ? draft.plantedSpecies[0]?.species : null;
-  return {
-    ...draft,
-    openSampleTree: {
-      ...blankTree,
-      species: previous?.species ?? onlySpecies ?? null,
-      tag: suggestNextTag(previous?.tag ?? '') ?? '',
-    },
-  };
+  const values = previous ? getFollowingValues(previous) : { species: onlySpecies ?? null };
+  return { ...draft, openSampleTree: { ...blankTree, ...values } };
 }
 
 /** Replaces the sample with the same ID, or appends `tree` and marks the nearest target visited. */

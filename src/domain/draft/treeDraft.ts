@@ -8,6 +8,7 @@ import {
   parseDiameter,
   parseHeight,
 } from '../input/sizeInput';
+import { suggestNextTag } from '../input/tags';
 import { cleanText } from '../input/text';
 import type { NamedSpecies, PlantLocation } from '../registration';
 import { isKnownSpecies } from '../species/namedSpecies';
@@ -73,6 +74,14 @@ export function createTreeDraftFromSaved(
     takenAt: initial?.takenAt ?? null,
     visitDate: initial && isCalendarDate(initial.visitDate) ? initial.visitDate : null,
   };
+}
+
+/** What the next tree of a series takes from `previous`: its species and the following tag. */
+export function getFollowingValues(previous: {
+  species: NamedSpecies | null;
+  tag: string | null;
+}): Pick<TreeDraft, 'species' | 'tag'> {
+  return { species: previous.species, tag: suggestNextTag(previous.tag ?? '') ?? '' };
 }
 
 /** A tree keeps the time at which its form was first finished. */

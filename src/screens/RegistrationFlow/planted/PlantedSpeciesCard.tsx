@@ -54,6 +54,8 @@ export function PlantedSpeciesCard({
         label={t('planted.count')}
         aria-label={t('planted.countOf', { species: label })}
         inputMode="numeric"
+        // The iOS number pad gets a key that closes it only when `returnKeyType` is set.
+        returnKeyType="done"
         value={countText}
         onChangeText={onChangeCount}
         error={

@@ -12,13 +12,13 @@ const INITIAL_ROW_COUNT = 20;
 
 interface SampleListProps {
   draft: RegistrationDraft;
-  update: Flow['updateDraft'];
+  updateDraft: Flow['updateDraft'];
 }
 
 /** Newest first. Memoized, because its parent renders on every GPS fix. */
 export const SampleList = memo(function SampleList({
   draft,
-  update,
+  updateDraft,
 }: SampleListProps): ReactElement {
   const { t } = useTranslation('register');
   const [showsAll, setShowsAll] = useState(false);
@@ -37,7 +37,7 @@ export const SampleList = memo(function SampleList({
             key={tree.id}
             tree={tree}
             isComplete={isComplete}
-            onPress={() => update({ openSampleTree: tree })}
+            onPress={() => updateDraft({ openSampleTree: tree })}
           />
         ))}
       </ListGroup>

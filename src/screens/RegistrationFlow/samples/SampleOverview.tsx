@@ -75,7 +75,7 @@ export function SampleOverview({ flow, fixState, onAdd }: SampleOverviewProps): 
           onValueChange={(usesRandomPositions) => flow.updateDraft({ usesRandomPositions })}
         />
       </ListGroup>
-      {hasSamples && <SampleList draft={draft} update={flow.updateDraft} />}
+      {hasSamples && <SampleList draft={draft} updateDraft={flow.updateDraft} />}
     </Screen>
   );
 }

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { REGISTRATION_TYPES } from '@common/types.ts';
 
 import { Button, Row, Screen, Section, useDialogs } from '@/components/base';
-import { changeMode, hasLocation } from '@/domain/draft/registrationDraft';
+import { changeMode, hasLocation, type RegistrationDraft } from '@/domain/draft/registrationDraft';
 import { isLocationRefused } from '@/domain/locationFix';
 import { findSiteAtPoint } from '@/domain/project';
 import { useLocationAccess } from '@/hooks/useLocationAccess';
@@ -15,6 +15,7 @@ import { ContinueButton } from '../ContinueButton';
 import type { StepProps } from '../flow';
 import { StepHeader } from '../StepHeader';
 import { ModeChoice } from './ModeChoice';
+import { NextTreeRow } from './NextTreeRow';
 import { ProjectChoice } from './ProjectChoice';
 import { TypeCard } from './TypeCard';
 
@@ -52,11 +53,11 @@ export function StartStep({ flow }: StepProps): ReactElement {
     if (isConfirmed) flow.updateDraft(changeMode(draft, selectedOnSite));
   }
 
-  async function finishStep(): Promise<void> {
+  async function finishStep(changes: Partial<RegistrationDraft> = {}): Promise<void> {
     if (isEdit) return flow.goForward();
     // After a refusal the step stays open, and then offers only off-site mode.
     if (onSite && access === 'undetermined' && isLocationRefused(await requestAccess())) return;
-    flow.goForward({ ...selection, onSite });
+    flow.goForward({ ...selection, onSite, ...changes });
   }
 
   return (
@@ -66,11 +67,20 @@ export function StartStep({ flow }: StepProps): ReactElement {
         draft.hasReachedReview ? (
           <ContinueButton flow={flow} onPress={() => void finishStep()} />
         ) : (
-          <Button
-            label={t(draft.type === 'single' ? 'start.markTree' : 'start.outlineArea')}
-            disabled={access === undefined}
-            onPress={() => void finishStep()}
-          />
+          <>
+            {draft.type === 'single' && !draft.singleTree.species && access && (
+              <NextTreeRow
+                onPress={(values) =>
+                  void finishStep({ singleTree: { ...draft.singleTree, ...values } })
+                }
+              />
+            )}
+            <Button
+              label={t(draft.type === 'single' ? 'start.markTree' : 'start.outlineArea')}
+              disabled={access === undefined}
+              onPress={() => void finishStep()}
+            />
+          </>
         )
       }
     >

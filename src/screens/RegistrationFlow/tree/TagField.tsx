@@ -27,6 +27,7 @@ export function TagField({ tag, otherTags, onChange }: TagFieldProps): ReactElem
         onChangeText={onChange}
         autoCapitalize="characters"
         autoCorrect={false}
+        returnKeyType="done"
         hint={isRepeatedTag(tag, otherTags) ? t('tree.repeatedTag', { tag }) : undefined}
         hintTone="warning"
         error={isTagTooLong(tag) ? t('tree.tagTooLong', { max: MAX_LABEL_LENGTH }) : null}
