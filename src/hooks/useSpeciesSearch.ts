@@ -16,11 +16,17 @@ const MIN_SERVER_WORD_LENGTH = 3;
 const SUFFICIENT_MATCH_COUNT = 5;
 const DEBOUNCE_DELAY_MS = 300;
 
-export function useCachedSpeciesSearch(query: string): UseQueryResult<SpeciesMatch[]> {
+interface CachedSearch {
+  /** The query of `matches`. It is an earlier one while the current query runs. */
+  query: string;
+  matches: SpeciesMatch[];
+}
+
+export function useCachedSpeciesSearch(query: string): UseQueryResult<CachedSearch> {
   return useDatabaseQuery({
     key: ['speciesSearch', query],
     topics: ['species'],
-    readData: (reader) => searchSpecies(reader, query),
+    readData: async (reader) => ({ query, matches: await searchSpecies(reader, query) }),
     keepsPreviousResult: true,
   });
 }

@@ -79,6 +79,19 @@ describe('search', () => {
     expect(await searchSpecies(app.database, 'bel per')).toHaveLength(1);
   });
 
+  it('reports no missing species while the first search is still running', async () => {
+    const { database } = await openWithMuiri();
+    await screen.findByText('Muiri');
+    let releaseDatabase;
+    void database.runTransaction([], () => new Promise((resolve) => (releaseDatabase = resolve)));
+
+    await typeQuery('g');
+    const banner = screen.queryByText('No species found');
+    await act(async () => releaseDatabase());
+
+    expect(banner).toBeNull();
+  });
+
   it('says that only the phone was searched when the server is unreachable', async () => {
     await openSpeciesTab();
 

@@ -4,14 +4,12 @@ import { View } from 'react-native';
 
 import { Banner, ProgressBar } from '@/components/base';
 import { useCatalogueProgress } from '@/hooks/useCatalogueProgress';
-import { useFormatters } from '@/hooks/useFormatters';
 import { createStyles } from '@/styles';
 
 /** The download's progress, or why it is paused. It renders nothing once the catalogue is stored. */
 export function CatalogueStatus(): ReactElement | null {
   const { t } = useTranslation(['species', 'common']);
   const styles = useStyles();
-  const { formatCount } = useFormatters();
   const { status, checkpoint, retryDownload } = useCatalogueProgress();
   if (status === 'checking' || status === 'complete' || checkpoint?.remainingCount === 0) {
     return null;
@@ -31,16 +29,16 @@ export function CatalogueStatus(): ReactElement | null {
 
   const downloadedCount = checkpoint?.downloadedCount ?? 0;
   const totalCount = downloadedCount + (checkpoint?.remainingCount ?? 0);
-  const counts = {
-    downloadedCount: formatCount(downloadedCount),
-    totalCount: formatCount(totalCount),
-  };
   return (
     <Banner
       tone="success"
       icon="cloud-download-outline"
       title={t('catalogue.downloadingTitle')}
-      message={checkpoint ? t('catalogue.progress', counts) : t('catalogue.starting')}
+      message={
+        checkpoint
+          ? t('catalogue.progress', { downloadedCount, totalCount })
+          : t('catalogue.starting')
+      }
     >
       <View style={styles.progress}>
         <ProgressBar

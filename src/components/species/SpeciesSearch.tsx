@@ -1,13 +1,14 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { Keyboard, ScrollView, View } from 'react-native';
+
+import { MAX_LABEL_LENGTH } from '@common/limits.ts';
 
 import { ListGroup, ListRow, Note, QueryState, SearchField } from '@/components/base';
 import { useCatalogueProgress } from '@/hooks/useCatalogueProgress';
 import { useCachedSpeciesSearch } from '@/hooks/useSpeciesSearch';
 import { useUserSpecies } from '@/hooks/useUserSpecies';
 import { createStyles } from '@/styles';
-import { MAX_LABEL_LENGTH } from '@common/limits.ts';
 
 import { CatalogueStatus } from './CatalogueStatus';
 import { SpeciesResults, type SpeciesResultActions } from './SpeciesResults';
@@ -35,6 +36,13 @@ export function SpeciesSearch({
   const userSpeciesQuery = useUserSpecies();
   const cachedSearch = useCachedSpeciesSearch(query);
   const isCatalogueComplete = useCatalogueProgress().checkpoint?.remainingCount === 0;
+  const scrollRef = useRef<ScrollView>(null);
+  const isIdle = query.trim() === '';
+
+  function changeQuery(text: string): void {
+    setQuery(text);
+    scrollRef.current?.scrollTo({ y: 0, animated: false });
+  }
 
   return (
     <>
@@ -43,22 +51,27 @@ export function SpeciesSearch({
           label={t('search.label')}
           placeholder={t('search.placeholder')}
           value={query}
-          onChangeText={setQuery}
+          onChangeText={changeQuery}
           maxLength={MAX_LABEL_LENGTH}
           autoFocus={autoFocus}
         />
       </View>
-      <ScrollView contentContainerStyle={styles.results} keyboardShouldPersistTaps="handled">
-        <CatalogueStatus />
-        {query.trim() === '' && idleContent}
+      <ScrollView
+        ref={scrollRef}
+        contentContainerStyle={styles.results}
+        keyboardShouldPersistTaps="handled"
+        onScrollBeginDrag={Keyboard.dismiss}
+      >
+        {isIdle && <CatalogueStatus />}
+        {isIdle && idleContent}
         <QueryState query={userSpeciesQuery}>
           {(userSpecies) => (
             <QueryState query={cachedSearch}>
-              {(cachedMatches) => (
+              {(search) => (
                 <SpeciesResults
-                  query={query}
+                  query={search.query}
                   userSpecies={userSpecies}
-                  cachedMatches={cachedMatches}
+                  cachedMatches={search.matches}
                   {...actions}
                 />
               )}
@@ -74,6 +87,8 @@ export function SpeciesSearch({
             onPress={() => setIsUnlistedOpen(true)}
           />
         </ListGroup>
+        {/* Above the results, the status would fill the space that the keyboard leaves. */}
+        {!isIdle && <CatalogueStatus />}
         {isCatalogueComplete && (
           <View style={styles.footnote}>
             <Note icon="check-circle-outline" text={t('catalogue.complete')} />
