@@ -10,6 +10,7 @@ import {
 } from '@/database/form/formFields';
 import type { ExportFile } from '@/device/types';
 import type { FieldDefinition } from '@/domain/form/fieldRules';
+import type { FieldSet } from '@/domain/form/fieldSetFile';
 import type { FormField } from '@/domain/form/formField';
 import { exportFieldSet, importFieldSet, saveFormField } from '@/services/formFields';
 
@@ -74,7 +75,7 @@ export function useExportFieldSet(): UseMutationResult<ExportFile, Error, void> 
   return useMutation({ mutationFn: () => exportFieldSet(dependencies) });
 }
 
-export function useImportFieldSet(): UseMutationResult<number, Error, void> {
+export function useImportFieldSet(): UseMutationResult<FieldSet | null, Error, void> {
   const dependencies = useDependencies();
   return useMutation({ mutationFn: () => importFieldSet(dependencies) });
 }

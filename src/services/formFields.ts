@@ -8,6 +8,7 @@ import {
   MAX_FIELD_SET_BYTES,
   parseFieldSet,
   serializeFieldSet,
+  type FieldSet,
 } from '@/domain/form/fieldSetFile';
 import type { FormField } from '@/domain/form/formField';
 
@@ -40,28 +41,31 @@ export async function exportFieldSet({ database, device }: StorageContext): Prom
 }
 
 /**
- * Appends a picked file's pages to the form, and resolves to the number of fields added: 0 when
+ * Appends a picked file's pages to the form, and resolves to what was added, or to null when
  * the user cancels. It rejects with a `FieldSetError`, and changes nothing, for a bad file.
  */
-export async function importFieldSet({ database, device }: StorageContext): Promise<number> {
+export async function importFieldSet({
+  database,
+  device,
+}: StorageContext): Promise<FieldSet | null> {
   const document = await device.documents.pickDocument();
-  if (!document) return 0;
+  if (!document) return null;
   if (document.sizeBytes > MAX_FIELD_SET_BYTES) throw new FieldSetError({ code: 'tooLarge' });
   const text = await document.readText();
 
   return database.runTransaction(['forms'], async (transaction) => {
-    const definitions = parseFieldSet(text, await readTakenKeys(transaction));
+    const fieldSet = parseFieldSet(text, await readTakenKeys(transaction));
     const existingFields = await readFormFields(transaction);
     const askedFields = existingFields.filter((field) => !field.isStatic);
     const firstPage = askedFields.length > 0 ? countPages(askedFields) : 0;
     const firstOrder = getNextOrder(existingFields);
-    const fields = definitions.map((definition, index) => ({
+    const fields = fieldSet.fields.map((definition, index) => ({
       ...definition,
       id: device.system.createUuid(),
       page: firstPage + definition.page,
       order: firstOrder + index,
     }));
     await writeFormFields(transaction, fields);
-    return fields.length;
+    return fieldSet;
   });
 }

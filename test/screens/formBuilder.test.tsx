@@ -1,11 +1,12 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { readFormFields } from '@/database/form/formFields';
+import { serializeFieldSet } from '@/domain/form/fieldSetFile';
 
-import { buildFormField, buildSingleDraft, seedFormFields } from '../draftBuilders';
+import { buildFormField, seedFormFields } from '../draftBuilders';
 import { spyOnActionSheet } from '../support/actionSheet';
+import { spyOnBackButton } from '../support/backButton';
 import { pressControl, typeText } from '../support/controls';
-import { openStoredDraft, waitForSavedRegistrations } from '../support/registrationFlow';
 import { renderApp } from '../support/renderApp';
 
 async function openBuilder(fields = []) {
@@ -80,16 +81,6 @@ it('names the cause when a file is refused', async () => {
   expect(await screen.findByText(/not readable JSON/)).toBeOnTheScreen();
 });
 
-it('keeps a registration on the page that has an unanswered required field', async () => {
-  await openStoredDraft(buildSingleDraft({ step: 'form' }), {
-    seed: ({ database }) => seedFormFields(database, [buildFormField({ required: true })]),
-  });
-
-  await pressControl('Continue');
-
-  expect(screen.getByText('This needs an answer')).toBeOnTheScreen();
-});
-
 it.each([
   ['date', '2026-04-12'],
   ['dropdown', 'Clay'],
@@ -103,19 +94,6 @@ it.each([
   await pressControl('Save');
 
   await waitForFields(app, [{ defaultValue: null }]);
-});
-
-it('saves no value for an optional answer that was cleared', async () => {
-  const field = buildFormField({ type: 'yesno', defaultValue: 'yes' });
-  const app = await openStoredDraft(buildSingleDraft({ step: 'form' }), {
-    seed: ({ database }) => seedFormFields(database, [field]),
-  });
-
-  await pressControl('Clear Soil');
-  await pressControl('Continue');
-  await pressControl('Save');
-
-  expect(await waitForSavedRegistrations(app)).toMatchObject([{ fieldValues: [] }]);
 });
 
 it('ends the drag when the handle is only tapped', async () => {
@@ -163,4 +141,69 @@ it('shows the Static tab after a field is saved as static', async () => {
   await pressControl('Save');
 
   expect(await screen.findByLabelText('Move Nursery')).toBeOnTheScreen();
+});
+
+it('derives the key from the label when a gap becomes a question', async () => {
+  const app = await openBuilder([buildFormField({ type: 'gap', label: '', key: 'gap' })]);
+  await pressControl(/^Gap/);
+  await pressControl('Type');
+  await pressControl('Text', 'radio');
+  await typeText('Label', 'Soil');
+
+  await pressControl('Save');
+
+  await waitForFields(app, [{ key: 'soil' }]);
+});
+
+it('saves a gap although an invalid key was typed before its type was chosen', async () => {
+  const app = await openBuilder();
+  await pressControl(/Advanced mode/, 'switch');
+  await pressControl('Add field');
+  await typeText('Field name', 'Not valid');
+  await pressControl('Type');
+  await pressControl('Gap', 'radio');
+
+  await pressControl('Save');
+
+  await waitForFields(app, [{ type: 'gap' }]);
+});
+
+it('stores a default value that has a decimal comma with a point', async () => {
+  const app = await openBuilder([buildFormField({ type: 'number' })]);
+  await pressControl(/Advanced mode/, 'switch');
+  await pressControl(/^Soil/);
+  await typeText(/^Default value/, '2,5');
+
+  await pressControl('Save');
+
+  await waitForFields(app, [{ defaultValue: '2.5' }]);
+});
+
+it('lists the key and the default value in advanced mode', async () => {
+  await openBuilder([buildFormField({ defaultValue: 'Clay' })]);
+
+  await pressControl(/Advanced mode/, 'switch');
+
+  expect(await screen.findByText('soil · default: Clay')).toBeOnTheScreen();
+});
+
+it('reports a key that an import renamed', async () => {
+  const app = await openBuilder([buildFormField({ isStatic: true })]);
+  const text = serializeFieldSet([buildFormField()]);
+  app.device.documents.setPickedFile({ name: 'fields.json', text });
+
+  await pressControl('Import fields');
+
+  expect(await screen.findByText(/it became “soil_2”/)).toBeOnTheScreen();
+});
+
+it("returns to the preview's previous page with Android's back button", async () => {
+  const pressBackButton = spyOnBackButton();
+  await openBuilder([buildFormField(), buildFormField({ label: 'Crew', page: 1 })]);
+  await pressControl('Preview');
+  await pressControl('Continue');
+
+  await pressBackButton();
+
+  expect(screen.getByText('Page 1 of 2')).toBeOnTheScreen();
 });

@@ -11,6 +11,7 @@ import type { FormField } from '@/domain/form/formField';
 import { useTheme } from '@/styles';
 
 import { ClearAnswerButton } from './ClearAnswerButton';
+import { NumberAnswerField } from './NumberAnswerField';
 
 interface AnswerInputProps {
   field: Pick<FormField, 'type' | 'label' | 'required' | 'isPublic' | 'options'>;
@@ -42,15 +43,7 @@ export function AnswerInput({ field, text, onChange, showsError }: AnswerInputPr
     case 'text':
       return <TextField {...fieldProps} value={text} onChangeText={onChange} />;
     case 'number':
-      // The iOS decimal pad has no minus sign.
-      return (
-        <TextField
-          {...fieldProps}
-          keyboardType="numbers-and-punctuation"
-          value={text}
-          onChangeText={onChange}
-        />
-      );
+      return <NumberAnswerField {...fieldProps} value={text} onChangeText={onChange} />;
     case 'date':
       return <DateField {...pickerProps} value={text} onChange={onChange} />;
     case 'dropdown':

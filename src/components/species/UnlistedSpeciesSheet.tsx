@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, Note, Sheet, Text, TextField } from '@/components/base';
+import { useDiscardConfirmation } from '@/components/useDiscardConfirmation';
 import { useDependencies } from '@/hooks/useDependencies';
 import { useIsAddingPhoto, usePhotos } from '@/hooks/usePhotos';
 import {
@@ -29,6 +30,7 @@ export function UnlistedSpeciesSheet({
   const { device } = useDependencies();
   const [id] = useState(() => device.system.createUuid());
   const form = useSpeciesNameForm(initialName, true);
+  const confirmDiscard = useDiscardConfirmation();
   const hasPicture = usePhotos(id).length > 0;
   const isAddingPhoto = useIsAddingPhoto();
   const addSpecies = useAddUnlistedSpecies();
@@ -54,7 +56,7 @@ export function UnlistedSpeciesSheet({
   }
 
   async function cancelForm(): Promise<void> {
-    if ((form.isChanged || hasPicture) && !(await form.confirmDiscard())) return;
+    if ((form.isChanged || hasPicture) && !(await confirmDiscard())) return;
     if (!storeProvisionally.isIdle) removeSpecies.mutate(id);
     onClose();
   }

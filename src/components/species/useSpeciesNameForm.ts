@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useDialogs } from '@/components/base';
-import { cleanText } from '@/domain/input/text';
 import { MAX_LABEL_LENGTH } from '@common/limits.ts';
+
+import { cleanText } from '@/domain/input/text';
 
 interface SpeciesNameForm {
   fieldProps: { value: string; onChangeText: (text: string) => void; error: string | null };
@@ -12,13 +12,11 @@ interface SpeciesNameForm {
   isChanged: boolean;
   /** Shows the field's error, if any, and returns whether `name` can be saved. */
   validateName: () => boolean;
-  confirmDiscard: () => Promise<boolean>;
 }
 
 /** The state of a field for an alias or a typed species name. */
 export function useSpeciesNameForm(initialName: string, isRequired: boolean): SpeciesNameForm {
   const { t } = useTranslation('species');
-  const { askConfirmation } = useDialogs();
   const [value, setValue] = useState(initialName);
   const [wasSubmitted, setWasSubmitted] = useState(false);
   const name = cleanText(value).replace(/\s+/g, ' ');
@@ -33,18 +31,10 @@ export function useSpeciesNameForm(initialName: string, isRequired: boolean): Sp
   return {
     fieldProps: { value, onChangeText: setValue, error: getError() },
     name,
-    isChanged: name !== initialName,
+    isChanged: value !== initialName,
     validateName() {
       setWasSubmitted(true);
       return !isMissing && !isTooLong;
     },
-    confirmDiscard: () =>
-      askConfirmation({
-        title: t('discard.title'),
-        message: t('discard.message'),
-        confirmLabel: t('discard.confirm'),
-        cancelLabel: t('discard.cancel'),
-        destructive: true,
-      }),
   };
 }

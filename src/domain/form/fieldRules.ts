@@ -1,10 +1,11 @@
 import { FIELD_KEY_PATTERN, MAX_LABEL_LENGTH } from '@common/limits.ts';
 import { FIELD_VALUE_TYPES } from '@common/types.ts';
 
+import { normalizeDecimal } from '../input/numberParsing';
 import { cleanText } from '../input/text';
 import { createKeyFromLabel } from './fieldKeys';
 import { findAnswerError } from './formAnswers';
-import type { FormField } from './formField';
+import type { FormField, FormFieldType } from './formField';
 
 export const FORM_FIELD_TYPES = [...FIELD_VALUE_TYPES, 'gap'] as const;
 const MAX_OPTION_COUNT = 200;
@@ -35,6 +36,12 @@ export function createFieldDefinition(page: number, isStatic: boolean): FieldDef
   };
 }
 
+/** A number is stored with a decimal point, so that an exported form suits every locale. */
+function normalizeValue(type: FormFieldType, text: string | null): string | null {
+  const value = cleanText(text ?? '');
+  return (type === 'number' ? normalizeDecimal(value) : value) || null;
+}
+
 /** Trims the texts, derives a blank key from the label, and drops what the type does not use. */
 export function normalizeField<Field extends FieldDefinition>(
   field: Field,
@@ -43,15 +50,16 @@ export function normalizeField<Field extends FieldDefinition>(
   const isGap = field.type === 'gap';
   const isStatic = field.isStatic && !isGap;
   const label = isGap ? '' : cleanText(field.label);
+  const key = isGap ? '' : cleanText(field.key);
   const options = [...new Set(field.options.map(cleanText))].filter(Boolean);
   return {
     ...field,
     label,
-    key: cleanText(field.key) || createKeyFromLabel(label || field.type, takenKeys),
+    key: key || createKeyFromLabel(label || field.type, takenKeys),
     required: field.required && !isGap,
     isStatic,
-    defaultValue: (!isGap && !isStatic && cleanText(field.defaultValue ?? '')) || null,
-    staticValue: (isStatic && cleanText(field.staticValue ?? '')) || null,
+    defaultValue: isGap || isStatic ? null : normalizeValue(field.type, field.defaultValue),
+    staticValue: isStatic ? normalizeValue(field.type, field.staticValue) : null,
     options: field.type === 'dropdown' ? options : [],
   };
 }

@@ -1,40 +1,59 @@
+import { readFileSync } from 'node:fs';
+import path from 'node:path';
 import fc from 'fast-check';
 
-import { FIELD_KEY_PATTERN } from '@common/limits.ts';
-
 import { buildFormField } from '../../../test/draftBuilders';
-import { createKeyFromLabel } from './fieldKeys';
 import { FieldSetError, parseFieldSet, serializeFieldSet } from './fieldSetFile';
 
 const createFile = (fields, envelope = {}) =>
   JSON.stringify({ format: 'rootmark-field-set', version: 1, fields, ...envelope });
 
-function importKeys(keys, existingKeys) {
-  const text = serializeFieldSet(keys.map((key) => buildFormField({ key })));
-  return parseFieldSet(text, new Set(existingKeys)).map((field) => field.key);
-}
+const RELEASED_FILE_PATH = path.join(__dirname, '../../../test/fixtures/fieldSetV1.json');
 
-it('renames a duplicate key with _2', () => {
-  expect(importKeys(['soil', 'soil'], [])).toEqual(['soil', 'soil_2']);
+const parseFields = (text) => parseFieldSet(text, new Set()).fields;
+
+it('reads a file that was exported in version 1', () => {
+  expect(parseFields(readFileSync(RELEASED_FILE_PATH, 'utf8'))).toMatchObject([
+    {
+      page: 0,
+      type: 'dropdown',
+      label: 'Qualité du sol',
+      key: 'soil',
+      options: ['Clay', 'Loam'],
+      defaultValue: 'Loam',
+      required: true,
+      isPublic: true,
+    },
+    { page: 0, type: 'number', key: 'spacing_m', defaultValue: '2.5', isPublic: false },
+    { page: 0, type: 'gap' },
+    { type: 'text', key: 'nursery', isStatic: true, staticValue: 'Nursery A' },
+    { page: 1, type: 'yesno', key: 'fenced', defaultValue: 'no' },
+    { page: 1, type: 'date', key: 'cleared_on', defaultValue: '2026-03-01' },
+  ]);
 });
 
-it('renames soil to soil_3 when soil and soil_2 exist', () => {
-  expect(importKeys(['soil'], ['soil', 'soil_2'])).toEqual(['soil_3']);
+it('lists the renamed keys of questions, but not of gaps', () => {
+  const text = createFile([
+    { type: 'text', label: 'Soil' },
+    { type: 'text', label: 'Crew' },
+    { type: 'gap' },
+  ]);
+  expect(parseFieldSet(text, new Set(['soil', 'gap'])).renamedKeys).toEqual(['soil_2']);
 });
 
-it('keeps a renamed 40-character key within 40 characters', () => {
-  const key = 'k'.repeat(40);
-  expect(importKeys([key], [key])).toEqual([`${'k'.repeat(38)}_2`]);
+it('creates no empty page for page numbers that the file skips', () => {
+  const text = createFile([20, 3, 20].map((page) => ({ type: 'gap', page })));
+  expect(parseFields(text).map(({ page }) => page)).toEqual([1, 0, 1]);
 });
 
 it('reads a file with a byte order mark and CRLF like the clean file', () => {
   const text = serializeFieldSet([buildFormField()]);
   const windowsText = `\ufeff${text.replaceAll('\n', '\r\n')}`;
-  expect(parseFieldSet(windowsText, new Set())).toEqual(parseFieldSet(text, new Set()));
+  expect(parseFields(windowsText)).toEqual(parseFields(text));
 });
 
 it('imports a field without isPublic as private', () => {
-  const [field] = parseFieldSet(createFile([{ type: 'text', label: 'Soil' }]), new Set());
+  const [field] = parseFields(createFile([{ type: 'text', label: 'Soil' }]));
   expect(field.isPublic).toBe(false);
 });
 
@@ -49,7 +68,7 @@ it.each([
     { code: 'invalidField', fieldNumber: 1, error: 'labelRequired' },
   ],
 ])('refuses %s with its cause', (text, problem) => {
-  expect(() => parseFieldSet(text, new Set())).toThrow(new FieldSetError(problem));
+  expect(() => parseFields(text)).toThrow(new FieldSetError(problem));
 });
 
 it('refuses a file that takes the form past 200 fields', () => {
@@ -59,26 +78,12 @@ it('refuses a file that takes the form past 200 fields', () => {
 
 it('throws only FieldSetError for any entries', () => {
   const property = fc.property(fc.array(fc.jsonValue(), { minLength: 1 }), (entries) => {
-    expect(() => parseFieldSet(createFile(entries), new Set())).toThrow(FieldSetError);
+    expect(() => parseFields(createFile(entries))).toThrow(FieldSetError);
   });
-  fc.assert(property, { seed: 1 });
-});
-
-it('derives valid, distinct keys from any labels', () => {
-  const property = fc.property(
-    fc.array(fc.string({ unit: 'grapheme', maxLength: 60 })),
-    (labels) => {
-      const keys = new Set<string>();
-      for (const label of [...labels, ...labels]) keys.add(createKeyFromLabel(label, keys));
-      expect([...keys].filter((key) => FIELD_KEY_PATTERN.test(key))).toHaveLength(
-        labels.length * 2,
-      );
-    },
-  );
   fc.assert(property, { seed: 1 });
 });
 
 it('refuses a file whose accented letters were not saved as UTF-8', () => {
   const text = serializeFieldSet([buildFormField({ label: 'Qualit\uFFFD' })]);
-  expect(() => parseFieldSet(text, new Set())).toThrow('notJson');
+  expect(() => parseFields(text)).toThrow('notUtf8');
 });

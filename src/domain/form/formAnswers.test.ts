@@ -10,7 +10,7 @@ import {
 
 it.each([
   [{ required: true }, ' ', 'required'],
-  [{ type: 'number' }, '1e2', 'invalid'],
+  [{ type: 'number' }, '1e2', 'notNumber'],
   [{ type: 'date' }, '2026-02-30', 'invalid'],
   [{ type: 'dropdown', options: ['clay'] }, 'sand', 'invalid'],
   [{}, 'x'.repeat(5001), 'tooLong'],

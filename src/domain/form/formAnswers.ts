@@ -8,7 +8,7 @@ import { cleanText } from '../input/text';
 import type { FieldValue } from '../registration';
 import type { FormAnswers, FormField } from './formField';
 
-export type AnswerError = 'required' | 'invalid' | 'tooLong';
+export type AnswerError = 'required' | 'notNumber' | 'invalid' | 'tooLong';
 
 export function getAnswerText(field: FormField, answers: FormAnswers): string {
   return answers[field.id] ?? (field.isStatic ? field.staticValue : field.defaultValue) ?? '';
@@ -17,7 +17,6 @@ export function getAnswerText(field: FormField, answers: FormAnswers): string {
 type AnswerRules = Pick<FormField, 'type' | 'required' | 'options'>;
 
 function isValidValue({ type, options }: AnswerRules, value: string): boolean {
-  if (type === 'number') return parseDecimal(value).error === null;
   if (type === 'yesno') return value === 'yes' || value === 'no';
   if (type === 'date') return isCalendarDate(value);
   return type !== 'dropdown' || options.includes(value);
@@ -28,6 +27,7 @@ export function findAnswerError(field: AnswerRules, text: string): AnswerError |
   if (field.type === 'gap') return null;
   if (value === '') return field.required ? 'required' : null;
   if (value.length > MAX_TEXT_VALUE_LENGTH) return 'tooLong';
+  if (field.type === 'number') return parseDecimal(value).error === null ? null : 'notNumber';
   return isValidValue(field, value) ? null : 'invalid';
 }
 

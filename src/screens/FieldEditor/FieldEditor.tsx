@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Button, Note, Screen, SelectField } from '@/components/base';
 import { FIELD_ICONS } from '@/components/form/fieldIcons';
 import { FORM_FIELD_TYPES } from '@/domain/form/fieldRules';
+import type { FormFieldType } from '@/domain/form/formField';
 
 import { QuestionSettings } from './QuestionSettings';
 import { useFieldEditor, type FieldEditorOptions } from './useFieldEditor';
@@ -20,6 +21,13 @@ export function FieldEditor({
   const typeOptions = FORM_FIELD_TYPES.filter((type) => type !== 'gap' || !field.isStatic).map(
     (type) => ({ value: type, label: t(`types.${type}`), icon: FIELD_ICONS[type] }),
   );
+
+  function changeType(type: FormFieldType): void {
+    if (type === field.type) return;
+    // The stored key of a gap is only a placeholder.
+    const key = field.type === 'gap' && options.initialField.type === 'gap' ? '' : field.key;
+    updateField({ type, key, defaultValue: null, staticValue: null });
+  }
 
   return (
     <Screen
@@ -42,9 +50,7 @@ export function FieldEditor({
         hint={field.type === 'gap' ? t('editor.gapHint') : undefined}
         options={typeOptions}
         value={field.type}
-        onChange={(type) =>
-          type !== field.type && updateField({ type, defaultValue: null, staticValue: null })
-        }
+        onChange={changeType}
       />
       {field.type !== 'gap' && <QuestionSettings editor={editor} />}
       {fieldId && (

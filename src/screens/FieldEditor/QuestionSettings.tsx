@@ -19,6 +19,7 @@ export function QuestionSettings({ editor }: { editor: FieldEditorState }): Reac
     <>
       <TextField
         label={t('editor.label')}
+        placeholder={t(field.isStatic ? 'editor.staticLabelExample' : 'editor.labelExample')}
         value={field.label}
         error={errors.label && t(`errors.${errors.label}`)}
         onChangeText={(label) => updateField({ label })}
@@ -50,7 +51,7 @@ export function QuestionSettings({ editor }: { editor: FieldEditorState }): Reac
         <TextField
           label={t('editor.key')}
           hint={t('editor.keyHint')}
-          placeholder={normalizedField.key}
+          placeholder={normalizedField.label && normalizedField.key}
           autoCapitalize="none"
           autoCorrect={false}
           value={field.key}

@@ -1,10 +1,11 @@
-import { StackActions, useNavigation, usePreventRemove } from '@react-navigation/native';
+import { StackActions, useNavigation } from '@react-navigation/native';
 import isEmpty from 'lodash/isEmpty';
 import isEqual from 'lodash/isEqual';
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useDialogs } from '@/components/base';
+import { useEditorExit } from '@/components/useEditorExit';
 import {
   findFieldErrors,
   normalizeField,
@@ -39,33 +40,18 @@ export function useFieldEditor(options: FieldEditorOptions): FieldEditorState {
   const [initialField] = useState(options.initialField);
   const [field, setField] = useState(initialField);
   const [showsErrors, setShowsErrors] = useState(false);
-  const isStored = useRef(false);
   const normalizedField = normalizeField(field, options.takenKeys);
   const errors = findFieldErrors(normalizedField, options.takenKeys);
 
-  async function confirmDiscard(): Promise<boolean> {
-    if (isStored.current) return true;
-    return askConfirmation({
-      title: t('editor.confirmDiscard.title'),
-      confirmLabel: t('editor.confirmDiscard.confirm'),
-      cancelLabel: t('editor.confirmDiscard.cancel'),
-      destructive: true,
-    });
-  }
-
-  usePreventRemove(!isEqual(field, initialField), ({ data }) => {
-    void confirmDiscard().then((isConfirmed) => isConfirmed && navigation.dispatch(data.action));
-  });
-
-  const callbacks = {
-    onSuccess() {
-      isStored.current = true;
+  useEditorExit({
+    isChanged: !isEqual(field, initialField),
+    isFinished: saving.isSuccess || deletion.isSuccess,
+    closeScreen() {
       // The Static switch can have moved the field to the builder's other tab.
       const tab = normalizedField.isStatic ? 'static' : 'asked';
       navigation.dispatch(StackActions.popTo('FormBuilder', { tab }));
     },
-    onError: showSaveFailure,
-  };
+  });
 
   async function saveField(): Promise<void> {
     if (!isEmpty(errors)) return setShowsErrors(true);
@@ -76,7 +62,7 @@ export function useFieldEditor(options: FieldEditorOptions): FieldEditorState {
         message: t('editor.confirmPrivate.message'),
         confirmLabel: t('editor.confirmPrivate.confirm'),
       }));
-    if (isConfirmed) saving.mutate(normalizedField, callbacks);
+    if (isConfirmed) saving.mutate(normalizedField, { onError: showSaveFailure });
   }
 
   async function deleteField(id: string): Promise<void> {
@@ -86,7 +72,7 @@ export function useFieldEditor(options: FieldEditorOptions): FieldEditorState {
       confirmLabel: t('common:actions.delete'),
       destructive: true,
     });
-    if (isConfirmed) deletion.mutate(id, callbacks);
+    if (isConfirmed) deletion.mutate(id, { onError: showSaveFailure });
   }
 
   return {

@@ -3,15 +3,19 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { IconButton, Row, ScreenHeader, useActionMenu } from '@/components/base';
-import type { FormField } from '@/domain/form/formField';
 
-import { useFieldSetTransfer } from './useFieldSetTransfer';
+import type { FieldSetTransfer } from './useFieldSetTransfer';
 
-export function BuilderHeader({ fields }: { fields: FormField[] }): ReactElement {
+interface BuilderHeaderProps {
+  hasFields: boolean;
+  transfer: FieldSetTransfer;
+}
+
+export function BuilderHeader({ hasFields, transfer }: BuilderHeaderProps): ReactElement {
   const { t } = useTranslation(['forms', 'common']);
   const navigation = useNavigation();
   const showActionMenu = useActionMenu();
-  const { importFields, exportFields } = useFieldSetTransfer(fields);
+  const { importFields, exportFields } = transfer;
 
   function showActions(): void {
     const importAction = {
@@ -19,7 +23,7 @@ export function BuilderHeader({ fields }: { fields: FormField[] }): ReactElement
       icon: 'import' as const,
       onSelect: () => void importFields(),
     };
-    if (fields.length === 0) return showActionMenu(t('builder.title'), [importAction]);
+    if (!hasFields) return showActionMenu(t('builder.title'), [importAction]);
     showActionMenu(t('builder.title'), [
       importAction,
       { label: t('builder.export'), icon: 'export-variant', onSelect: () => void exportFields() },
@@ -33,7 +37,7 @@ export function BuilderHeader({ fields }: { fields: FormField[] }): ReactElement
       onBack={navigation.goBack}
       trailing={
         <Row gap="xs">
-          {fields.length > 0 && (
+          {hasFields && (
             <IconButton
               icon="eye-outline"
               label={t('builder.preview')}

@@ -2,14 +2,16 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, useWindowDimensions, View } from 'react-native';
 
-import { Badge, Icon, ListRow } from '@/components/base';
+import { Badge, Icon, ListRow, Text } from '@/components/base';
 import { FIELD_ICONS } from '@/components/form/fieldIcons';
 import { useValueFormatter } from '@/components/form/useValueFormatter';
 import type { FormField } from '@/domain/form/formField';
+import { useSettings } from '@/hooks/useSettings';
 import { createStyles } from '@/styles';
 
 /** In points at the default text size. Below it, a badge beside the label does not fit. */
 const MIN_WIDE_LAYOUT_WIDTH = 360;
+const MAX_LINE_COUNT = 3;
 
 interface FieldCardProps {
   field: FormField;
@@ -32,7 +34,8 @@ export function FieldCard({
   const { t } = useTranslation('forms');
   const styles = useStyles();
   const formatValue = useValueFormatter();
-  const { type, staticValue, isPublic } = field;
+  const { isAdvancedFormMode } = useSettings();
+  const { type, key, defaultValue, staticValue, isPublic } = field;
   const typeName = t(`types.${type}`);
   const label = field.label || typeName;
   const { width, fontScale } = useWindowDimensions();
@@ -74,9 +77,17 @@ export function FieldCard({
           icon={FIELD_ICONS[type]}
           title={label}
           subtitle={getSubtitle()}
+          maxLineCount={MAX_LINE_COUNT}
           trailing={isWide ? badge : null}
           onPress={onPress}
         >
+          {isAdvancedFormMode && type !== 'gap' && (
+            <Text variant="caption" tone="muted" numberOfLines={MAX_LINE_COUNT}>
+              {defaultValue === null
+                ? key
+                : t('builder.keyWithDefault', { key, value: formatValue(type, defaultValue) })}
+            </Text>
+          )}
           {!isWide && badge}
         </ListRow>
       </View>

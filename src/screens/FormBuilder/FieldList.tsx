@@ -1,5 +1,6 @@
-import type { ReactElement } from 'react';
+import { useEffect, useRef, type ReactElement } from 'react';
 import DraggableFlatList, { type RenderItemParams } from 'react-native-draggable-flatlist';
+import type { FlatList } from 'react-native-gesture-handler';
 
 import { moveRow, type BuilderRow } from '@/domain/form/builderRows';
 import type { FormField } from '@/domain/form/formField';
@@ -19,6 +20,8 @@ interface ListItem {
 
 interface FieldListProps {
   rows: BuilderRow[];
+  /** Counts both tabs. When it grows, the list scrolls to the new fields at its end. */
+  totalFieldCount: number;
   header: ReactElement;
   footer: ReactElement;
   onArrange: (rows: BuilderRow[]) => void;
@@ -27,6 +30,7 @@ interface FieldListProps {
 
 export function FieldList({
   rows,
+  totalFieldCount,
   header,
   footer,
   onArrange,
@@ -38,6 +42,13 @@ export function FieldList({
     key: `${resetCount}-${row.kind === 'page' ? row.page : row.field.id}`,
     row,
   }));
+
+  const listRef = useRef<FlatList<ListItem>>(null);
+  const previousFieldCount = useRef(totalFieldCount);
+  useEffect(() => {
+    if (totalFieldCount > previousFieldCount.current) listRef.current?.scrollToEnd();
+    previousFieldCount.current = totalFieldCount;
+  }, [totalFieldCount]);
 
   function renderRow({ item: { row }, drag, isActive }: RenderItemParams<ListItem>): ReactElement {
     if (row.kind === 'page') {
@@ -59,6 +70,7 @@ export function FieldList({
 
   return (
     <DraggableFlatList
+      ref={listRef}
       data={items}
       keyExtractor={(item) => item.key}
       renderItem={renderRow}

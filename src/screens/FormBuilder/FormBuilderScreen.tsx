@@ -7,23 +7,21 @@ import { MAX_FORM_FIELD_COUNT } from '@common/limits.ts';
 import {
   Button,
   EmptyState,
-  ListGroup,
   QueryState,
-  Row,
   Screen,
   SegmentedControl,
-  SwitchRow,
   useDialogs,
 } from '@/components/base';
 import { useFormFields } from '@/hooks/useFormFields';
-import { useSettings, useUpdateSetting } from '@/hooks/useSettings';
 import type { RootScreenProps } from '@/navigation/types';
 import { createStyles } from '@/styles';
 
+import { AdvancedModeSwitch } from './AdvancedModeSwitch';
 import { BuilderHeader } from './BuilderHeader';
 import { FieldList } from './FieldList';
 import { PageHeading } from './PageHeading';
 import { useBuilderRows } from './useBuilderRows';
+import { useFieldSetTransfer } from './useFieldSetTransfer';
 
 export function FormBuilderScreen({
   navigation,
@@ -31,14 +29,13 @@ export function FormBuilderScreen({
 }: RootScreenProps<'FormBuilder'>): ReactElement {
   const { t } = useTranslation('forms');
   const styles = useStyles();
-  const { showSaveFailure, showToast } = useDialogs();
-  const { isAdvancedFormMode } = useSettings();
-  const updateSetting = useUpdateSetting();
+  const { showToast } = useDialogs();
   const query = useFormFields();
   const fields = query.data ?? [];
   const tab = route.params?.tab ?? 'asked';
   const isStatic = tab === 'static';
   const { rows, pageCount, addPage, arrangeRows } = useBuilderRows(fields, isStatic);
+  const transfer = useFieldSetTransfer(fields);
   const emptyKey = isStatic ? 'builder.emptyStatic' : 'builder.emptyAsked';
 
   function addField(): void {
@@ -50,7 +47,7 @@ export function FormBuilderScreen({
   }
 
   const listHeader = (
-    <View style={[styles.header, (isStatic || rows.length === 0) && styles.spaced]}>
+    <View style={[styles.header, isStatic && rows.length > 0 && styles.spaced]}>
       <SegmentedControl
         label={t('builder.title')}
         options={[
@@ -65,7 +62,16 @@ export function FormBuilderScreen({
           icon={isStatic ? 'pin-outline' : 'form-select'}
           title={t(`${emptyKey}.title`)}
           message={t(`${emptyKey}.message`)}
-        />
+        >
+          {!isStatic && (
+            <Button
+              variant="secondary"
+              icon="import"
+              label={t('builder.import')}
+              onPress={() => void transfer.importFields()}
+            />
+          )}
+        </EmptyState>
       )}
       {rows.length > 0 && !isStatic && (
         <PageHeading
@@ -77,41 +83,30 @@ export function FormBuilderScreen({
   );
 
   const listFooter = (
-    <ListGroup>
-      <SwitchRow
-        icon="tune-variant"
-        title={t('builder.advanced')}
-        subtitle={t('builder.advancedHint')}
-        value={isAdvancedFormMode}
-        onValueChange={(value) =>
-          updateSetting.mutate({ isAdvancedFormMode: value }, { onError: showSaveFailure })
-        }
-      />
-    </ListGroup>
+    <View style={styles.footer}>
+      {!isStatic && rows.at(-1)?.kind === 'field' && (
+        <Button
+          variant="text"
+          icon="file-plus-outline"
+          label={t('builder.addPage')}
+          onPress={addPage}
+        />
+      )}
+      <AdvancedModeSwitch />
+    </View>
   );
 
   return (
     <Screen
       scrollable={false}
-      header={<BuilderHeader fields={fields} />}
-      footer={
-        <Row gap="md">
-          {!isStatic && rows.at(-1)?.kind === 'field' && (
-            <Button variant="secondary" label={t('builder.addPage')} onPress={addPage} />
-          )}
-          <Button
-            icon="plus"
-            label={t('builder.addField')}
-            style={styles.fill}
-            onPress={addField}
-          />
-        </Row>
-      }
+      header={<BuilderHeader hasFields={fields.length > 0} transfer={transfer} />}
+      footer={query.data && <Button icon="plus" label={t('builder.addField')} onPress={addField} />}
     >
       <QueryState query={query}>
         {() => (
           <FieldList
             rows={rows}
+            totalFieldCount={fields.length}
             header={listHeader}
             footer={listFooter}
             onArrange={arrangeRows}
@@ -126,5 +121,5 @@ export function FormBuilderScreen({
 const useStyles = createStyles(({ spacing }) => ({
   header: { gap: spacing.lg },
   spaced: { marginBottom: spacing.lg },
-  fill: { flex: 1 },
+  footer: { gap: spacing.lg },
 }));

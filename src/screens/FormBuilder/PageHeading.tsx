@@ -14,12 +14,12 @@ interface PageHeadingProps {
 export function PageHeading({ page, onRemove }: PageHeadingProps): ReactElement {
   const { t } = useTranslation('forms');
   const styles = useStyles();
-  const number = page + 1;
+  const pageNumber = page + 1;
 
   return (
     <View style={styles.container}>
       <Text role="heading" variant="captionStrong" tone="muted" style={styles.title}>
-        {t('builder.page', { number })}
+        {t('builder.page', { number: pageNumber })}
       </Text>
       {onRemove && (
         <Row style={styles.placeholder}>
@@ -29,7 +29,7 @@ export function PageHeading({ page, onRemove }: PageHeadingProps): ReactElement 
           <IconButton
             icon="close"
             tone="muted"
-            label={t('builder.removePage', { number })}
+            label={t('builder.removePage', { number: pageNumber })}
             onPress={onRemove}
           />
         </Row>

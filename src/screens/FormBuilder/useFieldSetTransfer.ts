@@ -1,12 +1,13 @@
+import compact from 'lodash/compact';
 import { useTranslation } from 'react-i18next';
 
 import { useDialogs } from '@/components/base';
 import { useFileDestination } from '@/components/useFileDestination';
-import { FieldSetError } from '@/domain/form/fieldSetFile';
+import { FieldSetError, type FieldSet } from '@/domain/form/fieldSetFile';
 import type { FormField } from '@/domain/form/formField';
 import { useExportFieldSet, useImportFieldSet } from '@/hooks/useFormFields';
 
-interface FieldSetTransfer {
+export interface FieldSetTransfer {
   importFields: () => Promise<void>;
   exportFields: () => Promise<void>;
 }
@@ -25,10 +26,26 @@ export function useFieldSetTransfer(fields: FormField[]): FieldSetTransfer {
     return t(`transfer.problems.${problem.code}`, { replace: { ...problem, cause } });
   }
 
+  /** A dialog reports what the list does not show: renamed keys, and fields on the other tab. */
+  async function showImportSummary({
+    fields: importedFields,
+    renamedKeys,
+  }: FieldSet): Promise<void> {
+    const title = t('transfer.imported', { count: importedFields.length });
+    const staticCount = importedFields.filter((field) => field.isStatic).length;
+    const message = compact([
+      renamedKeys.length > 0 &&
+        t('transfer.renamed', { count: renamedKeys.length, key: renamedKeys[0] }),
+      staticCount > 0 && t('transfer.static', { count: staticCount }),
+    ]).join(' ');
+    if (message) await showMessage({ title, message });
+    else showToast(title);
+  }
+
   async function importFields(): Promise<void> {
     try {
-      const count = await fieldSetImport.mutateAsync();
-      if (count > 0) showToast(t('transfer.imported', { count }));
+      const fieldSet = await fieldSetImport.mutateAsync();
+      if (fieldSet) await showImportSummary(fieldSet);
     } catch (error) {
       await showMessage({
         title: t('transfer.importFailed'),

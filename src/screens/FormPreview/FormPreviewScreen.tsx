@@ -1,7 +1,15 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Banner, Button, EmptyState, QueryState, Screen, ScreenHeader } from '@/components/base';
+import {
+  Banner,
+  Button,
+  EmptyState,
+  QueryState,
+  Screen,
+  ScreenHeader,
+  useBackButton,
+} from '@/components/base';
 import { FormPage } from '@/components/form/FormPage';
 import { listFormPages } from '@/domain/form/formAnswers';
 import type { FormAnswers } from '@/domain/form/formField';
@@ -16,16 +24,22 @@ export function FormPreviewScreen({ navigation }: RootScreenProps<'FormPreview'>
   const [answers, setAnswers] = useState<FormAnswers>({});
   const pageFields = pages[pageIndex];
   const isLastPage = pageIndex >= pages.length - 1;
+  const showPreviousPage = () => setPageIndex(pageIndex - 1);
+  useBackButton(pageIndex > 0, showPreviousPage);
 
   return (
+    // The key resets the scroll offset for each page.
     <Screen
+      key={pageIndex}
       header={
         <ScreenHeader
           title={t('preview.title')}
           subtitle={
-            pageFields && t('register:form.page', { page: pageIndex + 1, total: pages.length })
+            pages.length > 1
+              ? t('register:form.page', { page: pageIndex + 1, total: pages.length })
+              : undefined
           }
-          onBack={pageIndex > 0 ? () => setPageIndex(pageIndex - 1) : navigation.goBack}
+          onBack={pageIndex > 0 ? showPreviousPage : navigation.goBack}
         />
       }
       footer={
@@ -48,7 +62,11 @@ export function FormPreviewScreen({ navigation }: RootScreenProps<'FormPreview'>
               />
             </>
           ) : (
-            <EmptyState icon="form-select" title={t('preview.empty')} />
+            <EmptyState
+              icon="form-select"
+              title={t('preview.empty')}
+              message={t('preview.emptyMessage')}
+            />
           )
         }
       </QueryState>

@@ -1,11 +1,12 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, Screen, TextField, useDialogs } from '@/components/base';
 import { getSpeciesLabel } from '@/components/registration/SpeciesName';
 import { SpeciesPictureField } from '@/components/species/SpeciesPictureField';
 import { useSpeciesNameForm } from '@/components/species/useSpeciesNameForm';
+import { useEditorExit } from '@/components/useEditorExit';
 import type { UserSpecies } from '@/domain/species/species';
 import { useRemoveUserSpecies, useRenameUserSpecies } from '@/hooks/useSpeciesMutations';
 
@@ -26,17 +27,11 @@ export function UserSpeciesForm({ entry, header }: UserSpeciesFormProps): ReactE
   const isUnlisted = entry.speciesId === null;
   const form = useSpeciesNameForm(entry.speciesName ?? entry.alias ?? '', isUnlisted);
 
-  const isFinished = renameSpecies.isSuccess || removeSpecies.isSuccess;
-  usePreventRemove(form.isChanged && !isFinished, ({ data }) => {
-    void form
-      .confirmDiscard()
-      .then((isConfirmed) => isConfirmed && navigation.dispatch(data.action));
+  useEditorExit({
+    isChanged: form.isChanged,
+    isFinished: renameSpecies.isSuccess || removeSpecies.isSuccess,
+    closeScreen: navigation.goBack,
   });
-
-  // An effect, so that it runs after the guard above has been lifted.
-  useEffect(() => {
-    if (isFinished) navigation.goBack();
-  }, [isFinished, navigation]);
 
   function saveName(): void {
     if (!form.validateName()) return;
