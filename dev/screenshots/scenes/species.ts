@@ -51,11 +51,11 @@ function showTab(expectedText: string, query = '') {
   };
 }
 
-function showRowTarget(rowName: string, expectedText: string): Scene['showState'] {
-  return async (phone) => {
-    await showTab(rowName)(phone);
-    await phone.page.getByRole('button', { name: rowName }).click();
-    await phone.page.getByText(expectedText).first().waitFor();
+function showAfterPresses(buttonNames: string[], expectedText: string): Scene['showState'] {
+  return async ({ openScreen, page }) => {
+    await openScreen('Tabs', { screen: 'Species' });
+    for (const name of buttonNames) await page.getByRole('button', { name }).click();
+    await page.getByText(expectedText).first().waitFor();
   };
 }
 
@@ -64,12 +64,14 @@ async function seedRecentSpecies(context: TestContext): Promise<void> {
   await seedRegistrations(context.database, [buildSingleRegistration()]);
 }
 
-async function showPicker({ openScreen, page }: Phone): Promise<void> {
-  await openScreen('RegistrationFlow');
-  for (const name of ['Mark the tree', 'Use my position', 'Choose a species']) {
-    await page.getByRole('button', { name }).click();
-  }
-  await page.getByText('Recently used').waitFor();
+function showPicker(expectedText: string): Scene['showState'] {
+  return async ({ openScreen, page }) => {
+    await openScreen('RegistrationFlow');
+    for (const name of ['Mark the tree', 'Use my position', 'Choose a species']) {
+      await page.getByRole('button', { name }).click();
+    }
+    await page.getByText(expectedText).waitFor();
+  };
 }
 
 export const scenes: Scene[] = [
@@ -82,6 +84,13 @@ export const scenes: Scene[] = [
     seed: seedMySpecies,
     showState: showTab('No answer from the server', 'baobab'),
   },
+  {
+    name: 'searching-online',
+    seed: seedMySpecies,
+    startServer: startServerWith((server) => server.addFault({ type: 'slow' })),
+    showState: showTab('Looking for more names online', 'musa'),
+  },
+  { name: 'misspelled', seed: seedMySpecies, showState: showTab('similar name', 'Prunus avum') },
   {
     name: 'found-online',
     seed: seedMySpecies,
@@ -97,12 +106,85 @@ export const scenes: Scene[] = [
     showState: showTab('Downloading the catalogue'),
   },
   { name: 'offline', showState: showTab('The catalogue is not on this phone yet') },
+  { name: 'offline-search', showState: showTab('No answer from the server', 'mukau') },
+  {
+    name: 'paused',
+    seed: async (context: TestContext): Promise<void> => {
+      await seedMySpecies(context);
+      await seedCheckpoint(context, 53_208);
+    },
+    showState: showTab('Part of the catalogue is missing'),
+  },
   {
     name: 'server-error',
     startServer: startServerWith((server) => server.addFault({ type: 'serverError' })),
     showState: showTab('The server is not answering'),
   },
-  { name: 'unlisted', showState: showRowTarget('Not in the list', 'Use this name') },
-  { name: 'entry', seed: seedMySpecies, showState: showRowTarget('Mwarobaini', 'Also known as') },
-  { name: 'picker', seed: seedRecentSpecies, showState: showPicker },
+  {
+    name: 'storage-error',
+    startServer: startFakeServer,
+    seed: ({ device }) => device.network.setConnectionType('none'),
+    async showState(phone: Phone): Promise<void> {
+      await phone.setControls({ isDiskFull: true, connectionType: 'wifi' });
+      await showTab('Free some storage')(phone);
+    },
+  },
+  {
+    name: 'loading',
+    async showState(phone: Phone): Promise<void> {
+      await phone.blockDatabase();
+      await showTab('Not in the list')(phone);
+    },
+  },
+  {
+    name: 'load-error',
+    seed: async (context: TestContext): Promise<void> => {
+      await seedCompleteCatalogue(context);
+      await context.database.runTransaction([], (transaction) =>
+        transaction.executeScript('DROP TABLE species_terms'),
+      );
+    },
+    showState: showTab('Try again', 'prunus'),
+  },
+  { name: 'unlisted', showState: showAfterPresses(['Not in the list'], 'Use this name') },
+  {
+    name: 'unlisted-error',
+    showState: showAfterPresses(['Not in the list', 'Use this name'], 'Type a name for'),
+  },
+  {
+    name: 'entry',
+    seed: seedMySpecies,
+    showState: showAfterPresses(['Mwarobaini'], 'Also known as'),
+  },
+  {
+    name: 'entry-unlisted',
+    seed: seedMySpecies,
+    showState: showAfterPresses(['Mukau'], 'keep the earlier name'),
+  },
+  {
+    name: 'entry-remove',
+    seed: seedMySpecies,
+    showState: showAfterPresses(['Muiri', 'Remove from my species'], 'Remove Muiri?'),
+  },
+  {
+    name: 'entry-camera-denied',
+    seed: async (context: TestContext): Promise<void> => {
+      await seedMySpecies(context);
+      context.device.camera.access = 'blocked';
+    },
+    showState: showAfterPresses(['Muiri', 'Camera'], 'Skip'),
+  },
+  {
+    name: 'entry-missing',
+    async showState({ openScreen, page }: Phone): Promise<void> {
+      await openScreen('UserSpecies', { userSpeciesId: buildUuid() });
+      await page.getByText('no longer in your list').waitFor();
+    },
+  },
+  { name: 'picker', seed: seedRecentSpecies, showState: showPicker('Recently used') },
+  {
+    name: 'picker-first-use',
+    seed: seedCompleteCatalogue,
+    showState: showPicker('Type the first letters'),
+  },
 ];
