@@ -1,6 +1,9 @@
+import { createDraftSession } from '@/services/drafts/draftSession';
+import { openDraft } from '@/services/drafts/openDraft';
 import { signIn } from '@/services/signIn';
 
 import { buildSingleRegistration, seedRegistrations } from '../../test/builders';
+import { buildSingleDraft, seedDraft } from '../../test/draftBuilders';
 import { createFakeDevice } from '../../test/fakes/device';
 import { FAKE_ACCOUNTS, FAKE_SITES } from '../../test/fakes/server';
 import { saveQueuedRegistration } from '../../test/support/queuedItems';
@@ -37,6 +40,18 @@ it('leaves a tree without a site when its member chose none', async () => {
   await phone.sync.uploadNow();
 
   expect(environment.server.state.registrations.get(id)?.item.siteId).toBeNull();
+});
+
+it('gives a tree its site when its member saved it before the first project download', async () => {
+  const phone = await environment.openPhone();
+  const draft = buildSingleDraft();
+  await seedDraft(phone.database, draft);
+  const session = createDraftSession(phone, await openDraft(phone, { registrationId: draft.id }));
+  await session.saveRegistration('pending');
+
+  await phone.sync.uploadNow();
+
+  expect(environment.server.state.registrations.get(draft.id)?.item.siteId).toBe(siteId);
 });
 
 describe('a tree that is confirmed while the project download fails', () => {

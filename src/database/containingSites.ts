@@ -45,6 +45,19 @@ export async function assignContainingSites(
   }
 }
 
+/** Lets a registration that a member saves before the first project download get its site later. */
+export async function deferSiteWithoutProjects(
+  transaction: Transaction,
+  id: string,
+): Promise<void> {
+  await transaction.runStatement(
+    `UPDATE registrations SET awaits_site = 1
+     WHERE id = ? AND owner_id IS NOT NULL AND project_id IS NULL
+       AND NOT EXISTS (SELECT 1 FROM projects)`,
+    [id],
+  );
+}
+
 export async function isAwaitingSite(reader: Reader, id: string): Promise<boolean> {
   const row = await reader.selectFirstRow(
     'SELECT 1 FROM registrations WHERE id = ? AND awaits_site = 1',

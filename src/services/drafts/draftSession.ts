@@ -1,6 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { readAccount } from '@/database/account';
+import { deferSiteWithoutProjects } from '@/database/containingSites';
 import type { Topic, Transaction } from '@/database/database';
 import { commitPhotoEdit, hasEditedPhotos, revertPhotoEdit } from '@/database/editedPhotos';
 import { deleteUnownedPhotoRows } from '@/database/photos';
@@ -126,6 +127,7 @@ export function createDraftSession(context: StorageContext, opened: OpenedDraft)
           const incompleteStep = findIncompleteStep(draft, opened.fields);
           if (incompleteStep) throw new Error(`Draft ${id} is incomplete at ${incompleteStep}`);
           await writeRecord(transaction, draft.keepLocal ? 'local' : status);
+          if (previousStatus === null) await deferSiteWithoutProjects(transaction, id);
           await deleteDraftRow(transaction, id);
           await commitPhotoEdit(transaction, id);
           return deleteUnownedPhotoRows(transaction, [id]);
