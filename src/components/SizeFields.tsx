@@ -1,6 +1,6 @@
 import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { TextInput } from 'react-native';
+import { useWindowDimensions, type TextInput } from 'react-native';
 
 import { DIAMETER_RANGE_CM, HEIGHT_RANGE_M } from '@common/limits.ts';
 
@@ -26,6 +26,9 @@ interface SizeFieldsProps {
   hints?: Partial<Record<SizeName, string>>;
 }
 
+/** At the default text size. Larger text stacks the two fields. */
+const MIN_FIELD_WIDTH = 130;
+
 const SIZES = {
   height: { parse: parseHeight, displayUnits: HEIGHT_UNITS, range: HEIGHT_RANGE_M },
   diameter: { parse: parseDiameter, displayUnits: DIAMETER_UNITS, range: DIAMETER_RANGE_CM },
@@ -43,6 +46,7 @@ export function SizeFields({
   const { t } = useTranslation(['register', 'common']);
   const styles = useStyles();
   const { formatNumber } = useFormatters();
+  const { fontScale } = useWindowDimensions();
   const diameterInput = useRef<TextInput>(null);
 
   function buildFieldProps(name: SizeName, text: string) {
@@ -50,7 +54,7 @@ export function SizeFields({
     const unit = displayUnits[units];
     const unitLabel = t(`common:units.${unit.symbol}`);
     const result: ParseResult = parse(text, units);
-    const formatSize = (size: number) => `${formatNumber(size, unit.decimals)} ${unitLabel}`;
+    const formatSize = (size: number) => `${formatNumber(size, unit.decimals)}\u00a0${unitLabel}`;
     const savedSize = result.value === null ? null : toDisplayValue(result.value, unit);
     const isRounded = savedSize !== null && savedSize !== parseDecimal(text).value;
     const limits = {
@@ -67,7 +71,7 @@ export function SizeFields({
       hintTone: hints?.[name] ? ('primary' as const) : undefined,
       error: showsErrors && result.error ? t(`size.errors.${result.error}`, limits) : null,
       inputMode: 'decimal' as const,
-      style: styles.field,
+      style: { flex: 1, minWidth: MIN_FIELD_WIDTH * fontScale },
     };
   }
 
@@ -90,7 +94,4 @@ export function SizeFields({
   );
 }
 
-const useStyles = createStyles(() => ({
-  row: { alignItems: 'flex-start' },
-  field: { flex: 1, minWidth: 130 },
-}));
+const useStyles = createStyles(() => ({ row: { alignItems: 'flex-start' } }));

@@ -1,6 +1,5 @@
 import type { Position } from '@common/types.ts';
 
-import type { RegistrationDraft } from '@/domain/draft/registrationDraft';
 import type { RegistrationRecord } from '@/domain/registrationRecord';
 
 import {
@@ -17,42 +16,9 @@ import {
   NAMED_PRUNUS,
   seedDraft,
 } from '../../../test/draftBuilders';
-import type { FakeDevice } from '../../../test/fakes/device';
-import { FAKE_PROJECTS, FAKE_SITES } from '../../../test/fakes/server/fixtures';
-import { pressButton } from '../../../test/support/browser/controls';
-import { seedProjects } from '../../../test/support/projects';
+import type { Phone } from '../../../test/support/browser/phone';
+import { createDraftScene, type DraftScene } from '../draftScene';
 import type { Scene } from '../scene';
-
-const { northRidge, riverBend } = FAKE_SITES;
-
-interface DraftScene {
-  name: string;
-  draft: RegistrationDraft;
-  setUpDevice?: (device: FakeDevice) => void;
-  hasProjects?: boolean;
-  /** Pressed in this order. */
-  buttons?: (string | RegExp)[];
-  expectedText: string | RegExp;
-}
-
-function createScene(scene: DraftScene): Scene {
-  const { name, draft, setUpDevice, hasProjects, buttons = [], expectedText } = scene;
-  return {
-    name,
-    async seed({ device, database }) {
-      device.location.setPosition(POINT_INSIDE_SQUARE, 4);
-      setUpDevice?.(device);
-      await seedDraft(database, draft);
-      if (!hasProjects) return;
-      await seedProjects(database, [FAKE_PROJECTS.kijabe], [northRidge, riverBend]);
-    },
-    async showState({ page, openScreen }) {
-      if (!draft.isOpen) await openScreen('RegistrationFlow', { registrationId: draft.id });
-      for (const name of buttons) await pressButton(page, name);
-      await page.getByText(expectedText).last().waitFor();
-    },
-  };
-}
 
 const NAMED_GREVILLEA = {
   ...NAMED_PRUNUS,
@@ -74,7 +40,11 @@ const area = {
     buildTreeDraft({ point, tag: `A-11${index + 2}` }),
   ),
 };
-const startDraft = buildSingleDraft({ step: 'start', singleTree: unplacedTree });
+const startDraft = buildSingleDraft({
+  step: 'start',
+  singleTree: { ...unplacedTree, species: null },
+});
+const lastTree = buildSingleRegistration({ createdAt: '2026-06-15T07:00:00.000Z' });
 const pointDraft = buildSingleDraft({ step: 'point', singleTree: unplacedTree });
 const treeDraft = buildSingleDraft({
   step: 'tree',
@@ -97,30 +67,49 @@ const draftScenes: DraftScene[] = [
     expectedText: 'River bend',
   },
   {
+    name: 'start-next-tree',
+    draft: startDraft,
+    hasProjects: true,
+    seed: ({ database }) => seedRegistrations(database, [lastTree]),
+    expectedText: 'Another like the last',
+  },
+  {
     name: 'start-ask-location',
     draft: startDraft,
-    setUpDevice: (device) => (device.location.access = 'undetermined'),
+    seed: ({ device }) => (device.location.access = 'undetermined'),
     expectedText: 'Use your location',
   },
   {
     name: 'start-denied',
     draft: startDraft,
-    setUpDevice: (device) => (device.location.access = 'blocked'),
+    seed: ({ device }) => (device.location.access = 'blocked'),
     expectedText: 'Location is turned off for Rootmark',
   },
   { name: 'point', draft: pointDraft, expectedText: /GPS is good/ },
   {
     name: 'point-searching',
     draft: pointDraft,
-    setUpDevice: (device) => (device.location.hasSignal = false),
+    seed: ({ device }) => (device.location.hasSignal = false),
     expectedText: 'Searching for GPS…',
   },
   {
     name: 'point-weak',
     draft: pointDraft,
-    setUpDevice: (device) => device.location.setPosition(POINT_INSIDE_SQUARE, 48),
+    seed: ({ device }) => device.location.setPosition(POINT_INSIDE_SQUARE, 48),
     buttons: ['Use my position'],
     expectedText: 'The GPS signal is weak',
+  },
+  {
+    name: 'point-location-off',
+    draft: pointDraft,
+    seed: ({ device }) => (device.location.access = 'servicesDisabled'),
+    expectedText: 'The phone’s location is off',
+  },
+  { name: 'point-marked', draft: buildSingleDraft({ step: 'point' }), expectedText: /GPS is good/ },
+  {
+    name: 'point-off-site-empty',
+    draft: { ...pointDraft, onSite: false },
+    expectedText: 'Tap to zoom in',
   },
   {
     name: 'point-off-site',
@@ -129,6 +118,18 @@ const draftScenes: DraftScene[] = [
   },
   { name: 'tree', draft: treeDraft, buttons: ['Camera'], expectedText: /Photos/ },
   { name: 'tree-photo', draft: treeDraft, buttons: ['Camera', 'Photo 1'], expectedText: 'Remove' },
+  {
+    name: 'tree-imperial',
+    draft: { ...treeDraft, singleTree: buildTreeDraft({ units: 'imperial', heightText: '4.25' }) },
+    expectedText: /Saved as/,
+  },
+  {
+    name: 'tree-ask-camera',
+    draft: treeDraft,
+    seed: ({ device }) => (device.camera.access = 'undetermined'),
+    buttons: ['Camera'],
+    expectedText: 'Use your camera',
+  },
   {
     name: 'tree-tall-and-thin',
     draft: buildSingleDraft({
@@ -150,7 +151,7 @@ const draftScenes: DraftScene[] = [
   {
     name: 'tree-camera-denied',
     draft: treeDraft,
-    setUpDevice: (device) => (device.camera.access = 'blocked'),
+    seed: ({ device }) => (device.camera.access = 'blocked'),
     buttons: ['Camera'],
     expectedText: 'The camera is not allowed',
   },
@@ -158,6 +159,12 @@ const draftScenes: DraftScene[] = [
     name: 'planted',
     draft: buildAreaDraft({ ...area, step: 'planted' }),
     expectedText: 'trees per ha',
+  },
+  {
+    name: 'planted-empty',
+    draft: buildAreaDraft({ step: 'planted', plantedSpecies: [] }),
+    buttons: ['Continue'],
+    expectedText: 'Add at least one species',
   },
   {
     name: 'samples-empty',
@@ -171,9 +178,14 @@ const draftScenes: DraftScene[] = [
   },
   { name: 'sample-form', draft: sampleFormDraft, expectedText: /Inside the planted area/ },
   {
+    name: 'sample-edit',
+    draft: { ...sampleFormDraft, openSampleTree: area.sampleTrees[0]! },
+    expectedText: 'Sample tree 1',
+  },
+  {
     name: 'sample-outside',
     draft: sampleFormDraft,
-    setUpDevice: (device) => device.location.setPosition([36.81, -1.3]),
+    seed: ({ device }) => device.location.setPosition([36.81, -1.3]),
     buttons: ['Save'],
     expectedText: /This tree is outside/,
   },
@@ -206,8 +218,23 @@ function createEditScene(name: string, record: RegistrationRecord, expectedText:
   };
 }
 
+/** Opening a stored draft is a write, which waits for the database or fails on a full disk. */
+function createOpeningScene(name: string, setUpPhone: (phone: Phone) => Promise<void>): Scene {
+  return {
+    name,
+    seed: ({ database }) => seedDraft(database, treeDraft),
+    async showState(phone) {
+      await setUpPhone(phone);
+      await phone.openScreen('RegistrationFlow', { registrationId: treeDraft.id });
+      await phone.page.getByRole('heading', { name: 'Edit' }).waitFor();
+    },
+  };
+}
+
 export const scenes: Scene[] = [
-  ...draftScenes.map(createScene),
+  ...draftScenes.map(createDraftScene),
+  createOpeningScene('loading', (phone) => phone.blockDatabase()),
+  createOpeningScene('error', (phone) => phone.setControls({ isDiskFull: true })),
   createEditScene('edit', buildSingleRegistration(), 'Save & upload'),
   createEditScene(
     'edit-blocked',

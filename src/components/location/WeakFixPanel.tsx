@@ -22,11 +22,19 @@ export function WeakFixPanel({ fix, onRetry, onAccept }: WeakFixPanelProps): Rea
     <>
       <Row gap="md">
         <IconTile icon="signal-cellular-1" tone="warning" />
-        <Text role="heading" variant="heading" tone="heading" style={{ flex: 1 }}>
+        <Text
+          role="heading"
+          variant="heading"
+          tone="heading"
+          maxFontSizeMultiplier={1.4}
+          style={{ flex: 1 }}
+        >
           {t('weakFix.title')}
         </Text>
       </Row>
-      <Text tone="muted">{getWeakFixMessage(fix)}</Text>
+      <Text tone="muted" maxFontSizeMultiplier={1.6}>
+        {getWeakFixMessage(fix)}
+      </Text>
       <Button label={t('common:actions.retry')} onPress={onRetry} />
       <Button variant="secondary" label={t('weakFix.accept')} onPress={onAccept} />
       <DoubleTapGuard />

@@ -8,6 +8,7 @@ import { selectContainingSite } from '@/domain/draft/draftSite';
 import { findIncompleteStep, getNextStep, getPreviousStep } from '@/domain/draft/draftSteps';
 import type { FlowStep } from '@/domain/draft/flowSteps';
 import type { RegistrationDraft } from '@/domain/draft/registrationDraft';
+import { listFormPages } from '@/domain/form/formAnswers';
 import { isWaitingInQueue } from '@/domain/sync/uploadState';
 import type { ActiveDraft } from '@/hooks/useDrafts';
 import { useProjects } from '@/hooks/useProjects';
@@ -60,6 +61,9 @@ export function useFlow({ activeDraft, isSingleStepEdit, onRegisterAnother }: Fl
       return;
     }
     const previousStep = isSingleStepEdit ? null : getPreviousStep(draft, fields);
+    if (previousStep === 'form') {
+      session.updateDraft({ formPageIndex: listFormPages(fields).length - 1 });
+    }
     if (previousStep) goToStep(previousStep);
     else exit.leaveFlow();
   }

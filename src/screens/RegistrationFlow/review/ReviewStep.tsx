@@ -1,18 +1,19 @@
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, ListGroup, Row, Screen, SwitchRow } from '@/components/base';
+import { ListGroup, Screen, SwitchRow } from '@/components/base';
 import { RegistrationMap } from '@/components/map/RegistrationMap';
 import { findIncompleteStep } from '@/domain/draft/draftSteps';
 
 import type { StepProps } from '../flow';
 import { MapFrame } from '../MapFrame';
+import { SaveButtons } from '../SaveButtons';
 import { StepHeader } from '../StepHeader';
 import { ReviewAnswers } from './ReviewAnswers';
 import { ReviewSummary } from './ReviewSummary';
 
 export function ReviewStep({ flow }: StepProps): ReactElement {
-  const { t } = useTranslation(['register', 'common']);
+  const { t } = useTranslation('register');
   const { draft, fields } = flow;
   const isSingle = draft.type === 'single';
   const trees = useMemo(
@@ -30,24 +31,19 @@ export function ReviewStep({ flow }: StepProps): ReactElement {
     <Screen
       header={<StepHeader flow={flow} title={t('review.title')} subtitle={t('review.subtitle')} />}
       footer={
-        <Row gap="md">
-          <Button
-            variant={draft.keepLocal ? 'primary' : 'secondary'}
-            label={t('common:actions.save')}
-            disabled={flow.isSaving}
-            style={draft.keepLocal && { flex: 1 }}
-            onPress={() => saveDraft('local')}
-          />
-          {!draft.keepLocal && (
-            <Button
-              icon="cloud-upload-outline"
-              label={t('review.saveAndUpload')}
-              disabled={flow.isSaving}
-              style={{ flex: 1 }}
-              onPress={() => saveDraft('pending')}
-            />
-          )}
-        </Row>
+        <SaveButtons
+          disabled={flow.isSaving}
+          onSave={() => saveDraft('local')}
+          primaryAction={
+            draft.keepLocal
+              ? null
+              : {
+                  label: t('review.saveAndUpload'),
+                  icon: 'cloud-upload-outline',
+                  onPress: () => saveDraft('pending'),
+                }
+          }
+        />
       }
     >
       <MapFrame height={160}>

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, Note, Row, Screen, useBackButton, useDialogs } from '@/components/base';
+import { Button, Note, Screen, useBackButton, useDialogs } from '@/components/base';
 import { CourseCard } from '@/components/location/CourseCard';
 import { LocationNotice } from '@/components/location/LocationNotice';
 import type { RegistrationDraft } from '@/domain/draft/registrationDraft';
@@ -14,6 +14,7 @@ import { useRecentTags } from '@/hooks/useDrafts';
 import { useIsAddingPhoto } from '@/hooks/usePhotos';
 
 import type { StepProps } from '../flow';
+import { SaveButtons } from '../SaveButtons';
 import { StepHeader } from '../StepHeader';
 import { TreeFields } from '../tree/TreeFields';
 import { useTreeCheck } from '../tree/useTreeCheck';
@@ -35,7 +36,7 @@ export function SampleTreeForm({
   fixState,
   onAddNext,
 }: SampleTreeFormProps): ReactElement {
-  const { t } = useTranslation(['register', 'common']);
+  const { t } = useTranslation('register');
   const { system } = useDependencies().device;
   const { showToast } = useDialogs();
   const { draft } = flow;
@@ -91,23 +92,15 @@ export function SampleTreeForm({
         <>
           {errorText && <Note icon="alert-circle-outline" tone="danger" text={errorText} />}
           {!errorText && !tree.point && <PositionNote fixState={fixState} isInside={isInside} />}
-          <Row gap="md">
-            <Button
-              variant={isNew ? 'secondary' : 'primary'}
-              label={t('common:actions.save')}
-              disabled={isAddingPhoto}
-              style={!isNew && { flex: 1 }}
-              onPress={() => void saveTree(false)}
-            />
-            {isNew && (
-              <Button
-                label={t('samples.saveAndAddNext')}
-                disabled={isAddingPhoto}
-                style={{ flex: 1 }}
-                onPress={() => void saveTree(true)}
-              />
-            )}
-          </Row>
+          <SaveButtons
+            disabled={isAddingPhoto}
+            onSave={() => void saveTree(false)}
+            primaryAction={
+              isNew
+                ? { label: t('samples.saveAndAddNext'), onPress: () => void saveTree(true) }
+                : null
+            }
+          />
         </>
       }
     >
