@@ -1,10 +1,19 @@
-import type { Page } from 'playwright-core';
+import type { Locator, Page } from 'playwright-core';
+
+import type { Position } from '@common/types.ts';
 
 import type { PlanePoint } from '@/domain/map/mercator';
+import type { RegistrationRecord } from '@/domain/registrationRecord';
 
 import { buildAreaRegistration, seedRegistrations, SQUARE } from '../builders';
 import { setUpEndToEnd } from '../support/browser/endToEnd';
+import { DEFAULT_DISPLAY, type Phone, type PhoneDisplay } from '../support/browser/phone';
 
+const SMALL_DISPLAY = {
+  ...DEFAULT_DISPLAY,
+  viewport: { width: 320, height: 568 },
+  insets: { top: 20, bottom: 0 },
+};
 const environment = setUpEndToEnd();
 
 async function getVertexCenter(page: Page, name: string): Promise<PlanePoint> {
@@ -13,15 +22,36 @@ async function getVertexCenter(page: Page, name: string): Promise<PlanePoint> {
   return { x: box.x + box.width / 2, y: box.y + box.height / 2 };
 }
 
-it('acceptance check 4: a real drag, undo, redo and save stores the dragged position', async () => {
-  const area = buildAreaRegistration({ polygon: SQUARE });
-  const phone = await environment.openPhone({
-    seed: ({ database }) => seedRegistrations(database, [area]),
-  });
-  const { page } = phone;
+function getBoxes(locator: Locator): Promise<DOMRect[]> {
+  return locator.evaluateAll((elements) =>
+    elements.map((element) => element.getBoundingClientRect().toJSON()),
+  );
+}
+
+function isOverlapping(first: DOMRect, second: DOMRect): boolean {
+  return (
+    first.left < second.right &&
+    second.left < first.right &&
+    first.top < second.bottom &&
+    second.top < first.bottom
+  );
+}
+
+async function openOutline(area: RegistrationRecord, display?: PhoneDisplay): Promise<Phone> {
+  const phone = await environment.openPhone(
+    { seed: ({ database }) => seedRegistrations(database, [area]) },
+    display,
+  );
   await phone.openScreen('RegistrationFlow', { registrationId: area.id, step: 'polygon' });
   // The trial click waits until the screen's transition has ended.
-  await page.getByRole('button', { name: 'Add points' }).click({ trial: true });
+  await phone.page.getByRole('button', { name: 'Show the whole outline' }).click({ trial: true });
+  return phone;
+}
+
+it('acceptance check 4: a real drag, undo, redo and save stores the dragged position', async () => {
+  const area = buildAreaRegistration({ polygon: SQUARE });
+  const phone = await openOutline(area);
+  const { page } = phone;
   const first = await getVertexCenter(page, 'Point 1');
   const second = await getVertexCenter(page, 'Point 2');
 
@@ -45,18 +75,36 @@ it('acceptance check 4: a real drag, undo, redo and save stores the dragged posi
   ]);
 });
 
-it('opens a tall outline with its vertices clear of the zoom buttons', async () => {
-  const polygon = SQUARE.map(([longitude, latitude]) => [longitude, -1.3 + (latitude + 1.3) * 1.6]);
-  const area = buildAreaRegistration({ polygon });
-  const phone = await environment.openPhone({
-    seed: ({ database }) => seedRegistrations(database, [area]),
+describe.each<[string, PhoneDisplay]>([
+  ['at 390 x 844', DEFAULT_DISPLAY],
+  ['at 320 x 568', SMALL_DISPLAY],
+  ['at 320 x 568 with 200% text', { ...SMALL_DISPLAY, fontScale: 2 }],
+])('%s', (_, display) => {
+  it.each([
+    ['square', SQUARE],
+    ['tall', SQUARE.map(([x, y]): Position => [x, -1.3 + (y + 1.3) * 1.6])],
+  ])('opens a %s outline with no vertex under a button', async (_, polygon) => {
+    const { page } = await openOutline(buildAreaRegistration({ polygon }), display);
+
+    const buttons = await getBoxes(page.getByRole('button'));
+    const vertices = await getBoxes(page.getByRole('img', { name: /^Point/ }));
+
+    expect(
+      vertices.map((vertex) => buttons.some((button) => isOverlapping(vertex, button))),
+    ).toEqual([false, false, false, false]);
   });
-  await phone.openScreen('RegistrationFlow', { registrationId: area.id, step: 'polygon' });
-  const zoomButton = phone.page.getByRole('button', { name: 'Zoom out' });
-  await zoomButton.click({ trial: true });
+});
 
-  const button = await zoomButton.boundingBox();
-  const vertex = await phone.page.getByRole('img', { name: 'Point 1' }).boundingBox();
+it('moves a selected vertex out from under its panel on a small phone', async () => {
+  const polygon = SQUARE.map(([x, y]): Position => [x, -1.3 + (y + 1.3) * 2]);
+  const { page } = await openOutline(buildAreaRegistration({ polygon }), SMALL_DISPLAY);
+  const vertex = await getVertexCenter(page, 'Point 1');
 
-  expect(vertex.x).toBeGreaterThanOrEqual(button.x + button.width);
+  await page.mouse.click(vertex.x, vertex.y);
+
+  const title = page.getByRole('heading', { name: 'Point 1 of 4' });
+  await title.click({ trial: true });
+  const [titleBox] = await getBoxes(title);
+  const [vertexBox] = await getBoxes(page.getByRole('img', { name: 'Point 1' }));
+  expect(vertexBox.y + vertexBox.height).toBeLessThan(titleBox.y);
 });

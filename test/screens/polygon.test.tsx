@@ -45,6 +45,14 @@ describe('on site', () => {
     expect(countVertices()).toBe(1);
   });
 
+  it('plays no haptic when a repeated fix is refused', async () => {
+    const app = await openNewOutline('On site');
+
+    await addPositions(app, [FAR_POINT, FAR_POINT]);
+
+    expect(app.device.system.hapticCount).toBe(1);
+  });
+
   it.each([
     ['Use this position', 1],
     ['Try again', 0],

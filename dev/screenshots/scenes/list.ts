@@ -137,6 +137,16 @@ export const scenes: Scene[] = [
     },
     showState: showList(),
   },
+  {
+    name: 'scrolled',
+    seed: seedList,
+    async showState(phone: Phone): Promise<void> {
+      await showList()(phone);
+      await phone.page.getByText('Today').hover();
+      await phone.page.mouse.wheel(0, 10_000);
+      await phone.page.getByText('Tap to continue').scrollIntoViewIfNeeded();
+    },
+  },
   { name: 'status-filter', seed: seedList, showState: showList('Status') },
   { name: 'due', seed: seedList, showState: showList('Due for a visit') },
   { name: 'search', seed: seedList, showState: showSearch('a-114') },

@@ -1,5 +1,3 @@
-import { times } from 'lodash';
-
 import { closeRing } from '@common/geometry.ts';
 import type { Position, Ring } from '@common/types.ts';
 
@@ -48,7 +46,10 @@ async function seedSite({ database, device }: TestContext): Promise<void> {
     createTree('local', getSitePosition(215, 225)),
     createTree('uploaded', getSitePosition(284, 258)),
     createTree('error', getSitePosition(52, 278)),
-    ...times(3, () => createTree('uploaded', getSitePosition(312, 350))),
+    ...['RM-7K4Q2M', 'RM-C9D3XW', 'RM-H5T8NB'].map((platformId) => ({
+      ...createTree('uploaded', getSitePosition(312, 350)),
+      platformId,
+    })),
   ]);
   device.location.setPosition(getSitePosition(258, 416), 28);
 }
@@ -90,6 +91,13 @@ export const scenes: Scene[] = [
       for (let step = 0; step < 12; step += 1) {
         await page.getByRole('button', { name: 'Zoom out' }).click();
       }
+    },
+  },
+  {
+    name: 'offline',
+    async seed(context: TestContext): Promise<void> {
+      await seedSite(context);
+      context.device.network.setConnectionType('none');
     },
   },
   { name: 'permission-prompt', seed: ({ device }) => (device.location.access = 'undetermined') },

@@ -104,6 +104,14 @@ export const scenes: Scene[] = [
       await pressButton(phone.page, 'Save');
     },
   },
+  {
+    name: 'denied',
+    async showState(phone: Phone): Promise<void> {
+      await walkCorners(phone, CORNERS.slice(0, 3));
+      await phone.setControls({ locationAccess: 'blocked' });
+      await phone.page.getByRole('button', { name: 'Open Settings' }).last().waitFor();
+    },
+  },
   { name: 'off-site', showState: (phone) => startOutline(phone, 'Off site') },
   {
     name: 'coordinates',

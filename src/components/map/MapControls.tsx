@@ -2,20 +2,21 @@ import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { IconButton, Text } from '@/components/base';
+import { Text } from '@/components/base';
 import { getMetersPerPoint, MAX_ZOOM, MIN_ZOOM } from '@/domain/map/mercator';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useSettings } from '@/hooks/useSettings';
 import { createStyles } from '@/styles';
 
 import { getPaddedCenter, getPaddedSize, zoomCamera } from './camera';
+import { MapButtonGroup } from './MapButtonGroup';
 import { chooseScaleLength } from './scale';
 import type { MapCamera } from './types';
 import type { MapCameraState } from './useMapCamera';
 
 const MAX_SCALE_WIDTH = 96;
 /** The free height, in points, below which the zoom buttons would run into the header. */
-const MIN_HEIGHT_FOR_ZOOM_BUTTONS = 200;
+const MIN_HEIGHT_FOR_ZOOM_BUTTONS = 150;
 
 interface MapControlsProps {
   cameraState: MapCameraState;
@@ -51,7 +52,8 @@ export const MapControls = memo(function MapControls({
   const styles = useStyles();
   const { camera, size } = projection;
   const hasRoom =
-    padding.top === 0 || getPaddedSize(size, padding).height >= MIN_HEIGHT_FOR_ZOOM_BUTTONS;
+    padding.top === 0 ||
+    getPaddedSize(size, padding).height >= MIN_HEIGHT_FOR_ZOOM_BUTTONS + bottomInset;
 
   function changeZoom(zoomChange: number): void {
     moveCamera(zoomCamera(projection, getPaddedCenter(size, padding), zoomChange));
@@ -60,28 +62,29 @@ export const MapControls = memo(function MapControls({
   return (
     <View style={[styles.controls, { left: padding.left, bottom: padding.bottom + bottomInset }]}>
       {hasZoomButtons && hasRoom && (
-        <View style={styles.zoomButtons}>
-          <IconButton
-            icon="plus"
-            label={t('zoomIn')}
-            disabled={camera.zoom >= MAX_ZOOM}
-            onPress={() => changeZoom(1)}
-          />
-          <View style={styles.divider} />
-          <IconButton
-            icon="minus"
-            label={t('zoomOut')}
-            disabled={camera.zoom <= MIN_ZOOM}
-            onPress={() => changeZoom(-1)}
-          />
-        </View>
+        <MapButtonGroup
+          buttons={[
+            {
+              icon: 'plus',
+              label: t('zoomIn'),
+              disabled: camera.zoom >= MAX_ZOOM,
+              onPress: () => changeZoom(1),
+            },
+            {
+              icon: 'minus',
+              label: t('zoomOut'),
+              disabled: camera.zoom <= MIN_ZOOM,
+              onPress: () => changeZoom(-1),
+            },
+          ]}
+        />
       )}
       <ScaleBar camera={camera} />
     </View>
   );
 });
 
-const useStyles = createStyles(({ colors, radii, shadows, spacing }) => ({
+const useStyles = createStyles(({ colors, spacing }) => ({
   controls: {
     position: 'absolute',
     alignItems: 'flex-start',
@@ -90,12 +93,6 @@ const useStyles = createStyles(({ colors, radii, shadows, spacing }) => ({
     marginBottom: spacing.md,
     pointerEvents: 'box-none',
   },
-  zoomButtons: {
-    borderRadius: radii.pill,
-    backgroundColor: colors.card,
-    boxShadow: shadows.floating,
-  },
-  divider: { height: 1, marginHorizontal: spacing.md, backgroundColor: colors.border },
   scale: { pointerEvents: 'none' },
   scaleText: { marginLeft: spacing.xs, marginBottom: -spacing.xs },
   scaleBar: { height: 6, borderWidth: 1.5, borderTopWidth: 0, borderColor: colors.muted },

@@ -13,7 +13,14 @@ import {
 } from '@/domain/map/mercator';
 
 import { unprojectFromScreen, type Projection } from './projection';
-import type { CameraTarget, MapCamera, MapPadding, MapSize, MapViewport } from './types';
+import type {
+  BoundsTarget,
+  CameraTarget,
+  MapCamera,
+  MapPadding,
+  MapSize,
+  MapViewport,
+} from './types';
 
 export const NO_PADDING: MapPadding = { top: 0, right: 0, bottom: 0, left: 0 };
 export const WORLD_TARGET: CameraTarget = { center: [15, 10], zoom: MIN_ZOOM };
@@ -22,14 +29,14 @@ export const NEIGHBORHOOD_ZOOM = 16;
 
 const DEFAULT_ZOOM = 18;
 const MIN_SPAN_DEGREES = 0.0008;
-const FIT_MARGIN = 28;
+const DEFAULT_FIT_MARGIN = { x: 28, y: 28 };
 const MIN_FIT_LENGTH = 48;
 /** A square of the largest allowed area, 10 km wide, still fits a small phone at this zoom. */
 const MIN_PLACING_ZOOM = 12;
 const TAP_ZOOM_CHANGE = 3;
 
 /** A target that shows `bounds` with its surroundings: `factor` times its size, at least 90 m. */
-export function createSurroundingTarget(bounds: Bounds, factor: number): CameraTarget {
+export function createSurroundingTarget(bounds: Bounds, factor: number): BoundsTarget {
   const { west, south, east, north } = bounds;
   const getMargin = (span: number): number =>
     (Math.max(span * factor, MIN_SPAN_DEGREES) - span) / 2;
@@ -88,13 +95,17 @@ export function zoomCamera(
   return createAnchoredCamera(position, anchor, zoom, projection.size);
 }
 
-function fitBounds(bounds: Bounds, size: MapSize, padding: MapPadding): MapCamera {
+function fitBounds(
+  { bounds, margin = DEFAULT_FIT_MARGIN }: BoundsTarget,
+  size: MapSize,
+  padding: MapPadding,
+): MapCamera {
   const northWest = projectToWorld([bounds.west, bounds.north]);
   const southEast = projectToWorld([bounds.east, bounds.south]);
   const { width, height } = getPaddedSize(size, padding);
   const worldSize = Math.min(
-    Math.max(width - 2 * FIT_MARGIN, MIN_FIT_LENGTH) / (southEast.x - northWest.x),
-    Math.max(height - 2 * FIT_MARGIN, MIN_FIT_LENGTH) / (southEast.y - northWest.y),
+    Math.max(width - 2 * margin.x, MIN_FIT_LENGTH) / (southEast.x - northWest.x),
+    Math.max(height - 2 * margin.y, MIN_FIT_LENGTH) / (southEast.y - northWest.y),
   );
   return {
     center: unprojectFromWorld(getPlaneMidpoint(northWest, southEast)),
@@ -108,7 +119,7 @@ export function resolveCameraTarget(
   padding: MapPadding,
 ): MapCamera {
   const { center, zoom = DEFAULT_ZOOM } =
-    'bounds' in target ? fitBounds(target.bounds, size, padding) : target;
+    'bounds' in target ? fitBounds(target, size, padding) : target;
   return createAnchoredCamera(center, getPaddedCenter(size, padding), zoom, size);
 }
 

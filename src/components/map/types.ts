@@ -1,5 +1,6 @@
 import type { Boundary, Bounds, Position, Ring } from '@common/types.ts';
 
+import type { PlanePoint } from '@/domain/map/mercator';
 import type { RegistrationStatus } from '@/domain/registration';
 
 /** `zoom` is the Web Mercator level: the world is 256 * 2^zoom points wide. */
@@ -28,7 +29,13 @@ export interface MapViewport extends MapCamera {
 }
 
 /** The map moves whenever it receives a different object. `zoom` defaults to street level. */
-export type CameraTarget = { bounds: Bounds } | { center: Position; zoom?: number };
+export type CameraTarget = BoundsTarget | { center: Position; zoom?: number };
+
+export interface BoundsTarget {
+  bounds: Bounds;
+  /** The points to leave free on each side of `bounds`, inside the padding. */
+  margin?: PlanePoint;
+}
 
 export interface MapShape {
   id: string;

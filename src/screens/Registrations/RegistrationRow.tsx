@@ -62,5 +62,5 @@ export function RegistrationRow({
 
 const useStyles = createStyles(({ spacing }) => ({
   card: { marginHorizontal: spacing.lg, marginBottom: spacing.sm },
-  status: { marginTop: spacing.xs },
+  status: { marginTop: spacing.xs, rowGap: spacing.xs },
 }));

@@ -5,7 +5,7 @@ import type { ServerBuild } from '../commands';
 import { type RealServer, startRealServer } from '../realServer';
 import type { PhoneOptions } from '../testContext';
 import { launchChromium } from './chromium';
-import { openPhone, type Phone } from './phone';
+import { openPhone, type Phone, type PhoneDisplay } from './phone';
 
 const START_TIMEOUT_MS = 300_000;
 
@@ -13,7 +13,7 @@ interface EndToEndEnvironment {
   browser: Browser;
   server: RealServer;
   /** Opens a phone that has the real time and talks to `server`. It closes after the test. */
-  openPhone(options?: PhoneOptions): Promise<Phone>;
+  openPhone(options?: PhoneOptions, display?: PhoneDisplay): Promise<Phone>;
 }
 
 /**
@@ -23,12 +23,16 @@ interface EndToEndEnvironment {
 export function setUpEndToEnd(build?: ServerBuild): EndToEndEnvironment {
   const phones: Phone[] = [];
   const environment = {
-    async openPhone(options) {
-      const phone = await openPhone(environment.browser, {
-        device: createFakeDevice({ startTimeMs: Date.now() }),
-        apiBaseUrl: environment.server.baseUrl,
-        ...options,
-      });
+    async openPhone(options, display) {
+      const phone = await openPhone(
+        environment.browser,
+        {
+          device: createFakeDevice({ startTimeMs: Date.now() }),
+          apiBaseUrl: environment.server.baseUrl,
+          ...options,
+        },
+        display,
+      );
       phones.push(phone);
       return phone;
     },

@@ -40,7 +40,8 @@ export function OutlineHeader({
     <FloatingHeader
       title={t(`header.${mode}.title`)}
       subtitle={getSubtitle()}
-      trailing={hasGps && <GpsChip fixState={fixState} />}
+      // Until the first fix, the main button says that it is searching.
+      trailing={hasGps && fixState.fix && <GpsChip fixState={fixState} />}
       {...headerProps}
     >
       {hasGps && !isRecording && (

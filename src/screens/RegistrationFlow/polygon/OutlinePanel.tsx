@@ -1,9 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, Row } from '@/components/base';
-
-import { panelStyles } from './panelStyles';
+import { ButtonPair } from './ButtonPair';
 import { OutlineProblemBanner } from './OutlineProblemBanner';
 import { OutlineStats } from './OutlineStats';
 import type { OutlineEditor } from './useOutlineEditor';
@@ -27,23 +25,20 @@ export function OutlinePanel({
 
   return (
     <>
-      {problem && <OutlineProblemBanner problem={problem} />}
-      <OutlineStats vertices={vertices} />
+      {problem ? <OutlineProblemBanner problem={problem} /> : <OutlineStats vertices={vertices} />}
       {!isClosed && children}
-      <Row>
-        <Button
-          variant="secondary"
-          label={t(isClosed ? 'reopen' : 'close')}
-          style={panelStyles.fill}
-          onPress={() => dispatch({ type: isClosed ? 'reopen' : 'close' })}
-        />
-        <Button
-          variant={onSite && !isClosed ? 'secondary' : 'primary'}
-          label={t('common:actions.save')}
-          style={panelStyles.fill}
-          onPress={onSave}
-        />
-      </Row>
+      <ButtonPair
+        left={{
+          variant: 'secondary',
+          label: t(isClosed ? 'reopen' : 'close'),
+          onPress: () => dispatch({ type: isClosed ? 'reopen' : 'close' }),
+        }}
+        right={{
+          variant: onSite && !isClosed ? 'secondary' : 'primary',
+          label: t('common:actions.save'),
+          onPress: onSave,
+        }}
+      />
     </>
   );
 }

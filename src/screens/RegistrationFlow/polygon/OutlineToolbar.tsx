@@ -1,54 +1,54 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
-import { IconButton, Row } from '@/components/base';
+import { MapButtonGroup } from '@/components/map/MapButtonGroup';
 import { canRedo, canUndo } from '@/domain/outline/undoHistory';
 import { createStyles } from '@/styles';
 
 import type { OutlineEditor } from './useOutlineEditor';
 
-/** On a narrower screen, a row of three buttons would cover the middle of the outline. */
-const MIN_WIDTH_FOR_ONE_ROW = 360;
-
 interface OutlineToolbarProps {
   editor: OutlineEditor;
+  canShowAll: boolean;
+  onShowAll: () => void;
   onStep: (direction: 'undo' | 'redo') => void;
-  /** Undefined while there is nothing to show. */
-  onShowAll?: () => void;
 }
 
-export function OutlineToolbar({ editor, onStep, onShowAll }: OutlineToolbarProps): ReactElement {
+/** It is in normal flow, so a tall panel scrolls before the map gets shorter than this column. */
+export function OutlineToolbar({
+  editor: { history },
+  canShowAll,
+  onShowAll,
+  onStep,
+}: OutlineToolbarProps): ReactElement {
   const { t } = useTranslation('polygon');
   const styles = useStyles();
-  const isNarrow = useWindowDimensions().width < MIN_WIDTH_FOR_ONE_ROW;
 
   return (
-    <View style={[styles.toolbar, !isNarrow && styles.oneRow]}>
-      {onShowAll && (
-        <IconButton
-          variant="floating"
-          icon="fit-to-screen-outline"
-          label={t('showAll')}
-          onPress={onShowAll}
-        />
-      )}
-      <Row gap="sm">
-        <IconButton
-          variant="floating"
-          icon="undo"
-          label={t('undo')}
-          disabled={!canUndo(editor.history)}
-          onPress={() => onStep('undo')}
-        />
-        <IconButton
-          variant="floating"
-          icon="redo"
-          label={t('redo')}
-          disabled={!canRedo(editor.history)}
-          onPress={() => onStep('redo')}
-        />
-      </Row>
+    <View style={styles.toolbar}>
+      <MapButtonGroup
+        buttons={[
+          {
+            icon: 'fit-to-screen-outline',
+            label: t('showAll'),
+            disabled: !canShowAll,
+            onPress: onShowAll,
+          },
+          {
+            icon: 'redo',
+            label: t('redo'),
+            disabled: !canRedo(history),
+            onPress: () => onStep('redo'),
+          },
+          {
+            icon: 'undo',
+            label: t('undo'),
+            disabled: !canUndo(history),
+            onPress: () => onStep('undo'),
+          },
+        ]}
+      />
     </View>
   );
 }
@@ -56,13 +56,9 @@ export function OutlineToolbar({ editor, onStep, onShowAll }: OutlineToolbarProp
 const useStyles = createStyles(({ radii, spacing }) => ({
   toolbar: {
     alignSelf: 'flex-end',
-    alignItems: 'flex-end',
-    gap: spacing.sm,
     marginTop: spacing.sm,
     marginRight: spacing.lg,
     // BottomPanel overlaps the map by its corner radius.
     marginBottom: radii.xl + spacing.md,
-    pointerEvents: 'box-none',
   },
-  oneRow: { flexDirection: 'row' },
 }));

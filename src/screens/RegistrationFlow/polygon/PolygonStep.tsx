@@ -9,7 +9,7 @@ import { WeakFixPanel } from '@/components/location/WeakFixPanel';
 import { findZoomInTarget, isTooFarOut } from '@/components/map/camera';
 import { CoordinateSheet } from '@/components/map/CoordinateSheet';
 import type { MapPress } from '@/components/map/types';
-import { findOutlineProblem } from '@/domain/outline/outline';
+import { applyOutlineEdit, findOutlineProblem } from '@/domain/outline/outline';
 import type { Site } from '@/domain/project';
 import { useDependencies } from '@/hooks/useDependencies';
 import { useLocationFix } from '@/hooks/useLocationFix';
@@ -53,7 +53,7 @@ export function PolygonStep(props: PolygonStepProps): ReactElement {
   const fixState = useLocationFix({ enabled: isWalking });
   const { fix, quality } = fixState;
   const recording = useWalkRecording(editor, fixState);
-  const camera = useOutlineCamera(vertices, fix?.point, { site, sampleTrees });
+  const camera = useOutlineCamera(editor, fix?.point, { site, sampleTrees });
 
   // The position stops updating when the screen locks.
   useEffect(() => (isWalking ? system.keepScreenAwake() : undefined), [isWalking, system]);
@@ -69,8 +69,9 @@ export function PolygonStep(props: PolygonStepProps): ReactElement {
 
   function appendVertex(point: Position): void {
     setPrompt(null);
-    dispatch({ type: 'append', point });
-    system.playSuccessHaptic();
+    const edit = { type: 'append', point } as const;
+    if (!applyOutlineEdit(editor, edit).problem) system.playSuccessHaptic();
+    dispatch(edit);
     if (!camera.isInView(point) || !onSite) camera.showWithOutline(point);
   }
 
@@ -148,7 +149,6 @@ export function PolygonStep(props: PolygonStepProps): ReactElement {
 
   const offSiteMode = isTooFarOut(camera.viewport) ? 'find' : 'draw';
   const captureMode = onSite ? 'walk' : offSiteMode;
-  const hasContent = vertices.length > 0 || fix !== null;
 
   return (
     <View style={[styles.screen, { paddingTop: headerBottom }]}>
@@ -173,7 +173,8 @@ export function PolygonStep(props: PolygonStepProps): ReactElement {
         <OutlineToolbar
           editor={editor}
           onStep={stepHistory}
-          onShowAll={hasContent ? () => camera.showWithOutline(fix?.point) : undefined}
+          canShowAll={vertices.length > 0 || fix !== null}
+          onShowAll={() => camera.showWithOutline(fix?.point)}
         />
       )}
       <BottomPanel

@@ -5,11 +5,11 @@ import { View } from 'react-native';
 import { getVertex } from '@common/geometry.ts';
 import type { Position } from '@common/types.ts';
 
-import { Button, IconButton, Row, Text } from '@/components/base';
+import { IconButton, Row, Text } from '@/components/base';
 import { CoordinateSheet } from '@/components/map/CoordinateSheet';
 import { formatPosition } from '@/domain/input/coordinateParsing';
 
-import { panelStyles } from './panelStyles';
+import { ButtonPair } from './ButtonPair';
 import type { OutlineCamera } from './useOutlineCamera';
 import type { OutlineEditor } from './useOutlineEditor';
 
@@ -35,9 +35,7 @@ export function VertexPanel({
 
   function selectNeighbor(offset: number): void {
     const neighborIndex = (vertexIndex + offset + vertices.length) % vertices.length;
-    const neighbor = getVertex(vertices, neighborIndex);
     dispatch({ type: 'select', vertexIndex: neighborIndex });
-    if (!camera.isInView(neighbor)) camera.centerOn(neighbor);
   }
 
   function startAiming(): void {
@@ -54,19 +52,17 @@ export function VertexPanel({
     return (
       <>
         <Text tone="muted">{t('vertex.aimHint', { number: vertexIndex + 1 })}</Text>
-        <Row>
-          <Button
-            variant="secondary"
-            label={t('common:actions.cancel')}
-            style={panelStyles.fill}
-            onPress={() => onAimingChange(false)}
-          />
-          <Button
-            label={t('vertex.place')}
-            style={panelStyles.fill}
-            onPress={() => moveVertex(camera.viewport?.center ?? vertex)}
-          />
-        </Row>
+        <ButtonPair
+          left={{
+            variant: 'secondary',
+            label: t('common:actions.cancel'),
+            onPress: () => onAimingChange(false),
+          }}
+          right={{
+            label: t('vertex.place'),
+            onPress: () => moveVertex(camera.viewport?.center ?? vertex),
+          }}
+        />
       </>
     );
   }
@@ -74,7 +70,7 @@ export function VertexPanel({
   return (
     <>
       <Row gap="xs">
-        <View style={panelStyles.fill}>
+        <View style={{ flex: 1 }}>
           <Text role="heading" variant="heading">
             {t('vertex.title', { number: vertexIndex + 1, total: vertices.length })}
           </Text>
@@ -93,37 +89,33 @@ export function VertexPanel({
           onPress={() => selectNeighbor(1)}
         />
       </Row>
-      <Row>
-        <Button
-          variant="secondary"
-          icon="crosshairs"
-          label={t('vertex.move')}
-          style={panelStyles.fill}
-          onPress={startAiming}
-        />
-        <Button
-          variant="secondary"
-          icon="keyboard-outline"
-          label={t('vertex.type')}
-          accessibilityLabel={t('typeCoordinates')}
-          style={panelStyles.fill}
-          onPress={() => setIsTyping(true)}
-        />
-      </Row>
-      <Row>
-        <Button
-          variant="secondary"
-          icon="trash-can-outline"
-          label={t('common:actions.delete')}
-          style={panelStyles.fill}
-          onPress={() => dispatch({ type: 'delete', vertexIndex })}
-        />
-        <Button
-          label={t('common:actions.done')}
-          style={panelStyles.fill}
-          onPress={() => dispatch({ type: 'select', vertexIndex: null })}
-        />
-      </Row>
+      <ButtonPair
+        left={{
+          variant: 'secondary',
+          icon: 'crosshairs',
+          label: t('vertex.move'),
+          onPress: startAiming,
+        }}
+        right={{
+          variant: 'secondary',
+          icon: 'keyboard-outline',
+          label: t('vertex.type'),
+          accessibilityLabel: t('typeCoordinates'),
+          onPress: () => setIsTyping(true),
+        }}
+      />
+      <ButtonPair
+        left={{
+          variant: 'secondary',
+          icon: 'trash-can-outline',
+          label: t('common:actions.delete'),
+          onPress: () => dispatch({ type: 'delete', vertexIndex }),
+        }}
+        right={{
+          label: t('common:actions.done'),
+          onPress: () => dispatch({ type: 'select', vertexIndex: null }),
+        }}
+      />
       <CoordinateSheet
         visible={isTyping}
         initialPoint={vertex}

@@ -10,6 +10,8 @@ import { useLastRegistrationTarget } from '@/components/map/useLastRegistrationT
 import type { SampleTreePoint } from '@/domain/outline/outline';
 import type { Site } from '@/domain/project';
 
+import type { OutlineEditor } from './useOutlineEditor';
+
 export interface OutlineCamera {
   target: CameraTarget;
   viewport: MapViewport | null;
@@ -21,10 +23,10 @@ export interface OutlineCamera {
   isInView: (point: Position) => boolean;
 }
 
-/** Keeps the vertices clear of the map's buttons, and leaves a margin to walk into. */
-const FIT_SIZE_FACTOR = 1.6;
-/** Fractions of the view. They must stay within the margin of a fit, or following stops. */
-const EDGE_MARGIN = { x: 0.06, y: 0.18 };
+/** In screen points. A button column ends 64 from its edge, and a handle's radius is up to 19. */
+const FIT_MARGIN = { x: 88, y: 40 };
+/** Smaller than FIT_MARGIN, so that a user who walks outward has some distance until the next fit. */
+const VIEW_MARGIN = { x: 68, y: 20 };
 
 /** What to show while there is no vertex. */
 interface Landmarks {
@@ -32,11 +34,13 @@ interface Landmarks {
   sampleTrees: SampleTreePoint[];
 }
 
+function createFitTarget(points: Position[]): CameraTarget {
+  return { ...createSurroundingTarget(calculateBounds(points), 1), margin: FIT_MARGIN };
+}
+
 function getInitialTarget(vertices: Ring, { site, sampleTrees }: Landmarks): CameraTarget | null {
   const points = vertices.length > 0 ? vertices : sampleTrees.map((tree) => tree.point);
-  if (points.length > 0) {
-    return createSurroundingTarget(calculateBounds(points), FIT_SIZE_FACTOR);
-  }
+  if (points.length > 0) return createFitTarget(points);
   return site ? { bounds: calculateBoundaryBounds(site.boundary) } : null;
 }
 
@@ -44,29 +48,33 @@ function getInitialTarget(vertices: Ring, { site, sampleTrees }: Landmarks): Cam
 function isNearCenter(viewport: MapViewport, point: Position): boolean {
   const { width, height } = viewport.size;
   const { x, y } = projectToScreen(createProjection(viewport, viewport.size), point);
-  return (
-    Math.min(x, width - x) >= width * EDGE_MARGIN.x &&
-    Math.min(y, height - y) >= height * EDGE_MARGIN.y
-  );
+  return Math.min(x, width - x) >= VIEW_MARGIN.x && Math.min(y, height - y) >= VIEW_MARGIN.y;
 }
 
-/** Follows a user who walks out of view, but not after they have panned away from themselves. */
+/**
+ * Keeps the selected vertex in view. Follows a user who walks out of view, but not after they have
+ * panned away from themselves.
+ */
 export function useOutlineCamera(
-  vertices: Ring,
+  { vertices, selectedIndex }: OutlineEditor,
   userPoint: Position | undefined,
   landmarks: Landmarks,
 ): OutlineCamera {
   const [target, setTarget] = useState(() => getInitialTarget(vertices, landmarks));
   const [viewport, setViewport] = useState<MapViewport | null>(null);
   const [previousUserPoint, setPreviousUserPoint] = useState<Position>();
+  const [previousSelectionKey, setPreviousSelectionKey] = useState<string>();
   const lastRegistrationTarget = useLastRegistrationTarget();
 
   const isInView = (point: Position): boolean => viewport !== null && isNearCenter(viewport, point);
 
   function showWithOutline(point?: Position): void {
     const points = point ? [...vertices, point] : vertices;
-    if (points.length === 0) return;
-    setTarget(createSurroundingTarget(calculateBounds(points), FIT_SIZE_FACTOR));
+    if (points.length > 0) setTarget(createFitTarget(points));
+  }
+
+  function centerOn(point: Position): void {
+    setTarget({ center: point, zoom: viewport?.zoom });
   }
 
   if (!target && lastRegistrationTarget) setTarget(lastRegistrationTarget);
@@ -75,13 +83,20 @@ export function useOutlineCamera(
     const hasLeftView = !previousUserPoint || (isInView(previousUserPoint) && !isInView(userPoint));
     if (hasLeftView) showWithOutline(userPoint);
   }
+  // The selected vertex's panel is taller, and can cover the vertex once it is laid out.
+  const selectionKey = `${selectedIndex}/${viewport?.size.height}`;
+  if (selectionKey !== previousSelectionKey) {
+    setPreviousSelectionKey(selectionKey);
+    const selectedVertex = selectedIndex === null ? undefined : vertices[selectedIndex];
+    if (selectedVertex && !isInView(selectedVertex)) centerOn(selectedVertex);
+  }
 
   return {
     target: target ?? WORLD_TARGET,
     viewport,
     setViewport,
     setTarget,
-    centerOn: (point) => setTarget({ center: point, zoom: viewport?.zoom }),
+    centerOn,
     showWithOutline,
     isInView,
   };

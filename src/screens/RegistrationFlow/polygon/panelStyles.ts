@@ -1,3 +1,0 @@
-import { StyleSheet } from 'react-native';
-
-export const panelStyles = StyleSheet.create({ fill: { flex: 1 } });
