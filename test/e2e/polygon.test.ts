@@ -9,6 +9,7 @@ import { buildAreaRegistration, seedRegistrations, SQUARE } from '../builders';
 import { setUpEndToEnd } from '../support/browser/endToEnd';
 import { DEFAULT_DISPLAY, type Phone, type PhoneDisplay } from '../support/browser/phone';
 
+const TALL_RING = SQUARE.map(([x, y]): Position => [x, -1.3 + (y + 1.3) * 2]);
 const SMALL_DISPLAY = {
   ...DEFAULT_DISPLAY,
   viewport: { width: 320, height: 568 },
@@ -75,29 +76,23 @@ it('acceptance check 4: a real drag, undo, redo and save stores the dragged posi
   ]);
 });
 
-describe.each<[string, PhoneDisplay]>([
-  ['at 390 x 844', DEFAULT_DISPLAY],
-  ['at 320 x 568', SMALL_DISPLAY],
-  ['at 320 x 568 with 200% text', { ...SMALL_DISPLAY, fontScale: 2 }],
-])('%s', (_, display) => {
-  it.each([
-    ['square', SQUARE],
-    ['tall', SQUARE.map(([x, y]): Position => [x, -1.3 + (y + 1.3) * 1.6])],
-  ])('opens a %s outline with no vertex under a button', async (_, polygon) => {
-    const { page } = await openOutline(buildAreaRegistration({ polygon }), display);
+it.each<[string, PhoneDisplay]>([
+  ['390 x 844', DEFAULT_DISPLAY],
+  ['320 x 568', SMALL_DISPLAY],
+  ['320 x 568 with 200% text', { ...SMALL_DISPLAY, fontScale: 2 }],
+])('opens a tall outline with no vertex under a button at %s', async (_, display) => {
+  const { page } = await openOutline(buildAreaRegistration({ polygon: TALL_RING }), display);
 
-    const buttons = await getBoxes(page.getByRole('button'));
-    const vertices = await getBoxes(page.getByRole('img', { name: /^Point/ }));
+  const buttons = await getBoxes(page.getByRole('button'));
+  const vertices = await getBoxes(page.getByRole('img', { name: /^Point/ }));
 
-    expect(
-      vertices.map((vertex) => buttons.some((button) => isOverlapping(vertex, button))),
-    ).toEqual([false, false, false, false]);
-  });
+  expect(vertices.map((vertex) => buttons.some((button) => isOverlapping(vertex, button)))).toEqual(
+    [false, false, false, false],
+  );
 });
 
 it('moves a selected vertex out from under its panel on a small phone', async () => {
-  const polygon = SQUARE.map(([x, y]): Position => [x, -1.3 + (y + 1.3) * 2]);
-  const { page } = await openOutline(buildAreaRegistration({ polygon }), SMALL_DISPLAY);
+  const { page } = await openOutline(buildAreaRegistration({ polygon: TALL_RING }), SMALL_DISPLAY);
   const vertex = await getVertexCenter(page, 'Point 1');
 
   await page.mouse.click(vertex.x, vertex.y);

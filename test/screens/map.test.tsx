@@ -155,6 +155,21 @@ it('pans to the sites of a project that has no boundary', async () => {
   expect(await screen.findByTestId(`boundary-${FAKE_SITES.creek.id}`)).toBeOnTheScreen();
 });
 
+it('shows all registrations clear of the zoom buttons', async () => {
+  await openMap([
+    buildSingleRegistration({ point: [36.8, -1.3] }),
+    buildSingleRegistration({
+      point: [36.9, -1.2],
+      status: 'pending',
+      createdAt: '2026-05-01T09:00:00.000Z',
+    }),
+  ]);
+
+  await selectScope(/All registrations/);
+
+  expect((await findSymbolPoint(LOCAL_MARKER)).x).toBeGreaterThan(80);
+});
+
 describe('with a Google Maps key', () => {
   function UnreadyMap({ layer }: GoogleMapProps): ReactElement {
     return <Text>Google {layer}</Text>;

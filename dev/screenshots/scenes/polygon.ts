@@ -56,7 +56,8 @@ function createEditScene(name: string, polygon: Ring, show?: Scene['showState'])
         registrationId: REGISTRATION_ID,
         step: 'polygon',
       });
-      await phone.page.getByRole('button', { name: 'Add points' }).waitFor();
+      // The trial click waits until the step accepts touches.
+      await phone.page.getByRole('button', { name: 'Add points' }).click({ trial: true });
       await show?.(phone);
     },
   };

@@ -30,6 +30,8 @@ export const NEIGHBORHOOD_ZOOM = 16;
 const DEFAULT_ZOOM = 18;
 const MIN_SPAN_DEGREES = 0.0008;
 const DEFAULT_FIT_MARGIN = { x: 28, y: 28 };
+/** A button column ends 64 points from its edge, and a symbol's radius is up to 23. */
+const BUTTON_FIT_MARGIN = { x: 88, y: 40 };
 const MIN_FIT_LENGTH = 48;
 /** A square of the largest allowed area, 10 km wide, still fits a small phone at this zoom. */
 const MIN_PLACING_ZOOM = 12;
@@ -43,6 +45,11 @@ export function createSurroundingTarget(bounds: Bounds, factor: number): BoundsT
   const x = getMargin(east - west);
   const y = getMargin(north - south);
   return { bounds: { west: west - x, south: south - y, east: east + x, north: north + y } };
+}
+
+/** A target that leaves the symbols on the edges of `bounds` clear of the map's buttons. */
+export function createFitTarget(bounds: Bounds): CameraTarget {
+  return { ...createSurroundingTarget(bounds, 1), margin: BUTTON_FIT_MARGIN };
 }
 
 export function getPaddedSize({ width, height }: MapSize, padding: MapPadding): MapSize {

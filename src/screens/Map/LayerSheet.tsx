@@ -1,8 +1,17 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
-import { Note, Row, Section, SegmentedControl, Sheet, Text, useDialogs } from '@/components/base';
+import {
+  Note,
+  Row,
+  Section,
+  SegmentedControl,
+  Sheet,
+  Text,
+  useDialogs,
+  useIsTextLarge,
+} from '@/components/base';
 import { getBoundaryPaint } from '@/components/map/paints';
 import { MapSymbol } from '@/components/map/symbols/MapSymbol';
 import { useMapLayer } from '@/components/map/useMapLayer';
@@ -14,11 +23,10 @@ import { createStyles, useTheme } from '@/styles';
 const LAYERS = ['standard', 'satellite', 'grid'] as const;
 const BOUNDARY_KINDS = ['site', 'project'] as const;
 const EXAMPLE_CLUSTER_COUNT = 12;
-const MAX_TWO_COLUMN_FONT_SCALE = 1.2;
 
 function LegendEntry({ label, children }: { label: string; children: ReactNode }): ReactElement {
   const styles = useStyles();
-  const width = useWindowDimensions().fontScale > MAX_TWO_COLUMN_FONT_SCALE ? '100%' : '50%';
+  const width = useIsTextLarge() ? '100%' : '50%';
   return (
     <Row gap="sm" style={{ width }}>
       <View aria-hidden style={styles.symbol}>
@@ -32,7 +40,7 @@ function LegendEntry({ label, children }: { label: string; children: ReactNode }
 }
 
 function LayerChoice(): ReactElement {
-  const { t } = useTranslation(['map', 'common']);
+  const { t } = useTranslation('map');
   const { showSaveFailure } = useDialogs();
   const { GoogleMap } = useDependencies();
   const { mapLayer } = useSettings();

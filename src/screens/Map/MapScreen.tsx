@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton, useDialogs } from '@/components/base';
-import { createSurroundingTarget, NEIGHBORHOOD_ZOOM } from '@/components/map/camera';
+import { NEIGHBORHOOD_ZOOM } from '@/components/map/camera';
 import { MapCanvas } from '@/components/map/MapCanvas';
 import type { MapPress, MapViewport } from '@/components/map/types';
 import { SyncChip } from '@/components/sync/SyncChip';
@@ -70,7 +70,7 @@ export function MapScreen(): ReactElement {
 
   function showUserPosition(): void {
     if (!canReceiveFixes(access)) return setIsNoticeDismissed(false);
-    if (!fix) return showToast(t('findingPosition'));
+    if (!fix) return showToast(t('findingPosition'), 'danger');
     camera.setTarget({ center: fix.point, zoom: Math.max(viewport?.zoom ?? 0, NEIGHBORHOOD_ZOOM) });
   }
 
@@ -96,9 +96,7 @@ export function MapScreen(): ReactElement {
         style={[styles.top, { marginTop: insets.top }]}
         onLayout={({ nativeEvent }) => setTopHeight(nativeEvent.layout.height)}
       >
-        <ScopePicker
-          onShowBounds={(bounds) => camera.setTarget(createSurroundingTarget(bounds, 1))}
-        />
+        <ScopePicker onShowTarget={camera.setTarget} />
         <SyncChip />
         <MapNotice
           hasLoadFailed={isError}

@@ -2,8 +2,6 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import type { Bounds } from '@common/types.ts';
-
 import {
   Card,
   Icon,
@@ -14,6 +12,8 @@ import {
   useDialogs,
   type IconName,
 } from '@/components/base';
+import { createFitTarget, createSurroundingTarget } from '@/components/map/camera';
+import type { CameraTarget } from '@/components/map/types';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useMapLookups, useSiteTotals } from '@/hooks/useMapQueries';
 import { useProjects } from '@/hooks/useProjects';
@@ -34,9 +34,9 @@ function getScopeIcon({ project, site }: MapScope): IconName {
 
 /** The top bar: the chosen project or site with its totals. It opens the list of all of them. */
 export function ScopePicker({
-  onShowBounds,
+  onShowTarget,
 }: {
-  onShowBounds: (bounds: Bounds) => void;
+  onShowTarget: (target: CameraTarget) => void;
 }): ReactElement {
   const { t } = useTranslation(['map', 'common']);
   const { formatArea } = useFormatters();
@@ -61,14 +61,17 @@ export function ScopePicker({
     return areaM2 > 0 ? [trees, formatArea(areaM2)].join(' · ') : trees;
   }
 
-  async function readBounds(target: MapScope): Promise<Bounds | null> {
-    return getScopeBounds(target) ?? readProjectExtent(target.project?.id ?? null);
+  async function readCameraTarget(chosenScope: MapScope): Promise<CameraTarget | null> {
+    const boundaryBounds = getScopeBounds(chosenScope);
+    if (boundaryBounds) return createSurroundingTarget(boundaryBounds, 1);
+    const extent = await readProjectExtent(chosenScope.project?.id ?? null);
+    return extent && createFitTarget(extent);
   }
 
   function selectScope(id: string | null): void {
     setScopeId(id);
-    readBounds(findScope(id)).then(
-      (bounds) => (bounds ? onShowBounds(bounds) : showToast(t('scopes.nothingToShow'))),
+    readCameraTarget(findScope(id)).then(
+      (target) => (target ? onShowTarget(target) : showToast(t('scopes.nothingToShow'), 'danger')),
       () => showToast(t('common:loadFailed.title'), 'danger'),
     );
   }

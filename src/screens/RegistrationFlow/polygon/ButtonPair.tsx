@@ -1,7 +1,7 @@
 import type { ComponentProps, ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { Button, Row } from '@/components/base';
+import { Button, Row, useIsTextLarge } from '@/components/base';
 
 type ButtonProps = Omit<ComponentProps<typeof Button>, 'style'>;
 
@@ -13,7 +13,7 @@ export function ButtonPair({
   left: ButtonProps;
   right: ButtonProps;
 }): ReactElement {
-  const isTextLarge = useWindowDimensions().fontScale >= 1.5;
+  const isTextLarge = useIsTextLarge();
   const style = isTextLarge ? styles.labelWidth : styles.halfWidth;
 
   return (

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { calculateBoundaryBounds, calculateBounds } from '@common/geometry.ts';
 import type { Position, Ring } from '@common/types.ts';
 
-import { createSurroundingTarget, WORLD_TARGET } from '@/components/map/camera';
+import { createFitTarget, WORLD_TARGET } from '@/components/map/camera';
 import { createProjection, projectToScreen } from '@/components/map/projection';
 import type { CameraTarget, MapViewport } from '@/components/map/types';
 import { useLastRegistrationTarget } from '@/components/map/useLastRegistrationTarget';
@@ -23,9 +23,7 @@ export interface OutlineCamera {
   isInView: (point: Position) => boolean;
 }
 
-/** In screen points. A button column ends 64 from its edge, and a handle's radius is up to 19. */
-const FIT_MARGIN = { x: 88, y: 40 };
-/** Smaller than FIT_MARGIN, so that a user who walks outward has some distance until the next fit. */
+/** Less than the margin of `createFitTarget`, so that a walker has some distance until the next fit. */
 const VIEW_MARGIN = { x: 68, y: 20 };
 
 /** What to show while there is no vertex. */
@@ -34,13 +32,9 @@ interface Landmarks {
   sampleTrees: SampleTreePoint[];
 }
 
-function createFitTarget(points: Position[]): CameraTarget {
-  return { ...createSurroundingTarget(calculateBounds(points), 1), margin: FIT_MARGIN };
-}
-
 function getInitialTarget(vertices: Ring, { site, sampleTrees }: Landmarks): CameraTarget | null {
   const points = vertices.length > 0 ? vertices : sampleTrees.map((tree) => tree.point);
-  if (points.length > 0) return createFitTarget(points);
+  if (points.length > 0) return createFitTarget(calculateBounds(points));
   return site ? { bounds: calculateBoundaryBounds(site.boundary) } : null;
 }
 
@@ -70,7 +64,7 @@ export function useOutlineCamera(
 
   function showWithOutline(point?: Position): void {
     const points = point ? [...vertices, point] : vertices;
-    if (points.length > 0) setTarget(createFitTarget(points));
+    if (points.length > 0) setTarget(createFitTarget(calculateBounds(points)));
   }
 
   function centerOn(point: Position): void {
