@@ -139,6 +139,30 @@ describe('merging', () => {
   });
 });
 
+describe('the summary', () => {
+  it('counts each row under its outcome', async () => {
+    const summary = await importRows(context, [
+      SENEGALIA,
+      ACACIA_SYNONYM,
+      buildAccepted(5, SENEGALIA.taxon_name),
+      buildSynonym(6, 'Acacia verek', 99),
+      { ...CROTON, taxon_rank: 'Speceis' },
+      { ...HERB, taxon_status: 'Unplaced' },
+    ]);
+
+    expect(summary).toMatchObject({
+      rowCount: 6,
+      speciesCount: 1,
+      synonymCount: 1,
+      unresolvedCount: 2,
+      excludedCounts: {
+        taxon_rank: new Map([['Speceis', 1]]),
+        taxon_status: new Map([['Unplaced', 1]]),
+      },
+    });
+  });
+});
+
 describe("the phones' feed", () => {
   it('gains woody species, but no herbs or new synonyms', async () => {
     await importRows(context, [CROTON, HERB, buildSynonym(9, 'Croton elliotianus', 3)]);

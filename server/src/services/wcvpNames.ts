@@ -18,6 +18,18 @@ const REQUIRED_COLUMNS = [
 ] as const;
 type WcvpRow = Record<(typeof REQUIRED_COLUMNS)[number], string>;
 
+/** The column and the value that keep a row out of the catalogue. */
+export interface Exclusion {
+  column: 'taxon_rank' | 'taxon_status';
+  value: string;
+}
+
+/** An accepted variety has both: it is not imported, but leads its synonyms to its species. */
+interface ParsedRow {
+  name: StagedName | null;
+  exclusion: Exclusion | null;
+}
+
 const ACCEPTED_STATUSES = ['accepted', 'artificial hybrid'];
 const SYNONYM_STATUSES = ['synonym', 'orthographic'];
 /** Also matches "subshrub". */
@@ -34,16 +46,7 @@ function selectColumns(header: string[]): (string | false)[] {
   return names.map((name) => REQUIRED_COLUMNS.some((column) => column === name) && name);
 }
 
-function classifyRow(row: WcvpRow): StagedName['kind'] | null {
-  const isSpecies = row.taxon_rank.toLowerCase() === 'species';
-  const status = row.taxon_status.toLowerCase();
-  if (ACCEPTED_STATUSES.includes(status)) return isSpecies ? 'accepted' : 'otherRank';
-  return isSpecies && SYNONYM_STATUSES.includes(status) ? 'synonym' : null;
-}
-
-function convertRow(row: WcvpRow, rowNumber: number): StagedName | null {
-  const kind = classifyRow(row);
-  if (!kind) return null;
+function createStagedName(row: WcvpRow, kind: StagedName['kind'], rowNumber: number): StagedName {
   const searchName = normalizeSpeciesName(row.taxon_name);
   if (!searchName || !/^[\w-]+$/.test(row.plant_name_id)) {
     throw new Error(`row ${rowNumber} lacks a valid plant_name_id or taxon_name`);
@@ -62,8 +65,22 @@ function convertRow(row: WcvpRow, rowNumber: number): StagedName | null {
   };
 }
 
-/** Yields one value per data row: the name, or null when the import does not use the row. */
-export async function* readWcvpNames(filePath: string): AsyncGenerator<StagedName | null> {
+function parseRow(row: WcvpRow, rowNumber: number): ParsedRow {
+  const status = row.taxon_status.toLowerCase();
+  const isAccepted = ACCEPTED_STATUSES.includes(status);
+  if (row.taxon_rank.toLowerCase() !== 'species') {
+    const name = isAccepted ? createStagedName(row, 'otherRank', rowNumber) : null;
+    return { name, exclusion: { column: 'taxon_rank', value: row.taxon_rank } };
+  }
+  if (!isAccepted && !SYNONYM_STATUSES.includes(status)) {
+    return { name: null, exclusion: { column: 'taxon_status', value: row.taxon_status } };
+  }
+  const kind = isAccepted ? 'accepted' : 'synonym';
+  return { name: createStagedName(row, kind, rowNumber), exclusion: null };
+}
+
+/** Yields one value per data row. */
+export async function* readWcvpNames(filePath: string): AsyncGenerator<ParsedRow> {
   const parser = parse({
     delimiter: '|',
     record_delimiter: ['\r\n', '\n', '\r'],
@@ -80,7 +97,7 @@ export async function* readWcvpNames(filePath: string): AsyncGenerator<StagedNam
     // A failure of either stream destroys the parser, so the loop receives it.
     for await (const row of pipeline(readWcvpBytes(filePath), parser, () => undefined)) {
       rowNumber += 1;
-      yield convertRow(row as WcvpRow, rowNumber);
+      yield parseRow(row as WcvpRow, rowNumber);
     }
   } catch (error) {
     const cause = error instanceof Error ? error.message : String(error);
