@@ -2,7 +2,7 @@ import { readdir } from 'node:fs/promises';
 import path from 'node:path';
 import { runner } from 'node-pg-migrate';
 
-import { getErrorCode } from '../errors.ts';
+import { getErrorCode, OperatorError } from '../errors.ts';
 import { SERVER_DIRECTORY } from '../paths.ts';
 import type { Pool } from './pool.ts';
 
@@ -21,8 +21,20 @@ export async function hasPendingMigrations(pool: Pool): Promise<boolean> {
   }
 }
 
-/** Applies the pending migrations in one transaction and returns their names. */
-export async function applyMigrations(pool: Pool): Promise<string[]> {
+async function assertCanCreateTables(pool: Pool): Promise<void> {
+  const { rowCount } = await pool.query(
+    `SELECT WHERE has_schema_privilege(current_schema, 'CREATE')`,
+  );
+  if (rowCount === 1) return;
+  throw new OperatorError(
+    "The user in DATABASE_URL cannot create tables. Make it the database's owner: " +
+      'ALTER DATABASE name OWNER TO user',
+  );
+}
+
+/** Applies up to `maxCount` pending migrations in one transaction and returns their names. */
+export async function applyMigrations(pool: Pool, maxCount = Infinity): Promise<string[]> {
+  await assertCanCreateTables(pool);
   const client = await pool.connect();
   try {
     const migrations = await runner({
@@ -30,6 +42,7 @@ export async function applyMigrations(pool: Pool): Promise<string[]> {
       dir: MIGRATION_DIRECTORY,
       migrationsTable: 'migrations',
       direction: 'up',
+      count: maxCount,
       singleTransaction: true,
       advisoryLockMode: 'wait',
       log: () => undefined,
