@@ -4,16 +4,23 @@ import { z } from 'zod';
 import { OperatorError } from './errors.ts';
 import { resolveOperatorPath, SERVER_DIRECTORY } from './paths.ts';
 
+function createIntegerSchema(min: number, max: number): z.ZodCoercedNumber {
+  const error = `must be an integer from ${min} to ${max}`;
+  return z.coerce.number(error).int(error).min(min, error).max(max, error);
+}
+
+const LOG_LEVELS = ['debug', 'info', 'warn', 'error', 'silent'];
+
 const environmentSchema = z.object({
   DATABASE_URL: z
     .string('is not set. Set it to postgres://user:password@host:5432/database')
     .regex(/^postgres(ql)?:\/\//, 'must look like postgres://user:password@host:5432/database'),
-  DATABASE_POOL_SIZE: z.coerce.number().int().min(2).default(10),
+  DATABASE_POOL_SIZE: createIntegerSchema(2, 10_000).default(10),
   HOST: z.string().optional(),
-  PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
+  PORT: createIntegerSchema(0, 65_535).default(3000),
   PHOTO_DIRECTORY: z.string().default(path.join(SERVER_DIRECTORY, '.data', 'photos')),
-  TRUSTED_PROXY_COUNT: z.coerce.number().int().min(0).default(0),
-  LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
+  TRUSTED_PROXY_COUNT: createIntegerSchema(0, 100).default(0),
+  LOG_LEVEL: z.enum(LOG_LEVELS, `must be one of ${LOG_LEVELS.join(', ')}`).default('info'),
 });
 
 export interface Settings {

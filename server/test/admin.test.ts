@@ -25,13 +25,21 @@ describe('admin organization', () => {
 
     expect((await runAdmin('organization list')).stdout).toMatch(/^eden +Eden +0 +0$/m);
   });
+
+  it('shows the new name at the same address after a rename', async () => {
+    const { slug } = (await createMember(server)).organization;
+
+    await runAdmin(`organization rename ${slug} Evergreen`);
+
+    expect((await server.request.get(`/o/${slug}`)).text).toContain('Evergreen');
+  });
 });
 
 describe('admin user', () => {
   it('creates a user who can sign in with the password from standard input', async () => {
     await runAdmin(
       `user create Planter@example.org --organization ${existingSlug} --password-stdin`,
-      'correct horse\n',
+      'correct horse\r\n\r\n',
     );
 
     expect(await getLoginStatus('planter@example.org', 'correct horse')).toBe(200);
@@ -66,6 +74,14 @@ describe('admin user', () => {
     expect(await getLoginStatus(email, password)).toBe(200);
     await request.get('/projects').expect(401);
   });
+
+  it('keeps the sessions when an active user is activated', async () => {
+    const { email, request } = await createMember(server);
+
+    await runAdmin(`user activate ${email}`);
+
+    await request.get('/projects').expect(200);
+  });
 });
 
 describe('admin registration', () => {
@@ -91,6 +107,7 @@ describe('a refused command', () => {
     ['already exists', `${createUser} ${existing.email}`, 'correct horse'],
     ['not an email address', `${createUser} colleague`, 'correct horse'],
     ['8 to 1024 characters', `${createUser} colleague@example.org`, 'short'],
+    ['one line', `${createUser} colleague@example.org`, 'correct\nhorse'],
     ['No organization', 'user list --organization missing', ''],
     ['No user', 'user deactivate missing@example.org', ''],
     ['No registration', 'registration withdraw RM-000000', ''],

@@ -84,14 +84,14 @@ describe('GET /registrations', () => {
   });
 
   it('delivers a transaction that commits after a later one was read', async () => {
-    const [lateUpload, promptUpload] = [buildSingleTree(), buildSingleTree()];
+    const [lateUpload, earlyUpload] = [buildSingleTree(), buildSingleTree()];
     const lateTransaction = await startUncommittedUpload(lateUpload);
-    await uploadTestRegistration(member, promptUpload);
+    await uploadTestRegistration(member, earlyUpload);
     const firstPage = await fetchFeedPage(member);
 
     await lateTransaction.commit();
 
-    expect(listIds([firstPage])).toEqual([promptUpload.id]);
+    expect(listIds([firstPage])).toEqual([earlyUpload.id]);
     expect(listIds(await fetchAllPages(firstPage.resumeCursor))).toEqual([lateUpload.id]);
   });
 

@@ -11,7 +11,12 @@ import {
   buildTree,
 } from './support/builders.ts';
 import { createMember, insertTestSpecies } from './support/fixtures.ts';
-import { createArbitrary, listOperations, ODD_VALUES, type Operation } from './support/openApi.ts';
+import {
+  createArbitrary,
+  listOperations,
+  EDGE_CASE_VALUES,
+  type Operation,
+} from './support/openApi.ts';
 import { uploadTestPhoto, uploadTestRegistration } from './support/requests.ts';
 import { startTestServer } from './support/server.ts';
 
@@ -88,7 +93,7 @@ describe('requests generated from openapi.json', () => {
   });
 });
 
-describe('a valid body with one odd value', () => {
+describe('a valid body with one edge-case value', () => {
   it.each([
     ['/registrations', buildCompleteArea],
     ['/measurements', buildCompleteBatch],
@@ -96,7 +101,7 @@ describe('a valid body with one odd value', () => {
     await member.request.post(route).send(buildBody()).expect(200);
 
     for (const path of listPaths(buildBody())) {
-      const requests = ODD_VALUES.map(async (value) => {
+      const requests = EDGE_CASE_VALUES.map(async (value) => {
         const body = replaceAtPath(buildBody(), path, value) as object;
         const { status } = await member.request.post(route).send(body);
         expect(status, `${path.join('.')} = ${JSON.stringify(value)}`).toBeLessThan(500);

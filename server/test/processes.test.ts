@@ -23,6 +23,12 @@ describe('start-up', () => {
     expect(result.stderr).toMatch(/^DATABASE_URL is not set\. Set it to .*\n$/);
   });
 
+  it('names the range of an invalid PORT', async () => {
+    const result = await runScript(['src/main.ts'], { ...temporary.environment, PORT: 'http' });
+
+    expect(result.stderr).toBe('PORT must be an integer from 0 to 65535\n');
+  });
+
   it('says what to check when the database does not exist', async () => {
     const url = new URL(temporary.environment.DATABASE_URL);
     url.pathname += '_missing';

@@ -1,11 +1,15 @@
 import type { Command } from 'commander';
 
-import { createOrganization, listOrganizations } from '../services/organizations.ts';
+import {
+  createOrganization,
+  listOrganizations,
+  renameOrganization,
+} from '../services/organizations.ts';
 import { printTable } from './printTable.ts';
 import { runCommand } from './runCommand.ts';
 
 export function addOrganizationCommands(program: Command): void {
-  const group = program.command('organization').description('Create and list organizations');
+  const group = program.command('organization').description('Manage organizations');
 
   group
     .command('create')
@@ -15,7 +19,19 @@ export function addOrganizationCommands(program: Command): void {
     .action((slug: string, options: { name: string }) =>
       runCommand(async (context) => {
         const { name } = await createOrganization(context, slug, options.name);
-        console.log(`Created the organization ${name} (${slug}).`);
+        console.log(`Created the organization ${name} (${slug}). Public page: /o/${slug}`);
+      }),
+    );
+
+  group
+    .command('rename')
+    .description("Change an organization's display name; its public address stays")
+    .argument('<slug>')
+    .argument('<new-name>')
+    .action((slug: string, newName: string) =>
+      runCommand(async (context) => {
+        await renameOrganization(context, slug, newName);
+        console.log(`Renamed ${slug} to "${newName}".`);
       }),
     );
 

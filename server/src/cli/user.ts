@@ -1,7 +1,13 @@
 import { text } from 'node:stream/consumers';
 import type { Command } from 'commander';
 
-import { createUser, listUsers, resetPassword, setUserActive } from '../services/users.ts';
+import {
+  activateUser,
+  createUser,
+  deactivateUser,
+  listUsers,
+  resetPassword,
+} from '../services/users.ts';
 import { printTable } from './printTable.ts';
 import { runCommand } from './runCommand.ts';
 
@@ -11,7 +17,7 @@ const PASSWORD_FLAG_DESCRIPTION = 'read the password from standard input';
 /** A password in an argument would show in the shell history and the process list. */
 async function readPassword(): Promise<string> {
   if (process.stdin.isTTY) console.error('Type the password, then press Enter and Ctrl-D.');
-  return (await text(process.stdin)).replace(/\r?\n$/, '');
+  return (await text(process.stdin)).replace(/[\r\n]+$/, '');
 }
 
 function addAccessCommands(group: Command): void {
@@ -33,7 +39,7 @@ function addAccessCommands(group: Command): void {
     .argument('<email>')
     .action((email: string) =>
       runCommand(async (context) => {
-        await setUserActive(context, email, false);
+        await deactivateUser(context, email);
         console.log(`Deactivated ${email} and ended their sessions.`);
       }),
     );
@@ -44,7 +50,7 @@ function addAccessCommands(group: Command): void {
     .argument('<email>')
     .action((email: string) =>
       runCommand(async (context) => {
-        await setUserActive(context, email, true);
+        await activateUser(context, email);
         console.log(`Activated ${email}.`);
       }),
     );

@@ -25,6 +25,14 @@ export async function insertOrganization(
   return rows[0];
 }
 
+export async function updateOrganizationName(
+  database: Queryable,
+  id: string,
+  name: string,
+): Promise<void> {
+  await database.query('UPDATE organizations SET name = $2 WHERE id = $1', [id, name]);
+}
+
 export async function findOrganization(
   database: Queryable,
   slug: string,

@@ -45,7 +45,8 @@ export async function assertDatabaseReachable(pool: Pool): Promise<void> {
     const cause = (error instanceof Error && error.message) || getErrorCode(error);
     throw new OperatorError(
       `Cannot connect to the database in DATABASE_URL (${cause}). Check that PostgreSQL is ` +
-        'running, that the database exists, and that the user and password are correct.',
+        'running, that the database exists, and that the user and the percent-encoded password ' +
+        'are correct.',
     );
   }
 }

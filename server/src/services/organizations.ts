@@ -3,11 +3,12 @@ import {
   findOrganization,
   insertOrganization,
   selectOrganizations,
+  updateOrganizationName,
   type Organization,
   type OrganizationSummary,
 } from '../db/organizations.ts';
 import { OperatorError } from '../errors.ts';
-import { labelSchema } from '../schemas/primitives.ts';
+import { parseDisplayName } from './displayNames.ts';
 
 const SLUG_PATTERN = /^[a-z0-9][a-z0-9-]{0,59}$/;
 
@@ -21,11 +22,7 @@ export async function createOrganization(
       `The slug "${slug}" must be 1 to 60 lower-case letters, digits and hyphens.`,
     );
   }
-  const parsedName = labelSchema.trim().min(1).safeParse(name);
-  if (!parsedName.success) {
-    throw new OperatorError(`The name must be 1 to ${labelSchema.maxLength} characters.`);
-  }
-  const organization = await insertOrganization(pool, slug, parsedName.data);
+  const organization = await insertOrganization(pool, slug, parseDisplayName('organization', name));
   if (!organization) throw new OperatorError(`The organization "${slug}" already exists.`);
   return organization;
 }
@@ -40,6 +37,15 @@ export async function getOrganization(
     throw new OperatorError(`No organization has the slug "${slug}". See "organization list".`);
   }
   return organization;
+}
+
+export async function renameOrganization(
+  context: ServerContext,
+  slug: string,
+  name: string,
+): Promise<void> {
+  const { id } = await getOrganization(context, slug);
+  await updateOrganizationName(context.pool, id, parseDisplayName('organization', name));
 }
 
 export function listOrganizations({ pool }: ServerContext): Promise<OrganizationSummary[]> {

@@ -9,18 +9,16 @@ import {
   type ProjectListing,
 } from '../db/projectAdministration.ts';
 import { OperatorError } from '../errors.ts';
-import { labelSchema } from '../schemas/primitives.ts';
+import { parseDisplayName } from './displayNames.ts';
 import { getOrganization } from './organizations.ts';
-
-export function parseProjectName(name: string): string {
-  const parsedName = labelSchema.trim().min(1).safeParse(name.normalize());
-  if (parsedName.success) return parsedName.data;
-  throw new OperatorError(`The project name must be 1 to ${labelSchema.maxLength} characters.`);
-}
 
 async function getProjectId(context: ServerContext, slug: string, name: string): Promise<string> {
   const organization = await getOrganization(context, slug);
-  const projectId = await findProjectId(context.pool, organization.id, parseProjectName(name));
+  const projectId = await findProjectId(
+    context.pool,
+    organization.id,
+    parseDisplayName('project', name),
+  );
   if (projectId) return projectId;
   throw new OperatorError(`"${slug}" has no project named "${name}". See "project list".`);
 }
@@ -50,7 +48,7 @@ export async function renameProject(
 ): Promise<void> {
   const projectId = await getProjectId(context, slug, name);
   try {
-    await updateProjectName(context.pool, projectId, parseProjectName(newName));
+    await updateProjectName(context.pool, projectId, parseDisplayName('project', newName));
   } catch (error) {
     if (getViolatedConstraint(error) !== 'projects_organization_id_name_key') throw error;
     throw new OperatorError(`"${slug}" already has a project named "${newName}".`);

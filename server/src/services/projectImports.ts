@@ -13,8 +13,8 @@ import {
   upsertSites,
 } from '../db/projectImports.ts';
 import { OperatorError } from '../errors.ts';
+import { parseDisplayName } from './displayNames.ts';
 import { getOrganization } from './organizations.ts';
-import { parseProjectName } from './projectAdministration.ts';
 
 export interface ProjectImportOptions {
   /** The organization's slug. */
@@ -44,7 +44,7 @@ export async function importProject(
   options: ProjectImportOptions,
 ): Promise<ProjectImportResult> {
   const organization = await getOrganization(context, options.organization);
-  const projectName = parseProjectName(options.name);
+  const projectName = parseDisplayName('project', options.name);
   const document = await readBoundaryDocument(filePath);
   const parsed = parseBoundaries(document, options.nameProperty);
   const boundaries = parsed.boundaries.map((item) => ({

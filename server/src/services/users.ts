@@ -31,6 +31,9 @@ function hashPassword(password: string): Promise<string> {
       `The password must be ${MIN_PASSWORD_LENGTH} to ${MAX_PASSWORD_LENGTH} characters.`,
     );
   }
+  if (/[\r\n]/.test(password)) {
+    throw new OperatorError('The password must be one line. The app cannot enter a line break.');
+  }
   return hash(password);
 }
 
@@ -59,16 +62,21 @@ export async function listUsers(
   return selectUsers(context.pool, organization?.id ?? null);
 }
 
+async function getUser({ pool }: ServerContext, email: string): Promise<User> {
+  const user = await findUser(pool, parseEmail(email));
+  if (!user) throw new OperatorError(`No user has the email ${email}. See "user list".`);
+  return user;
+}
+
 async function updateUserAndEndSessions(
-  { pool }: ServerContext,
+  context: ServerContext,
   email: string,
   changes: UserChanges,
 ): Promise<void> {
-  const user = await findUser(pool, parseEmail(email));
-  if (!user) throw new OperatorError(`No user has the email ${email}. See "user list".`);
-  await runTransaction(pool, async (transaction) => {
-    await updateUser(transaction, user.id, changes);
-    await deleteUserSessions(transaction, user.id);
+  const { id } = await getUser(context, email);
+  await runTransaction(context.pool, async (transaction) => {
+    await updateUser(transaction, id, changes);
+    await deleteUserSessions(transaction, id);
   });
 }
 
@@ -80,10 +88,10 @@ export async function resetPassword(
   await updateUserAndEndSessions(context, email, { passwordHash: await hashPassword(password) });
 }
 
-export async function setUserActive(
-  context: ServerContext,
-  email: string,
-  isActive: boolean,
-): Promise<void> {
-  await updateUserAndEndSessions(context, email, { isActive });
+export async function deactivateUser(context: ServerContext, email: string): Promise<void> {
+  await updateUserAndEndSessions(context, email, { isActive: false });
+}
+
+export async function activateUser(context: ServerContext, email: string): Promise<void> {
+  await updateUser(context.pool, (await getUser(context, email)).id, { isActive: true });
 }

@@ -30,7 +30,7 @@ export async function runDuplicateUploads(
   uploadCount: number,
   interruptDatabase: () => Promise<void>,
 ): Promise<DuplicateUploadOutcome> {
-  const [survivor, victim] = await Promise.all([
+  const [remainingServer, killedServer] = await Promise.all([
     startServerProcess(environment),
     startServerProcess(environment),
   ]);
@@ -46,7 +46,10 @@ export async function runDuplicateUploads(
   async function postUntilStored(firstUrl: string, path: string, body: object): Promise<unknown> {
     const request = { method: 'POST', headers, body: JSON.stringify(body) };
     for (let attempt = 0; attempt < MAX_ATTEMPT_COUNT; attempt++) {
-      const reply = await fetch((attempt === 0 ? firstUrl : survivor.baseUrl) + path, request)
+      const reply = await fetch(
+        (attempt === 0 ? firstUrl : remainingServer.baseUrl) + path,
+        request,
+      )
         .then(async (response) => ({ status: response.status, text: await response.text() }))
         .catch(() => null);
       if (reply?.status === 200) return JSON.parse(reply.text);
@@ -59,7 +62,7 @@ export async function runDuplicateUploads(
 
   function postToBoth(path: string, body: object): Promise<unknown[]> {
     return Promise.all(
-      [victim, survivor].map(({ baseUrl }) => postUntilStored(baseUrl, path, body)),
+      [killedServer, remainingServer].map(({ baseUrl }) => postUntilStored(baseUrl, path, body)),
     );
   }
 
@@ -78,13 +81,13 @@ export async function runDuplicateUploads(
 
   async function injectFaults(): Promise<void> {
     await once(progress, 'faultDue');
-    await Promise.all([victim.stop('SIGKILL'), interruptDatabase()]);
+    await Promise.all([killedServer.stop('SIGKILL'), interruptDatabase()]);
   }
 
   try {
     await Promise.all([injectFaults(), ...Array.from({ length: PHONE_COUNT }, runPhone)]);
   } finally {
-    await Promise.all([survivor.stop(), victim.stop()]);
+    await Promise.all([remainingServer.stop(), killedServer.stop()]);
   }
 
   const { rows } = await context.pool.query('SELECT platform_id FROM registrations');

@@ -30,7 +30,7 @@ const document: {
 } = JSON.parse(readFileSync(path.join(SERVER_DIRECTORY, 'openapi.json'), 'utf8'));
 
 /** Values of the wrong type, at or beyond a limit, or that PostgreSQL cannot store. */
-export const ODD_VALUES: unknown[] = [
+export const EDGE_CASE_VALUES: unknown[] = [
   ...[undefined, null, true, [], {}, [null], [[]], { length: 1e9 }],
   ...[0, -1, 1.5, 5e-324, 2 ** 31, 2 ** 53, 1e308, -1e308],
   ...['', ' ', '\0', '\ud800', '%', '\\', "'; --", '🌳', 'x'.repeat(6000)],
@@ -76,10 +76,10 @@ function createTypedArbitrary(schema: JsonSchema): fc.Arbitrary<unknown> {
   return type === 'null' ? fc.constant(null) : createStringArbitrary(schema.format);
 }
 
-/** Generates values of the schema's shape, with an odd value at about one node in ten. */
+/** Generates values of the schema's shape, with an edge-case value at about one node in ten. */
 export function createArbitrary(schema: JsonSchema): fc.Arbitrary<unknown> {
   return fc.oneof(
     { weight: 9, arbitrary: createTypedArbitrary(schema) },
-    { weight: 1, arbitrary: fc.constantFrom(...ODD_VALUES) },
+    { weight: 1, arbitrary: fc.constantFrom(...EDGE_CASE_VALUES) },
   );
 }
