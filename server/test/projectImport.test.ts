@@ -90,6 +90,8 @@ it.each([
   ['over the size limit', Buffer.alloc(20 * 1024 * 1024 + 1), 'limit of 20 MB'],
   ['with truncated JSON', '{"type":', 'not valid GeoJSON'],
   ['with truncated KML', '<kml><Placemark>', 'not valid KML'],
+  ['with a semicolon in a KML position', buildKml({ Ridge: '0,0 1;0 1,1 0,1' }), /"1;0" .* line 3/],
+  ['with decimal commas in KML', buildKml({ Ridge: '0,0 1,5,0,5 1,1 0,1' }), '"1,5,0,5"'],
   ['with a damaged archive', 'PK\x03\x04', 'cannot be read'],
   ['that is a zipped shapefile', buildZip('shapes', 'sites.shp'), 'no .kml file'],
   ['without content', '', 'empty'],

@@ -1,12 +1,13 @@
 import { readFile, stat } from 'node:fs/promises';
 import { buffer } from 'node:stream/consumers';
 import { kml } from '@tmcw/togeojson';
-import { DOMParser, onErrorStopParsing } from '@xmldom/xmldom';
+import { DOMParser, onErrorStopParsing, type Element } from '@xmldom/xmldom';
 import yauzl from 'yauzl';
 
 import { OperatorError } from '../errors.ts';
 
 const MAX_FILE_SIZE_MB = 20;
+const MAX_QUOTED_LENGTH = 60;
 const ZIP_SIGNATURE = 'PK';
 
 /** Reads a GeoJSON, KML or KMZ file as unvalidated GeoJSON. The content decides the format. */
@@ -63,13 +64,31 @@ function decodeText(bytes: Buffer): string {
   }
 }
 
+function isKmlPosition(text: string): boolean {
+  const numbers = text.split(',').map((part) => Number(part || NaN));
+  return [2, 3].includes(numbers.length) && numbers.every(Number.isFinite);
+}
+
+/** togeojson drops what it cannot read, which would change the polygon's shape without a message. */
+function normalizePositions(element: Element): void {
+  // Google Earth accepts spaces around the commas of a position.
+  const text = (element.textContent ?? '').replace(/\s+/g, ' ').replace(/ ?, ?/g, ',');
+  const invalidText = text.split(' ').find((position) => position && !isKmlPosition(position));
+  if (invalidText) {
+    throw new Error(
+      `"${invalidText.slice(0, MAX_QUOTED_LENGTH)}" in the coordinates on line ${element.lineNumber} ` +
+        'is not longitude,latitude[,altitude].',
+    );
+  }
+  element.textContent = text;
+}
+
 function parseKmlFeatures(text: string): unknown[] {
   try {
     const parser = new DOMParser({ onError: onErrorStopParsing });
     const document = parser.parseFromString(text, 'text/xml');
-    // Google Earth accepts spaces around the commas of a position; togeojson drops such positions.
-    for (const element of document.getElementsByTagName('coordinates')) {
-      element.textContent = (element.textContent ?? '').replace(/\s+/g, ' ').replace(/ ?, ?/g, ',');
+    for (const ring of document.getElementsByTagName('LinearRing')) {
+      for (const element of ring.getElementsByTagName('coordinates')) normalizePositions(element);
     }
     // togeojson marks image overlays and network links, and returns their extents as polygons.
     return kml(document).features.filter((feature) => !feature.properties?.['@geometry-type']);
