@@ -31,6 +31,18 @@
   }
 }
 
+/* The fourth of five figures is survival, whose notes need a whole row on a small phone. */
+@media (max-width: 380px) {
+  .figures > div {
+    flex-basis: 40%;
+  }
+
+  .figures > :nth-child(4):nth-last-child(2) {
+    order: 1;
+    flex-basis: 100%;
+  }
+}
+
 .figures dt {
   color: var(--muted);
   font-size: 0.875rem;
@@ -48,6 +60,7 @@
 }
 
 .button,
+input,
 select {
   min-height: 48px;
   padding: 0 16px;
@@ -113,6 +126,31 @@ select {
   flex-basis: 14rem;
 }
 
+.lookup {
+  display: grid;
+  grid-template-columns: minmax(0, 1fr) auto;
+  gap: 6px 8px;
+  max-width: 24rem;
+  margin-top: 20px;
+}
+
+.lookup label {
+  grid-column: 1 / -1;
+  font-size: 0.875rem;
+  font-weight: 600;
+}
+
+.lookup input::placeholder {
+  color: var(--muted);
+}
+
+.lookup .button {
+  padding-inline: 24px;
+  border: 0;
+  background: var(--leaf-light);
+  color: var(--on-leaf-light);
+}
+
 .badge {
   padding: 2px 10px;
   border-radius: 24px;
@@ -128,40 +166,9 @@ select {
   color: var(--error);
 }
 
-.tiles {
-  display: grid;
-  grid-template-columns: repeat(auto-fit, minmax(min(100%, 320px), 1fr));
-  gap: 16px;
-}
-
-.tile {
-  display: flex;
-  gap: 16px;
-  align-items: center;
-  height: 100%;
-  padding: 16px;
-  color: inherit;
-  text-decoration: none;
-}
-
-.tile:hover {
-  border-color: var(--primary);
-}
-
-.tile > div {
-  min-width: 0;
-}
-
-.tile > svg {
-  flex: none;
-  border-radius: 14px;
-  background: var(--tint);
-  color: var(--on-tint);
-}
-
 .photos {
   display: grid;
-  grid-template-columns: repeat(auto-fill, minmax(136px, 1fr));
+  grid-template-columns: repeat(auto-fill, minmax(min(136px, 45%), 1fr));
   gap: 12px;
 }
 
@@ -207,6 +214,10 @@ select {
 .empty-state p {
   max-width: 28rem;
   color: var(--muted);
+}
+
+.empty-state .button {
+  margin-top: 8px;
 }
 
 .illustration .sky {

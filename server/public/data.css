@@ -67,7 +67,7 @@
 
 .share {
   display: block;
-  margin-top: 6px;
+  margin-block: 6px 2px;
 }
 
 table {
@@ -125,8 +125,18 @@ td .note {
   gap: 16px;
 }
 
+.trees header > div {
+  min-width: 0;
+}
+
 .trees .card {
   padding: 16px;
+}
+
+.card:target {
+  outline: 3px solid var(--primary);
+  outline-offset: -1px;
+  scroll-margin-top: 25vh;
 }
 
 .trees .card > header {
@@ -146,7 +156,7 @@ td .note {
     width: 16%;
   }
 
-  td .narrow-only {
+  .totals .narrow-only {
     display: none;
   }
 }
@@ -158,5 +168,11 @@ td .note {
 
   td .note span:not(.wide-only) {
     display: block;
+  }
+}
+
+@media (max-width: 380px) {
+  .bar-plot :nth-child(even of .bar-label) {
+    display: none;
   }
 }

@@ -35,7 +35,8 @@ h1 {
 }
 
 h2,
-h3 {
+h3,
+.tile-title {
   color: var(--heading);
   font: 600 1.0625rem/1.4 var(--font-heading);
 }
@@ -46,8 +47,12 @@ a {
 }
 
 :focus-visible {
-  outline: 3px solid var(--leaf);
+  outline: 3px solid var(--primary);
   outline-offset: 2px;
+}
+
+.hero :focus-visible {
+  outline-color: var(--on-hero);
 }
 
 .species {

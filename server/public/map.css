@@ -15,6 +15,15 @@
   font: inherit;
 }
 
+.map-card .map.has-countries {
+  background: var(--map-water);
+}
+
+/* The card clips an outline that lies outside the map. */
+.map:focus-visible {
+  outline-offset: -3px;
+}
+
 .map[aria-busy='true']::before {
   content: 'Loading the map…';
   display: grid;
@@ -87,6 +96,10 @@
   stroke-width: 3;
 }
 
+.shape-cluster {
+  fill: var(--heading);
+}
+
 .map .area-marker {
   border: 2px solid var(--primary);
   border-radius: 3px;
@@ -109,7 +122,8 @@
   box-shadow: none;
 }
 
-.map.leaflet-container .leaflet-control-zoom.leaflet-bar a {
+.map.leaflet-container .leaflet-control-zoom.leaflet-bar :is(a, button) {
+  display: block;
   width: 48px;
   height: 48px;
   margin-bottom: 8px;
@@ -118,7 +132,8 @@
   background: var(--card);
   box-shadow: var(--shadow);
   color: var(--heading);
-  font: 1.5rem/46px var(--font-body);
+  font: 24px/46px var(--font-body);
+  cursor: pointer;
 }
 
 .map-reset::before {

@@ -2,7 +2,7 @@
 
 const element = document.querySelector('.map');
 const statusElement = document.querySelector('.map-status');
-const { overviewUrl, shapesUrl } = element.dataset;
+const { overviewUrl, shapesUrl, maxInitialZoom } = element.dataset;
 
 const BOUNDARY_STYLE = { pane: 'boundaries', className: 'shape-boundary' };
 // Sizes are in pixels.
@@ -11,6 +11,9 @@ const MIN_LABELLED_SIZE = 60;
 const MIN_WIDTH_PER_CHARACTER = 4;
 const MIN_AREA_SIZE = 4;
 const CLUSTER_SIZE = 44;
+/** In degrees: about 10 m. */
+const MIN_CLUSTER_SPAN = 0.0001;
+const METERS_PER_DEGREE = 111_320;
 /** Above this zoom, the 1:110,000,000 outlines would put coastal sites in the sea. */
 const MAX_COUNTRY_ZOOM = 7;
 const COUNTRIES_URL = '/assets/atlas/countries-110m.json';
@@ -55,9 +58,15 @@ function createCluster(shape) {
   const center = convertToLatLng(shape.point);
   const html = createTextElement('span', shape.countLabel);
   const icon = L.divIcon({ className: 'cluster', html, iconSize: CLUSTER_SIZE });
-  return L.marker(center, { icon, title: shape.label }).on('click', () =>
-    map.setView(center, map.getZoom() + 2),
-  );
+  const marker = L.marker(center, { icon, title: shape.label });
+  return marker.on('click keypress', () => {
+    const box = center.toBounds(
+      2 * Math.max(shape.spanDegrees, MIN_CLUSTER_SPAN) * METERS_PER_DEGREE,
+    );
+    map.setView(center, Math.max(map.getZoom() + 1, map.getBoundsZoom(box)));
+    // The zoom removes the marker, and a removed element loses the keyboard's position.
+    element.focus({ preventScroll: true });
+  });
 }
 
 /** The longer side of a LatLngBounds at the current zoom, in pixels. */
@@ -135,6 +144,12 @@ function drawBoundaries(boundaries) {
   }
 }
 
+function updateCountryVisibility() {
+  const isVisible = map.getZoom() <= MAX_COUNTRY_ZOOM;
+  setLayerVisibility(countryLayer, isVisible);
+  element.classList.toggle('has-countries', isVisible);
+}
+
 function drawCountries(topology) {
   const { features } = topojson.feature(topology, topology.objects.countries);
   for (const { id, geometry, properties } of features) {
@@ -178,22 +193,18 @@ function fitToBounds() {
   map.invalidateSize({ animate: false });
   // The wider margin keeps shapes clear of the zoom buttons.
   const margins = { paddingTopLeft: [28, 28], paddingBottomRight: [76, 28] };
-  map.fitBounds(corners, { ...margins, maxZoom: 20, animate: false });
+  map.fitBounds(corners, { ...margins, maxZoom: Number(maxInitialZoom), animate: false });
 }
 
 /** A view that is far from the plantings has no landmark to navigate back by. */
 function addResetButton() {
   const title = 'Show the whole area';
-  const button = createTextElement('a', '', {
-    href: '#',
-    role: 'button',
+  const button = createTextElement('button', '', {
     title,
+    ariaLabel: title,
     className: 'map-reset',
   });
-  L.DomEvent.disableClickPropagation(button).on(button, 'click', (event) => {
-    event.preventDefault();
-    fitToBounds();
-  });
+  L.DomEvent.disableClickPropagation(button).on(button, 'click', fitToBounds);
   zoomControl.getContainer().prepend(button);
 }
 
@@ -203,7 +214,7 @@ function drawOverview(overview) {
   if (!overview.shapes) map.on('moveend', loadVisibleShapes);
   // The outlines load on first use, so a map that stays on its sites does not download them.
   countryLayer.once('add', () => void loadAndDraw(COUNTRIES_URL, drawCountries));
-  map.on('moveend', () => setLayerVisibility(countryLayer, map.getZoom() <= MAX_COUNTRY_ZOOM));
+  map.on('moveend', updateCountryVisibility);
   fitToBounds();
   addResetButton();
   drawBoundaries(overview.boundaries);

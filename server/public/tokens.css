@@ -12,7 +12,8 @@
   --input-border: #9fb3a1;
   --map: #edf2e8;
   --map-grid: #dfe8da;
-  --map-land: #e0ead6;
+  --map-water: #dcebf0;
+  --map-land: #edf2e8;
   --map-border: #b4c5ad;
   --text: #1b1b1b;
   --muted: #55635a;
@@ -23,6 +24,7 @@
   --on-hero-muted: #d3e6d4;
   --leaf: #66bb6a;
   --leaf-light: #a5d6a7;
+  --on-leaf-light: #0b240e;
   --sun: #f9d77e;
   --shadow: 0 2px 8px rgb(22 57 26 / 18%);
 
@@ -44,6 +46,7 @@
     --input-border: #607564;
     --map: #151e17;
     --map-grid: #202c22;
+    --map-water: #101b20;
     --map-land: #1f2d22;
     --map-border: #41553f;
     --text: #eaefea;

@@ -4,6 +4,7 @@ import type { Position } from '../../common/types.ts';
 import type { MapShape } from '../src/pages/shapes.ts';
 import { setProjectVisibility } from '../src/services/projectAdministration.ts';
 import {
+  buildFieldValue,
   buildMeasurement,
   buildPlantedArea,
   buildRemeasurement,
@@ -135,12 +136,15 @@ describe('period', async () => {
     expect(await fetchPageText(server, `${project.path}?${query}`)).toContain(expectedText);
   });
 
-  it.each(['?from=2025-13', '?to=0000-01', '?from=a&from=b', '/shapes.json?bbox=1,2,x,4'])(
-    'answers 400 for %s',
-    async (suffix) => {
-      expect((await fetchPublic(server, project.path + suffix)).status).toBe(400);
-    },
-  );
+  it.each([
+    '?from=2025-13',
+    '?to=0000-01',
+    '?from=a&from=b',
+    '/shapes.json?bbox=1,2,x,4',
+    '/plantings?page=0',
+  ])('answers 400 for %s', async (suffix) => {
+    expect((await fetchPublic(server, project.path + suffix)).status).toBe(400);
+  });
 });
 
 describe('map', async () => {
@@ -176,8 +180,67 @@ describe('map', async () => {
   });
 });
 
+describe('the world map', () => {
+  it('clusters even one planting when zoomed out', async () => {
+    const point: Position = [-70, 10];
+    const { member } = await createTestProject(server);
+    await uploadTestRegistration(
+      member,
+      buildSingleTree({ point, plantLocations: [buildTree({ point })] }),
+    );
+
+    const shapes = JSON.parse(await fetchPublicBody(server, '/shapes.json?bbox=-80,0,-60,20'));
+
+    expect(shapes).toMatchObject([{ kind: 'cluster', label: '1 tree', spanDegrees: 1 / 64 }]);
+  });
+});
+
+describe('the list of plantings', async () => {
+  const project = await createTestProject(server);
+  const oldest = await uploadArea(project, { plantDate: '2024-01-01' });
+  await Promise.all(Array.from({ length: 48 }, () => uploadArea(project)));
+
+  async function fetchPlatformIds(query: string): Promise<string[]> {
+    return (
+      (await fetchPageText(server, `${project.path}/plantings?${query}`)).match(/RM-\w+/g) ?? []
+    );
+  }
+
+  it('is linked from a project with more plantings than its page shows', async () => {
+    expect(await fetchPageText(server, project.path)).toContain('See all 49 plantings');
+  });
+
+  it('fills the first page', async () => {
+    expect(new Set(await fetchPlatformIds('')).size).toBe(48);
+  });
+
+  it.each(['page=2', 'page=99', 'to=2024-12'])('holds only the oldest for %s', async (query) => {
+    expect(await fetchPlatformIds(query)).toEqual([oldest.platformId]);
+  });
+});
+
+describe('the lookup', () => {
+  it("redirects a sample tree's ID to that tree on its registration's page", async () => {
+    const { platformId } = await uploadArea(await createTestProject(server));
+
+    const response = await server.request.get('/r').query({ id: `${platformId}-1` });
+
+    expect(response.headers.location).toBe(`/r/${platformId}#${platformId}-1`);
+  });
+});
+
+it.each([
+  ['date', '2025-03-01', '1 Mar 2025'],
+  ['date', 'spring', 'spring'],
+  ['yesno', 'no', 'No'],
+] as const)('shows the %s value %s as %s', async (type, value, expectedText) => {
+  const fieldValues = [buildFieldValue({ label: 'Answer', type, value })];
+  const { platformId } = await uploadArea(await createTestProject(server), { fieldValues });
+  expect(await fetchPageText(server, `/r/${platformId}`)).toContain(`Answer ${expectedText} `);
+});
+
 describe('not found', () => {
-  it.each(['/o/absent', '/o/%00', '/p/not-a-uuid', '/r/RM-ABSENT', '/r/%00', '/absent'])(
+  it.each(['/o/absent', '/o/%00', '/p/not-a-uuid', '/r/RM-ABSENT', '/r/%00', '/r?id=', '/absent'])(
     'shows a page for %s',
     async (path) => {
       const response = await fetchPublic(server, path);

@@ -18,6 +18,8 @@ import { startTestServer } from './support/server.ts';
 
 const MARKUP = `<b>x</b>"'; --`;
 
+const SHAPES_FILE = 'shapes.json?bbox=36.79,-1.31,36.81,-1.29';
+
 const server = await startTestServer();
 await insertTestSpecies(server.context);
 const { member, references, path: projectPath } = await createTestProject(server, MARKUP);
@@ -42,7 +44,7 @@ async function uploadArea(name: string, projectReferences: object, photoKey?: st
 
 function listRoutes(pagePath: string): string[] {
   const files = ['map.json', 'registrations.geojson', 'registrations.csv', 'measurements.csv'];
-  if (!pagePath.startsWith('/r/')) files.push('shapes.json?bbox=36,-2,37,0');
+  if (!pagePath.startsWith('/r/')) files.push(SHAPES_FILE, 'plantings');
   return [pagePath, ...files.map((file) => `${pagePath}/${file}`)];
 }
 
@@ -65,28 +67,36 @@ await setProjectVisibility(server.context, member.organization.slug, 'HiddenProj
 
 const pagePaths = [`/o/${member.organization.slug}`, projectPath, `/r/${visible.platformId}`];
 
-describe.each(['/', ...pagePaths.flatMap(listRoutes)])('GET %s', (route) => {
-  it('carries no private value, key or label', async () => {
-    expect(await fetchPublicBody(server, route)).not.toMatch(/secret/i);
-  });
+describe.each(['/', '/map.json', `/${SHAPES_FILE}`, ...pagePaths.flatMap(listRoutes)])(
+  'GET %s',
+  (route) => {
+    it('carries no private value, key or label', async () => {
+      expect(await fetchPublicBody(server, route)).not.toMatch(/secret/i);
+    });
 
-  it("carries neither the collector's email nor their user ID", async () => {
-    expect(await fetchPublicBody(server, route)).not.toMatch(
-      new RegExp(`@example\\.org|${member.userId}`),
-    );
-  });
+    it("carries neither the collector's email nor their user ID", async () => {
+      expect(await fetchPublicBody(server, route)).not.toMatch(
+        new RegExp(`@example\\.org|${member.userId}`),
+      );
+    });
 
-  it('carries nothing of a withdrawn registration', async () => {
-    expect(await fetchPublicBody(server, route)).not.toMatch(
-      new RegExp(`WithdrawnArea|${withdrawn.platformId}|${withdrawn.photoPath}`, 'i'),
-    );
-  });
+    it('carries nothing of a withdrawn registration', async () => {
+      expect(await fetchPublicBody(server, route)).not.toMatch(
+        new RegExp(`WithdrawnArea|${withdrawn.platformId}|${withdrawn.photoPath}`, 'i'),
+      );
+    });
 
-  it('carries nothing of a hidden project', async () => {
-    const patterns = ['Hidden(Area|Project)', hidden.platformId, hiddenProject.projectId];
-    expect(await fetchPublicBody(server, route)).not.toMatch(new RegExp(patterns.join('|'), 'i'));
-  });
-});
+    it('carries nothing of a hidden project', async () => {
+      const patterns = [
+        'Hidden(Area|Project)',
+        hidden.platformId,
+        hidden.photoPath,
+        hiddenProject.projectId,
+      ];
+      expect(await fetchPublicBody(server, route)).not.toMatch(new RegExp(patterns.join('|'), 'i'));
+    });
+  },
+);
 
 describe.each(['/', ...pagePaths])('the page %s', (pagePath) => {
   it('escapes user text', async () => {
@@ -106,6 +116,7 @@ it.each([
   ...listRoutes(`/r/${withdrawn.platformId}`),
   ...listRoutes(`/r/${hidden.platformId}`),
   ...listRoutes(`/p/${hiddenProject.projectId}`),
+  `/r?id=${hidden.platformId}`,
   withdrawn.photoPath,
   hidden.photoPath,
 ])('answers 404 for the withdrawn or hidden %s', async (route) => {

@@ -5,7 +5,13 @@ import { sendDownload } from '../http/sendDownload.ts';
 import type { ReportScope } from '../reports/types.ts';
 import { parseInput } from '../schemas/parseInput.ts';
 import { CSV_TABLE_NAMES, periodQuerySchema, viewportQuerySchema } from '../schemas/reports.ts';
-import { readMapOverview, readMapViewport, readRegistrationMap } from '../services/publicMap.ts';
+import {
+  readMapOverview,
+  readMapViewport,
+  readRegistrationMap,
+  readWorldOverview,
+  type MapOverview,
+} from '../services/publicMap.ts';
 import {
   getPublicOrganization,
   getPublicProject,
@@ -18,7 +24,12 @@ import {
   openScopeSource,
   type DownloadSource,
 } from '../services/reportDownloads.ts';
-import { createClusterShape, createPlantingShape, createRegistrationShapes } from './shapes.ts';
+import {
+  createClusterShape,
+  createPlantingShape,
+  createRegistrationShapes,
+  type MapShape,
+} from './shapes.ts';
 
 type SubjectRequest = Request<{ id: string }>;
 
@@ -39,9 +50,19 @@ function addDownloadRoutes(
   }
 }
 
-/** The downloads and the map data below each organization, project and registration page. */
+function formatOverview({ plantings, ...overview }: MapOverview): object {
+  return { ...overview, shapes: plantings && plantings.map(createPlantingShape) };
+}
+
+/** The downloads and the map data below each page. */
 export function createDataRouter(context: ServerContext): Router {
   const router = Router();
+
+  async function readShapes(scope: ReportScope, query: unknown): Promise<MapShape[]> {
+    const { bbox } = parseInput(viewportQuerySchema, query);
+    const { plantings, clusters } = await readMapViewport(context, scope, bbox);
+    return [...plantings.map(createPlantingShape), ...clusters.map(createClusterShape)];
+  }
 
   function addScopeRoutes(prefix: string, resolveIds: (id: string) => Promise<ReportScope>): void {
     const resolveScope = async ({ params, query }: SubjectRequest): Promise<ReportScope> => ({
@@ -53,19 +74,19 @@ export function createDataRouter(context: ServerContext): Router {
       openScopeSource(context, await resolveScope(request), 'public'),
     );
     router.get(`${prefix}/map.json`, async (request: SubjectRequest, response) => {
-      const { plantings, ...overview } = await readMapOverview(
-        context,
-        await resolveScope(request),
-      );
-      response.json({ ...overview, shapes: plantings && plantings.map(createPlantingShape) });
+      response.json(formatOverview(await readMapOverview(context, await resolveScope(request))));
     });
     router.get(`${prefix}/shapes.json`, async (request: SubjectRequest, response) => {
-      const { bbox } = parseInput(viewportQuerySchema, request.query);
-      const scope = await resolveScope(request);
-      const { plantings, clusters } = await readMapViewport(context, scope, bbox);
-      response.json([...plantings.map(createPlantingShape), ...clusters.map(createClusterShape)]);
+      response.json(await readShapes(await resolveScope(request), request.query));
     });
   }
+
+  router.get('/map.json', async (_request, response) => {
+    response.json(formatOverview(await readWorldOverview(context)));
+  });
+  router.get('/shapes.json', async ({ query }, response) => {
+    response.json(await readShapes({}, query));
+  });
 
   addScopeRoutes('/o/:id', async (slug) => ({
     organizationId: (await getPublicOrganization(context, slug)).id,

@@ -11,6 +11,8 @@ import {
   formatDiameter,
   formatHeight,
   formatPercent,
+  formatPercentRange,
+  formatRegistrationCount,
   formatTreeCount,
 } from './format.ts';
 
@@ -35,9 +37,7 @@ export interface TableRow {
 const NOT_REMEASURED = 'Not remeasured yet';
 
 function formatInterval({ interval }: Survival): string {
-  return interval
-    ? `${formatPercent(interval.low).slice(0, -1)}–${formatPercent(interval.high)}`
-    : 'Full count';
+  return interval ? formatPercentRange(interval) : 'Full count';
 }
 
 function createSurvivalFigure(totals: Totals): Figure {
@@ -79,7 +79,7 @@ export function createFigures(totals: Totals, speciesCount: number): Figure[] {
     {
       label: 'Trees planted',
       value: formatCount(treeCount),
-      notes: registrationCount > 1 ? [`in ${formatCount(registrationCount)} registrations`] : [],
+      notes: registrationCount > 1 ? [`in ${formatRegistrationCount(registrationCount)}`] : [],
     },
     ...(areaM2 > 0 ? [area] : []),
     { label: 'Species', value: formatCount(speciesCount), notes: [] },
@@ -133,11 +133,4 @@ export function createTableRows(groups: KeyedTotals[], maxRowCount: number): Tab
   if (others.length === 0) return rows;
   const name = `${formatCount(others.length)} others`;
   return [...rows, createTableRow(name, sumTotals(others), allTreeCount)];
-}
-
-/** One line for a link to an organization or a project. */
-export function summarizeTotals(totals: Totals): string {
-  if (totals.treeCount === 0) return 'No trees registered yet';
-  const area = totals.areaM2 > 0 ? ` · ${formatArea(totals.areaM2)}` : '';
-  return formatTreeCount(totals.treeCount) + area;
 }

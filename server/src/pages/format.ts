@@ -1,10 +1,12 @@
 import { SQUARE_METERS_PER_HECTARE } from '../../../common/geometry.ts';
 import { DIAMETER_DECIMALS, HEIGHT_DECIMALS, roundHalfUp } from '../../../common/rounding.ts';
+import type { Interval } from '../../../common/survival.ts';
 import type { CalendarDate, DeathCause, Position } from '../../../common/types.ts';
 import type { Month, Period } from '../reports/types.ts';
 
 const LOCALE = 'en-GB';
 const MIN_HECTARE_AREA_M2 = 1000;
+const FLOAT_TOLERANCE = 1e-9;
 
 const DEATH_LABELS: Record<DeathCause, string> = {
   drought: 'Died of drought',
@@ -53,8 +55,25 @@ export function formatTreeCount(count: number): string {
   return `${formatCount(count)} ${count === 1 ? 'tree' : 'trees'}`;
 }
 
+export function formatRegistrationCount(count: number): string {
+  return `${formatCount(count)} ${count === 1 ? 'registration' : 'registrations'}`;
+}
+
+/** 0% and 100% mean none and all, so a rate that only rounds to them says so. */
 export function formatPercent(rate: number): string {
-  return `${formatTenths(rate * 100)}%`;
+  const text = formatTenths(rate * 100);
+  if (text === '0' && rate > FLOAT_TOLERANCE) return '<0.1%';
+  if (text === '100' && rate < 1 - FLOAT_TOLERANCE) return '>99.9%';
+  return `${text}%`;
+}
+
+export function formatPercentRange({ low, high }: Interval): string {
+  return `${formatTenths(low * 100)}–${formatTenths(high * 100)}%`;
+}
+
+/** Omits missing facts. The no-break space keeps a separator from starting a line. */
+export function joinFacts(facts: (string | null)[]): string {
+  return facts.filter(Boolean).join('\u00A0· ');
 }
 
 export function formatHeight(heightM: number): string {

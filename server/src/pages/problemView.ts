@@ -3,7 +3,8 @@ import type { PageView } from './renderPage.ts';
 const NOT_FOUND = {
   heading: 'Page not found',
   title: 'There is nothing at this address',
-  text: 'Check the link. The record may also have been withdrawn, or its project may not be public.',
+  text: 'Check the link or the ID. The record may also have been withdrawn, or its project may not be public.',
+  hasLookup: true,
 };
 
 const BAD_REQUEST = {

@@ -1,33 +1,16 @@
-import { estimateSurvival } from '../../../common/survival.ts';
 import type { Organization } from '../db/organizations.ts';
-import type { RecentRegistration } from '../db/reports/entries.ts';
 import type { NamedRow, PublicProject } from '../db/reports/subjects.ts';
-import type { Period, ReportPhoto } from '../reports/types.ts';
-import type { Activity, Progress, WithTotals } from '../services/publicReports.ts';
+import type { Period } from '../reports/types.ts';
+import type { Activity, Progress, Summary, WithTotals } from '../services/publicReports.ts';
 import { createGrowthChart, createPlantingChart } from './charts.ts';
-import { createFigures, createTableRows, summarizeTotals } from './figures.ts';
-import {
-  formatArea,
-  formatCount,
-  formatDate,
-  formatMonth,
-  formatPercent,
-  formatPeriod,
-  formatTreeCount,
-} from './format.ts';
-import type { PageLink, PageView } from './renderPage.ts';
-import { createOutlinePoints } from './shapes.ts';
+import { createFigures, createTableRows } from './figures.ts';
+import { formatCount, formatDate, formatMonth, formatPeriod } from './format.ts';
+import { createOrganizationLink, createProjectLink, formatQuery } from './links.ts';
+import type { PageView } from './renderPage.ts';
+import { createRegistrationTile, createSummaryTile, describePhoto } from './tiles.ts';
 
 const MAX_SPECIES_ROW_COUNT = 15;
 const MAX_SITE_ROW_COUNT = 100;
-
-export function createOrganizationLink({ slug, name }: Organization): PageLink {
-  return { href: `/o/${slug}`, name };
-}
-
-export function describePhoto({ photoId, visitDate }: ReportPhoto): { url: string; date: string } {
-  return { url: `/public/photos/${photoId}`, date: formatDate(visitDate) };
-}
 
 function describeProgress({ totals, byMonth, bySpecies, byAge }: Progress): object {
   return {
@@ -39,50 +22,27 @@ function describeProgress({ totals, byMonth, bySpecies, byAge }: Progress): obje
   };
 }
 
-function createTotalsTile(href: string, { name, totals }: WithTotals<NamedRow>): object {
-  const survival = estimateSurvival(totals);
-  return {
-    href,
-    title: name,
-    notes: [
-      summarizeTotals(totals),
-      ...(survival
-        ? [`${formatPercent(survival.rate)} survival, n = ${formatCount(survival.remeasuredCount)}`]
-        : []),
-    ],
-  };
-}
-
-function createRegistrationTile(registration: RecentRegistration): object {
-  const { platformId, polygon, areaM2, treeCount, siteName, plantDate } = registration;
-  return {
-    href: `/r/${platformId}`,
-    title: areaM2
-      ? `${formatTreeCount(treeCount)} · ${formatArea(areaM2)}`
-      : registration.speciesName,
-    isSpecies: !polygon,
-    outline: polygon && createOutlinePoints(polygon),
-    notes: [[siteName, formatDate(plantDate)].filter(Boolean).join(' · '), platformId],
-  };
-}
-
 function describeActivity(
   path: string,
-  { photos, registrations }: Activity,
   period: Period,
+  { activity, progress }: { activity: Activity; progress: Progress },
 ): object {
-  const query = new URLSearchParams(Object.entries(period).filter(([, month]) => month));
+  const { photos, registrations } = activity;
+  const { registrationCount } = progress.totals;
   return {
     path,
-    query: query.size > 0 ? `?${query}` : '',
+    query: formatQuery(period),
     photos: photos.map((photo) => ({ ...describePhoto(photo), href: `/r/${photo.platformId}` })),
     registrationTiles: registrations.map(createRegistrationTile),
+    allPlantingsLabel:
+      registrationCount > registrations.length &&
+      `See all ${formatCount(registrationCount)} plantings`,
   };
 }
 
 export function createOverviewView(
   progress: Progress,
-  organizations: WithTotals<Organization>[],
+  organizations: Summary<Organization>[],
 ): PageView {
   return {
     template: 'overview',
@@ -90,13 +50,16 @@ export function createOverviewView(
     lead: 'Follow what was planted, where it stands and how much of it is alive.',
     breadcrumbs: [],
     ...describeProgress(progress),
-    tiles: organizations.map((row) => createTotalsTile(createOrganizationLink(row).href, row)),
+    path: '',
+    query: '',
+    hasLookup: progress.totals.treeCount > 0,
+    summaries: organizations.map((row) => createSummaryTile(createOrganizationLink(row), row)),
   };
 }
 
 export function createOrganizationView(
   organization: Organization,
-  data: { progress: Progress; activity: Activity; projects: WithTotals<NamedRow>[] },
+  data: { progress: Progress; activity: Activity; projects: Summary<NamedRow>[] },
 ): PageView {
   return {
     template: 'organization',
@@ -104,8 +67,8 @@ export function createOrganizationView(
     lead: 'What this organization has planted, and how it is growing.',
     breadcrumbs: [{ href: '/', name: 'All organizations' }],
     ...describeProgress(data.progress),
-    ...describeActivity(createOrganizationLink(organization).href, data.activity, {}),
-    tiles: data.projects.map((project) => createTotalsTile(`/p/${project.id}`, project)),
+    ...describeActivity(createOrganizationLink(organization).href, {}, data),
+    summaries: data.projects.map((row) => createSummaryTile(createProjectLink(row), row)),
   };
 }
 
@@ -123,7 +86,7 @@ export function createProjectView(
     lead: `${formatPeriod(period)}. Progress report of ${formatDate(today)}.`,
     breadcrumbs: [createOrganizationLink(project.organization)],
     ...describeProgress(data.progress),
-    ...describeActivity(`/p/${project.id}`, data.activity, period),
+    ...describeActivity(createProjectLink(project).href, period, data),
     period,
     monthOptions: [...months].sort().map((month) => ({ month, label: formatMonth(month) })),
     siteRows: createTableRows(siteGroups, MAX_SITE_ROW_COUNT),

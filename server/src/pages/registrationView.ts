@@ -10,6 +10,7 @@ import {
 } from '../reports/contributions.ts';
 import { sumTotals } from '../reports/totals.ts';
 import type { ReportRegistration, ReportTree } from '../reports/types.ts';
+import { calendarDateSchema } from '../schemas/primitives.ts';
 import { createGrowthChart } from './charts.ts';
 import { createFigures, createTableRows, createTreeFigures } from './figures.ts';
 import {
@@ -19,9 +20,11 @@ import {
   formatHeight,
   formatPosition,
   formatTreeCount,
+  joinFacts,
 } from './format.ts';
-import { createOrganizationLink, describePhoto } from './progressViews.ts';
+import { createOrganizationLink, createProjectLink } from './links.ts';
 import type { PageView } from './renderPage.ts';
+import { describePhoto } from './tiles.ts';
 
 const MAX_PHOTO_COUNT = 12;
 
@@ -34,7 +37,7 @@ function describeTree(tree: ReportTree): object {
   const latest = findLatestRemeasurement(tree);
   return {
     platformId: tree.platformId,
-    tag: tree.tag,
+    label: joinFacts([tree.tag && `Tag ${tree.tag}`, tree.platformId]),
     speciesName: tree.speciesName,
     isAlive: latest?.alive ?? null,
     visits: tree.measurements.map(({ visitDate, alive, heightM, diameterCm, deathCause }) => ({
@@ -46,14 +49,19 @@ function describeTree(tree: ReportTree): object {
   };
 }
 
+function formatFieldValue({ type, value }: ReportRegistration['fieldValues'][number]): string {
+  if (type === 'date' && calendarDateSchema.safeParse(value).success) return formatDate(value);
+  return (type === 'yesno' && ANSWER_LABELS.get(value)) || value;
+}
+
 function listDetails(registration: ReportRegistration): { label: string; value: string }[] {
   const center = getBoundsCenter(calculateRegistrationBounds(registration));
   return [
     { label: 'Latitude, longitude', value: formatPosition(center) },
     { label: 'Registered', value: registration.onSite ? 'On site, with GPS' : 'Off site' },
-    ...registration.fieldValues.map(({ label, type, value }) => ({
-      label,
-      value: (type === 'yesno' && ANSWER_LABELS.get(value)) || value,
+    ...registration.fieldValues.map((field) => ({
+      label: field.label,
+      value: formatFieldValue(field),
     })),
   ];
 }
@@ -77,11 +85,13 @@ export function createRegistrationView(
     template: 'registration',
     heading: singleTree
       ? (singleTree.speciesName ?? platformId)
-      : `${formatTreeCount(treeCount)} · ${bySpecies.length} species`,
-    lead: [platformId, siteName, planted].filter(Boolean).join(' · '),
+      : joinFacts([formatTreeCount(treeCount), `${bySpecies.length} species`]),
+    lead: joinFacts([platformId, siteName, planted]),
     breadcrumbs: [
       createOrganizationLink(organization),
-      ...(projectName === null ? [] : [{ href: `/p/${projectId}`, name: projectName }]),
+      ...(projectId && projectName
+        ? [createProjectLink({ id: projectId, name: projectName })]
+        : []),
     ],
     path: `/r/${platformId}`,
     query: '',

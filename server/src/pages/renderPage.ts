@@ -5,15 +5,11 @@ import type { Response } from 'express';
 import { contentSecurityPolicy } from 'helmet';
 
 import { SERVER_DIRECTORY } from '../paths.ts';
-
-export interface PageLink {
-  href: string;
-  name: string;
-}
+import type { PageLink } from './links.ts';
 
 /** What the layout needs, and whatever else the template reads. */
 export interface PageView extends Record<string, unknown> {
-  template: 'overview' | 'organization' | 'project' | 'registration' | 'problem';
+  template: 'overview' | 'organization' | 'project' | 'plantings' | 'registration' | 'problem';
   heading: string;
   lead: string;
   breadcrumbs: PageLink[];

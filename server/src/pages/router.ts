@@ -5,20 +5,24 @@ import { applyErrorStatus, rejectUnknownRoute } from '../http/errorHandler.ts';
 import { sendPhoto } from '../http/sendPhoto.ts';
 import { parseInput } from '../schemas/parseInput.ts';
 import { photoQuerySchema } from '../schemas/photos.ts';
-import { periodQuerySchema } from '../schemas/reports.ts';
+import { lookupQuerySchema, pageQuerySchema, periodQuerySchema } from '../schemas/reports.ts';
+import { parsePlatformId } from '../services/platformIds.ts';
 import {
   getPublicOrganization,
   getPublicPhotoFileId,
   getPublicProject,
   getPublicRegistration,
-  listOrganizationTotals,
-  listProjectTotals,
+  listOrganizationSummaries,
+  listProjectSummaries,
   listSiteTotals,
   readActivity,
+  readPlantingPage,
   readProgress,
 } from '../services/publicReports.ts';
 import { createAssetsRouter } from './assets.ts';
 import { createDataRouter } from './dataRoutes.ts';
+import { createOrganizationLink, createProjectLink } from './links.ts';
+import { createPlantingsView } from './plantingsView.ts';
 import { createProblemView } from './problemView.ts';
 import { createOrganizationView, createOverviewView, createProjectView } from './progressViews.ts';
 import { createRegistrationView } from './registrationView.ts';
@@ -44,7 +48,7 @@ export function createPagesRouter(context: ServerContext): Router {
 
   router.get('/', async (_request, response) => {
     const progress = await readProgress(context, {});
-    renderPage(response, createOverviewView(progress, await listOrganizationTotals(context)));
+    renderPage(response, createOverviewView(progress, await listOrganizationSummaries(context)));
   });
 
   router.get('/o/:slug', async ({ params }, response) => {
@@ -52,7 +56,7 @@ export function createPagesRouter(context: ServerContext): Router {
     const scope = { organizationId: organization.id };
     const progress = await readProgress(context, scope);
     const activity = await readActivity(context, scope);
-    const projects = await listProjectTotals(context, scope);
+    const projects = await listProjectSummaries(context, organization.id);
     renderPage(response, createOrganizationView(organization, { progress, activity, projects }));
   });
 
@@ -66,9 +70,38 @@ export function createPagesRouter(context: ServerContext): Router {
     renderPage(response, createProjectView(project, period, { progress, activity, sites }));
   });
 
-  router.get('/r/:platformId', async ({ params }, response) => {
-    const { registration, organization } = await getPublicRegistration(context, params.platformId);
-    renderPage(response, createRegistrationView(registration, organization));
+  router.get('/o/:slug/plantings', async ({ params, query }, response) => {
+    const organization = await getPublicOrganization(context, params.slug);
+    const { page } = parseInput(pageQuerySchema, query);
+    const plantings = await readPlantingPage(context, { organizationId: organization.id }, page);
+    renderPage(
+      response,
+      createPlantingsView([createOrganizationLink(organization)], {}, plantings),
+    );
+  });
+
+  router.get('/p/:projectId/plantings', async ({ params, query }, response) => {
+    const project = await getPublicProject(context, params.projectId);
+    const period = parseInput(periodQuerySchema, query);
+    const { page } = parseInput(pageQuerySchema, query);
+    const scope = { organizationId: project.organization.id, projectId: project.id, ...period };
+    const links = [createOrganizationLink(project.organization), createProjectLink(project)];
+    renderPage(
+      response,
+      createPlantingsView(links, period, await readPlantingPage(context, scope, page)),
+    );
+  });
+
+  // The lookup form submits to /r?id=. Every other spelling of an ID redirects to the page.
+  router.get('/r{/:platformId}', async ({ params, query }, response) => {
+    const typedId = params.platformId ?? parseInput(lookupQuerySchema, query).id;
+    const { registration, organization } = await getPublicRegistration(context, typedId);
+    const { platformId, type } = registration;
+    if (params.platformId === platformId) {
+      return renderPage(response, createRegistrationView(registration, organization));
+    }
+    const treeNumber = type === 'multiple' && parsePlatformId(typedId)?.treeNumber;
+    response.redirect(`/r/${platformId}${treeNumber ? `#${platformId}-${treeNumber}` : ''}`);
   });
 
   router.get('/public/photos/:key', async ({ params, query }, response) => {

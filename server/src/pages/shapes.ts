@@ -10,7 +10,7 @@ import { formatCompactCount, formatTreeCount } from './format.ts';
 export type MapShape = { label?: string; href?: string } & (
   | { kind: 'area'; ring: Ring }
   | { kind: 'tree' | 'dead'; point: Position }
-  | { kind: 'cluster'; point: Position; countLabel: string }
+  | { kind: 'cluster'; point: Position; countLabel: string; spanDegrees: number }
 );
 
 export function createPlantingShape(planting: MapPlanting): MapShape {
@@ -20,9 +20,9 @@ export function createPlantingShape(planting: MapPlanting): MapShape {
   return { kind: isDead ? 'dead' : 'tree', point, ...link };
 }
 
-export function createClusterShape({ point, treeCount }: MapCluster): MapShape {
+export function createClusterShape({ point, treeCount, spanDegrees }: MapCluster): MapShape {
   const label = formatTreeCount(treeCount);
-  return { kind: 'cluster', point, label, countLabel: formatCompactCount(treeCount) };
+  return { kind: 'cluster', point, label, countLabel: formatCompactCount(treeCount), spanDegrees };
 }
 
 export function createRegistrationShapes(registration: ReportRegistration): MapShape[] {

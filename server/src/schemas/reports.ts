@@ -20,6 +20,10 @@ export const periodQuerySchema = z
     from && to && from > to ? { from: to, to: from } : { from, to },
   );
 
+export const pageQuerySchema = z.object({ page: z.coerce.number().int().min(1).default(1) });
+
+export const lookupQuerySchema = z.object({ id: z.string().default('') });
+
 const degreesSchema = z.coerce.number<string>().min(-1e6).max(1e6);
 
 export const viewportQuerySchema = z.object({

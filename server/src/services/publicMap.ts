@@ -33,6 +33,8 @@ const MAX_SHAPE_COUNT = 300;
 /** Along the longer side of the viewport. */
 const MAX_CLUSTERS_PER_SIDE = 8;
 const MIN_CLUSTER_SIZE_DEGREES = 2 ** -20;
+/** At this scale a planting is smaller than a pixel, so even a few are clustered. */
+const REGIONAL_CLUSTER_SIZE_DEGREES = 1 / 8;
 const WORLD: Bounds = { west: -180, south: -90, east: 180, north: 90 };
 
 function listVertices(boundaries: MapBoundary[]): Position[] {
@@ -48,7 +50,8 @@ async function readPlantingsOrClusters(
 ): Promise<MapContent> {
   await refreshReportTotals(context);
   const clusters = await selectClusters(context.reportPool, scope, viewport, clusterSize);
-  if (sumTotals(clusters).registrationCount > MAX_SHAPE_COUNT) return { plantings: [], clusters };
+  const isCrowded = sumTotals(clusters).registrationCount > MAX_SHAPE_COUNT;
+  if (isCrowded || clusterSize >= REGIONAL_CLUSTER_SIZE_DEGREES) return { plantings: [], clusters };
   const plantings = await selectPlantings(context.reportPool, scope, viewport, MAX_SHAPE_COUNT);
   return { plantings, clusters: [] };
 }
@@ -76,6 +79,12 @@ export async function readMapOverview(
     boundaries,
     plantings: cells.length > 0 ? null : plantings,
   };
+}
+
+/** The map of every organization. It starts zoomed out, so it has no boundaries or plantings. */
+export async function readWorldOverview(context: ServerContext): Promise<MapOverview> {
+  const { bounds } = await readMapOverview(context, {});
+  return { bounds, boundaries: [], plantings: null };
 }
 
 /** The registrations in `viewport`, or clusters of them when there are too many to draw. */

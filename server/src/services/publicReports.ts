@@ -1,6 +1,7 @@
 import type { ServerContext } from '../context.ts';
 import { findOrganization, selectOrganizations, type Organization } from '../db/organizations.ts';
 import {
+  selectCoverPhotoIds,
   selectRecentPhotos,
   selectRecentRegistrations,
   type RecentRegistration,
@@ -31,6 +32,7 @@ import type {
   Totals,
 } from '../reports/types.ts';
 import { uuidSchema } from '../schemas/primitives.ts';
+import { parsePlatformId } from './platformIds.ts';
 import { refreshReportTotals } from './reportTotals.ts';
 
 export interface Progress {
@@ -47,11 +49,19 @@ export interface Activity {
   plantMonths: Month[];
 }
 
+export interface PlantingPage {
+  registrations: RecentRegistration[];
+  pageNumber: number;
+  pageCount: number;
+  totalCount: number;
+}
+
 export type WithTotals<Row> = Row & { totals: Totals };
+/** An organization or a project, with its most recent photo. */
+export type Summary<Row> = WithTotals<Row> & { photoId: string | undefined };
 
 const RECENT_ITEM_COUNT = 6;
-/** Also matches a tree's ID, which is its registration's with a number appended. */
-const PLATFORM_ID_PATTERN = /^(RM-[A-Z0-9]+)(?:-\d+)?$/;
+const PLANTINGS_PER_PAGE = 48;
 
 /** A hidden record and a missing one give the same error. */
 function requireFound<Row>(row: Row | undefined | false, description: string): Row {
@@ -79,7 +89,7 @@ export async function getPublicRegistration(
   { reportPool }: ServerContext,
   typedId: string,
 ): Promise<{ registration: ReportRegistration; organization: Organization }> {
-  const platformId = PLATFORM_ID_PATTERN.exec(typedId.trim().toUpperCase())?.[1] ?? '';
+  const platformId = parsePlatformId(typedId)?.platformId ?? '';
   const { id, organization } = requireFound(
     await findPublicRegistration(reportPool, platformId),
     'registration',
@@ -115,9 +125,32 @@ export async function readActivity(
   const { organizationId, projectId } = scope;
   return {
     photos: await selectRecentPhotos(reportPool, scope, RECENT_ITEM_COUNT),
-    registrations: await selectRecentRegistrations(reportPool, scope, RECENT_ITEM_COUNT),
+    registrations: await selectRecentRegistrations(reportPool, scope, RECENT_ITEM_COUNT, 0),
     plantMonths: await selectPublicPlantMonths(reportPool, { organizationId, projectId }),
   };
+}
+
+/** Latest plant date first. A `requestedPageNumber` beyond the end gives the last page. */
+export async function readPlantingPage(
+  context: ServerContext,
+  scope: ReportScope,
+  requestedPageNumber: number,
+): Promise<PlantingPage> {
+  const { reportPool } = context;
+  await refreshReportTotals(context);
+  const totalCount = sumTotals(
+    await selectPublicTotals(reportPool, scope, 'month'),
+  ).registrationCount;
+  const pageCount = Math.max(1, Math.ceil(totalCount / PLANTINGS_PER_PAGE));
+  const pageNumber = Math.min(requestedPageNumber, pageCount);
+  const offset = (pageNumber - 1) * PLANTINGS_PER_PAGE;
+  const registrations = await selectRecentRegistrations(
+    reportPool,
+    scope,
+    PLANTINGS_PER_PAGE,
+    offset,
+  );
+  return { registrations, pageNumber, pageCount, totalCount };
 }
 
 /** Most planted first. */
@@ -128,19 +161,33 @@ function attachTotals<Row extends NamedRow>(rows: Row[], groups: KeyedTotals[]):
     .sort((first, second) => second.totals.treeCount - first.totals.treeCount);
 }
 
-export async function listOrganizationTotals({
-  reportPool,
-}: ServerContext): Promise<WithTotals<Organization>[]> {
-  const groups = await selectPublicTotals(reportPool, {}, 'organization');
-  return attachTotals(await selectOrganizations(reportPool), groups);
+async function summarizeRows<Row extends NamedRow>(
+  { reportPool }: ServerContext,
+  scope: ReportScope,
+  subject: 'organization' | 'project',
+  rows: Row[],
+): Promise<Summary<Row>[]> {
+  const groups = await selectPublicTotals(reportPool, scope, subject);
+  const photoIds = await selectCoverPhotoIds(
+    reportPool,
+    subject,
+    rows.map((row) => row.id),
+  );
+  return attachTotals(rows, groups).map((row) => ({ ...row, photoId: photoIds.get(row.id) }));
 }
 
-export async function listProjectTotals(
-  { reportPool }: ServerContext,
-  scope: ReportScope & { organizationId: string },
-): Promise<WithTotals<NamedRow>[]> {
-  const groups = await selectPublicTotals(reportPool, scope, 'project');
-  return attachTotals(await selectPublicProjects(reportPool, scope.organizationId), groups);
+export async function listOrganizationSummaries(
+  context: ServerContext,
+): Promise<Summary<Organization>[]> {
+  return summarizeRows(context, {}, 'organization', await selectOrganizations(context.reportPool));
+}
+
+export async function listProjectSummaries(
+  context: ServerContext,
+  organizationId: string,
+): Promise<Summary<NamedRow>[]> {
+  const projects = await selectPublicProjects(context.reportPool, organizationId);
+  return summarizeRows(context, { organizationId }, 'project', projects);
 }
 
 /** Registrations without a site get a row with an empty `id` and `name`. */

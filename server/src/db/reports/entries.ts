@@ -57,6 +57,7 @@ export async function selectRecentRegistrations(
   database: Queryable,
   scope: ReportScope,
   limit: number,
+  offset: number,
 ): Promise<RecentRegistration[]> {
   const { rows } = await database.query<RecentRegistration>(
     `SELECT platform_id AS "platformId", plant_date AS "plantDate", area_m2 AS "areaM2", polygon,
@@ -67,9 +68,9 @@ export async function selectRecentRegistrations(
      FROM registrations LEFT JOIN sites ON sites.id = site_id
      WHERE registrations.id = ANY (ARRAY(
        SELECT registration_id FROM public_report_entries WHERE ${SCOPE_CONDITION}
-       ORDER BY plant_date DESC, registration_id DESC LIMIT $5))
+       ORDER BY plant_date DESC, registration_id DESC LIMIT $5 OFFSET $6))
      ORDER BY plant_date DESC, registrations.id DESC`,
-    [...listScopeValues(scope), limit],
+    [...listScopeValues(scope), limit, offset],
   );
   return rows;
 }
@@ -88,4 +89,21 @@ export async function selectRecentPhotos(
     [...listScopeValues(scope), limit],
   );
   return rows;
+}
+
+/** Maps each organization or project that has a public photo to its most recent one. */
+export async function selectCoverPhotoIds(
+  database: Queryable,
+  subject: 'organization' | 'project',
+  ids: string[],
+): Promise<Map<string, string>> {
+  const { rows } = await database.query<{ id: string; photoId: string }>(
+    `SELECT id, latest_photo_id AS "photoId" FROM unnest($1::uuid[]) AS id, LATERAL (
+       SELECT latest_photo_id FROM public_report_entries
+       WHERE ${subject}_id = id AND latest_photo_id IS NOT NULL
+       ORDER BY latest_photo_date DESC LIMIT 1
+     ) AS latest`,
+    [ids],
+  );
+  return new Map(rows.map((row) => [row.id, row.photoId]));
 }

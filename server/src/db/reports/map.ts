@@ -15,6 +15,8 @@ export interface MapCluster {
   point: Position;
   treeCount: number;
   registrationCount: number;
+  /** The longer side of the box around its registrations or cells. */
+  spanDegrees: number;
 }
 
 export interface MapBoundary {
@@ -80,7 +82,9 @@ export async function selectClusters(
   const source = clusterSize >= CELL_SIZE_DEGREES ? CELL_BOUNDS : REGISTRATION_BOUNDS;
   const { rows } = await database.query<MapCluster>(
     `SELECT ARRAY[avg(center[0]), avg(center[1])] AS point, sum(tree_count) AS "treeCount",
-       sum(registration_count) AS "registrationCount"
+       sum(registration_count) AS "registrationCount",
+       greatest(max((bounds[0])[0]) - min((bounds[1])[0]), max((bounds[0])[1]) - min((bounds[1])[1]))
+         AS "spanDegrees"
      FROM (${source}) AS source, center(bounds) WHERE ${VIEWPORT_CONDITION}
      GROUP BY floor(center[0] / $9), floor(center[1] / $9) ORDER BY 2 DESC`,
     [...listViewportValues(scope, viewport), clusterSize],
