@@ -1,6 +1,9 @@
+import type { UnsentCounts } from '@/domain/account';
+
 import type { Reader, Transaction } from './database';
 import { deleteUnownedPhotoRows } from './photos';
 import { deleteRegistrationRows } from './registrations/deleteRegistrationRows';
+import { deleteUploadedRows } from './registrations/deleteUploadedRows';
 import { refreshRegistrationSummaries } from './registrations/registrationSummaries';
 import { selectIds } from './selectIds';
 import { requeueInterruptedUploads } from './sync/uploadQueue';
@@ -8,14 +11,6 @@ import { requeueInterruptedUploads } from './sync/uploadQueue';
 const IS_OWNED = 'owner_id = (SELECT user_id FROM account)';
 const IS_UNSENT_REMEASUREMENT = "status IN ('pending', 'uploading', 'error')";
 
-export interface UnsentCounts {
-  registrationCount: number;
-  draftCount: number;
-  remeasurementCount: number;
-  remeasurementDraftCount: number;
-}
-
-/** Counts what the account has only on this phone. */
 export async function countUnsentItems(reader: Reader): Promise<UnsentCounts> {
   const [counts] = await reader.selectRows<UnsentCounts>(
     `SELECT count(*) FILTER (WHERE status != 'draft') AS registrationCount,
@@ -63,15 +58,7 @@ export async function deleteUnsentItems(transaction: Transaction): Promise<strin
 
 /** Deletes the account and all that the server holds. Returns the photo file names to delete. */
 export async function purgeAccount(transaction: Transaction): Promise<string[]> {
-  // A kept remeasurement can be uploaded before its registration is downloaded again.
-  const uploadedIds = await selectIds(
-    transaction,
-    `SELECT id FROM registrations WHERE platform_id IS NOT NULL
-     UNION SELECT registration_id FROM measurements WHERE status = 'uploaded'`,
-  );
-  const fileNames = await deleteRegistrationRows(transaction, uploadedIds, {
-    keepsUnsentRemeasurements: true,
-  });
+  const fileNames = await deleteUploadedRows(transaction);
   await requeueInterruptedUploads(transaction);
   await transaction.executeScript('DELETE FROM projects; DELETE FROM account');
   await refreshAccountSummaries(transaction);

@@ -7,3 +7,11 @@ export interface Account {
   /** False after a 401: the account still owns new records, but must sign in again to upload. */
   hasToken: boolean;
 }
+
+/** What the account has only on this phone. */
+export interface UnsentCounts {
+  registrationCount: number;
+  draftCount: number;
+  remeasurementCount: number;
+  remeasurementDraftCount: number;
+}

@@ -1,7 +1,8 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 
 import type { Schemas } from '@/api/types';
-import { countUnsentItems, type UnsentCounts } from '@/database/accountPurge';
+import { countUnsentItems } from '@/database/accountPurge';
+import type { UnsentCounts } from '@/domain/account';
 import { signIn } from '@/services/signIn';
 import { signOut, type UnsentItemChoice } from '@/services/signOut';
 

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { useDialogs } from '@/components/base';
-import type { UnsentCounts } from '@/database/accountPurge';
+import type { UnsentCounts } from '@/domain/account';
 import { useSignOut } from '@/hooks/useSession';
 import type { UnsentItemChoice } from '@/services/signOut';
 

@@ -1,16 +1,17 @@
 import { hash } from 'node:crypto';
-import { readFileSync } from 'node:fs';
-import path from 'node:path';
 
 import { openDraft } from '@/services/drafts/openDraft';
 import { signIn } from '@/services/signIn';
 
-import { createFakeDevice } from '../../../test/fakes/device';
 import { FAKE_ACCOUNTS } from '../../../test/fakes/server';
 import { setUpSyncEnvironment, type SyncPhone } from '../../../test/support/syncPhones';
+import {
+  createVersion7Device,
+  VERSION_7_MIGRATIONS,
+  VERSION_7_ROWS_SQL,
+} from '../../../test/support/version7Device';
 import { readFormFields } from '../form/formFields';
 import { readRemeasurementDrafts } from '../monitoring/remeasurementDrafts';
-import { openDatabase } from '../openDatabase';
 import { readPhotos } from '../photos';
 import { readProjects } from '../projects';
 import { readRegistration } from '../registrations/readRegistrations';
@@ -19,10 +20,7 @@ import { readSettings } from '../settings';
 import { searchSpecies } from '../species/speciesSearch';
 import { readUserSpecies } from '../species/userSpecies';
 import { readUploadQueue } from '../sync/uploadQueue';
-import { MIGRATIONS } from '.';
 
-const VERSION_7_MIGRATIONS = MIGRATIONS.slice(0, 7);
-const VERSION_7_ROWS_SQL = readFileSync(path.join(__dirname, 'version7Rows.sql'), 'utf8');
 const environment = setUpSyncEnvironment();
 
 it('leaves the released migrations unchanged', () => {
@@ -33,12 +31,7 @@ describe('a database of version 7 in the current app', () => {
   let phone: SyncPhone;
 
   beforeEach(async () => {
-    const device = createFakeDevice();
-    const database = await openDatabase(device, VERSION_7_MIGRATIONS);
-    await database.runTransaction([], (transaction) =>
-      transaction.executeScript(VERSION_7_ROWS_SQL),
-    );
-    phone = await environment.launchApp(device);
+    phone = await environment.launchApp(await createVersion7Device());
   });
 
   it('keeps the settings', async () => {
