@@ -20,6 +20,7 @@ export const MAX_TEXT_VALUE_LENGTH = 5000;
 export const MAX_LABEL_LENGTH = 200;
 
 export const MAX_MEASUREMENTS_PER_REQUEST = 500;
+export const MAX_UPLOAD_CHECK_ID_COUNT = 2000;
 /** How far ahead of the server's clock a measurement's `takenAt` may be. */
 export const MAX_CLOCK_SKEW_MS = 24 * 60 * 60 * 1000;
 

@@ -53,6 +53,14 @@ describe('a member of another organization', () => {
     expect((await fetchFeedPage(outsider)).items).toMatchObject([{ id: outsiderUpload.id }]);
   });
 
+  it('cannot learn that a registration or measurement exists', async () => {
+    const ids = [upload.id, tree.measurements[0]?.id];
+
+    const { body } = await outsider.request.post('/uploads/check').send({ ids }).expect(200);
+
+    expect(body.missingIds).toHaveLength(2);
+  });
+
   it('cannot download a photo', async () => {
     await outsider.request.get(`/photos/${photoKey}`).expect(404);
   });

@@ -14,6 +14,8 @@ const feedPageSchema = z.object({
   nextCursor: z.string().nullable(),
   resumeCursor: z.string(),
   remainingCount: z.number(),
+  // A server without `POST /uploads/check` sends none.
+  databaseEpoch: z.string().default(''),
 });
 
 export function postRegistration(
@@ -40,4 +42,23 @@ export function fetchFeedPage(
     { path: '/registrations', query: { cursor }, token, timeoutMs: LARGE_TRANSFER_TIMEOUT_MS },
     feedPageSchema,
   );
+}
+
+/** Resolves to those of `ids` that name no registration or remeasurement on the server. */
+export async function fetchMissingIds(
+  api: ApiClient,
+  token: string,
+  ids: string[],
+): Promise<string[]> {
+  const { missingIds } = await api.requestJson(
+    {
+      method: 'POST',
+      path: '/uploads/check',
+      body: { ids },
+      token,
+      timeoutMs: LARGE_TRANSFER_TIMEOUT_MS,
+    },
+    z.object({ missingIds: z.array(z.string()) }),
+  );
+  return missingIds;
 }

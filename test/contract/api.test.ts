@@ -8,7 +8,12 @@ import { isServerHealthy } from '@/api/health';
 import { postMeasurements } from '@/api/measurements';
 import { fetchPhoto, postPhoto } from '@/api/photos';
 import { fetchProjects } from '@/api/projects';
-import { deleteRemoteRegistration, fetchFeedPage, postRegistration } from '@/api/registrations';
+import {
+  deleteRemoteRegistration,
+  fetchFeedPage,
+  fetchMissingIds,
+  postRegistration,
+} from '@/api/registrations';
 import { fetchSpeciesCandidates, fetchSpeciesPage } from '@/api/species';
 import type { Schemas } from '@/api/types';
 
@@ -136,21 +141,16 @@ describe.each(CONTRACT_SERVERS)('the $name server', ({ startServer }) => {
       expect(second).toEqual(first);
     });
 
-    it.each([true, false])(
-      'keeps isPrivate %s when a repeat differs only in that flag',
-      async (isPrivate) => {
-        const fieldValue = omit(buildFieldValue({ isPrivate }), 'isRequired');
-        const { upload, receipt } = await uploadArea({ fieldValues: [fieldValue] });
+    it.each([true, false])('keeps isPrivate %s when a repeat inverts it', async (isPrivate) => {
+      const fieldValue = omit(buildFieldValue({ isPrivate }), 'isRequired');
+      const { upload, receipt } = await uploadArea({ fieldValues: [fieldValue] });
+      const fieldValues = [{ ...fieldValue, isPrivate: !isPrivate }];
 
-        const repeat = await uploadArea({
-          ...upload,
-          fieldValues: [{ ...fieldValue, isPrivate: !isPrivate }],
-        });
+      const repeat = await uploadArea({ ...upload, fieldValues });
 
-        expect(repeat.receipt).toEqual(receipt);
-        expect(await findFeedItem(upload.id)).toMatchObject({ fieldValues: [{ isPrivate }] });
-      },
-    );
+      expect(repeat.receipt).toEqual(receipt);
+      expect(await findFeedItem(upload.id)).toMatchObject({ fieldValues: [{ isPrivate }] });
+    });
 
     it('refuses the same ID with other content', async () => {
       const { upload } = await uploadArea();
@@ -252,6 +252,29 @@ describe.each(CONTRACT_SERVERS)('the $name server', ({ startServer }) => {
       await expect(fetchFeedPage(api, token, 'unknown')).rejects.toMatchObject(
         createRefusal('invalid_cursor'),
       );
+    });
+  });
+
+  describe('POST /uploads/check', () => {
+    async function uploadRemeasuredArea() {
+      const { upload, treeId } = await uploadArea();
+      const remeasurement = buildRemeasurementUpload(treeId);
+      await postMeasurements(api, token, [remeasurement]);
+      return [upload.id, remeasurement.id] as const;
+    }
+
+    it('returns only the IDs that it does not hold', async () => {
+      const unknownId = randomUUID();
+      const ids = [...(await uploadRemeasuredArea()), unknownId];
+
+      expect(await fetchMissingIds(api, token, ids)).toEqual([unknownId]);
+    });
+
+    it('does not count a withdrawn registration as missing', async () => {
+      const ids = await uploadRemeasuredArea();
+      await deleteRemoteRegistration(api, token, ids[0]);
+
+      expect(await fetchMissingIds(api, token, [...ids])).toEqual([]);
     });
   });
 

@@ -4,11 +4,11 @@ import { z } from 'zod';
 import type { ServerContext } from '../context.ts';
 import { getMember, requireMember } from '../http/authentication.ts';
 import { parseJsonBody } from '../http/parseJsonBody.ts';
-import { feedQuerySchema } from '../schemas/changeFeed.ts';
+import { feedQuerySchema, uploadCheckSchema } from '../schemas/changeFeed.ts';
 import { parseInput } from '../schemas/parseInput.ts';
 import { idParamsSchema } from '../schemas/primitives.ts';
 import { registrationUploadSchema } from '../schemas/registrations.ts';
-import { readFeedPage } from '../services/changeFeed.ts';
+import { findMissingUploads, readFeedPage } from '../services/changeFeed.ts';
 import { uploadRegistration } from '../services/registrationUpload.ts';
 import { withdrawOwnRegistration } from '../services/withdrawal.ts';
 
@@ -25,6 +25,11 @@ export function createRegistrationsRouter(context: ServerContext): Router {
   router.get('/registrations', authenticate, async (request, response) => {
     const { cursor } = parseInput(feedQuerySchema, request.query);
     response.json(await readFeedPage(context, getMember(response), cursor));
+  });
+
+  router.post('/uploads/check', authenticate, parseJsonBody, async (request, response) => {
+    const { ids } = parseInput(uploadCheckSchema, request.body);
+    response.json({ missingIds: await findMissingUploads(context, getMember(response), ids) });
   });
 
   router.delete('/registrations/:id', authenticate, async (request, response) => {

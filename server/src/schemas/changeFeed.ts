@@ -1,8 +1,9 @@
 import type { RouteConfig } from '@asteasolutions/zod-to-openapi';
 import { z } from 'zod';
 
+import { MAX_UPLOAD_CHECK_ID_COUNT } from '../../../common/limits.ts';
 import { DEATH_CAUSES, REGISTRATION_TYPES } from '../../../common/types.ts';
-import { BEARER_SECURITY, describeJson, ERROR_RESPONSE } from './operations.ts';
+import { BEARER_SECURITY, describeJson, describeJsonBody, ERROR_RESPONSE } from './operations.ts';
 import { calendarDateSchema, instantSchema, positionSchema, uuidSchema } from './primitives.ts';
 import { fieldValueSchema } from './registrations.ts';
 
@@ -71,12 +72,22 @@ const feedPageSchema = z
     nextCursor: z.string().nullable().describe('Null on the last page.'),
     resumeCursor: z.string().describe('Store it and send it later to get only newer changes.'),
     remainingCount: z.int().describe('The number of items after this page.'),
+    databaseEpoch: z
+      .string()
+      .describe('Opaque. When it changes, a backup may have been restored: call `checkUploads`.'),
   })
   .meta({ id: 'FeedPage' });
 export type FeedPage = z.infer<typeof feedPageSchema>;
 
 export const feedQuerySchema = z.object({
   cursor: z.string().optional().describe('Opaque. Omit it to start at the beginning.'),
+});
+
+export const uploadCheckSchema = z.object({
+  ids: z
+    .array(uuidSchema)
+    .max(MAX_UPLOAD_CHECK_ID_COUNT)
+    .describe('Of registrations and remeasurements.'),
 });
 
 export const changeFeedOperations: RouteConfig[] = [
@@ -89,6 +100,19 @@ export const changeFeedOperations: RouteConfig[] = [
     request: { query: feedQuerySchema },
     responses: {
       200: describeJson('The current state of each changed registration.', feedPageSchema),
+      default: ERROR_RESPONSE,
+    },
+  },
+  {
+    method: 'post',
+    path: '/uploads/check',
+    operationId: 'checkUploads',
+    summary: 'Find the uploads that the server lacks after a restore',
+    description: 'It changes nothing. A withdrawn registration is not missing.',
+    security: BEARER_SECURITY,
+    request: describeJsonBody(uploadCheckSchema),
+    responses: {
+      200: describeJson('The IDs to upload again.', z.object({ missingIds: z.array(uuidSchema) })),
       default: ERROR_RESPONSE,
     },
   },

@@ -2,6 +2,7 @@ import type { ServerContext } from '../context.ts';
 import { assignFeedPositions, countChanges, selectChanges } from '../db/changeFeed.ts';
 import { selectRegistrations } from '../db/registrationReads.ts';
 import type { Member } from '../db/sessions.ts';
+import { selectDatabaseEpoch, selectMissingIds } from '../db/uploadCheck.ts';
 import { ApiError } from '../errors.ts';
 import type { FeedPage } from '../schemas/changeFeed.ts';
 
@@ -26,9 +27,10 @@ export async function readFeedPage(
   const ids = changes.map((change) => change.registrationId);
   const lastPosition = changes.at(-1)?.position ?? afterPosition;
 
-  const [registrations, remainingCount] = await Promise.all([
+  const [registrations, remainingCount, databaseEpoch] = await Promise.all([
     selectRegistrations(pool, ids),
     countChanges(pool, organizationId, lastPosition),
+    selectDatabaseEpoch(pool),
   ]);
   const registrationsById = new Map(registrations.map((item) => [item.id, item]));
   const resumeCursor = String(lastPosition);
@@ -37,5 +39,14 @@ export async function readFeedPage(
     nextCursor: remainingCount > 0 ? resumeCursor : null,
     resumeCursor,
     remainingCount,
+    databaseEpoch,
   };
+}
+
+export function findMissingUploads(
+  { pool }: ServerContext,
+  { organizationId }: Member,
+  ids: string[],
+): Promise<string[]> {
+  return selectMissingIds(pool, organizationId, ids);
 }

@@ -6,15 +6,19 @@ import { deleteRegistrationRows } from '../registrations/deleteRegistrationRows'
 import { writeRegistrations } from '../registrations/writeRegistrations';
 import { selectIds } from '../selectIds';
 import { type TableRow, upsertRows } from '../upsertRows';
+import { requeueRemeasurementsOfReturnedTrees } from './queuedRemeasurements';
 
 type FeedRegistration = Schemas['FeedRegistration'];
 
-/** Registrations that were never sent. One with a payload that the feed names has arrived. */
+/**
+ * Registrations whose current content was never sent. One with a payload that the feed names has
+ * arrived, and so has one with an author, which was queued again after a restore.
+ */
 async function readNeverSentIds(reader: Reader, ids: string[]): Promise<Set<string>> {
   const neverSentIds = await selectIds(
     reader,
     `SELECT id FROM registrations WHERE id IN (SELECT value FROM json_each(?))
-       AND platform_id IS NULL AND sent_payload IS NULL`,
+       AND platform_id IS NULL AND sent_payload IS NULL AND (author_id IS NULL OR status = 'draft')`,
     [JSON.stringify(ids)],
   );
   return new Set(neverSentIds);
@@ -89,5 +93,9 @@ export async function applyFeedItems(
     registrations.map((item) => toRecord(item, ownerId, privateValueKeys)),
   );
   await upsertRows(transaction, 'photos', registrations.flatMap(toPhotoRows));
+  await requeueRemeasurementsOfReturnedTrees(
+    transaction,
+    registrations.map(({ id }) => id),
+  );
   return deleteRegistrationRows(transaction, withdrawnIds, { keepsUnsentRemeasurements: true });
 }

@@ -54,3 +54,16 @@ export async function requeueWithoutUnsentPhotos(
   }
   return fileNames;
 }
+
+/** Queues the remeasurements that were refused while their registration was absent or withdrawn. */
+export async function requeueRemeasurementsOfReturnedTrees(
+  transaction: Transaction,
+  registrationIds: string[],
+): Promise<void> {
+  await transaction.runStatement(
+    `UPDATE measurements SET status = 'pending', ${RESET_ATTEMPTS_SQL}
+     WHERE registration_id IN (SELECT value FROM json_each(?)) AND status = 'error'
+       AND error_code IN ('plant_location_not_found', 'registration_withdrawn')`,
+    [JSON.stringify(registrationIds)],
+  );
+}

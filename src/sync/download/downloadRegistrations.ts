@@ -8,13 +8,14 @@ import { deletePhotoFiles } from '@/services/photos';
 import { type SessionContext, writeInSession } from '@/services/session';
 
 import type { TransferProgress } from '../syncState';
+import { checkUploads } from './checkUploads';
 
 interface DownloadOptions {
   onProgress: (progress: TransferProgress) => void;
   isStopped: () => boolean;
 }
 
-/** A server that was restored from a backup refuses newer cursors; the feed then starts again. */
+/** The feed starts again when the server refuses `cursor`, as it does a damaged one. */
 function fetchPage(
   { api, session }: SessionContext,
   cursor?: string,
@@ -51,10 +52,14 @@ export async function downloadRegistrations(
 
   while (!isStopped()) {
     const page = await fetchPage(context, cursor);
-    if (page.items.length > 0 || page.resumeCursor !== cursor)
+    if (page.items.length > 0 || page.resumeCursor !== cursor) {
       await storePage(context, page, cursor);
+    }
     doneCount += page.items.length;
-    if (page.nextCursor === null) break;
+    if (page.nextCursor === null) {
+      await checkUploads(context, page.databaseEpoch);
+      break;
+    }
     onProgress({ doneCount, totalCount: doneCount + page.remainingCount });
     cursor = page.resumeCursor;
   }

@@ -89,6 +89,19 @@ it('flags a remeasurement of a withdrawn registration and uploads the rest', asy
   expect(listServerRemeasurements(other)).toHaveLength(1);
 });
 
+it('uploads a flagged remeasurement once the operator restores its registration', async () => {
+  const { phone, record, server } = await setUpUploadedTree();
+  await saveQueuedRemeasurement(phone, record);
+  await withdrawRegistration(phone, record.id);
+  await phone.sync.uploadNow();
+  server.state.registrations.get(record.id)!.isWithdrawn = false;
+
+  await phone.sync.downloadNow();
+  await phone.sync.uploadNow();
+
+  expect(listServerRemeasurements(record)).toHaveLength(1);
+});
+
 it('uploads a remeasurement from the future once its date is corrected', async () => {
   const { phone, record } = await setUpUploadedTree();
   const id = await saveQueuedRemeasurement(phone, record, { visitDate: '2999-01-01' });

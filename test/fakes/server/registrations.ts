@@ -1,4 +1,4 @@
-import { isEqualWith, sortBy } from 'lodash';
+import { difference, isEqualWith, sortBy } from 'lodash';
 
 import type { Schemas } from '@/api/types';
 import { findPolygonProblem, isPointInRing } from '@/domain/geometry';
@@ -108,5 +108,14 @@ export function readFeedPage(
     nextCursor: remainingCount > 0 ? resumeCursor : null,
     resumeCursor,
     remainingCount,
+    databaseEpoch: state.databaseEpoch,
   };
+}
+
+export function findMissingIds(state: ServerState, account: FakeAccount, ids: string[]): string[] {
+  const storedIds = [...state.registrations.values()]
+    .filter(({ orgId }) => orgId === account.orgId)
+    .flatMap(({ item }) => [item, ...item.plantLocations.flatMap((tree) => tree.measurements)])
+    .map(({ id }) => id);
+  return difference(ids, storedIds);
 }

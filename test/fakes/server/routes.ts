@@ -5,7 +5,7 @@ import type { Schemas } from '@/api/types';
 
 import { FAKE_ACCOUNTS, type FakeAccount } from './fixtures';
 import { storeRemeasurements } from './measurements';
-import { markWithdrawn, readFeedPage, storeRegistration } from './registrations';
+import { findMissingIds, markWithdrawn, readFeedPage, storeRegistration } from './registrations';
 import { parseCursor, RouteError, type ServerState } from './state';
 
 export interface FakeRequest {
@@ -103,6 +103,8 @@ export function handleRequest(state: ServerState, request: FakeRequest): ReplyBo
       return readPhoto(state, account, id);
     case 'POST /registrations':
       return storeRegistration(state, account, JSON.parse(body));
+    case 'POST /uploads/check':
+      return { missingIds: findMissingIds(state, account, JSON.parse(body).ids) };
     case 'GET /registrations':
       return readFeedPage(state, account, query.get('cursor'));
     case `DELETE /registrations/${id}`:

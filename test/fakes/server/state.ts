@@ -24,6 +24,7 @@ export interface ServerState {
   photos: Map<string, { orgId: string; bytes: Buffer }>;
   pageSize: number;
   lastChangeNumber: number;
+  databaseEpoch: string;
 }
 
 export function createServerState(): ServerState {
@@ -37,6 +38,7 @@ export function createServerState(): ServerState {
     photos: new Map(),
     pageSize: 100,
     lastChangeNumber: 0,
+    databaseEpoch: 'initial',
   };
 }
 
