@@ -7,11 +7,11 @@ import {
 } from '@/database/sync/queuedRemeasurements';
 import {
   adoptQueuedRegistrations,
-  type QueueItem,
   readUploadQueue,
   requeueFailedItems,
 } from '@/database/sync/uploadQueue';
 import type { Account } from '@/domain/account';
+import type { QueueItem } from '@/domain/sync/queueItem';
 import { dropUnsentPhotos } from '@/services/dropUnsentPhotos';
 
 import { useDatabaseQuery } from './useDatabaseQuery';

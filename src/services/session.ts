@@ -65,7 +65,7 @@ export async function callWithSession<Result>(
   }
 }
 
-/** Like `database.write`, but rejects with `NoSessionError` once `session` has ended. */
+/** Like `database.runTransaction`, but rejects with `NoSessionError` once `session` has ended. */
 export function writeInSession<Result>(
   { database, session }: SessionContext,
   topics: Topic[],

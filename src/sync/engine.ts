@@ -50,8 +50,9 @@ export function createSyncEngine(
 
   function handleDatabaseChange(topics: Topic[]): void {
     if (topics.includes('account')) void syncRegistrations();
-    if (topics.includes('registrations') || topics.includes('settings'))
+    if (topics.includes('registrations') || topics.includes('settings')) {
       void uploadTask.requestRun();
+    }
   }
 
   return {

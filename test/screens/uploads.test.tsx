@@ -97,13 +97,69 @@ describe('Uploads', () => {
     expect(await screen.findByText('RM-TEST01-1 · Prunus africana')).toBeOnTheScreen();
   });
 
+  describe('with two remeasurements of a withdrawn registration and one of another', () => {
+    async function openWithdrawnRemeasurement() {
+      const app = await openUploads(async (context) => {
+        const [withdrawn, other] = [
+          await seedUploadedTree(context),
+          await seedUploadedTree(context),
+        ];
+        await saveQueuedRemeasurement(context, withdrawn, { photoCount: 1 });
+        await saveQueuedRemeasurement(context, withdrawn);
+        await saveQueuedRemeasurement(context, other);
+        await withdrawRegistration(context, withdrawn.id);
+        await withdrawRegistration(context, other.id);
+        await createSyncEngine(context).uploadNow();
+      });
+      await pressControl(/RM-TEST01-1/);
+      return app;
+    }
+
+    it('deletes only the chosen one on "Delete"', async () => {
+      await openWithdrawnRemeasurement();
+
+      await pressControl('Delete');
+      await screen.findByText('Delete this remeasurement?');
+      await pressControl('Delete');
+
+      expect(await screen.findByText('2 uploads failed')).toBeOnTheScreen();
+    });
+
+    it('deletes those of that registration, with their photos, on "Delete all"', async () => {
+      const { database, device } = await openWithdrawnRemeasurement();
+
+      await pressControl('Delete all 2 of that registration');
+      await screen.findByText('Delete 2 remeasurements?');
+      await pressControl('Delete');
+
+      await screen.findByText('1 upload failed');
+      expect(await database.selectRows('SELECT tree_label AS label FROM measurements')).toEqual([
+        { label: 'RM-TEST02-1 · Prunus africana' },
+      ]);
+      expect(device.photoStorage.files.size).toBe(0);
+    });
+  });
+
+  it('retries a failed remeasurement from its row', async () => {
+    server.addFault({ type: 'serverError', route: 'POST /measurements', count: 1 });
+    await openUploads(async (context) =>
+      saveQueuedRemeasurement(context, await seedUploadedTree(context)),
+    );
+
+    await pressControl(/The platform had a problem/);
+    await screen.findByRole('button', { name: 'Delete' });
+    await pressControl('Retry now');
+
+    expect(await screen.findByText(IDLE_TEXT)).toBeOnTheScreen();
+  });
+
   it("downloads a site's photos", async () => {
     const { device } = await openUploads(seedTreeOfColleague);
-    await screen.findByText('0 of 1 photo is on this phone');
+    await screen.findByText('Photos on this phone: 0 of 1');
 
     await pressControl('Download photos');
 
-    await screen.findByText('1 of 1 photo is on this phone');
+    await screen.findByText('Photos on this phone: 1 of 1');
     expect(device.photoStorage.files.size).toBe(1);
   });
 });

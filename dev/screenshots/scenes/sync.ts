@@ -1,10 +1,12 @@
 import { signIn } from '@/services/signIn';
 import { withdrawRegistration } from '@/services/withdrawRegistration';
+import { createSyncEngine } from '@/sync/engine';
 
 import { buildAreaRegistration, buildPlantLocation, GREVILLEA } from '../../../test/builders';
 import {
   FAKE_ACCOUNTS,
   FAKE_PROJECTS,
+  type FakeServer,
   type Fault,
   startFakeServer,
 } from '../../../test/fakes/server';
@@ -19,6 +21,7 @@ import {
 import type { Scene } from '../scene';
 
 const { planter } = FAKE_ACCOUNTS;
+const REGISTRATION_ID = 'a0000000-0000-4000-8000-000000000001';
 
 async function seedQueue(context: TestContext): Promise<void> {
   const plantLocations = [buildPlantLocation({ speciesId: GREVILLEA.id })];
@@ -47,6 +50,41 @@ async function seedRefusals(context: TestContext): Promise<void> {
   await saveQueuedRegistration(context, { projectId: FAKE_PROJECTS.gazi.id });
 }
 
+async function seedExhaustedRetries(context: TestContext): Promise<void> {
+  await signIn(context, planter);
+  await saveQueuedRegistration(context, { id: REGISTRATION_ID });
+  for (let attempt = 0; attempt < 4; attempt += 1) {
+    await createSyncEngine(context).uploadNow();
+    context.device.clock.advanceTime(30 * 60_000);
+  }
+}
+
+async function seedConflict(context: TestContext): Promise<void> {
+  await signIn(context, planter);
+  const record = await saveQueuedRegistration(context, { id: REGISTRATION_ID });
+  await createSyncEngine(context).uploadNow();
+  await saveQueuedRegistration(context, { ...record, plantDate: '2026-01-01' });
+}
+
+async function seedUnconfirmedQueue(context: TestContext): Promise<void> {
+  await seedQueue(context);
+  await signIn(context, planter);
+}
+
+async function seedSeveralFeedPages(context: TestContext): Promise<void> {
+  for (let index = 0; index < 3; index += 1) await seedUploadedTree(context);
+}
+
+/** Answers the first page of one item, and holds the second. */
+async function startServerWithSlowSecondPage(): Promise<FakeServer> {
+  const server = await startFakeServer();
+  server.state.pageSize = 1;
+  void server
+    .waitForRequest('GET /registrations')
+    .then(() => server.addFault({ type: 'slow', route: 'GET /registrations' }));
+  return server;
+}
+
 function startServerWithFault(fault: Fault): Scene['startServer'] {
   return async () => {
     const server = await startFakeServer();
@@ -63,6 +101,28 @@ function showUploads(expectedText: string) {
   return async (phone: Phone): Promise<void> => {
     await phone.openScreen('Uploads');
     await waitForText(phone, expectedText);
+  };
+}
+
+function showDetail(expectedText: string) {
+  return async (phone: Phone): Promise<void> => {
+    await phone.openScreen('RegistrationDetail', { registrationId: REGISTRATION_ID });
+    await waitForText(phone, expectedText);
+    await phone.page.getByText(expectedText).last().scrollIntoViewIfNeeded();
+  };
+}
+
+/** Continues the state of `showState` by pressing a button. */
+function pressAfter(
+  showState: (phone: Phone) => Promise<void>,
+  buttonName: string | RegExp,
+  expectedText: string,
+) {
+  return async (phone: Phone): Promise<void> => {
+    await showState(phone);
+    await phone.page.getByRole('button', { name: buttonName }).last().click();
+    await waitForText(phone, expectedText);
+    await phone.page.getByText(expectedText).last().scrollIntoViewIfNeeded();
   };
 }
 
@@ -92,6 +152,20 @@ const startServer = startFakeServer;
 
 export const scenes: Scene[] = [
   { name: 'sign-in', showState: showSignIn(null, 'Join your organization') },
+  {
+    name: 'sign-in-incomplete',
+    showState: pressAfter(
+      showSignIn(null, 'Join your organization'),
+      'Sign in',
+      'Enter your password',
+    ),
+  },
+  {
+    name: 'sign-in-again',
+    startServer: startServerWithFault({ type: 'unauthorized', route: 'GET /projects' }),
+    seed: (context) => signIn(context, planter),
+    showState: showSignIn(null, 'hidden from other accounts'),
+  },
   { name: 'sign-in-refused', startServer, showState: showSignIn('wrong', 'Could not sign in') },
   {
     name: 'sign-in-offline',
@@ -109,6 +183,18 @@ export const scenes: Scene[] = [
     startServer,
     seed: seedOfflineDay,
     showState: showMenu('Keep on device', 'Sign out'),
+  },
+  {
+    name: 'sign-out-delete',
+    startServer,
+    seed: seedOfflineDay,
+    showState: pressAfter(showMenu('Keep on device', 'Sign out'), 'Delete', 'for good'),
+  },
+  {
+    name: 'sign-out-all-uploaded',
+    startServer,
+    seed: seedUploadedTree,
+    showState: showMenu('They stay on the platform', 'Sign out'),
   },
   {
     name: 'session-expired',
@@ -148,5 +234,66 @@ export const scenes: Scene[] = [
     seed: seedSignedInQueue,
     showState: showUploads('2 uploads failed'),
   },
-  { name: 'refused', startServer, seed: seedRefusals, showState: showUploads('was withdrawn') },
+  { name: 'refused', startServer, seed: seedRefusals, showState: showUploads('3 uploads failed') },
+  {
+    name: 'refused-remeasurement',
+    startServer,
+    seed: async (context) =>
+      saveQueuedRemeasurement(context, await seedUploadedTree(context), {
+        visitDate: '2062-06-15',
+      }),
+    showState: pressAfter(showUploads('1 upload failed'), /in the future/, 'Correct the date'),
+  },
+  {
+    name: 'retries-exhausted',
+    startServer: startServerWithFault({ type: 'serverError', route: 'POST /registrations' }),
+    seed: seedExhaustedRetries,
+    showState: showDetail('Retry now'),
+  },
+  {
+    name: 'conflict',
+    startServer: startServerWithFault({ type: 'offline', route: 'GET /registrations' }),
+    seed: seedConflict,
+    showState: pressAfter(showDetail('different version'), /platform’s version/, 'Replace'),
+  },
+  {
+    name: 'captive-portal',
+    startServer: async () => {
+      const server = await startFakeServer();
+      void server
+        .waitForRequest('POST /auth/login')
+        .then(() => server.addFault({ type: 'captivePortal' }));
+      return server;
+    },
+    seed: seedSignedInQueue,
+    showState: showUploads('Rootmark keeps trying'),
+  },
+  {
+    name: 'storage-full',
+    startServer,
+    seed: seedWaitForWifi,
+    async showState(phone) {
+      await showUploads('Waiting for Wi-Fi')(phone);
+      await phone.setControls({ isDiskFull: true, connectionType: 'wifi' });
+      await waitForText(phone, 'Free some storage');
+    },
+  },
+  {
+    name: 'unconfirmed',
+    startServer,
+    seed: seedUnconfirmedQueue,
+    showState: showUploads('Confirm upload'),
+  },
+  {
+    name: 'downloading',
+    startServer: startServerWithSlowSecondPage,
+    seed: seedSeveralFeedPages,
+    showState: showUploads('Downloading 1 of 3'),
+  },
+  {
+    name: 'site-photos-failed',
+    startServer: startServerWithFault({ type: 'serverError', route: 'GET /photos' }),
+    seed: seedTreeOfColleague,
+    showState: pressAfter(showUploads('Download photos'), 'Download photos', 'were not downloaded'),
+  },
 ];

@@ -67,10 +67,11 @@ export function UploadNotice({
   }
 
   const time = formatTime(registration.nextAttemptAt ?? '');
+  const hasFailed = reason === 'manual' || reason === 'retryAt';
   return (
     <Banner
       {...ACTIVITY_STYLES[reason]}
-      title={t(`note.${reason}`, { time })}
+      title={t(`note.${hasFailed ? 'failed' : reason}`)}
       message={errorCode ? getErrorText(errorCode) : undefined}
       action={chooseAction()}
     >

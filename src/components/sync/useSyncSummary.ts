@@ -42,7 +42,7 @@ export interface SyncSummary {
 /** The current sync activity with the highest priority. */
 export function useSyncSummary(): SyncSummary {
   const { t } = useTranslation('sync');
-  const { formatCount, formatTime } = useFormatters();
+  const { formatTime } = useFormatters();
   const conditions = useUploadConditions();
   const upload = useSyncState('uploadProgress');
   const download = useSyncState('downloadProgress');
@@ -62,7 +62,7 @@ export function useSyncSummary(): SyncSummary {
 
   if (upload) {
     const { doneCount, totalCount } = upload;
-    const counts = { position: formatCount(doneCount + 1), total: formatCount(totalCount) };
+    const counts = { position: doneCount + 1, total: totalCount };
     // Half of the item in flight counts as done, so the bar is never empty.
     return createSummary(
       'uploading',
@@ -72,7 +72,7 @@ export function useSyncSummary(): SyncSummary {
   }
   if (download) {
     const { doneCount, totalCount } = download;
-    const counts = { done: formatCount(doneCount), total: formatCount(totalCount) };
+    const counts = { done: doneCount, total: totalCount };
     return createSummary('downloading', t('status.downloading', counts), doneCount / totalCount);
   }
   const waiting = findMainWaitReason(conditions, queue);

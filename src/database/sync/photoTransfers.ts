@@ -1,6 +1,7 @@
+import type { QueueTable } from '@/domain/sync/queueItem';
+
 import type { Reader, Transaction } from '../database';
 import { selectIds } from '../selectIds';
-import type { QueueTable } from './uploadQueue';
 
 export interface UnsentPhoto {
   id: string;

@@ -1,7 +1,8 @@
 import type { Schemas } from '@/api/types';
+import type { QueueTable } from '@/domain/sync/queueItem';
 
 import type { Reader, Transaction } from '../database';
-import { RESET_ATTEMPTS_SQL, type QueueTable } from './uploadQueue';
+import { RESET_ATTEMPTS_SQL } from './uploadQueue';
 
 const UPLOADED_ASSIGNMENTS = `status = 'uploaded', sent_payload = NULL, ${RESET_ATTEMPTS_SQL}`;
 

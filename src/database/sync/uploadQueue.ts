@@ -1,26 +1,9 @@
-import {
-  getStateAfterFailure,
-  type QueueState,
-  type UploadFailure,
-} from '@/domain/sync/uploadState';
+import { QUEUE_TABLES, type QueueItem, type QueueTable } from '@/domain/sync/queueItem';
+import { getStateAfterFailure, type UploadFailure } from '@/domain/sync/uploadState';
 
 import { assignContainingSites } from '../containingSites';
 import type { Reader, Transaction } from '../database';
 import { selectIds } from '../selectIds';
-
-const QUEUE_TABLES = ['registrations', 'measurements'] as const;
-
-/** Both tables have the same queue columns. */
-export type QueueTable = (typeof QUEUE_TABLES)[number];
-
-export interface QueueItem extends QueueState {
-  tableName: QueueTable;
-  id: string;
-  registrationId: string;
-  /** Null for a registration that was made while signed out and is not yet confirmed. */
-  ownerId: string | null;
-  errorCode: string | null;
-}
 
 const ITEM_COLUMNS = `id, owner_id AS ownerId, status, attempt_count AS attemptCount,
   next_attempt_at AS nextAttemptAt, error_code AS errorCode`;

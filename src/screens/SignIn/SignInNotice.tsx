@@ -12,8 +12,9 @@ export function SignInNotice({ error }: { error: Error | null }): ReactElement |
   const account = useAccount();
   const isOffline = useIsOffline();
 
-  if (isOffline)
+  if (isOffline) {
     return <Banner tone="warning" icon="cloud-off-outline" message={t('form.offline')} />;
+  }
   if (error) return <Banner tone="danger" title={t('form.failed')} message={getErrorText(error)} />;
   if (account?.hasToken !== false) return null;
   return <Banner message={t('form.otherUser', { email: account.email })} />;

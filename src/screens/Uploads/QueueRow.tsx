@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 
 import { Card, type IconName, ListRow, Row, Text } from '@/components/base';
 import { StatusBadge } from '@/components/registration/StatusBadge';
-import type { QueueItem } from '@/database/sync/uploadQueue';
+import type { QueueItem } from '@/domain/sync/queueItem';
 import { useSyncErrorText } from '@/hooks/useSyncErrorText';
 import { useUploadNote } from '@/hooks/useUploadNote';
 import { createStyles, STATUS_TONES } from '@/styles';

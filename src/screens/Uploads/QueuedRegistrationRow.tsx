@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { TYPE_ICONS } from '@/components/registration/icons';
 import { RegistrationTitle } from '@/components/registration/RegistrationTitle';
-import type { QueueItem } from '@/database/sync/uploadQueue';
+import type { QueueItem } from '@/domain/sync/queueItem';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useRegistration } from '@/hooks/useRegistration';
 

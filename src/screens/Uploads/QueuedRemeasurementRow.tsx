@@ -5,36 +5,35 @@ import type { CalendarDate } from '@common/types.ts';
 
 import { useDialogs } from '@/components/base';
 import { useMeasurementActions } from '@/components/monitoring/useMeasurementActions';
-import type { QueueItem } from '@/database/sync/uploadQueue';
+import type { QueueItem } from '@/domain/sync/queueItem';
+import { listRemeasurementActions } from '@/domain/sync/remeasurementActions';
 import { useDependencies } from '@/hooks/useDependencies';
 import { useFormatters } from '@/hooks/useFormatters';
+import { useUploadRegistration } from '@/hooks/useRegistrationMutations';
 import { useSyncErrorText } from '@/hooks/useSyncErrorText';
 import { useToday } from '@/hooks/useToday';
 import { useDropUnsentPhotos, useQueuedRemeasurement } from '@/hooks/useUploadQueue';
 
 import { QueueRow } from './QueueRow';
 
-type Repair = 'correctDate' | 'correctAllDates' | 'dropPhoto' | 'deleteAll';
-
-const PHOTO_ERROR_CODES = ['photo_missing', 'invalid_photo', 'payload_too_large'];
-
-/** A wrong clock or a withdrawal affects a whole day's work, so one action repairs all of it. */
-function findRepair(errorCode: string | null, isSharedRefusal: boolean): Repair | null {
-  if (errorCode === null) return 'correctDate';
-  if (errorCode === 'taken_at_in_future')
-    return isSharedRefusal ? 'correctAllDates' : 'correctDate';
-  if (errorCode === 'registration_withdrawn') return isSharedRefusal ? 'deleteAll' : null;
-  return PHOTO_ERROR_CODES.includes(errorCode) ? 'dropPhoto' : null;
-}
+const LABEL_KEYS = {
+  retry: 'retryNow',
+  correctDate: 'queue.correctDate',
+  correctAllDates: 'queue.correctAllDates',
+  dropPhoto: 'queue.dropPhoto',
+  delete: 'common:actions.delete',
+  deleteAll: 'queue.deleteAll',
+} as const;
 
 export function QueuedRemeasurementRow({ item }: { item: QueueItem }): ReactElement {
   const { t } = useTranslation(['sync', 'common']);
   const { DatePicker } = useDependencies().device;
   const { askChoice, showSaveFailure } = useDialogs();
-  const { formatCount, formatDate } = useFormatters();
+  const { formatDate } = useFormatters();
   const today = useToday();
   const getErrorText = useSyncErrorText();
   const { correctDate, confirmDelete } = useMeasurementActions();
+  const upload = useUploadRegistration();
   const dropPhotos = useDropUnsentPhotos();
   const {
     treeLabel,
@@ -44,28 +43,25 @@ export function QueuedRemeasurementRow({ item }: { item: QueueItem }): ReactElem
   // The date picker is open while this is set.
   const [redatedIds, setRedatedIds] = useState<string[] | null>(null);
   const title = treeLabel || t('queue.unnamedTree');
+  const subtitle = t('queue.remeasurement', { date: formatDate(visitDate) });
 
   async function showActions(): Promise<void> {
-    const repair = findRepair(item.errorCode, sameRefusalIds.length > 1);
-    const total = formatCount(sameRefusalIds.length);
-    const variant = repair === 'deleteAll' ? 'danger' : undefined;
-    const choice = await askChoice<Repair | 'delete'>({
+    const actions = listRemeasurementActions(item.errorCode, sameRefusalIds.length > 1);
+    const choice = await askChoice({
       title,
-      message: item.errorCode ? getErrorText(item.errorCode) : undefined,
-      choices: [
-        ...(repair
-          ? [{ value: repair, label: t(`queue.${repair}`, { total }), variant } as const]
-          : []),
-        { value: 'delete', label: t('common:actions.delete'), variant: 'danger' },
-      ],
+      message: item.errorCode ? getErrorText(item.errorCode) : subtitle,
+      choices: actions.map((action) => ({
+        value: action,
+        label: t(LABEL_KEYS[action], { total: sameRefusalIds.length }),
+        variant: action === 'delete' || action === 'deleteAll' ? 'danger' : undefined,
+      })),
     });
     if (choice === 'correctDate') setRedatedIds([item.id]);
     if (choice === 'correctAllDates') setRedatedIds(sameRefusalIds);
     if (choice === 'delete') await confirmDelete([item.id]);
     if (choice === 'deleteAll') await confirmDelete(sameRefusalIds);
-    if (choice === 'dropPhoto') {
-      dropPhotos.mutate(item.id, { onError: showSaveFailure });
-    }
+    if (choice === 'dropPhoto') dropPhotos.mutate(item.id, { onError: showSaveFailure });
+    if (choice === 'retry') upload.mutate(item.registrationId, { onError: showSaveFailure });
   }
 
   function selectDate(date: CalendarDate): void {
@@ -79,7 +75,7 @@ export function QueuedRemeasurementRow({ item }: { item: QueueItem }): ReactElem
         item={item}
         icon="ruler"
         title={title}
-        subtitle={t('queue.remeasurement', { date: formatDate(visitDate) })}
+        subtitle={subtitle}
         onPress={() => void showActions()}
       />
       {redatedIds && (

@@ -2,13 +2,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner, Button, Note, ProgressBar } from '@/components/base';
-import { useFormatters } from '@/hooks/useFormatters';
 import { useSitePhotos } from '@/hooks/useSitePhotos';
 import { useSyncErrorText } from '@/hooks/useSyncErrorText';
 
 export function SitePhotoDownload({ siteId }: { siteId: string }): ReactElement | null {
   const { t } = useTranslation('sync');
-  const { formatCount } = useFormatters();
   const getErrorText = useSyncErrorText();
   const { counts, download, downloadedFraction } = useSitePhotos(siteId);
 
@@ -25,8 +23,8 @@ export function SitePhotoDownload({ siteId }: { siteId: string }): ReactElement 
           icon={isComplete ? 'check-circle-outline' : 'image-outline'}
           tone={isComplete ? 'success' : 'muted'}
           text={t('sitePhotos.stored', {
-            stored: formatCount(counts.storedCount),
-            count: counts.totalCount,
+            stored: counts.storedCount,
+            total: counts.totalCount,
           })}
         />
       )}

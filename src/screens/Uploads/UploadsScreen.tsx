@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import { Banner, Button, Note, QueryState, Screen, ScreenHeader, Section } from '@/components/base';
 import { SyncProgressCard } from '@/components/sync/SyncProgressCard';
 import { useSyncSummary } from '@/components/sync/useSyncSummary';
-import type { QueueItem } from '@/database/sync/uploadQueue';
+import type { QueueItem } from '@/domain/sync/queueItem';
 import { useAccount } from '@/hooks/useAccount';
 import { useUploadQueue } from '@/hooks/useUploadQueue';
 import type { RootScreenProps } from '@/navigation/types';

@@ -36,8 +36,9 @@ export function useUploadsAction({ activity }: SyncSummary): UploadsAction | nul
     retry.mutate(undefined, { onError: showSaveFailure });
   }
 
-  if (!account?.hasToken)
+  if (!account?.hasToken) {
     return { label: t('signIn'), onPress: () => navigation.navigate('SignIn') };
+  }
   if (activity === 'confirmation') {
     return { label: t('adoption.review'), onPress: () => void showAdoptionDialog() };
   }

@@ -44,8 +44,9 @@ function createDownloadTask(
     isManualRequested = false;
     let errorCode: string | null = null;
     try {
-      if (!isManual && (await context.device.network.getConnectionType()) === 'none')
+      if (!isManual && (await context.device.network.getConnectionType()) === 'none') {
         return Infinity;
+      }
       await callWithSession(context, (session) =>
         downloadChanges({ ...context, session }, { isManual, isStopped }),
       );

@@ -2,7 +2,8 @@ import min from 'lodash/min';
 
 import { isServerHealthy } from '@/api/health';
 import { readSettings } from '@/database/settings';
-import { type QueueItem, readUploadQueue } from '@/database/sync/uploadQueue';
+import { readUploadQueue } from '@/database/sync/uploadQueue';
+import type { QueueItem } from '@/domain/sync/queueItem';
 import { calculateAttemptDelayMs } from '@/domain/sync/uploadState';
 import { expireSession, type SessionContext } from '@/services/session';
 

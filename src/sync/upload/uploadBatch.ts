@@ -2,7 +2,8 @@ import partition from 'lodash/partition';
 
 import { isServerHealthy } from '@/api/health';
 import { resetPhotoUploads } from '@/database/sync/photoTransfers';
-import { claimItems, type QueueTable, writeFailure } from '@/database/sync/uploadQueue';
+import { claimItems, writeFailure } from '@/database/sync/uploadQueue';
+import type { QueueTable } from '@/domain/sync/queueItem';
 import type { UploadFailure } from '@/domain/sync/uploadState';
 import { type SessionContext, writeInSession } from '@/services/session';
 

@@ -4,7 +4,7 @@ import pLimit from 'p-limit';
 
 import { MAX_PARALLEL_PHOTO_TRANSFERS, postPhoto } from '@/api/photos';
 import { readUnsentPhotos, type UnsentPhoto, writeRemoteKey } from '@/database/sync/photoTransfers';
-import type { QueueTable } from '@/database/sync/uploadQueue';
+import type { QueueTable } from '@/domain/sync/queueItem';
 import type { UploadFailure } from '@/domain/sync/uploadState';
 import { type SessionContext, writeInSession } from '@/services/session';
 
