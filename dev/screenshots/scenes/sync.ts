@@ -6,7 +6,6 @@ import { buildAreaRegistration, buildPlantLocation, GREVILLEA } from '../../../t
 import {
   FAKE_ACCOUNTS,
   FAKE_PROJECTS,
-  type FakeServer,
   type Fault,
   startFakeServer,
 } from '../../../test/fakes/server';
@@ -75,14 +74,14 @@ async function seedSeveralFeedPages(context: TestContext): Promise<void> {
   for (let index = 0; index < 3; index += 1) await seedUploadedTree(context);
 }
 
-/** Answers the first page of one item, and holds the second. */
-async function startServerWithSlowSecondPage(): Promise<FakeServer> {
-  const server = await startFakeServer();
-  server.state.pageSize = 1;
-  void server
-    .waitForRequest('GET /registrations')
-    .then(() => server.addFault({ type: 'slow', route: 'GET /registrations' }));
-  return server;
+/** Serves one item per page, and adds `fault` once a request to `route` has been answered. */
+function startServerWithLaterFault(route: string, fault: Fault): Scene['startServer'] {
+  return async () => {
+    const server = await startFakeServer();
+    server.state.pageSize = 1;
+    void server.waitForRequest(route).then(() => server.addFault(fault));
+    return server;
+  };
 }
 
 function startServerWithFault(fault: Fault): Scene['startServer'] {
@@ -102,6 +101,12 @@ function showUploads(expectedText: string) {
     await phone.openScreen('Uploads');
     await waitForText(phone, expectedText);
   };
+}
+
+async function showFullStorage(phone: Phone): Promise<void> {
+  await showUploads('Waiting for Wi-Fi')(phone);
+  await phone.setControls({ isDiskFull: true, connectionType: 'wifi' });
+  await waitForText(phone, 'Free some storage');
 }
 
 function showDetail(expectedText: string) {
@@ -258,13 +263,7 @@ export const scenes: Scene[] = [
   },
   {
     name: 'captive-portal',
-    startServer: async () => {
-      const server = await startFakeServer();
-      void server
-        .waitForRequest('POST /auth/login')
-        .then(() => server.addFault({ type: 'captivePortal' }));
-      return server;
-    },
+    startServer: startServerWithLaterFault('POST /auth/login', { type: 'captivePortal' }),
     seed: seedSignedInQueue,
     showState: showUploads('Rootmark keeps trying'),
   },
@@ -272,11 +271,7 @@ export const scenes: Scene[] = [
     name: 'storage-full',
     startServer,
     seed: seedWaitForWifi,
-    async showState(phone) {
-      await showUploads('Waiting for Wi-Fi')(phone);
-      await phone.setControls({ isDiskFull: true, connectionType: 'wifi' });
-      await waitForText(phone, 'Free some storage');
-    },
+    showState: showFullStorage,
   },
   {
     name: 'unconfirmed',
@@ -286,7 +281,7 @@ export const scenes: Scene[] = [
   },
   {
     name: 'downloading',
-    startServer: startServerWithSlowSecondPage,
+    startServer: startServerWithLaterFault('GET /registrations', { type: 'slow' }),
     seed: seedSeveralFeedPages,
     showState: showUploads('Downloading 1 of 3'),
   },
