@@ -49,7 +49,11 @@ const config: ExpoConfig = {
   },
   android: {
     package: APP_IDENTIFIER,
-    adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: '#16391A' },
+    adaptiveIcon: {
+      foregroundImage: './assets/adaptive-icon.png',
+      monochromeImage: './assets/monochrome-icon.png',
+      backgroundColor: '#16391A',
+    },
     // WRITE_EXTERNAL_STORAGE stays: expo-image-picker needs it for the camera before Android 10.
     blockedPermissions: [
       'android.permission.READ_EXTERNAL_STORAGE',
