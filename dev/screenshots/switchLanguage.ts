@@ -2,8 +2,10 @@ import { escapeRegExp, get, isString, sortBy } from 'lodash';
 import type { Page } from 'playwright-core';
 
 import type { Language } from '@/domain/settings';
-import { createI18n } from '@/i18n/createI18n';
 import { en } from '@/i18n/en';
+import { es } from '@/i18n/es';
+import { fr } from '@/i18n/fr';
+import { pt } from '@/i18n/pt';
 
 type Resources = { [key: string]: string | Resources };
 
@@ -15,29 +17,37 @@ function listTemplates(resources: Resources, path: string[] = []): [string[], st
   );
 }
 
-/** Finds the longest English template that produces `text`, and fills in its translation. */
-function translateText(text: string, translations: unknown): string {
-  for (const [path, template] of sortBy(listTemplates(en), ([, { length }]) => -length)) {
+/** The template with the most literal text comes first, since it is the most specific match. */
+const ENGLISH_TEMPLATES = sortBy(
+  listTemplates(en),
+  ([, template]) => -template.replace(PLACEHOLDER_PATTERN, '').length,
+);
+
+/** Finds the English template that produces `text`, and fills in its translation. */
+function translateText(text: string, language: Language): string {
+  for (const [path, template] of ENGLISH_TEMPLATES) {
     const pattern = template
       .split(PLACEHOLDER_PATTERN)
       .map((part, index) => (index % 2 === 0 ? escapeRegExp(part) : `(?<${part}>.+)`))
       .join('');
     const match = new RegExp(`^${pattern}$`).exec(text);
     if (!match) continue;
-    const translation = get(translations, path) as string;
+    const translation = get({ en, es, fr, pt }[language], path) as string;
     return translation.replace(PLACEHOLDER_PATTERN, (_, name: string) => match.groups![name]!);
   }
   return text;
 }
 
-/** An open dialog holds the strings that it was opened with, so they are replaced in the page. */
+/**
+ * Dialogs, toasts and the screens outside the navigator keep their English strings, so those are
+ * replaced in the page.
+ */
 export async function switchLanguage(page: Page, language: Language): Promise<void> {
-  const texts = page.getByRole('dialog').locator('[dir]:not(:has(*))');
+  const texts = page.locator(':is(div, h1, span):not(:has(*), :empty)');
   const englishTexts = await texts.allTextContents();
-  await page.evaluate((value) => window.preview.setLanguage(value), language);
-  await page.waitForFunction(() => !document.querySelector('[aria-label="Close"]'));
+  // An app that failed to start has no handle.
+  await page.evaluate((value) => window.preview?.setLanguage(value), language);
 
-  const translations = createI18n(language).getDataByLanguage(language);
   await texts.evaluateAll(
     (elements, replacements) => {
       for (const { firstChild } of elements) {
@@ -45,6 +55,6 @@ export async function switchLanguage(page: Page, language: Language): Promise<vo
           firstChild.nodeValue = replacements[firstChild.nodeValue!] ?? firstChild.nodeValue;
       }
     },
-    Object.fromEntries(englishTexts.map((text) => [text, translateText(text, translations)])),
+    Object.fromEntries(englishTexts.map((text) => [text, translateText(text, language)])),
   );
 }
