@@ -52,7 +52,7 @@ it('returns to the phone’s language when that is chosen again', async () => {
   await choosePortugueseInFrenchMenu();
 
   fireEvent.press(screen.getByText('Idioma'));
-  fireEvent.press(await screen.findByText('O do celular'));
+  fireEvent.press(await screen.findByText('Idioma do celular'));
 
   expect(await screen.findByRole('tab', { name: 'Espèces' })).toBeOnTheScreen();
 });

@@ -27,7 +27,9 @@ export function AboutScreen({ navigation }: RootScreenProps<'About'>): ReactElem
     <Screen header={<ScreenHeader title={t('about.title')} onBack={navigation.goBack} />}>
       <View style={styles.identity}>
         <SeedlingIllustration size={96} />
-        <Text variant="display">{t('about.appName')}</Text>
+        <Text variant="display" style={styles.name}>
+          {t('about.appName')}
+        </Text>
         <Text variant="caption" tone="muted">
           {t('about.version', { version: system.getAppVersion() })}
         </Text>
@@ -57,4 +59,5 @@ export function AboutScreen({ navigation }: RootScreenProps<'About'>): ReactElem
 
 const useStyles = createStyles(({ spacing }) => ({
   identity: { alignItems: 'center', gap: spacing.xs },
+  name: { marginTop: spacing.sm },
 }));

@@ -45,7 +45,7 @@ export function GuideScreen({ navigation }: RootScreenProps<'Guide'>): ReactElem
           {STEPS.map((step, index) => (
             <View accessible key={step} style={styles.step}>
               <View style={styles.stepNumber}>
-                <Text variant="captionStrong" tone="success" maxFontSizeMultiplier={1.2}>
+                <Text variant="captionStrong" tone="success">
                   {index + 1}
                 </Text>
               </View>
@@ -61,10 +61,11 @@ export function GuideScreen({ navigation }: RootScreenProps<'Guide'>): ReactElem
 const useStyles = createStyles(({ colors, radii, spacing }) => ({
   step: { flexDirection: 'row', gap: spacing.md },
   stepNumber: {
-    width: spacing.xl,
-    height: spacing.xl,
+    minWidth: spacing.xl,
+    alignSelf: 'flex-start',
     alignItems: 'center',
-    justifyContent: 'center',
+    paddingHorizontal: 7,
+    paddingVertical: 3,
     borderRadius: radii.pill,
     backgroundColor: colors.tint,
   },

@@ -8,7 +8,6 @@ import {
   ScreenHeader,
   StepProgress,
   Text,
-  useAnnouncement,
   useBackButton,
   useDialogs,
 } from '@/components/base';
@@ -32,7 +31,6 @@ export function IntroductionScreen(): ReactElement {
   const { name, PageDrawing } = PAGES[pageIndex] ?? PAGES[0];
   const isLastPage = pageIndex === PAGES.length - 1;
 
-  useAnnouncement(pageIndex > 0 ? t(`introduction.${name}.title`) : null);
   useBackButton(pageIndex > 0, () => setPageIndex(pageIndex - 1));
 
   // The navigator swaps this screen for the tabs once the setting is stored.
@@ -43,7 +41,11 @@ export function IntroductionScreen(): ReactElement {
     <Screen
       header={
         <ScreenHeader
-          title={t('introduction.title')}
+          title={
+            pageIndex === 0
+              ? t('introduction.title')
+              : t('common:stepProgress', { step: pageIndex + 1, total: PAGES.length })
+          }
           onBack={pageIndex > 0 ? () => setPageIndex(pageIndex - 1) : undefined}
           trailing={
             !isLastPage && (
@@ -79,6 +81,6 @@ export function IntroductionScreen(): ReactElement {
 }
 
 const useStyles = createStyles(({ spacing }) => ({
-  spacer: { flexGrow: 1, maxHeight: '12%', marginBottom: -spacing.lg },
+  spacer: { flexGrow: 1, maxHeight: '18%', marginBottom: -spacing.lg },
   texts: { gap: spacing.sm, marginTop: spacing.sm },
 }));
