@@ -8,6 +8,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { ErrorBoundary, ErrorState, LoadingState, Screen } from '@/components/base';
 import type { Dependencies } from '@/dependencies';
 import { createI18n, findPreferredLanguage } from '@/i18n/createI18n';
+import { useTheme } from '@/styles';
 import { fontAssets } from '@/styles/fonts';
 
 import { RunningApp } from './RunningApp';
@@ -23,6 +24,7 @@ type Startup =
   { state: 'starting' } | { state: 'failed' } | { state: 'running'; dependencies: Dependencies };
 
 export function App({ startApp, languageTags = [] }: AppProps): ReactElement {
+  const { colors } = useTheme();
   const [i18n] = useState(() => createI18n(findPreferredLanguage(languageTags), languageTags));
   const [areFontsLoaded, fontError] = useFonts(fontAssets);
   const [startup, setStartup] = useState<Startup>({ state: 'starting' });
@@ -42,7 +44,7 @@ export function App({ startApp, languageTags = [] }: AppProps): ReactElement {
     if (!areFontsLoaded && !fontError) return null;
     if (startup.state === 'running') return <RunningApp dependencies={startup.dependencies} />;
     return (
-      <Screen>
+      <Screen scrollable={false}>
         {startup.state === 'failed' ? (
           <ErrorState onRetry={() => setStartup({ state: 'starting' })} />
         ) : (
@@ -53,7 +55,7 @@ export function App({ startApp, languageTags = [] }: AppProps): ReactElement {
   }
 
   return (
-    <GestureHandlerRootView>
+    <GestureHandlerRootView style={{ flex: 1, backgroundColor: colors.page }}>
       <SafeAreaProvider>
         <I18nextProvider i18n={i18n}>
           <StatusBar style="auto" />

@@ -1,10 +1,8 @@
 import { Component, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-
-import { createStyles } from '@/styles';
 
 import { ErrorState } from './ErrorState';
+import { Screen } from './Screen';
 
 export class ErrorBoundary extends Component<{ children: ReactNode }, { hasError: boolean }> {
   state = { hasError: false };
@@ -21,14 +19,9 @@ export class ErrorBoundary extends Component<{ children: ReactNode }, { hasError
 
 function CrashNotice({ onRetry }: { onRetry: () => void }): ReactElement {
   const { t } = useTranslation('common');
-  const styles = useStyles();
   return (
-    <View style={styles.page}>
+    <Screen scrollable={false}>
       <ErrorState title={t('crash.title')} message={t('crash.message')} onRetry={onRetry} />
-    </View>
+    </Screen>
   );
 }
-
-const useStyles = createStyles(({ colors }) => ({
-  page: { flex: 1, backgroundColor: colors.page },
-}));
