@@ -26,3 +26,16 @@ it('keeps the database when the preview reloads', async () => {
     value: '"imperial"',
   });
 });
+
+it('keeps a sheet open when the second tap of a double tap lands outside it', async () => {
+  const { page, openScreen } = await environment.openPhone();
+  await openScreen('Tabs', { screen: 'Menu' });
+  await page.getByRole('button', { name: 'Units' }).waitFor();
+  await page.clock.pauseAt(Date.now() + 60_000);
+  await page.getByRole('button', { name: 'Units' }).click();
+  await page.getByRole('dialog').waitFor({ state: 'attached' });
+
+  await page.mouse.click(100, 100);
+
+  expect(await page.getByRole('dialog').count()).toBe(1);
+});

@@ -53,7 +53,7 @@ export function Button({
       style={[styles.button, styles[variant], busy && styles.busy, style]}
     >
       {busy ? (
-        <ActivityIndicator color={color} />
+        <ActivityIndicator aria-hidden color={color} />
       ) : (
         icon && !isTextLarge && <Icon name={icon} size={22} color={color} />
       )}

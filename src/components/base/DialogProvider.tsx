@@ -1,10 +1,8 @@
 import { useCallback, useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from './Button';
+import { Dialog } from './Dialog';
 import { OverlayHost } from './OverlayHost';
-import { Sheet } from './Sheet';
-import { Text } from './Text';
 import { Toast, type ToastContent } from './Toast';
 import { DialogsContext, type ChooseOptions, type Dialogs } from './useDialogs';
 
@@ -60,35 +58,5 @@ export function DialogProvider({ children }: { children: ReactNode }): ReactElem
       </OverlayHost>
       {toast && <Toast toast={toast} onTimeout={hideToast} />}
     </DialogsContext>
-  );
-}
-
-interface DialogProps {
-  options: ChooseOptions<string>;
-  onAnswer: DialogRequest['resolve'];
-}
-
-function Dialog({ options, onAnswer }: DialogProps): ReactElement {
-  const { t } = useTranslation('common');
-  const { title, message, choices, cancelLabel = t('actions.cancel') } = options;
-  const cancelDialog = () => onAnswer(null);
-
-  return (
-    <Sheet visible title={title} onClose={cancelDialog}>
-      {message ? <Text tone="muted">{message}</Text> : null}
-      {choices.map(({ value, label, variant }, index) => (
-        <Button
-          key={value}
-          label={label}
-          variant={variant ?? (index === 0 ? 'primary' : 'secondary')}
-          onPress={() => onAnswer(index)}
-        />
-      ))}
-      {choices.length > 0 ? (
-        <Button variant="text" label={cancelLabel} onPress={cancelDialog} />
-      ) : (
-        <Button label={t('actions.ok')} onPress={cancelDialog} />
-      )}
-    </Sheet>
   );
 }

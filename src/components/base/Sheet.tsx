@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createStyles, useTheme } from '@/styles';
 
+import { DoubleTapGuard } from './DoubleTapGuard';
 import { IconButton } from './IconButton';
 import { Overlay } from './Overlay';
 import { useTitleFocus } from './screenReader';
@@ -75,6 +76,7 @@ export function Sheet({
           {footer ? <View style={styles.content}>{footer}</View> : null}
         </Animated.View>
       </KeyboardAvoidingView>
+      <DoubleTapGuard key={title} />
     </Overlay>
   );
 }

@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { createStyles } from '@/styles';
+import { createStyles, useTheme } from '@/styles';
 
 import { Text } from './Text';
+import { useFontScale } from './useTextSize';
 
 interface StatRowProps {
   stats: readonly { value: string; label: string }[];
@@ -11,8 +12,9 @@ interface StatRowProps {
 
 export function StatRow({ stats }: StatRowProps): ReactElement {
   const styles = useStyles();
+  const columnGap = useTheme().spacing.md * useFontScale();
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, { columnGap }]}>
       {stats.map(({ value, label }) => (
         <View accessible key={label} style={styles.stat}>
           <Text variant="title">{value}</Text>
@@ -26,6 +28,6 @@ export function StatRow({ stats }: StatRowProps): ReactElement {
 }
 
 const useStyles = createStyles(({ spacing }) => ({
-  row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md, rowGap: spacing.sm },
+  row: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.sm },
   stat: { flexGrow: 1, maxWidth: '100%' },
 }));

@@ -27,9 +27,10 @@ export function useActionMenu(): (title: string, actions: MenuAction[]) => void 
   async function showDialog(title: string, actions: MenuAction[]): Promise<void> {
     const selectedLabel = await askChoice({
       title,
-      choices: actions.map(({ label, destructive }) => ({
+      choices: actions.map(({ label, icon, destructive }) => ({
         value: label,
         label,
+        icon,
         variant: destructive ? 'danger' : 'secondary',
       })),
     });

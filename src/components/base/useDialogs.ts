@@ -1,6 +1,7 @@
 import { createContext, useContext } from 'react';
 
 import type { ButtonVariant } from './Button';
+import type { IconName } from './Icon';
 import type { ToastContent } from './Toast';
 
 interface DialogText {
@@ -11,8 +12,11 @@ interface DialogText {
 }
 
 export interface ChooseOptions<Value extends string> extends DialogText {
-  /** The first choice defaults to the `primary` variant, the others to `secondary`. */
-  choices: { value: Value; label: string; variant?: ButtonVariant }[];
+  /**
+   * The first choice defaults to the `primary` variant, the others to `secondary`. Choices with an
+   * `icon` are shown as the rows of a menu.
+   */
+  choices: { value: Value; label: string; variant?: ButtonVariant; icon?: IconName }[];
 }
 
 export interface Dialogs {

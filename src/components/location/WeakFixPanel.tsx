@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, IconTile, Row, Text } from '@/components/base';
-import { DoubleTapGuard } from '@/components/DoubleTapGuard';
+import { Button, DoubleTapGuard, IconTile, Row, Text } from '@/components/base';
 import type { LocationFix } from '@/device/types';
 
 import { useWeakFixMessage } from './useWeakFixMessage';

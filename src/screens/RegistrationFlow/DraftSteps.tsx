@@ -1,6 +1,6 @@
 import type { ComponentType, ReactElement } from 'react';
 
-import { DoubleTapGuard } from '@/components/DoubleTapGuard';
+import { DoubleTapGuard } from '@/components/base';
 import type { FlowStep } from '@/domain/draft/flowSteps';
 
 import type { StepProps } from './flow';

@@ -1,8 +1,6 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useDependencies } from '@/hooks/useDependencies';
-
 /** Slightly above Android's double-tap timeout of 300 ms. */
 const DOUBLE_TAP_TIMEOUT_MS = 350;
 
@@ -11,10 +9,12 @@ const DOUBLE_TAP_TIMEOUT_MS = 350;
  * tap misses the controls that the first tap revealed. Render it last; a new `key` restarts it.
  */
 export function DoubleTapGuard(): ReactElement | null {
-  const { clock } = useDependencies().device;
   const [isActive, setIsActive] = useState(true);
 
-  useEffect(() => clock.startTimer(() => setIsActive(false), DOUBLE_TAP_TIMEOUT_MS), [clock]);
+  useEffect(() => {
+    const timer = setTimeout(() => setIsActive(false), DOUBLE_TAP_TIMEOUT_MS);
+    return () => clearTimeout(timer);
+  }, []);
 
   // React Native removes a view that draws nothing, unless it is not collapsable.
   return isActive ? <View collapsable={false} style={StyleSheet.absoluteFill} /> : null;
