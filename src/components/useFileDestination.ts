@@ -2,7 +2,8 @@ import { useTranslation } from 'react-i18next';
 
 import { useDialogs } from '@/components/base';
 import type { ExportFile } from '@/device/types';
-import { sendExportFile, type ExportDestination } from '@/services/sendExportFile';
+
+export type ExportDestination = 'share' | 'directory';
 
 interface FileDestination {
   /** Resolves to null when the user cancels. */
@@ -28,7 +29,8 @@ export function useFileDestination(): FileDestination {
         ],
       }),
     async sendFile(file, destination) {
-      if (await sendExportFile(file, destination)) showToast(t('saved'));
+      if (destination === 'share') await file.openShareSheet();
+      else if (await file.saveToDirectory()) showToast(t('saved'));
     },
   };
 }

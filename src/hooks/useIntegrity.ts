@@ -19,6 +19,7 @@ import { deletePhoto } from '@/services/photos';
 
 import { useDatabaseQuery } from './useDatabaseQuery';
 import { useDependencies } from './useDependencies';
+import { useKeepAwake } from './useKeepAwake';
 
 const MAX_LISTED_COUNT = 50;
 
@@ -37,6 +38,7 @@ export function useIntegrityCheck(registrationId: string | undefined): {
         ? checkRegistrationIntegrity(dependencies, registrationId).then(() => 1)
         : checkAllRegistrations(dependencies, { signal, onProgress: setFraction }),
   });
+  useKeepAwake(query.isFetching);
   return { query, fraction };
 }
 

@@ -24,7 +24,7 @@ async function remeasureBothTrees({ page, openScreen }: Phone): Promise<void> {
   await page.getByRole('textbox', { name: 'Height' }).fill('0.62');
   await page.getByRole('textbox', { name: 'Diameter' }).fill('1.1');
   await page.getByRole('button', { name: 'Save and find next' }).click();
-  await page.getByRole('heading', { name: 'A-102' }).waitFor();
+  await page.getByRole('heading', { name: 'Remeasure A-102' }).waitFor();
   await page.getByRole('radio', { name: 'Dead' }).click();
   await page.getByRole('button', { name: 'Grazing' }).click();
   await page.getByRole('button', { name: 'Save remeasurement' }).click();

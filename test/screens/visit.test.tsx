@@ -1,60 +1,22 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { deleteRegistrationRows } from '@/database/registrations/deleteRegistrationRows';
-import type { PlantLocationRecord } from '@/domain/registrationRecord';
 
-import { buildAreaRegistration, buildPlantLocation, seedRegistrations } from '../builders';
-import { SAMPLE_IMAGE } from '../fakes/camera';
+import { buildAreaRegistration, seedRegistrations } from '../builders';
 import type { FakeDevice } from '../fakes/device';
 import { buildRemeasuredTree, buildRemeasurement } from '../monitoringBuilders';
 import { pressControl, typeText } from '../support/controls';
-import { startRemeasurementDraft } from '../support/queuedItems';
 import { movePhone } from '../support/registrationFlow';
-import { renderApp, type RenderedApp } from '../support/renderApp';
-
-/** The phone starts at 36.8, -1.3: Near is 11 m east of it, Middle 44 m and Far 89 m. */
-const TREES = [
-  buildPlantLocation({ tag: 'Far', point: [36.8008, -1.3] }),
-  buildPlantLocation({ tag: 'Near', point: [36.8001, -1.3] }),
-  buildPlantLocation({ tag: 'Middle', point: [36.8004, -1.3] }),
-];
-const REGISTRATION_ID = buildAreaRegistration().id;
-
-async function openVisit(
-  prepareDevice?: (device: FakeDevice) => void,
-  plantLocations: PlantLocationRecord[] = TREES,
-): Promise<RenderedApp> {
-  const record = buildAreaRegistration({ id: REGISTRATION_ID, plantLocations });
-  const app = await renderApp({
-    async seed({ database, device }) {
-      await seedRegistrations(database, [record]);
-      prepareDevice?.(device);
-    },
-  });
-  app.openScreen('Visit', { registrationId: REGISTRATION_ID });
-  await screen.findByText('How is the tree?');
-  return app;
-}
-
-async function openNearTree(prepareDevice?: (device: FakeDevice) => void): Promise<RenderedApp> {
-  const app = await openVisit(prepareDevice);
-  await screen.findByText('11 m east');
-  return app;
-}
-
-async function reopenVisit(app: RenderedApp): Promise<void> {
-  (await app.restartApp()).openScreen('Visit', { registrationId: REGISTRATION_ID });
-}
-
-async function saveSizes(height = '0.9', diameter = '1.4'): Promise<void> {
-  await typeText(/^Height/, height);
-  await typeText(/^Diameter/, diameter);
-  await pressControl(/^Save/);
-}
-
-const findTreeHeading = (name: string) => screen.findByRole('heading', { name });
-const readRemeasurements = ({ database }: RenderedApp) =>
-  database.selectRows(`SELECT * FROM measurements WHERE status = 'pending'`);
+import { renderApp } from '../support/renderApp';
+import {
+  REGISTRATION_ID,
+  TREES,
+  findTreeHeading,
+  openNearTree,
+  openVisit,
+  readRemeasurements,
+  saveSizes,
+} from '../support/visit';
 
 describe('finding trees', () => {
   it('moves on to the nearest remaining tree after a save', async () => {
@@ -86,7 +48,7 @@ describe('finding trees', () => {
     await openNearTree();
 
     await pressControl('Choose a tree');
-    await typeText('Search by tag, species or ID', 'far');
+    await typeText('Tag, species or ID', 'far');
     await pressControl(/ · /);
 
     expect(await findTreeHeading('Far')).toBeOnTheScreen();
@@ -132,7 +94,7 @@ describe('measuring', () => {
     expect(await screen.findByText('1 of 2 alive')).toBeOnTheScreen();
   });
 
-  it('saves nothing when the user wants to check an implausible height', async () => {
+  it('saves nothing when the user chooses to check an implausible height', async () => {
     const app = await openNearTree();
 
     await saveSizes('9');
@@ -161,44 +123,6 @@ describe('measuring', () => {
   });
 });
 
-describe('after the app is killed', () => {
-  it('resumes with the finished trees counted', async () => {
-    const app = await openNearTree();
-    await saveSizes();
-    await findTreeHeading('Middle');
-
-    await reopenVisit(app);
-
-    await findTreeHeading('Middle');
-    expect(screen.getByText('1 of 3 trees done')).toBeOnTheScreen();
-  });
-
-  it('restores half-typed text on its tree', async () => {
-    const app = await openNearTree();
-    await pressControl('Skip');
-    await typeText(/^Height/, '1,');
-    await readRemeasurements(app);
-
-    await reopenVisit(app);
-
-    expect(await screen.findByDisplayValue('1,')).toBeOnTheScreen();
-    expect(await findTreeHeading('Middle')).toBeOnTheScreen();
-  });
-
-  it('restores the photo that was being taken', async () => {
-    const app = await openNearTree();
-    const takePhoto = jest.fn(() => new Promise<never>(() => undefined));
-    app.device.camera.takePhoto = takePhoto;
-    await pressControl('Camera');
-    await waitFor(() => expect(takePhoto).toHaveBeenCalled());
-    app.device.camera.pendingPhoto = SAMPLE_IMAGE;
-
-    await reopenVisit(app);
-
-    expect(await screen.findByRole('button', { name: 'Photo 1' })).toBeOnTheScreen();
-  });
-});
-
 it('says so when the registration leaves the phone during the visit', async () => {
   const { database } = await openNearTree();
 
@@ -209,48 +133,17 @@ it('says so when the registration leaves the phone during the visit', async () =
   expect(await screen.findByText('This is no longer on this phone')).toBeOnTheScreen();
 });
 
-describe('a second visit within 14 days', () => {
-  async function startSecondVisit(): Promise<RenderedApp> {
-    const plantLocations = TREES.map(({ tag, point }) =>
-      buildRemeasuredTree([buildRemeasurement('2026-06-10', 0.8)], { tag, point }),
-    );
-    const record = buildAreaRegistration({ id: REGISTRATION_ID, plantLocations });
-    const app = await renderApp({ seed: ({ database }) => seedRegistrations(database, [record]) });
-    app.openScreen('Visit', { registrationId: REGISTRATION_ID });
-    await pressControl('Start a new visit');
-    await pressControl('Start visit');
-    return app;
-  }
-
-  it('offers every tree again and resumes after a restart', async () => {
-    const app = await startSecondVisit();
-    await screen.findByText('11 m east');
-    await saveSizes();
-    await findTreeHeading('Middle');
-
-    await reopenVisit(app);
-
-    await findTreeHeading('Middle');
-    expect(screen.getByText('1 of 3 trees done')).toBeOnTheScreen();
-  });
-});
-
-it('dates the draft of an earlier day, and clears it on "Start over"', async () => {
+it('offers Back when the stored visit cannot be read', async () => {
   const record = buildAreaRegistration({ plantLocations: TREES });
-  const app = await renderApp({
-    async seed(context) {
-      await seedRegistrations(context.database, [record]);
-      await startRemeasurementDraft(context, record, '2026-05-02');
-    },
-  });
+  const app = await renderApp({ seed: ({ database }) => seedRegistrations(database, [record]) });
+  await app.database.runTransaction([], (writer) =>
+    writer.executeScript('DROP TABLE visit_restarts'),
+  );
+
   app.openScreen('Visit', { registrationId: record.id });
-  await screen.findByText(/^Started on .*2026/);
 
-  await pressControl('Start over');
-  await pressControl('Delete');
-
-  await waitFor(() => expect(screen.queryByDisplayValue('1,3')).toBeNull());
-  expect(app.device.photoStorage.files.size).toBe(0);
+  await screen.findByRole('button', { name: 'Try again' });
+  expect(screen.getByRole('button', { name: 'Back' })).toBeOnTheScreen();
 });
 
 describe('with the clock at 2010 and trees planted in 2026', () => {

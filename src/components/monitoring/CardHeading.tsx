@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 
-import { Row, Text } from '@/components/base';
-import { createStyles } from '@/styles';
+import { Text } from '@/components/base';
+
+import { SplitRow } from './SplitRow';
 
 export function CardHeading({ title, caption }: { title: string; caption?: string }): ReactElement {
-  const styles = useStyles();
   return (
-    <Row wrap style={styles.row}>
+    <SplitRow>
       <Text role="heading" variant="bodyStrong">
         {title}
       </Text>
@@ -15,8 +15,6 @@ export function CardHeading({ title, caption }: { title: string; caption?: strin
           {caption}
         </Text>
       ) : null}
-    </Row>
+    </SplitRow>
   );
 }
-
-const useStyles = createStyles(() => ({ row: { justifyContent: 'space-between', rowGap: 0 } }));

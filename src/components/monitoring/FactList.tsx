@@ -1,11 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ListGroup, Row, Section, Text } from '@/components/base';
+import { ListGroup, Section, Text } from '@/components/base';
 import { formatPosition } from '@/domain/input/coordinateParsing';
 import type { PlantLocation } from '@/domain/registration';
 import { useFormatters } from '@/hooks/useFormatters';
 import { createStyles } from '@/styles';
+
+import { SplitRow } from './SplitRow';
 
 interface FactListProps {
   /** Adds the tree's tag, position and accuracy. */
@@ -31,12 +33,12 @@ export function FactList({ tree, facts }: FactListProps): ReactElement {
         {allFacts
           .filter(({ value }) => value)
           .map(({ label, value }) => (
-            <Row key={label} wrap style={styles.fact}>
+            <SplitRow key={label} style={styles.fact}>
               <Text tone="muted">{label}</Text>
               <Text selectable style={styles.value}>
                 {value}
               </Text>
-            </Row>
+            </SplitRow>
           ))}
       </ListGroup>
     </Section>
@@ -44,6 +46,6 @@ export function FactList({ tree, facts }: FactListProps): ReactElement {
 }
 
 const useStyles = createStyles(({ spacing }) => ({
-  fact: { justifyContent: 'space-between', rowGap: 0, padding: spacing.md },
+  fact: { padding: spacing.md },
   value: { flexShrink: 1 },
 }));

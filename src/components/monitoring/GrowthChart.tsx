@@ -11,6 +11,9 @@ import { BASELINE_Y, CHART_HEIGHT, layOutChart } from './chartLayout';
 
 /** Used until the first layout. */
 const DEFAULT_WIDTH = 320;
+const LABEL_FONT_SIZE = 12;
+/** An upper estimate, because SVG text cannot be measured before it is drawn. */
+const CHARACTER_WIDTH = 7.5;
 
 /** Needs at least two points. */
 export function GrowthChart({ points }: { points: HeightPoint[] }): ReactElement {
@@ -19,10 +22,11 @@ export function GrowthChart({ points }: { points: HeightPoint[] }): ReactElement
   const { formatHeight, formatMonth } = useFormatters();
   const [width, setWidth] = useState(DEFAULT_WIDTH);
 
-  const plotted = layOutChart(points, width);
+  const labelLength = Math.max(...points.map(({ date }) => formatMonth(date).length));
+  const plotted = layOutChart(points, width, labelLength * CHARACTER_WIDTH);
   const line = plotted.map(({ x, y }) => `${x},${y}`).join(' ');
   const area = `${plotted[0]?.x},${BASELINE_Y} ${line} ${plotted.at(-1)?.x},${BASELINE_Y}`;
-  const labelProps = { fontSize: 12, textAnchor: 'middle' } as const;
+  const labelProps = { fontSize: LABEL_FONT_SIZE, textAnchor: 'middle' } as const;
   const description = points.map(({ date, heightM }) =>
     t('growth.chartPoint', { height: formatHeight(heightM), month: formatMonth(date) }),
   );

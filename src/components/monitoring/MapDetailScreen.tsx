@@ -1,10 +1,11 @@
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useMemo, useState, type ComponentProps, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton, Note, Screen, Text } from '@/components/base';
+import { DoubleTapGuard } from '@/components/DoubleTapGuard';
 import { RegistrationMap } from '@/components/map/RegistrationMap';
 import { createStyles, useTheme } from '@/styles';
 
@@ -31,6 +32,7 @@ export function MapDetailScreen({
   const { t } = useTranslation(['detail', 'common']);
   const styles = useStyles();
   const navigation = useNavigation();
+  const isFocused = useIsFocused();
   const { spacing } = useTheme();
   const insetTop = useSafeAreaInsets().top;
   const mapHeight = Math.min(MAX_MAP_HEIGHT, useWindowDimensions().height * 0.3);
@@ -42,7 +44,19 @@ export function MapDetailScreen({
   );
 
   return (
-    <Screen extendsUnderStatusBar scrollable={false} footer={footer}>
+    <Screen
+      extendsUnderStatusBar
+      scrollable={false}
+      footer={
+        footer && (
+          <>
+            {footer}
+            {/* The Save or Done button of the previous screen was at the footer's position. */}
+            {isFocused && <DoubleTapGuard />}
+          </>
+        )
+      }
+    >
       <View style={[styles.topBar, { paddingTop: insetTop }, isMapHidden && styles.opaqueTopBar]}>
         <IconButton
           variant={buttonVariant}
@@ -52,7 +66,12 @@ export function MapDetailScreen({
           style={styles.button}
         />
         {isMapHidden && (
-          <Text variant="heading" numberOfLines={1} style={styles.title}>
+          <Text
+            variant="heading"
+            numberOfLines={1}
+            maxFontSizeMultiplier={1.4}
+            style={styles.title}
+          >
             {title}
           </Text>
         )}
@@ -96,11 +115,16 @@ const useStyles = createStyles(({ colors, map, radii, shadows, spacing }) => ({
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'space-between',
-    gap: spacing.sm,
+    gap: spacing.xs,
     paddingHorizontal: spacing.lg,
     pointerEvents: 'box-none',
   },
-  opaqueTopBar: { backgroundColor: colors.page, boxShadow: shadows.raised, pointerEvents: 'auto' },
+  opaqueTopBar: {
+    paddingHorizontal: spacing.xs,
+    backgroundColor: colors.page,
+    boxShadow: shadows.raised,
+    pointerEvents: 'auto',
+  },
   button: { marginVertical: spacing.sm },
   title: { flex: 1 },
   map: { backgroundColor: map.background },

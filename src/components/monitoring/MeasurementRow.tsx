@@ -8,6 +8,7 @@ import { StatusBadge } from '@/components/registration/StatusBadge';
 import type { Measurement, Registration } from '@/domain/registration';
 import { useDependencies } from '@/hooks/useDependencies';
 import { useFormatters } from '@/hooks/useFormatters';
+import { useToday } from '@/hooks/useToday';
 import { createStyles } from '@/styles';
 
 import { useMeasurementActions } from './useMeasurementActions';
@@ -25,6 +26,7 @@ export function MeasurementRow({ measurement, registration }: MeasurementRowProp
   const { formatDate } = useFormatters();
   const { describeMeasurement } = useTreeText();
   const { correctDate, confirmDelete } = useMeasurementActions();
+  const today = useToday();
   const showActionMenu = useActionMenu();
   const [isPickingDate, setIsPickingDate] = useState(false);
 
@@ -81,6 +83,8 @@ export function MeasurementRow({ measurement, registration }: MeasurementRowProp
         <DatePicker
           value={visitDate}
           minimumDate={registration.plantDate}
+          // A clock that precedes the plant date is wrong, so it sets no limit.
+          maximumDate={today < registration.plantDate ? undefined : today}
           onDismiss={() => setIsPickingDate(false)}
           onSelect={(selectedDate) => {
             setIsPickingDate(false);

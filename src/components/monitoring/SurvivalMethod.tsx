@@ -9,9 +9,8 @@ import { useFormatters } from '@/hooks/useFormatters';
 /** States the sample size and the interval, which must accompany every survival rate. */
 export function SurvivalMethod({ survival }: { survival: Survival }): ReactElement {
   const { t } = useTranslation('monitoring');
-  const { formatCount, formatPercent } = useFormatters();
-  const { interval } = survival;
-  const sampleSize = formatCount(survival.remeasuredCount);
+  const { formatPercent } = useFormatters();
+  const { interval, remeasuredCount: sampleSize } = survival;
 
   return (
     <Text variant="caption" tone="muted">

@@ -31,6 +31,7 @@ export function TreeHistory({
 
   const { alive, deathCause, heightM, diameterCm, visitDate } = latest;
   const deadLabel = deathCause === 'not_found' ? 'cause.not_found' : 'condition.dead';
+  const hasCause = !alive && deathCause !== null && deathCause !== 'not_found';
   const stats = [
     ...(heightM ? [{ value: formatHeight(heightM), label: t('stats.height') }] : []),
     ...(diameterCm ? [{ value: formatDiameter(diameterCm), label: t('stats.diameter') }] : []),
@@ -38,6 +39,7 @@ export function TreeHistory({
       value: t(`monitoring:${alive ? 'condition.alive' : deadLabel}`),
       label: t('stats.lastSeen', { date: formatDate(visitDate) }),
     },
+    ...(hasCause ? [{ value: t(`monitoring:cause.${deathCause}`), label: t('stats.cause') }] : []),
   ];
 
   return (

@@ -4,8 +4,6 @@ import type { HeightPoint } from '@/domain/monitoring/visit';
 export const CHART_HEIGHT = 132;
 export const BASELINE_Y = 108;
 const TOP_Y = 26;
-/** The width that one label needs. Half of it is the margin on each side. */
-const LABEL_WIDTH = 62;
 
 interface PlottedPoint extends HeightPoint {
   x: number;
@@ -13,14 +11,21 @@ interface PlottedPoint extends HeightPoint {
   hasLabel: boolean;
 }
 
-/** Scales time along x and height from 0 along y. `points` are on different dates, oldest first. */
-export function layOutChart(points: HeightPoint[], width: number): PlottedPoint[] {
+/**
+ * Scales time along x and height from 0 along y. `points` are on different dates, oldest first.
+ * Half of `labelWidth` is the margin on each side.
+ */
+export function layOutChart(
+  points: HeightPoint[],
+  width: number,
+  labelWidth: number,
+): PlottedPoint[] {
   const days = points.map(({ date }) => countDaysBetween(points[0]?.date ?? date, date));
   const dayCount = Math.max(...days);
   const maxHeightM = Math.max(...points.map(({ heightM }) => heightM));
   const plotted = points.map((point, index) => ({
     ...point,
-    x: LABEL_WIDTH / 2 + ((days[index] ?? 0) / dayCount) * (width - LABEL_WIDTH),
+    x: labelWidth / 2 + ((days[index] ?? 0) / dayCount) * (width - labelWidth),
     y: BASELINE_Y - (point.heightM / maxHeightM || 0) * (BASELINE_Y - TOP_Y),
     hasLabel: false,
   }));
@@ -28,7 +33,7 @@ export function layOutChart(points: HeightPoint[], width: number): PlottedPoint[
   // Newest first, so that the latest visit always has a label.
   let labelX = Infinity;
   for (const point of [...plotted].reverse()) {
-    point.hasLabel = labelX - point.x >= LABEL_WIDTH;
+    point.hasLabel = labelX - point.x >= labelWidth;
     if (point.hasLabel) labelX = point.x;
   }
   return plotted;

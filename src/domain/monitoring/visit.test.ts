@@ -46,6 +46,14 @@ it('does not take a refused future date as evidence of a wrong clock', () => {
   );
 });
 
+it('does not take an unreadable date as evidence of a wrong clock', () => {
+  const tree = buildTree(buildRemeasurement('x', 1));
+
+  expect(findLatestKnownDate({ plantDate: '2026-04-12', plantLocations: [tree] })).toBe(
+    '2026-04-12',
+  );
+});
+
 it('sorts a tree without a position last', () => {
   const [damagedTree, tree] = [{ ...buildTree(), point: null }, buildTree()];
 

@@ -1,4 +1,5 @@
 import max from 'lodash/max';
+import maxBy from 'lodash/maxBy';
 import sortBy from 'lodash/sortBy';
 
 import { calculateDistanceM } from '@common/geometry.ts';
@@ -52,7 +53,7 @@ export function sortByDistance(trees: PlantLocation[], origin: Position | null):
 
 /**
  * A phone whose date is earlier than this one probably has a wrong clock. A failed upload does not
- * count, because its own date may be the wrong one.
+ * count, because its own date may be the wrong one. Nor does an unreadable date.
  */
 export function findLatestKnownDate({
   plantDate,
@@ -61,7 +62,7 @@ export function findLatestKnownDate({
   const visitDates = plantLocations.flatMap((tree) =>
     tree.measurements.flatMap(({ status, visitDate }) => (status === 'error' ? [] : visitDate)),
   );
-  return max([plantDate, ...visitDates]) ?? plantDate;
+  return maxBy([plantDate, ...visitDates], (date) => Date.parse(date)) ?? plantDate;
 }
 
 export function findLatestPhoto(tree: PlantLocation): Photo | undefined {

@@ -1,21 +1,14 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import {
-  Banner,
-  Button,
-  EmptyState,
-  Note,
-  QueryState,
-  Screen,
-  ScreenHeader,
-} from '@/components/base';
+import { Button, EmptyState, Note, QueryState, Screen, ScreenHeader } from '@/components/base';
 import { ProgressCard } from '@/components/ProgressCard';
 import type { ExportFormat } from '@/domain/exportFormats';
-import { useExport, useSavedRegistrationCount } from '@/hooks/useExport';
+import { useSavedRegistrationCount } from '@/hooks/useSavedRegistrationCount';
 import type { RootScreenProps } from '@/navigation/types';
 
 import { FormatChoice } from './FormatChoice';
+import { useExport } from './useExport';
 
 export function ExportScreen({ navigation, route }: RootScreenProps<'Export'>): ReactElement {
   const { t } = useTranslation('export');
@@ -55,29 +48,26 @@ export function ExportScreen({ navigation, route }: RootScreenProps<'Export'>): 
     <ProgressCard label={t('writing')} fraction={fraction} />
   ) : (
     <>
-      {mutation.isError && (
-        <Banner tone="danger" icon="alert-circle-outline" message={t('failed')} />
-      )}
-      {mutation.data && <Banner tone="success" icon="check-circle-outline" message={t('saved')} />}
-      <Button
-        icon="export-variant"
-        label={t('share')}
-        onPress={() => mutation.mutate({ format, destination: 'share' })}
-      />
+      {mutation.isError && <Note tone="danger" icon="alert-circle-outline" text={t('failed')} />}
       <Button
         variant="secondary"
         icon="folder-download-outline"
         label={t('saveToDevice')}
         onPress={() => mutation.mutate({ format, destination: 'directory' })}
       />
+      <Button
+        icon="export-variant"
+        label={t('share')}
+        onPress={() => mutation.mutate({ format, destination: 'share' })}
+      />
     </>
   );
 
   return (
     <Screen header={header} footer={footer}>
-      <FormatChoice value={format} onChange={setFormat} />
-      <Note icon="lock-outline" tone="muted" text={t('privateNote')} />
-      <Note icon="ruler" tone="muted" text={t('metricNote')} />
+      <FormatChoice value={format} disabled={mutation.isPending} onChange={setFormat} />
+      <Note icon="lock-outline" text={t('privateNote')} />
+      <Note icon="ruler" text={t('metricNote')} />
     </Screen>
   );
 }

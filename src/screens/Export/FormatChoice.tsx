@@ -12,10 +12,11 @@ const ICONS: Record<ExportFormat, IconName> = {
 
 interface FormatChoiceProps {
   value: ExportFormat;
+  disabled: boolean;
   onChange: (format: ExportFormat) => void;
 }
 
-export function FormatChoice({ value, onChange }: FormatChoiceProps): ReactElement {
+export function FormatChoice({ value, disabled, onChange }: FormatChoiceProps): ReactElement {
   const { t } = useTranslation('export');
   return (
     <Section title={t('format')}>
@@ -25,6 +26,7 @@ export function FormatChoice({ value, onChange }: FormatChoiceProps): ReactEleme
             key={format}
             role="radio"
             aria-checked={format === value}
+            disabled={disabled}
             icon={ICONS[format]}
             title={t(`formats.${format}.title`)}
             subtitle={t(`formats.${format}.description`)}

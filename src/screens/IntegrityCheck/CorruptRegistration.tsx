@@ -44,6 +44,6 @@ export function CorruptRegistration({
 }
 
 const useStyles = createStyles(({ spacing }) => ({
-  container: { gap: spacing.sm },
+  container: { gap: spacing.sm, marginBottom: spacing.sm },
   heading: { flex: 1, paddingLeft: spacing.xs },
 }));

@@ -1,7 +1,14 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState, ErrorState, QueryState, Screen, ScreenHeader, Text } from '@/components/base';
+import {
+  Banner,
+  EmptyState,
+  ErrorState,
+  QueryState,
+  Screen,
+  ScreenHeader,
+} from '@/components/base';
 import { ProgressCard } from '@/components/ProgressCard';
 import type { Registration } from '@/domain/registration';
 import { useCorruptRegistrations, useIntegrityCheck } from '@/hooks/useIntegrity';
@@ -22,19 +29,22 @@ export function IntegrityCheckScreen({
     if (registrations.length > 0) {
       return (
         <>
-          <Text tone="muted">{t('damaged')}</Text>
+          {registrations.some(({ platformId }) => platformId === null) && (
+            <Banner tone="attention" title={t('damaged.title')} message={t('damaged.message')} />
+          )}
           {registrations.map((registration) => (
             <CorruptRegistration key={registration.id} registration={registration} />
           ))}
         </>
       );
     }
-    const counts = { count: checkedCount };
     return (
       <EmptyState
         icon="shield-check-outline"
         title={t(checkedCount > 0 ? 'intact.title' : 'empty.title')}
-        message={checkedCount > 0 ? t('intact.message', counts) : t('empty.message')}
+        message={
+          checkedCount > 0 ? t('intact.message', { count: checkedCount }) : t('empty.message')
+        }
         action={{ label: t('common:actions.done'), onPress: navigation.goBack }}
       />
     );

@@ -14,7 +14,6 @@ import {
   type ProgressGroup,
   type ReportScope,
 } from '@/domain/monitoring/progressReport';
-import { useFormatters } from '@/hooks/useFormatters';
 
 import { Breakdown } from './Breakdown';
 import { ScopeFields } from './ScopeFields';
@@ -31,15 +30,14 @@ function renderSpeciesName({ scientificName, typedName, speciesKey }: ProgressGr
 
 export function Report({ groups }: { groups: ProgressGroup[] }): ReactElement {
   const { t } = useTranslation(['report', 'monitoring']);
-  const { formatCount } = useFormatters();
   const { getProjectName, getSiteName } = useScopeNames();
   const [scope, setScope] = useState<ReportScope>({});
   const summary = useMemo(() => summarizeProgress(groups, scope), [groups, scope]);
   const { totals } = summary;
   const growth = estimateGrowth(totals);
   const coverageText = t('monitoring:survival.coverage', {
-    coveredCount: formatCount(Math.min(totals.coveredTreeCount, totals.plantedCount)),
-    plantedCount: formatCount(totals.plantedCount),
+    coveredCount: Math.min(totals.coveredTreeCount, totals.plantedCount),
+    plantedCount: totals.plantedCount,
   });
 
   return (

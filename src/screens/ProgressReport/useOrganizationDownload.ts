@@ -7,6 +7,7 @@ import type { CsvTableName } from '@common/export/tables.ts';
 import { useFileDestination } from '@/components/useFileDestination';
 import { useAbortController } from '@/hooks/useAbortController';
 import { useDependencies } from '@/hooks/useDependencies';
+import { useKeepAwake } from '@/hooks/useKeepAwake';
 import { downloadOrganizationCsv } from '@/services/organizationCsv';
 
 interface OrganizationDownload {
@@ -35,6 +36,7 @@ export function useOrganizationDownload(): OrganizationDownload {
       if (destination) await sendFile(file, destination);
     },
   });
+  useKeepAwake(mutation.isPending);
 
   function cancelDownload(): void {
     abortRun();

@@ -15,16 +15,15 @@ export function AreaStats({ registration }: { registration: Registration }): Rea
   const { t } = useTranslation(['detail', 'monitoring']);
   const { formatArea, formatCount, formatHeight, formatPercent } = useFormatters();
   const { areaM2, treeCount, plantLocations: trees } = registration;
-  const survival = calculateSurvival([countSurvivors(treeCount, trees)]);
   const meanHeightM = calculateMeanHeightM(trees);
-  const counts = {
-    aliveCount: formatCount(survival?.aliveCount ?? 0),
-    remeasuredCount: formatCount(survival?.remeasuredCount ?? 0),
-    sampleCount: formatCount(trees.length),
-  };
+  const counts = countSurvivors(treeCount, trees);
+  const survival = calculateSurvival([counts]);
   const stats = [
     survival
-      ? { value: formatPercent(survival.rate), label: t('monitoring:survival.aliveOf', counts) }
+      ? {
+          value: formatPercent(survival.rate),
+          label: t('monitoring:survival.aliveOf', { ...counts }),
+        }
       : { value: formatCount(treeCount), label: t('stats.planted') },
     ...(areaM2 ? [{ value: formatArea(areaM2), label: t('stats.area') }] : []),
     ...(meanHeightM ? [{ value: formatHeight(meanHeightM), label: t('stats.meanHeight') }] : []),
@@ -35,7 +34,10 @@ export function AreaStats({ registration }: { registration: Registration }): Rea
       <StatRow stats={stats} />
       {survival && <SurvivalMethod survival={survival} />}
       {survival && survival.remeasuredCount < trees.length && (
-        <Note icon="map-marker-path" text={t('monitoring:survival.visited', counts)} />
+        <Note
+          icon="map-marker-path"
+          text={t('monitoring:survival.visited', { ...counts, sampleCount: trees.length })}
+        />
       )}
       {!survival && (
         <Note

@@ -1,6 +1,7 @@
 import isEmpty from 'lodash/isEmpty';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 
 import { Button, Row } from '@/components/base';
 import { ACTION_ICONS } from '@/components/registration/icons';
@@ -15,14 +16,18 @@ import { createStyles } from '@/styles';
 const FOOTER_ACTIONS = ['continueDraft', 'fix', 'upload', 'remeasure', 'editPolygon'] as const;
 type FooterAction = (typeof FOOTER_ACTIONS)[number];
 
-/** The primary action and at most one other. The action menu offers all of them. */
+/** At the default text size. Two buttons would be stacked below it, and hide the content. */
+const MIN_TWO_BUTTON_WIDTH = 360;
+
+/** The primary action comes first. The action menu offers all of them. */
 export function listFooterActions(registration: Registration): FooterAction[] {
+  if (registration.status === 'corrupt') return ['fix'];
   const availableActions = listRegistrationActions(registration, null);
   // A queued registration has its upload action in the upload notice.
   const isQueued = registration.status !== 'local';
   return FOOTER_ACTIONS.filter(
     (action) => availableActions.includes(action) && !(action === 'upload' && isQueued),
-  ).slice(0, 2);
+  );
 }
 
 interface DetailFooterProps {
@@ -35,7 +40,9 @@ export function DetailFooter({ registration, actions, onAction }: DetailFooterPr
   const { t } = useTranslation('detail');
   const styles = useStyles();
   const today = useToday();
-  const [primaryAction, secondaryAction] = actions;
+  const { width, fontScale } = useWindowDimensions();
+  const primaryAction = actions[0];
+  const secondaryAction = width / fontScale >= MIN_TWO_BUTTON_WIDTH ? actions[1] : undefined;
   const trees = registration.plantLocations;
   const { drafts, previousVisitEnd = null } = useStoredVisit(registration.id).data ?? {};
   const period = { visitDate: today, previousVisitEnd };
@@ -67,6 +74,6 @@ export function DetailFooter({ registration, actions, onAction }: DetailFooterPr
 }
 
 const useStyles = createStyles(() => ({
-  secondary: { flexGrow: 1 },
+  secondary: { flexGrow: 1, flexShrink: 1 },
   primary: { flexGrow: 3, flexShrink: 1 },
 }));

@@ -33,12 +33,12 @@ export function DetailHeading({ registration }: { registration: Registration }):
         {siteOrProject ? t('plantedAt', { siteOrProject, date }) : t('planted', { date })}
       </Text>
       <Row>
-        <Row wrap style={styles.status}>
-          <View>
+        <View style={styles.status}>
+          <View style={styles.badge}>
             <StatusBadge status={status} />
           </View>
           {platformId && <PlatformId platformId={platformId} />}
-        </Row>
+        </View>
         {platformId && (
           <IconButton
             icon="share-variant-outline"
@@ -52,7 +52,14 @@ export function DetailHeading({ registration }: { registration: Registration }):
   );
 }
 
-const useStyles = createStyles(({ sizes, spacing }) => ({
+const useStyles = createStyles(({ spacing }) => ({
   heading: { marginBottom: -spacing.md },
-  status: { flex: 1, minHeight: sizes.touchTarget, alignContent: 'center', rowGap: 0 },
+  status: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.md,
+  },
+  badge: { marginVertical: spacing.md },
 }));

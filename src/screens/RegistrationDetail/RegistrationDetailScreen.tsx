@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { RegistrationLoader } from '@/components/monitoring/RegistrationLoader';
+import { QueryStateScreen } from '@/components/monitoring/QueryStateScreen';
 import { useRegistrationActions } from '@/components/registration/useRegistrationActions';
+import { useRegistration } from '@/hooks/useRegistration';
 import type { RootScreenProps } from '@/navigation/types';
 
 import { RegistrationDetail } from './RegistrationDetail';
@@ -12,18 +13,17 @@ export function RegistrationDetailScreen({
   navigation,
 }: RootScreenProps<'RegistrationDetail'>): ReactElement {
   const { t } = useTranslation('detail');
+  const query = useRegistration(route.params.registrationId);
   // Here, because deleting the record unmounts RegistrationDetail before `onDeleted` is called.
   const actions = useRegistrationActions({ onDeleted: navigation.goBack });
+  const registration = query.data;
 
+  if (!registration) return <QueryStateScreen title={t('title')} query={query} />;
   return (
-    <RegistrationLoader registrationId={route.params.registrationId} title={t('title')}>
-      {(registration) => (
-        <RegistrationDetail
-          registration={registration}
-          onShowActions={() => actions.showActions(registration)}
-          onAction={(action) => actions.runAction(action, registration)}
-        />
-      )}
-    </RegistrationLoader>
+    <RegistrationDetail
+      registration={registration}
+      onShowActions={() => actions.showActions(registration)}
+      onAction={(action) => actions.runAction(action, registration)}
+    />
   );
 }

@@ -14,6 +14,7 @@ import { listTreeMarkers } from '@/domain/monitoring/visit';
 import type { PlantLocation, Registration } from '@/domain/registration';
 import { listRegistrationActions } from '@/domain/registrationActions';
 import { useFormatters } from '@/hooks/useFormatters';
+import { createStyles } from '@/styles';
 
 interface TreeDetailProps {
   registration: Registration;
@@ -22,6 +23,7 @@ interface TreeDetailProps {
 
 export function TreeDetail({ registration, tree }: TreeDetailProps): ReactElement {
   const { t } = useTranslation('detail');
+  const styles = useStyles();
   const navigation = useNavigation();
   const { formatDate } = useFormatters();
   const label = useTreeText().getTreeLabel(tree, registration);
@@ -51,7 +53,7 @@ export function TreeDetail({ registration, tree }: TreeDetailProps): ReactElemen
         </Text>
         <SpeciesName species={tree.species} withScientificName tone="muted" />
         {tree.platformId && (
-          <Row>
+          <Row style={styles.platformId}>
             <PlatformId platformId={tree.platformId} />
           </Row>
         )}
@@ -67,3 +69,6 @@ export function TreeDetail({ registration, tree }: TreeDetailProps): ReactElemen
     </MapDetailScreen>
   );
 }
+
+// The ID's touch target already spaces it from the next card.
+const useStyles = createStyles(({ spacing }) => ({ platformId: { marginBottom: -spacing.md } }));

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { RegistrationLoader } from '@/components/monitoring/RegistrationLoader';
+import { QueryStateScreen } from '@/components/monitoring/QueryStateScreen';
+import { useRegistration } from '@/hooks/useRegistration';
 import type { RootScreenProps } from '@/navigation/types';
 
 import { TreeDetail } from './TreeDetail';
@@ -9,13 +10,9 @@ import { TreeDetail } from './TreeDetail';
 export function TreeDetailScreen({ route }: RootScreenProps<'TreeDetail'>): ReactElement {
   const { t } = useTranslation('detail');
   const { registrationId, plantLocationId } = route.params;
+  const query = useRegistration(registrationId);
+  const tree = query.data?.plantLocations.find(({ id }) => id === plantLocationId);
 
-  return (
-    <RegistrationLoader registrationId={registrationId} title={t('treeTitle')}>
-      {(registration) => {
-        const tree = registration.plantLocations.find(({ id }) => id === plantLocationId);
-        return tree && <TreeDetail registration={registration} tree={tree} />;
-      }}
-    </RegistrationLoader>
-  );
+  if (!query.data || !tree) return <QueryStateScreen title={t('treeTitle')} query={query} />;
+  return <TreeDetail registration={query.data} tree={tree} />;
 }

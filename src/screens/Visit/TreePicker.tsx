@@ -43,8 +43,9 @@ export function TreePicker({
 
   function renderBadge(tree: PlantLocation): ReactElement | undefined {
     if (done.includes(tree)) return <Badge tone="success" icon="check" label={t('picker.done')} />;
-    if (skipped.includes(tree))
+    if (skipped.includes(tree)) {
       return <Badge tone="warning" icon="redo" label={t('picker.skipped')} />;
+    }
     return undefined;
   }
 

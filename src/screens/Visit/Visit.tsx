@@ -5,7 +5,9 @@ import { useTranslation } from 'react-i18next';
 import type { CalendarDate } from '@common/types.ts';
 
 import { useDialogs } from '@/components/base';
+import { DoubleTapGuard } from '@/components/DoubleTapGuard';
 import { LocationNotice } from '@/components/location/LocationNotice';
+import { useTreeText } from '@/components/monitoring/useTreeText';
 import type { PlantLocation, Registration } from '@/domain/registration';
 import { useLocationFix } from '@/hooks/useLocationFix';
 import type { StoredVisit } from '@/hooks/useRemeasurements';
@@ -31,6 +33,7 @@ export function Visit({ registration, storedVisit, requestedTreeId }: VisitProps
   const { t } = useTranslation('monitoring');
   const navigation = useNavigation();
   const { showToast } = useDialogs();
+  const { getTreeLabel } = useTreeText();
   const today = useToday();
   const fixState = useLocationFix();
   const [chosenDate, setChosenDate] = useState<CalendarDate | null>(null);
@@ -61,6 +64,7 @@ export function Visit({ registration, storedVisit, requestedTreeId }: VisitProps
 
   const header = (
     <VisitHeader
+      treeLabel={tree && getTreeLabel(tree, registration)}
       progress={onlyTreeId ? null : { doneCount: treesByOutcome.done.length, count: trees.length }}
       onChooseTree={openPicker}
     />
@@ -97,6 +101,7 @@ export function Visit({ registration, storedVisit, requestedTreeId }: VisitProps
           onStartNewVisit={showNewVisitDialog}
         />
       )}
+      <DoubleTapGuard key={`guard-${tree?.id}`} />
       {isPickerOpen && (
         <TreePicker
           registration={registration}

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { QueryState } from '@/components/base';
-import { RegistrationLoader } from '@/components/monitoring/RegistrationLoader';
+import { QueryStateScreen } from '@/components/monitoring/QueryStateScreen';
+import { useRegistration } from '@/hooks/useRegistration';
 import { useStoredVisit } from '@/hooks/useRemeasurements';
 import type { RootScreenProps } from '@/navigation/types';
 
@@ -11,23 +11,17 @@ import { Visit } from './Visit';
 export function VisitScreen({ route }: RootScreenProps<'Visit'>): ReactElement {
   const { t } = useTranslation('monitoring');
   const { registrationId, plantLocationId } = route.params;
+  const query = useRegistration(registrationId);
   const visitQuery = useStoredVisit(registrationId);
 
+  if (!query.data?.plantLocations.length)
+    return <QueryStateScreen title={t('title')} query={query} />;
+  if (!visitQuery.data) return <QueryStateScreen title={t('title')} query={visitQuery} />;
   return (
-    <RegistrationLoader registrationId={registrationId} title={t('title')}>
-      {(registration) =>
-        registration.plantLocations.length > 0 && (
-          <QueryState query={visitQuery}>
-            {(storedVisit) => (
-              <Visit
-                registration={registration}
-                storedVisit={storedVisit}
-                requestedTreeId={plantLocationId}
-              />
-            )}
-          </QueryState>
-        )
-      }
-    </RegistrationLoader>
+    <Visit
+      registration={query.data}
+      storedVisit={visitQuery.data}
+      requestedTreeId={plantLocationId}
+    />
   );
 }

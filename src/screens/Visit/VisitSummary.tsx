@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { calculateSurvival, countSurvivors } from '@common/survival.ts';
 
-import { Banner, Button, Screen } from '@/components/base';
+import { Banner, Button, ListGroup, ListRow, Screen } from '@/components/base';
 import { GrowthCard } from '@/components/monitoring/GrowthCard';
 import { SurvivalCard } from '@/components/monitoring/SurvivalCard';
 import type { Registration } from '@/domain/registration';
@@ -55,11 +55,13 @@ export function VisitSummary({
         survival={calculateSurvival([counts])}
         coverageText={t('survival.aliveOf', { ...counts })}
       />
+      <ListGroup>
+        <ListRow icon="ruler-square" title={t('summary.measureAgain')} onPress={onChooseTree} />
+        {onStartNewVisit && (
+          <ListRow icon="calendar-plus" title={t('newVisit.action')} onPress={onStartNewVisit} />
+        )}
+      </ListGroup>
       <GrowthCard trees={plantLocations} />
-      <Button variant="text" label={t('summary.measureAgain')} onPress={onChooseTree} />
-      {onStartNewVisit && (
-        <Button variant="text" label={t('newVisit.action')} onPress={onStartNewVisit} />
-      )}
     </Screen>
   );
 }
