@@ -6,6 +6,8 @@ import {
   seedRegistrations,
 } from '../../../test/builders';
 import type { Phone } from '../../../test/support/browser/phone';
+import type { TestContext } from '../../../test/support/testContext';
+import { dropTable } from '../monitoringFixtures';
 import type { Scene } from '../scene';
 
 const DAMAGED_AREA = buildAreaRegistration({
@@ -27,7 +29,7 @@ const seedDamaged: Scene['seed'] = ({ database }) =>
 function showScreen(name: 'Export' | 'IntegrityCheck', expectedText: string): Scene['showState'] {
   return async ({ page, openScreen }) => {
     await openScreen(name);
-    await page.getByText(expectedText).waitFor();
+    await page.getByText(expectedText).last().waitFor();
   };
 }
 
@@ -43,6 +45,32 @@ export const scenes: Scene[] = [
       await blockDatabase();
       await page.getByRole('button', { name: 'Share' }).click();
     },
+  },
+  {
+    name: 'export-disk-full',
+    seed: seedIntact,
+    async showState({ page, openScreen, setControls }: Phone): Promise<void> {
+      await openScreen('Export');
+      await setControls({ isDiskFull: true });
+      await page.getByRole('button', { name: 'Share' }).click();
+      await page.getByText(/could not be written/).waitFor();
+    },
+  },
+  { name: 'check-empty', showState: showScreen('IntegrityCheck', 'Nothing to check yet') },
+  {
+    name: 'check-running',
+    async showState({ blockDatabase, openScreen }: Phone): Promise<void> {
+      await blockDatabase();
+      await openScreen('IntegrityCheck');
+    },
+  },
+  {
+    name: 'check-error',
+    async seed(context: TestContext): Promise<void> {
+      await seedIntact?.(context);
+      await dropTable('field_values')(context);
+    },
+    showState: showScreen('IntegrityCheck', 'Try again'),
   },
   {
     name: 'check-intact',

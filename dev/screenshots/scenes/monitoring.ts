@@ -1,102 +1,30 @@
-import type { Position } from '@common/types.ts';
-
 import type { RegistrationRecord } from '@/domain/registrationRecord';
 import { addPhoto } from '@/services/photos';
-import { signIn } from '@/services/signIn';
-import { downloadProjects } from '@/sync/download/downloadProjects';
-import { callWithSession } from '@/services/session';
 
-import {
-  GREVILLEA,
-  PRUNUS,
-  buildAreaRegistration,
-  buildFieldValue,
-  buildSingleRegistration,
-  seedRegistrations,
-} from '../../../test/builders';
-import { FAKE_ACCOUNTS, FAKE_SITES, startFakeServer } from '../../../test/fakes/server';
-import { buildRemeasuredTree, buildRemeasurement } from '../../../test/monitoringBuilders';
+import { startFakeServer } from '../../../test/fakes/server';
 import type { Phone } from '../../../test/support/browser/phone';
 import { startRemeasurementDraft } from '../../../test/support/queuedItems';
 import type { TestContext } from '../../../test/support/testContext';
+import {
+  SINGLE_TREE,
+  buildArea,
+  dropTable,
+  pressButton,
+  scrollToText,
+  seedAccount,
+  type SceneAction,
+} from '../monitoringFixtures';
 import type { Scene } from '../scene';
-
-/** The scenes run on 2026-06-15. */
-const PLANT_DATE = '2025-04-12';
-
-/** Hundredths of the way across the square at 36.8, -1.3. */
-const toPoint = (x: number, y: number): Position => [36.8 + x / 1e5, -1.3 + y / 1e5];
-
-function buildSample(index: number, isVisitedToday = false) {
-  const isDead = index % 5 === 3;
-  const tree = buildRemeasuredTree(
-    [
-      buildRemeasurement('2025-10-14', (72 + index * 2) / 100),
-      buildRemeasurement('2026-04-10', isDead ? 'drought' : (120 + index * 3) / 100),
-      ...(isVisitedToday
-        ? [buildRemeasurement('2026-06-15', isDead ? 'drought' : 1.52, { status: 'pending' })]
-        : []),
-    ],
-    {
-      tag: `A-${101 + index}`,
-      platformId: `RM-7K4Q2M-${index + 1}`,
-      speciesId: index % 3 === 2 ? GREVILLEA.id : PRUNUS.id,
-      point: toPoint(24 + ((index * 37) % 80), 18 + ((index * index * 17) % 59)),
-    },
-  );
-  Object.assign(tree.measurements[0] ?? {}, {
-    visitDate: PLANT_DATE,
-    takenAt: `${PLANT_DATE}T09:00:00.000Z`,
-  });
-  return tree;
-}
-
-function buildArea(visitedCount = 0, overrides: Partial<RegistrationRecord> = {}) {
-  return buildAreaRegistration({
-    status: 'uploaded',
-    platformId: 'RM-7K4Q2M',
-    projectId: FAKE_SITES.northRidge.projectId,
-    siteId: FAKE_SITES.northRidge.id,
-    plantDate: PLANT_DATE,
-    polygon: [toPoint(10, 12), toPoint(98, 0), toPoint(132, 54), toPoint(84, 100), toPoint(0, 80)],
-    plantedSpecies: [
-      { speciesId: PRUNUS.id, speciesName: null, treeCount: 700 },
-      { speciesId: GREVILLEA.id, speciesName: null, treeCount: 380 },
-      { speciesId: null, speciesName: 'Mukinduri', treeCount: 120 },
-    ],
-    plantLocations: Array.from({ length: 12 }, (_, index) =>
-      buildSample(index, index < visitedCount),
-    ),
-    fieldValues: [
-      buildFieldValue(),
-      buildFieldValue({ label: 'Landowner', value: 'Parcel 12 cooperative', isPrivate: true }),
-    ],
-    ...overrides,
-  });
-}
 
 const AREA = buildArea();
 const HALF_VISITED_AREA = buildArea(4);
 const UNSENT = { status: 'local', platformId: null } as const;
-const SINGLE_TREE = buildSingleRegistration({
-  status: 'pending',
-  plantDate: PLANT_DATE,
-  plantLocations: [{ ...buildSample(0, true), platformId: null }],
-});
-
-async function seedAccount(context: TestContext, records: RegistrationRecord[]): Promise<void> {
-  await signIn(context, FAKE_ACCOUNTS.planter);
-  await callWithSession(context, (session) => downloadProjects({ ...context, session }));
-  await seedRegistrations(context.database, records);
-  context.device.network.setConnectionType('none');
-  context.device.location.setPosition(toPoint(4, 50));
-}
 
 function createScene(
   name: string,
   record: RegistrationRecord,
   route: 'RegistrationDetail' | 'Visit',
-  interact?: (phone: Phone) => Promise<unknown>,
+  interact?: SceneAction,
   adjustSeed?: (context: TestContext) => unknown,
 ): Scene {
   return {
@@ -115,34 +43,17 @@ function createScene(
   };
 }
 
-const pressButton = (name: string | RegExp) => (phone: Phone) =>
-  phone.page.getByRole('button', { name }).first().click();
-
-const scrollToText = (text: string) => (phone: Phone) =>
-  phone.page
-    .getByText(text, { exact: true })
-    .first()
-    .evaluate((element) => element.scrollIntoView({ block: 'center' }));
-
 const typeSizes = (height: string, diameter: string) => async (phone: Phone) => {
   await phone.page.getByRole('textbox', { name: /Height/ }).fill(height);
   await phone.page.getByRole('textbox', { name: /Diameter/ }).fill(diameter);
 };
 
-function createReportScene(name: string, interact?: (phone: Phone) => Promise<unknown>): Scene {
-  const records = [
-    AREA,
-    buildArea(0, { siteId: FAKE_SITES.riverBend.id, plantLocations: [] }),
-    SINGLE_TREE,
-  ];
+function createMissingScene(name: string, expectedText: string): Scene {
   return {
     name,
-    startServer: startFakeServer,
-    seed: (context) => seedAccount(context, records),
-    async showState(phone) {
-      await phone.openScreen('ProgressReport');
-      await phone.page.getByText('trees planted').waitFor();
-      await interact?.(phone);
+    async showState({ openScreen, page }) {
+      await openScreen('RegistrationDetail', { registrationId: 'missing' });
+      await page.getByText(expectedText, { exact: true }).waitFor();
     },
   };
 }
@@ -168,13 +79,18 @@ export const scenes: Scene[] = [
         writer.executeScript(`UPDATE registrations SET polygon = '[['`),
       ),
   ),
+  createScene('detail-due', buildArea(0, { plantDate: '2025-06-01' }), 'RegistrationDetail'),
+  createScene('detail-all-trees', AREA, 'RegistrationDetail', pressButton('Show all 12 trees')),
+  createMissingScene('detail-missing', 'This is no longer on this phone'),
+  { ...createMissingScene('detail-error', 'Try again'), seed: dropTable('field_values') },
   {
-    name: 'detail-missing',
-    showState: async ({ openScreen, page }: Phone): Promise<void> => {
-      await openScreen('RegistrationDetail', { registrationId: 'missing' });
-      await page.getByText('This is no longer on this phone').waitFor();
+    name: 'detail-loading',
+    async showState({ blockDatabase, openScreen }: Phone): Promise<void> {
+      await blockDatabase();
+      await openScreen('RegistrationDetail', { registrationId: AREA.id });
     },
   },
+  createScene('tree-dead', AREA, 'RegistrationDetail', pressButton(/A-104/)),
   createScene('tree', HALF_VISITED_AREA, 'RegistrationDetail', pressButton(/A-101/)),
   createScene(
     'tree-history',
@@ -207,24 +123,17 @@ export const scenes: Scene[] = [
   }),
   createScene('visit-wrong-clock', buildArea(0, { plantDate: '2027-04-12' }), 'Visit'),
   createScene('visit-summary', buildArea(12), 'Visit'),
-  createReportScene('report'),
-  createReportScene('report-breakdown', scrollToText('By species')),
-  createReportScene('report-offline', async (phone) => {
-    await pressButton(/Download registrations/)(phone);
-    await scrollToText('The file could not be downloaded')(phone);
+  createScene('visit-no-match', AREA, 'Visit', async (phone) => {
+    await pressButton('Choose a tree')(phone);
+    await phone.page.getByLabel('Tag, species or ID').fill('B-7');
   }),
-  {
-    name: 'report-empty',
-    showState: async ({ openScreen, page }: Phone): Promise<void> => {
-      await openScreen('ProgressReport');
-      await page.getByText('Nothing to report yet').waitFor();
-    },
-  },
-  {
-    name: 'report-loading',
-    showState: async ({ blockDatabase, openScreen }: Phone): Promise<void> => {
-      await blockDatabase();
-      await openScreen('ProgressReport');
-    },
-  },
+  createScene('visit-no-signal', AREA, 'Visit', undefined, ({ device }) => {
+    device.location.hasSignal = false;
+  }),
+  createScene('visit-disk-full', AREA, 'Visit', async (phone) => {
+    await phone.setControls({ isDiskFull: true });
+    await typeSizes('1.62', '2.8')(phone);
+    await phone.page.getByText(/could not be saved/).waitFor();
+  }),
+  createScene('visit-skipped', buildArea(11), 'Visit', pressButton('Skip')),
 ];
