@@ -15,6 +15,15 @@ const REBUILD_SITE_TOTALS_SQL = `
       total(tree_count), total(round(area_m2 * 1e4))
     FROM registrations WHERE status != 'draft' GROUP BY 1, 2, 3`;
 
+/** Returns a row when the totals do not add up to the registrations. */
+const INCONSISTENT_TOTALS_SQL = `
+  SELECT 1 WHERE (
+    SELECT total(registration_count), total(tree_count), total(area_cm2) FROM site_totals
+  ) != (
+    SELECT count(*), total(tree_count), total(round(area_m2 * 1e4))
+    FROM registrations WHERE status != 'draft'
+  )`;
+
 const CENTERS_SQL = `
   SELECT center_longitude AS longitude, center_latitude AS latitude, owner_id FROM registrations
   WHERE center_longitude IS NOT NULL AND center_latitude IS NOT NULL`;
@@ -70,8 +79,10 @@ export async function rebuildDerivedColumns(
 
 /** Triggers only add differences to these tables, so an error in them is otherwise permanent. */
 export async function rebuildRunningSums(transaction: Transaction): Promise<void> {
-  await transaction.executeScript(REBUILD_SITE_TOTALS_SQL);
-  // Rebuilding the cells takes about a second for 50,000 registrations, and holds the queue.
+  // Comparing first is faster: a rebuild holds the queue for over a second at 50,000 registrations.
+  if (await transaction.selectFirstRow(INCONSISTENT_TOTALS_SQL)) {
+    await transaction.executeScript(REBUILD_SITE_TOTALS_SQL);
+  }
   if (await transaction.selectFirstRow(INCONSISTENT_LEVEL_SQL)) {
     await transaction.executeScript(REBUILD_MAP_CELLS_SQL);
   }
