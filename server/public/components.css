@@ -24,6 +24,13 @@
   flex: auto;
 }
 
+/* Five figures form rows of three and two, rather than four and one. */
+@media screen and (480px <= width <= 760px) {
+  .figures:has(> :nth-child(5)) > div {
+    flex: 0 1 calc((100% - 32px) / 3);
+  }
+}
+
 /* Four figures form two even rows on a phone. */
 @media (max-width: 600px) {
   .figures:has(> :nth-child(4):last-child) > div {

@@ -35,6 +35,9 @@
 .chart text {
   fill: var(--muted);
   font-size: 0.75rem;
+  paint-order: stroke;
+  stroke: var(--card);
+  stroke-width: 3;
 }
 
 .chart .axis {
@@ -86,7 +89,7 @@ td {
 }
 
 td,
-td .note span {
+.totals .note span {
   white-space: nowrap;
 }
 
@@ -125,7 +128,7 @@ td .note {
   gap: 16px;
 }
 
-.trees header > div {
+.trees h3 {
   min-width: 0;
 }
 
@@ -141,9 +144,14 @@ td .note {
 
 .trees .card > header {
   flex-wrap: nowrap;
+  margin-bottom: 0;
 }
 
-@media (min-width: 601px) {
+.trees table {
+  margin-top: 12px;
+}
+
+@media print, (min-width: 761px) {
   .totals {
     table-layout: fixed;
   }
@@ -161,7 +169,7 @@ td .note {
   }
 }
 
-@media (max-width: 600px) {
+@media screen and (max-width: 760px) {
   .wide-only {
     display: none;
   }

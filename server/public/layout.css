@@ -107,8 +107,13 @@ a {
   font-size: 0.875rem;
 }
 
+.breadcrumbs li {
+  display: flex;
+  align-items: baseline;
+}
+
 .breadcrumbs a {
-  display: inline-block;
+  overflow-wrap: anywhere;
   padding-block: 12px;
 }
 

@@ -32,10 +32,6 @@
   color: var(--muted);
 }
 
-.map[aria-busy='true'] .leaflet-control-container {
-  visibility: hidden;
-}
-
 .map-legend {
   display: flex;
   flex-wrap: wrap;
@@ -87,7 +83,7 @@
   fill: var(--primary);
   fill-opacity: 1;
   stroke: var(--card);
-  stroke-width: 2;
+  stroke-width: 1;
 }
 
 .shape-dead {

@@ -32,8 +32,6 @@ const map = L.map(element, {
   minZoom: 1,
   maxZoom: 22,
 });
-const zoomControl = L.control.zoom({ position: 'bottomright' }).addTo(map);
-L.control.scale({ imperial: false, maxWidth: 140 }).addTo(map);
 map.createPane('boundaries').style.zIndex = '350';
 map.createPane('countries').style.zIndex = '300';
 const countryLayer = L.layerGroup();
@@ -54,18 +52,22 @@ function convertToLatLng(position) {
   return unwrapPosition(position, (bounds.west + bounds.east) / 2);
 }
 
+function zoomToCluster({ point, spanDegrees }) {
+  const center = convertToLatLng(point);
+  const box = center.toBounds(2 * Math.max(spanDegrees, MIN_CLUSTER_SPAN) * METERS_PER_DEGREE);
+  map.setView(center, Math.max(map.getZoom() + 1, map.getBoundsZoom(box)));
+  // The zoom removes the focused marker.
+  element.focus({ preventScroll: true });
+}
+
 function createCluster(shape) {
-  const center = convertToLatLng(shape.point);
   const html = createTextElement('span', shape.countLabel);
-  const icon = L.divIcon({ className: 'cluster', html, iconSize: CLUSTER_SIZE });
-  const marker = L.marker(center, { icon, title: shape.label });
-  return marker.on('click keypress', () => {
-    const box = center.toBounds(
-      2 * Math.max(shape.spanDegrees, MIN_CLUSTER_SPAN) * METERS_PER_DEGREE,
-    );
-    map.setView(center, Math.max(map.getZoom() + 1, map.getBoundsZoom(box)));
-    // The zoom removes the marker, and a removed element loses the keyboard's position.
-    element.focus({ preventScroll: true });
+  const icon = L.divIcon({ className: 'cluster', html, iconSize: [CLUSTER_SIZE, CLUSTER_SIZE] });
+  // A pan would reload the clusters and so remove the focused one.
+  const options = { icon, title: shape.label, autoPanOnFocus: false };
+  return L.marker(convertToLatLng(shape.point), options).on({
+    click: () => zoomToCluster(shape),
+    keypress: ({ originalEvent }) => originalEvent.key === 'Enter' && zoomToCluster(shape),
   });
 }
 
@@ -161,6 +163,8 @@ function drawCountries(topology) {
     );
     L.polygon(latLngs, { pane: 'countries', className: 'shape-country' })
       .bindTooltip(createTextElement('span', properties.name), { sticky: true, direction: 'top' })
+      // The tooltip's focus listener would make every country a tab stop in Chromium.
+      .on('add', ({ target }) => target.getElement().setAttribute('tabindex', '-1'))
       .addTo(countryLayer);
   }
 }
@@ -196,8 +200,10 @@ function fitToBounds() {
   map.fitBounds(corners, { ...margins, maxZoom: Number(maxInitialZoom), animate: false });
 }
 
-/** A view that is far from the plantings has no landmark to navigate back by. */
-function addResetButton() {
+function addControls() {
+  L.control.scale({ imperial: false, maxWidth: 140 }).addTo(map);
+  const zoomControl = L.control.zoom({ position: 'bottomright' }).addTo(map);
+  // A view that is far from the plantings has no landmark to navigate back by.
   const title = 'Show the whole area';
   const button = createTextElement('button', '', {
     title,
@@ -216,7 +222,7 @@ function drawOverview(overview) {
   countryLayer.once('add', () => void loadAndDraw(COUNTRIES_URL, drawCountries));
   map.on('moveend', updateCountryVisibility);
   fitToBounds();
-  addResetButton();
+  addControls();
   drawBoundaries(overview.boundaries);
   drawShapes(overview.shapes ?? []);
   map.on('zoomend', () => drawShapes(drawnShapes));

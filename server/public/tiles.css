@@ -102,6 +102,10 @@
     height: 160px;
   }
 
+  .summary svg.cover {
+    height: 96px;
+  }
+
   .summary > div {
     padding: 16px;
   }

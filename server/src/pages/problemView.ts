@@ -10,7 +10,7 @@ const NOT_FOUND = {
 const BAD_REQUEST = {
   heading: 'This link does not work',
   title: 'Part of the address is not valid',
-  text: 'Check that you copied the whole link. A period is written like from=2026-01&to=2026-12.',
+  text: 'Check that you copied the whole link, or find the page from the list of organizations.',
 };
 
 const SERVER_FAILURE = {
