@@ -7,7 +7,14 @@ import type { Page } from 'playwright-core';
 import { signIn } from '@/services/signIn';
 import { closeRing } from '@common/geometry.ts';
 
-import { buildAreaRegistration, buildPlantLocation, buildSquare } from '../builders';
+import {
+  buildAreaRegistration,
+  buildPlantLocation,
+  buildSquare,
+  PRUNUS,
+  seedRegistrations,
+} from '../builders';
+import { pressButton } from '../support/browser/controls';
 import { setUpEndToEnd } from '../support/browser/endToEnd';
 import { saveQueuedRegistration } from '../support/queuedItems';
 
@@ -32,13 +39,70 @@ async function importProject(organizationSlug: string): Promise<string> {
   return /\/p\/(\S+)/.exec(output)![1]!;
 }
 
+/** `errors` collects the page's uncaught errors and policy violations. */
+async function openHomePage(): Promise<{ page: Page; errors: string[] }> {
+  const page = await environment.browser.newPage();
+  const errors: string[] = [];
+  page.on('pageerror', (error) => errors.push(error.message));
+  page.on('console', (message) => message.type() === 'error' && errors.push(message.text()));
+  await page.goto(environment.server.baseUrl);
+  return { page, errors };
+}
+
 function readFigure(page: Page, label: string): Promise<string> {
   return page.locator(`.figures dt:text-is("${label}") + dd`).innerText();
 }
 
+/** Returns the platform ID that the app shows after the upload. */
+async function registerTreeOnScreen(page: Page): Promise<string> {
+  await pressButton(page, 'New registration');
+  await page.getByText('North ridge · you are inside this site').waitFor();
+  await pressButton(page, 'Mark the tree');
+  await pressButton(page, 'Use my position');
+  await pressButton(page, 'Choose a species');
+  await page.getByLabel('Search species').fill('pru afr');
+  await pressButton(page, new RegExp(`^${PRUNUS.scientificName}`));
+  await page.getByRole('textbox', { name: /^Height/ }).fill('1.236');
+  await page.getByRole('textbox', { name: /^Diameter/ }).fill('2.1');
+  await pressButton(page, 'Camera');
+  await page.getByRole('button', { name: 'Photo 1' }).waitFor();
+  await pressButton(page, 'Continue');
+  await pressButton(page, 'Save & upload');
+  return page
+    .getByText(/^RM-\w+$/)
+    .last()
+    .innerText();
+}
+
+it('shows a tree that was entered on screen to a visitor who looks up its ID', async () => {
+  const credentials = await environment.server.createMember('planter@eden.example.org', 'eden');
+  await importProject('eden');
+  const phone = await environment.openPhone({
+    async seed(context) {
+      await signIn(context, credentials);
+      await seedRegistrations(context.database, []);
+    },
+  });
+  await phone.setControls({ point: [36.8005, -1.2995] });
+  await phone.waitForRow('SELECT id FROM sites');
+  const platformId = await registerTreeOnScreen(phone.page);
+
+  const { page, errors } = await openHomePage();
+  await page.getByLabel('Find a tree or a planting by its ID').fill(platformId.toLowerCase());
+  await pressButton(page, 'Find');
+  await page.getByRole('heading', { level: 1, name: PRUNUS.scientificName }).waitFor();
+  await page.waitForLoadState('load');
+
+  expect(await page.locator('.hero').innerText()).toMatch(/Karura Forest.*North ridge/s);
+  expect(await readFigure(page, 'Height')).toBe('1.24 m');
+  expect(
+    await page.locator('.photos img').evaluate((image: HTMLImageElement) => image.naturalWidth),
+  ).toBeGreaterThan(0);
+  expect(errors).toEqual([]);
+});
+
 it('shows the totals that the app uploaded on the public page of an imported project', async () => {
-  const { browser, server } = environment;
-  const credentials = await server.createMember('planter@example.org', 'green-belt');
+  const credentials = await environment.server.createMember('planter@example.org', 'green-belt');
   const projectId = await importProject('green-belt');
   const phone = await environment.openPhone({
     seed: async (context) => {
@@ -57,11 +121,9 @@ it('shows the totals that the app uploaded on the public page of an imported pro
     "SELECT count(*) FROM registrations HAVING count(*) FILTER (WHERE status = 'uploaded') = 2",
   );
 
-  const page = await browser.newPage();
-  const errors: string[] = [];
-  page.on('pageerror', (error) => errors.push(error.message));
-  page.on('console', (message) => message.type() === 'error' && errors.push(message.text()));
-  await page.goto(server.baseUrl);
+  const { page, errors } = await openHomePage();
+  await page.locator('.map .cluster').press('Enter');
+  await page.locator('.map .shape-tree').first().waitFor();
   await page.getByRole('link', { name: 'green-belt' }).click();
   await page.getByRole('link', { name: 'Karura Forest' }).click();
   await page.waitForURL(`**/p/${projectId}`);
