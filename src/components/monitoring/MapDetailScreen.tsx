@@ -4,8 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, View, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { IconButton, Note, Screen, Text } from '@/components/base';
-import { DoubleTapGuard } from '@/components/DoubleTapGuard';
+import { DoubleTapGuard, IconButton, Note, Screen, Text } from '@/components/base';
 import { RegistrationMap } from '@/components/map/RegistrationMap';
 import { createStyles, useTheme } from '@/styles';
 

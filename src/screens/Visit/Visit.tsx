@@ -4,8 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { CalendarDate } from '@common/types.ts';
 
-import { useDialogs } from '@/components/base';
-import { DoubleTapGuard } from '@/components/DoubleTapGuard';
+import { DoubleTapGuard, useDialogs } from '@/components/base';
 import { LocationNotice } from '@/components/location/LocationNotice';
 import { useTreeText } from '@/components/monitoring/useTreeText';
 import type { PlantLocation, Registration } from '@/domain/registration';
