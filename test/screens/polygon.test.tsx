@@ -1,4 +1,5 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 
 import type { Position, Ring } from '@common/types.ts';
 
@@ -100,6 +101,17 @@ describe('on site', () => {
     for (let step = 1; step <= 10; step += 1) await movePhone(app, [36.8 + step * 0.0003, -1.3]);
 
     expect((await findSymbolPoint('Your position')).x).toBeLessThan(750);
+  });
+
+  it('moves the walker back into view when the panel grows over them', async () => {
+    await openNewOutline('On site');
+    await dragSymbol('Your position', { x: 0, y: 400 });
+
+    const layout = { height: 400 };
+    fireEvent(screen.getByText('Close shape'), 'layout', { nativeEvent: { layout } });
+
+    const panelTop = Dimensions.get('window').height - layout.height;
+    expect((await findSymbolPoint('Your position')).y).toBeLessThan(panelTop);
   });
 
   it('hides the crosshair when a recorded fix ends the selection', async () => {

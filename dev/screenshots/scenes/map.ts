@@ -1,11 +1,15 @@
 import { closeRing } from '@common/geometry.ts';
 import type { Position, Ring } from '@common/types.ts';
 
+import { readAccount } from '@/database/account';
+import { signIn } from '@/services/signIn';
+
 import {
   buildAreaRegistration,
   buildSingleRegistration,
   seedRegistrations,
 } from '../../../test/builders';
+import { FAKE_ACCOUNTS, startFakeServer } from '../../../test/fakes/server';
 import type { Phone } from '../../../test/support/browser/phone';
 import { seedProjects } from '../../../test/support/projects';
 import type { TestContext } from '../../../test/support/testContext';
@@ -22,7 +26,8 @@ function createRing(...offsets: [number, number][]): Ring {
 
 async function seedSite({ database, device }: TestContext): Promise<void> {
   const siteRing = createRing([0, 50], [180, 0], [370, 65], [376, 390], [255, 490], [20, 450]);
-  const siteReference = { projectId: 'kijabe', siteId: 'ridge' };
+  const ownerId = (await readAccount(database))?.userId ?? null;
+  const origin = { ownerId, projectId: 'kijabe', siteId: 'ridge' };
   await seedProjects(
     database,
     [{ id: 'kijabe', name: 'Kijabe Escarpment', boundary: null }],
@@ -36,9 +41,9 @@ async function seedSite({ database, device }: TestContext): Promise<void> {
     ],
   );
   const createArea = (status: 'uploaded' | 'local', ...offsets: [number, number][]) =>
-    buildAreaRegistration({ ...siteReference, status, polygon: createRing(...offsets) });
+    buildAreaRegistration({ ...origin, status, polygon: createRing(...offsets) });
   const createTree = (status: 'uploaded' | 'local' | 'error', point: Position) =>
-    buildSingleRegistration({ ...siteReference, status, point });
+    buildSingleRegistration({ ...origin, status, point });
   await seedRegistrations(database, [
     createArea('uploaded', [36, 120], [138, 92], [176, 160], [126, 226], [48, 206]),
     createArea('local', [206, 95], [298, 86], [334, 158], [244, 186]),
@@ -95,7 +100,9 @@ export const scenes: Scene[] = [
   },
   {
     name: 'offline',
+    startServer: startFakeServer,
     async seed(context: TestContext): Promise<void> {
+      await signIn(context, FAKE_ACCOUNTS.planter);
       await seedSite(context);
       context.device.network.setConnectionType('none');
     },

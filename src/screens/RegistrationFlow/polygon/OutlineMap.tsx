@@ -81,7 +81,7 @@ export function OutlineMap({
         userPosition={userPosition}
         problemPoint={getProblemPoint(problem)}
         onPress={isAiming ? undefined : onPress}
-        onViewportChange={camera.setViewport}
+        onViewportChange={camera.handleViewportChange}
       />
       {isAiming && (
         <View style={[StyleSheet.absoluteFill, styles.crosshair, { top, bottom }]}>

@@ -15,7 +15,7 @@ import type { OutlineEditor } from './useOutlineEditor';
 export interface OutlineCamera {
   target: CameraTarget;
   viewport: MapViewport | null;
-  setViewport: (viewport: MapViewport) => void;
+  handleViewportChange: (viewport: MapViewport) => void;
   setTarget: (target: CameraTarget) => void;
   centerOn: (point: Position) => void;
   /** Fits the outline and `point`. */
@@ -71,6 +71,14 @@ export function useOutlineCamera(
     setTarget({ center: point, zoom: viewport?.zoom });
   }
 
+  function handleViewportChange(next: MapViewport): void {
+    setViewport(next);
+    // A panel that grows over the user would otherwise end the following, as a pan does.
+    const hasShrunk = viewport !== null && next.size.height < viewport.size.height;
+    const isUserCovered = userPoint && isInView(userPoint) && !isNearCenter(next, userPoint);
+    if (hasShrunk && isUserCovered && selectedIndex === null) showWithOutline(userPoint);
+  }
+
   if (!target && lastRegistrationTarget) setTarget(lastRegistrationTarget);
   if (userPoint && userPoint !== previousUserPoint) {
     setPreviousUserPoint(userPoint);
@@ -88,7 +96,7 @@ export function useOutlineCamera(
   return {
     target: target ?? WORLD_TARGET,
     viewport,
-    setViewport,
+    handleViewportChange,
     setTarget,
     centerOn,
     showWithOutline,
