@@ -26,7 +26,6 @@ export { QueryState } from './QueryState';
 export { Row } from './Row';
 export { Screen } from './Screen';
 export { ScreenHeader } from './ScreenHeader';
-export { useAnnouncement } from './screenReader';
 export { SearchField } from './SearchField';
 export { Section } from './Section';
 export { SeedlingIllustration } from './SeedlingIllustration';
