@@ -131,6 +131,7 @@ export const scenes: Scene[] = [
   },
   {
     name: 'loading',
+    seed: seedCompleteCatalogue,
     async showState(phone: Phone): Promise<void> {
       await phone.blockDatabase();
       await showTab('Not in the list')(phone);

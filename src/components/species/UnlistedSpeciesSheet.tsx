@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, Note, Sheet, Text, TextField } from '@/components/base';
+import { Button, Note, Sheet, TextField } from '@/components/base';
 import { useDiscardConfirmation } from '@/components/useDiscardConfirmation';
 import { useDependencies } from '@/hooks/useDependencies';
 import { useIsAddingPhoto, usePhotos } from '@/hooks/usePhotos';
@@ -80,8 +80,12 @@ export function UnlistedSpeciesSheet({
         </>
       }
     >
-      <Text tone="muted">{t('unlisted.introduction')}</Text>
-      <TextField label={t('unlisted.nameLabel')} autoCorrect={false} {...form.fieldProps} />
+      <TextField
+        label={t('unlisted.nameLabel')}
+        hint={t('unlisted.nameHint')}
+        autoCorrect={false}
+        {...form.fieldProps}
+      />
       <SpeciesPictureField userSpeciesId={id} onBeforeAdd={storeNameForPicture} />
     </Sheet>
   );

@@ -46,7 +46,8 @@ export function FieldList({
   const listRef = useRef<FlatList<ListItem>>(null);
   const previousFieldCount = useRef(totalFieldCount);
   useEffect(() => {
-    if (totalFieldCount > previousFieldCount.current) listRef.current?.scrollToEnd();
+    if (totalFieldCount > previousFieldCount.current)
+      listRef.current?.scrollToEnd({ animated: false });
     previousFieldCount.current = totalFieldCount;
   }, [totalFieldCount]);
 

@@ -49,5 +49,5 @@ const useStyles = createStyles(({ colors, radii, spacing }) => ({
     borderStyle: 'dashed',
     borderColor: colors.inputBorder,
   },
-  hint: { flex: 1 },
+  hint: { flex: 1, paddingVertical: spacing.md },
 }));

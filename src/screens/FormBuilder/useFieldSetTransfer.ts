@@ -37,7 +37,7 @@ export function useFieldSetTransfer(fields: FormField[]): FieldSetTransfer {
       renamedKeys.length > 0 &&
         t('transfer.renamed', { count: renamedKeys.length, key: renamedKeys[0] }),
       staticCount > 0 && t('transfer.static', { count: staticCount }),
-    ]).join(' ');
+    ]).join('\n\n');
     if (message) await showMessage({ title, message });
     else showToast(title);
   }
