@@ -1,19 +1,19 @@
 import type { Unsubscribe } from '@/device/types';
 
 export interface Listeners<Value> {
-  add(listener: (value: Value) => void): Unsubscribe;
-  emit(value: Value): void;
-  getCount(): number;
+  addListener(listener: (value: Value) => void): Unsubscribe;
+  notifyListeners(value: Value): void;
+  countListeners(): number;
 }
 
 export function createListeners<Value = void>(): Listeners<Value> {
   const listeners = new Set<(value: Value) => void>();
   return {
-    add(listener) {
+    addListener(listener) {
       listeners.add(listener);
       return () => listeners.delete(listener);
     },
-    emit: (value) => [...listeners].forEach((listener) => listener(value)),
-    getCount: () => listeners.size,
+    notifyListeners: (value) => [...listeners].forEach((listener) => listener(value)),
+    countListeners: () => listeners.size,
   };
 }

@@ -48,7 +48,7 @@ export function createFakeLocation(clock: Clock): FakeLocation {
         deliverFix();
       }
       let cancelTimer = clock.startTimer(handleTimer, FIX_INTERVAL_MS);
-      const removeWatcher = watchers.add(deliverFix);
+      const removeWatcher = watchers.addListener(deliverFix);
       void Promise.resolve().then(deliverFix);
       return () => {
         isWatching = false;
@@ -58,10 +58,10 @@ export function createFakeLocation(clock: Clock): FakeLocation {
     },
     setPosition(point, accuracyM = position.accuracyM) {
       position = { point, accuracyM };
-      watchers.emit();
+      watchers.notifyListeners();
     },
     getPosition: () => position,
-    getWatcherCount: watchers.getCount,
+    getWatcherCount: watchers.countListeners,
   };
   return location;
 }

@@ -16,10 +16,10 @@ export function createFakeNetwork(initialType: ConnectionType = 'wifi'): FakeNet
 
   return {
     getConnectionType: async () => currentType,
-    watchConnectionType: listeners.add,
+    watchConnectionType: listeners.addListener,
     setConnectionType(connectionType) {
       currentType = connectionType;
-      listeners.emit(connectionType);
+      listeners.notifyListeners(connectionType);
     },
     wrapAdapter: (adapter) => async (config) => {
       function assertOnline(): void {

@@ -28,8 +28,8 @@ export function createFakeSystem(): FakeSystem {
     createUuid: () => crypto.randomUUID(),
     getLanguageTags: () => system.languageTags,
     getAppVersion: () => '1.0.0',
-    watchForeground: foregroundListeners.add,
-    enterForeground: () => foregroundListeners.emit(),
+    watchForeground: foregroundListeners.addListener,
+    enterForeground: () => foregroundListeners.notifyListeners(),
     async openSettings() {
       system.settingsOpenCount += 1;
     },

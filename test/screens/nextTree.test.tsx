@@ -53,5 +53,5 @@ it("follows the user's own tree when a colleague's is newer", async () => {
     buildTaggedTree('B-7', { authorId: 'colleague', createdAt: '2026-06-15T08:30:00.000Z' }),
   );
 
-  expect(await screen.findByText('Prunus africana · tag A-115')).toBeOnTheScreen();
+  expect(await screen.findByText('Prunus africana · A-115')).toBeOnTheScreen();
 });

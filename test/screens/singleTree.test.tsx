@@ -52,7 +52,7 @@ describe('position', () => {
     app.device.location.hasSignal = false;
     await act(async () => app.device.clock.advanceTime(120_000));
 
-    expect(screen.getByText('Searching')).toBeOnTheScreen();
+    expect(screen.getByText('Searching for GPS…')).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Use my position' })).toBeDisabled();
   });
 

@@ -74,7 +74,7 @@ export function createFaultyNetwork(random: Random, isIdempotent: boolean): Faul
     if (method !== 'post' || url?.startsWith('/auth')) return;
     const body = data instanceof FormData ? String(data.get('id')) : data;
     network.uploads.push({ userId: userIdsByAuthorization.get(headers.Authorization), body });
-    uploadListeners.emit();
+    uploadListeners.notifyListeners();
   }
 
   const network: FaultyNetwork = {
@@ -105,7 +105,7 @@ export function createFaultyNetwork(random: Random, isIdempotent: boolean): Faul
     },
     waitForUpload: () =>
       new Promise((resolve) => {
-        uploadListeners.add(resolve);
+        uploadListeners.addListener(resolve);
       }),
   };
   return network;

@@ -3,6 +3,7 @@ import type { Position } from '@common/types.ts';
 import type { RegistrationRecord } from '@/domain/registrationRecord';
 
 import {
+  buildPlantLocation,
   buildSingleRegistration,
   buildUuid,
   GREVILLEA,
@@ -44,7 +45,10 @@ const startDraft = buildSingleDraft({
   step: 'start',
   singleTree: { ...unplacedTree, species: null },
 });
-const lastTree = buildSingleRegistration({ createdAt: '2026-06-15T07:00:00.000Z' });
+const lastTree = buildSingleRegistration({
+  createdAt: '2026-06-15T07:00:00.000Z',
+  plantLocations: [buildPlantLocation({ tag: 'A-114' })],
+});
 const pointDraft = buildSingleDraft({ step: 'point', singleTree: unplacedTree });
 const treeDraft = buildSingleDraft({
   step: 'tree',

@@ -1,7 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { createStyles } from '@/styles';
+
+const MAX_WINDOW_FRACTION = 0.3;
 
 export function MapFrame({
   height,
@@ -11,7 +13,8 @@ export function MapFrame({
   children: ReactNode;
 }): ReactElement {
   const styles = useStyles();
-  return <View style={[styles.frame, { height }]}>{children}</View>;
+  const maxHeight = useWindowDimensions().height * MAX_WINDOW_FRACTION;
+  return <View style={[styles.frame, { height, maxHeight }]}>{children}</View>;
 }
 
 const useStyles = createStyles(({ colors, radii }) => ({

@@ -43,7 +43,7 @@ export function RegistrationFlowScreen({
           action={{ label: t('common:actions.back'), onPress: navigation.goBack }}
         />
       ) : error ? (
-        <ErrorState message={t('common:saveFailed')} onRetry={() => openDraft(variables ?? {})} />
+        <ErrorState message={t('openFailed')} onRetry={() => openDraft(variables ?? {})} />
       ) : (
         <LoadingState />
       )}

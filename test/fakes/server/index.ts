@@ -94,7 +94,7 @@ export async function startFakeServer(): Promise<FakeServer> {
     requests.push(request);
     const faultType = consumeFault(request);
     const reply = faultType === 'offline' ? null : createReply(state, request, faultType);
-    routeListeners.emit(request.route);
+    routeListeners.notifyListeners(request.route);
 
     if (faultType === 'slow') await new Promise<void>((resolve) => heldReplies.push(resolve));
     if (!reply || faultType === 'lostReply') response.destroy();
@@ -114,7 +114,7 @@ export async function startFakeServer(): Promise<FakeServer> {
     countRequests: (route) => requests.filter((request) => request.route.startsWith(route)).length,
     waitForRequest: (expectedRoute) =>
       new Promise((resolve) => {
-        routeListeners.add((route) => route.startsWith(expectedRoute) && resolve());
+        routeListeners.addListener((route) => route.startsWith(expectedRoute) && resolve());
       }),
   };
 }

@@ -88,7 +88,7 @@ export function PointStep({ flow }: StepProps): ReactElement {
       <FloatingHeader
         title={t('point.title')}
         subtitle={t(onSite ? 'point.onSiteHint' : offSiteHint)}
-        trailing={onSite && <GpsChip fixState={fixState} />}
+        trailing={fixState.fix && <GpsChip fixState={fixState} />}
         onBack={flow.goBack}
         onBottomChange={setHeaderBottom}
       />

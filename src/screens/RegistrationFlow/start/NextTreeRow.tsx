@@ -24,9 +24,7 @@ export function NextTreeRow({ onPress }: NextTreeRowProps): ReactElement | null 
       <ListRow
         icon="repeat"
         title={t('start.nextTree')}
-        subtitle={compact([speciesLabel, values.tag && t('review.tag', { tag: values.tag })]).join(
-          ' · ',
-        )}
+        subtitle={compact([speciesLabel, values.tag]).join(' · ')}
         onPress={() => onPress(values)}
       />
     </ListGroup>
