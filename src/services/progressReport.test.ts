@@ -121,6 +121,16 @@ it('groups a synonym under its accepted species', async () => {
   expect(species).toMatchObject([{ scientificName: 'Prunus africana', plantedCount: 12 }]);
 });
 
+it('leaves a tree with a damaged size out of the growth', async () => {
+  const plantLocations = [1, 1e300].map((heightM) =>
+    buildRemeasuredTree([buildRemeasurement('2027-04-12', heightM)]),
+  );
+
+  const { totals } = await summarizeRecords([buildAreaRegistration({ plantLocations })]);
+
+  expect(totals.growthTreeCount).toBe(1);
+});
+
 it('limits the totals to the chosen site', async () => {
   const setUpSql = `INSERT INTO projects VALUES ('p', 'Project', NULL);
     INSERT INTO sites VALUES ('north', 'p', 'North', '{}'), ('south', 'p', 'South', '{}')`;

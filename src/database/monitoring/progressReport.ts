@@ -1,4 +1,5 @@
 import { DAYS_PER_YEAR, MIN_GROWTH_INTERVAL_DAYS } from '@common/growth.ts';
+import { DIAMETER_RANGE_CM, HEIGHT_RANGE_M } from '@common/limits.ts';
 
 import type { ProgressGroup } from '@/domain/monitoring/progressReport';
 
@@ -20,6 +21,12 @@ const TOTALS_COLUMNS = `
   total(1.0 * max(planted, remeasured) * max(planted, remeasured) / remeasured) AS squaredWeightSum,
   total(height_rate) AS heightRateSum, total(diameter_rate) AS diameterRateSum,
   total(growth_count) AS growthTreeCount`;
+
+/** A damaged size would otherwise dominate the mean growth of every tree. */
+function buildSizeCondition(alias: 'initial' | 'latest'): string {
+  return `${alias}.height_m BETWEEN ${HEIGHT_RANGE_M.min} AND ${HEIGHT_RANGE_M.max}
+    AND ${alias}.diameter_cm BETWEEN ${DIAMETER_RANGE_CM.min} AND ${DIAMETER_RANGE_CM.max}`;
+}
 
 // A damaged `tree_count` or `alive` is normalized, so that a survival rate stays between 0 and 1.
 const GROUPS_SQL = `
@@ -51,6 +58,7 @@ const GROUPS_SQL = `
     )
     LEFT JOIN measurements AS initial ON latest.alive
       AND initial.plant_location_id = tree.id AND initial.status = 'initial'
+      AND ${buildSizeCondition('initial')} AND ${buildSizeCondition('latest')}
       AND julianday(latest.taken_at) - julianday(initial.taken_at) >= ${MIN_GROWTH_INTERVAL_DAYS}
   ),
   by_species AS MATERIALIZED (
