@@ -24,7 +24,7 @@ export async function countUnsentItems(reader: Reader): Promise<UnsentCounts> {
   return counts;
 }
 
-/** A summary counts only the visible remeasurements, which depend on the account. */
+/** The next visit date follows the visible remeasurements, which depend on the account. */
 export async function refreshAccountSummaries(transaction: Transaction): Promise<void> {
   const ids = await selectIds(
     transaction,

@@ -3,23 +3,14 @@ import { calculateNextVisitDate } from '@common/visitSchedule.ts';
 
 import type { Transaction } from '../database';
 
+/** `species_count`, `remeasured_count` and `alive_count` are unused; dropping them rewrites the table. */
 const REFRESH_COUNTS_SQL = `
   UPDATE registrations SET
-    (tree_count, species_count) = (
-      SELECT
-        iif(registrations.type = 'single', 1, coalesce(sum(tree_count), 0)),
-        iif(registrations.type = 'single', 1, count(*))
-      FROM planted_species WHERE registration_id = registrations.id
-    ),
-    (plant_location_count, remeasured_count, alive_count) = (
-      SELECT count(*), count(alive), coalesce(sum(alive), 0) FROM (
-        SELECT (
-          SELECT alive FROM visible_measurements
-          WHERE plant_location_id = plant_locations.id AND status != 'initial'
-          ORDER BY taken_at DESC, id DESC LIMIT 1
-        ) AS alive
-        FROM plant_locations WHERE registration_id = registrations.id
-      )
+    tree_count = iif(type = 'single', 1, (
+      SELECT coalesce(sum(tree_count), 0) FROM planted_species WHERE registration_id = registrations.id
+    )),
+    plant_location_count = (
+      SELECT count(*) FROM plant_locations WHERE registration_id = registrations.id
     )
   WHERE id IN (SELECT value FROM json_each(?))`;
 
