@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { readAccount } from '@/database/account';
 import { signIn } from '@/services/signIn';
@@ -58,6 +58,19 @@ describe('signing in', () => {
 
     expect(await screen.findByText(/don’t match an account/)).toBeOnTheScreen();
     expect(screen.getByLabelText('Email')).toHaveDisplayValue(planter.email);
+  });
+
+  it("after a 401 says what happens to the work when another user's email is typed", async () => {
+    await openSignIn(async (context) => {
+      await signIn(context, planter);
+      server.state.accountsByToken.clear();
+      await createSyncEngine(context).downloadNow();
+    });
+    await screen.findByText(/uploads after you sign in/);
+
+    fireEvent.changeText(screen.getByLabelText('Email'), FAKE_ACCOUNTS.colleague.email);
+
+    expect(screen.getByText(/hidden from other accounts/)).toBeOnTheScreen();
   });
 
   it('uploads what was saved while signed out after one confirmation', async () => {

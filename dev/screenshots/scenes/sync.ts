@@ -169,7 +169,7 @@ export const scenes: Scene[] = [
     name: 'sign-in-again',
     startServer: startServerWithFault({ type: 'unauthorized', route: 'GET /projects' }),
     seed: (context) => signIn(context, planter),
-    showState: showSignIn(null, 'hidden from other accounts'),
+    showState: showSignIn(null, 'Your session has ended'),
   },
   { name: 'sign-in-refused', startServer, showState: showSignIn('wrong', 'Could not sign in') },
   {

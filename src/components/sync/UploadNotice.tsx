@@ -67,11 +67,10 @@ export function UploadNotice({
   }
 
   const time = formatTime(registration.nextAttemptAt ?? '');
-  const hasFailed = reason === 'manual' || reason === 'retryAt';
   return (
     <Banner
       {...ACTIVITY_STYLES[reason]}
-      title={t(`note.${hasFailed ? 'failed' : reason}`)}
+      title={t(`note.${reason}`, { time })}
       message={errorCode ? getErrorText(errorCode) : undefined}
       action={chooseAction()}
     >

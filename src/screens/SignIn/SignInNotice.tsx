@@ -6,7 +6,13 @@ import { useAccount } from '@/hooks/useAccount';
 import { useSyncErrorText } from '@/hooks/useSyncErrorText';
 import { useIsOffline } from '@/hooks/useSyncState';
 
-export function SignInNotice({ error }: { error: Error | null }): ReactElement | null {
+interface SignInNoticeProps {
+  error: Error | null;
+  /** As typed. */
+  email: string;
+}
+
+export function SignInNotice({ error, email }: SignInNoticeProps): ReactElement | null {
   const { t } = useTranslation('account');
   const getErrorText = useSyncErrorText();
   const account = useAccount();
@@ -17,5 +23,10 @@ export function SignInNotice({ error }: { error: Error | null }): ReactElement |
   }
   if (error) return <Banner tone="danger" title={t('form.failed')} message={getErrorText(error)} />;
   if (account?.hasToken !== false) return null;
-  return <Banner message={t('form.otherUser', { email: account.email })} />;
+  const isSameUser = email.trim().toLowerCase() === account.email;
+  return (
+    <Banner
+      message={t(isSameUser ? 'expired.message' : 'form.otherUser', { email: account.email })}
+    />
+  );
 }

@@ -53,7 +53,7 @@ export function SignInScreen({ navigation }: RootScreenProps<'SignIn'>): ReactEl
       footer={<Button label={t('signIn')} busy={signIn.isPending} onPress={submitForm} />}
     >
       <SignInIntroduction />
-      <SignInNotice error={signIn.error} />
+      <SignInNotice error={signIn.error} email={email} />
       <TextField
         label={t('form.email')}
         value={email}

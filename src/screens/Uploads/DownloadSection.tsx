@@ -13,10 +13,11 @@ export function DownloadSection(): ReactElement {
   const { showToast } = useDialogs();
   const getErrorText = useSyncErrorText();
   const errorCode = useSyncState('downloadErrorCode');
+  const isServerUnreachable = useSyncState('isServerUnreachable');
   const isOffline = useIsOffline();
 
   function getSubtitle(): string {
-    if (isOffline) return t('download.offline');
+    if (isOffline || isServerUnreachable) return t('download.offline');
     return errorCode ? getErrorText(errorCode) : t('download.upToDate');
   }
 
