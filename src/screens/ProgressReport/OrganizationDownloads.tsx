@@ -60,7 +60,9 @@ export function OrganizationDownloads({ account }: { account: Account }): ReactE
           mutation.isPending && mutation.variables === tableName ? (
             <ListRow
               key={tableName}
-              leading={<ActivityIndicator color={colors.primary} style={styles.spinner} />}
+              leading={
+                <ActivityIndicator aria-hidden color={colors.primary} style={styles.spinner} />
+              }
               title={t('download.downloading')}
               subtitle={t('download.received', { megabytes })}
               action={
