@@ -105,6 +105,11 @@ export const scenes: Scene[] = [
       await signIn(context, FAKE_ACCOUNTS.planter);
       await seedSite(context);
       context.device.network.setConnectionType('none');
+      await context.database.runTransaction([], (transaction) =>
+        transaction.runStatement(
+          "UPDATE registrations SET status = 'pending' WHERE status = 'error'",
+        ),
+      );
     },
   },
   { name: 'permission-prompt', seed: ({ device }) => (device.location.access = 'undetermined') },
