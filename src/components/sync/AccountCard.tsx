@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Button, Card, IconTile, Row, Text, Touchable } from '@/components/base';
+import { Button, Card, IconTile, Row, Text, Touchable, useIsTextLarge } from '@/components/base';
 import { useAccount } from '@/hooks/useAccount';
 import { createStyles } from '@/styles';
 
@@ -13,6 +13,7 @@ export function AccountCard(): ReactElement {
   const { t } = useTranslation('account');
   const styles = useStyles();
   const navigation = useNavigation();
+  const isTextLarge = useIsTextLarge();
   const account = useAccount();
   const showSignOutDialog = useSignOutDialog();
   const openSignIn = () => navigation.navigate('SignIn');
@@ -35,7 +36,7 @@ export function AccountCard(): ReactElement {
   return (
     <Card variant="inverse" style={styles.card}>
       <Row>
-        <IconTile icon="account-outline" tone="inverse" size={48} />
+        {!isTextLarge && <IconTile icon="account-outline" tone="inverse" size={48} />}
         <View style={styles.identity}>
           <Text variant="heading" tone="inverse">
             {account.organizationName}

@@ -2,15 +2,16 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Row, SeedlingIllustration, Text } from '@/components/base';
+import { Row, SeedlingIllustration, Text, useIsTextLarge } from '@/components/base';
 import { createStyles } from '@/styles';
 
 export function SignInIntroduction(): ReactElement {
   const { t } = useTranslation('account');
   const styles = useStyles();
+  const isTextLarge = useIsTextLarge();
   return (
     <Row gap="lg">
-      <SeedlingIllustration size={72} />
+      {!isTextLarge && <SeedlingIllustration size={72} />}
       <View style={styles.texts}>
         <Text variant="heading">{t('form.heading')}</Text>
         <Text variant="caption" tone="muted">

@@ -36,8 +36,8 @@ export function SignInScreen({ navigation }: RootScreenProps<'SignIn'>): ReactEl
 
   function handleSuccess(): void {
     navigation.goBack();
-    showToast(t('form.done'));
-    void showAdoptionDialog();
+    // With large text the toast would cover the dialog's title.
+    void showAdoptionDialog().then(() => showToast(t('form.done')));
   }
 
   function submitForm(): void {
