@@ -40,6 +40,8 @@ export function useRetryUploads(): UseMutationResult<void, Error, void> {
     async mutationFn() {
       await database.runTransaction(['registrations'], requeueFailedItems);
       await sync.uploadNow();
+      // Downloads that failed for the same cause would otherwise show it until their next retry.
+      void sync.syncRegistrations();
     },
   });
 }

@@ -45,6 +45,21 @@ describe('Uploads', () => {
     expect(await screen.findByText(IDLE_TEXT)).toBeOnTheScreen();
   });
 
+  it('also downloads the projects on "Retry now" once a captive portal is gone', async () => {
+    await openUploads(async (context) => {
+      await signIn(context, FAKE_ACCOUNTS.planter);
+      await saveQueuedRegistration(context);
+      server.addFault({ type: 'captivePortal' });
+    });
+    await screen.findByText('Projects could not be synced');
+    await screen.findByText('Can’t reach the platform');
+    server.clearFaults();
+
+    await pressControl('Retry now');
+
+    expect(await screen.findByText('1 project on this phone')).toBeOnTheScreen();
+  });
+
   it('uploads on mobile data when asked, although it waits for Wi-Fi', async () => {
     await openUploads(seedWaitForWifi);
     await screen.findByText('Waiting for Wi-Fi');
