@@ -26,8 +26,8 @@ const IMPORT_ZONES = [
   })),
   {
     target: ['./src/screens', './src/components'],
-    from: './src/api',
-    message: 'Screens and components reach the server through hooks.',
+    from: ['./src/api', './src/database'],
+    message: 'Screens and components reach the server and the database through hooks.',
   },
   {
     target: ['./src', './common', './index.ts'],

@@ -27,6 +27,6 @@ export function createOpenApiDocument(): object {
 
   return new OpenApiGeneratorV31(registry.definitions).generateDocument({
     openapi: '3.1.0',
-    info: { title: 'Rootmark API', version: '1.0.0' },
+    info: { title: 'Rootmark API', version: '1.1.0' },
   });
 }
