@@ -1,4 +1,5 @@
 import { addNetworkStateListener, getNetworkStateAsync, NetworkStateType } from 'expo-network';
+import { AppState } from 'react-native';
 
 import { network } from './network';
 
@@ -28,4 +29,16 @@ it.each([
   emitState({ type: NetworkStateType.WIFI, isConnected: true, isInternetReachable });
 
   expect(listener).toHaveBeenCalledTimes(expectedCallCount);
+});
+
+it('notifies of the same state after the background, where a disconnection can be missed', () => {
+  const listener = jest.fn();
+  network.watchConnectionType(listener);
+  const [emitState] = jest.mocked(addNetworkStateListener).mock.lastCall!;
+  emitState({ type: NetworkStateType.WIFI, isConnected: true });
+
+  jest.mocked(AppState.addEventListener).mock.lastCall?.[1]('active');
+  emitState({ type: NetworkStateType.WIFI, isConnected: true });
+
+  expect(listener).toHaveBeenCalledTimes(2);
 });

@@ -5,6 +5,7 @@ import {
   NetworkStateType,
 } from 'expo-network';
 import isEqual from 'lodash/isEqual';
+import { AppState } from 'react-native';
 
 import type { ConnectionType, NetworkDevice } from '../types';
 
@@ -21,11 +22,18 @@ export const network: NetworkDevice = {
   getConnectionType: async () => classifyConnection(await getNetworkStateAsync()),
   watchConnectionType(listener) {
     let previousState: NetworkState | undefined;
-    const subscription = addNetworkStateListener((state) => {
+    const stateSubscription = addNetworkStateListener((state) => {
       // Android repeats the state for every change of capabilities, such as the signal strength.
       if (!isEqual(state, previousState)) listener(classifyConnection(state));
       previousState = state;
     });
-    return () => subscription.remove();
+    // A change in the background can be missed, so the next state is not known to be a repeat.
+    const appSubscription = AppState.addEventListener('change', () => {
+      previousState = undefined;
+    });
+    return () => {
+      stateSubscription.remove();
+      appSubscription.remove();
+    };
   },
 };
