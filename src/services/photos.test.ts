@@ -97,6 +97,21 @@ describe('at launch', () => {
     expect(await countRecoveredPhotos()).toBe(0);
   });
 
+  it("gives the camera's photo to its owner when an earlier photo was stored meanwhile", async () => {
+    const { camera } = context.device;
+    const earlierPhoto = addPhoto(context, { ...OWNER, ownerRef: 'earlier' }, 'gallery');
+    jest.spyOn(camera, 'takePhoto').mockReturnValueOnce(new Promise(() => undefined));
+    jest.spyOn(camera, 'compressPhoto').mockImplementationOnce(async (image) => {
+      void addPhoto(context, OWNER, 'camera');
+      return image;
+    });
+    await earlierPhoto;
+    camera.deletedUris.clear();
+    camera.pendingPhoto = SAMPLE_IMAGE;
+
+    expect(await countRecoveredPhotos()).toBe(1);
+  });
+
   it('does not store a finished photo twice', async () => {
     await addPhoto(context, OWNER, 'camera');
 

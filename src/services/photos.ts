@@ -44,7 +44,11 @@ async function storePhoto(
   try {
     await database.runTransaction(['photos'], async (transaction) => {
       await insertPhoto(transaction, { ...owner, id, fileName, width, height });
-      await writeStoredValue(transaction, PENDING_PHOTO_KEY, owner);
+      // The camera may already be open for another owner, whose entry must stay.
+      const pendingPhoto = await readStoredValue<PendingPhoto>(transaction, PENDING_PHOTO_KEY);
+      if (pendingPhoto?.image?.uri === image.uri) {
+        await writeStoredValue(transaction, PENDING_PHOTO_KEY, owner);
+      }
     });
   } catch (error) {
     await deletePhotoFiles({ device }, [fileName]);
