@@ -6,7 +6,7 @@ import { buildSingleRegistration, seedRegistrations } from '../../test/builders'
 import { buildSingleDraft, seedDraft } from '../../test/draftBuilders';
 import { createFakeDevice } from '../../test/fakes/device';
 import { FAKE_ACCOUNTS, FAKE_SITES } from '../../test/fakes/server';
-import { saveQueuedRegistration } from '../../test/support/queuedItems';
+import { readStoredRegistration, saveQueuedRegistration } from '../../test/support/queuedItems';
 import { setUpSyncEnvironment } from '../../test/support/syncPhones';
 import { isAwaitingSite } from './containingSites';
 import { MIGRATIONS } from './migrations';
@@ -69,6 +69,12 @@ describe('a tree that is confirmed while the project download fails', () => {
     await confirmTree();
 
     expect(environment.server.state.registrations.size).toBe(0);
+  });
+
+  it('names the projects as the cause', async () => {
+    const { phone, id } = await confirmTree();
+
+    expect((await readStoredRegistration(phone, { id }))?.errorCode).toBe('projects_unavailable');
   });
 
   it('is uploaded with its site by the next attempt, also after a restart', async () => {

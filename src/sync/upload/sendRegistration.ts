@@ -1,3 +1,4 @@
+import { ApiError } from '@/api/apiError';
 import { postRegistration } from '@/api/registrations';
 import { isAwaitingSite } from '@/database/containingSites';
 import { readRegistration } from '@/database/registrations/readRegistrations';
@@ -11,6 +12,15 @@ import { applyCurrentPrivacy, buildRegistrationPayload } from './registrationPay
 import { toUploadFailure } from './uploadFailure';
 import { uploadPhotos } from './uploadPhotos';
 
+/** The site cannot change after the upload, so a failed project download fails the attempt. */
+async function resolveAwaitedSite(context: SessionContext, id: string): Promise<void> {
+  if (!(await isAwaitingSite(context.database, id))) return;
+  await downloadProjects(context).catch((error: unknown) => {
+    if (!(error instanceof ApiError && ['transient', 'refused'].includes(error.kind))) throw error;
+    throw new ApiError('transient', 'projects_unavailable', error.message);
+  });
+}
+
 /** Sends a claimed registration: its photos, then its payload. A corrupt one leaves the queue. */
 export async function sendRegistration(
   context: SessionContext,
@@ -20,8 +30,7 @@ export async function sendRegistration(
     const problems = await checkRegistrationIntegrity(context, id);
     if (problems.length > 0) return [];
 
-    // The site cannot change after the upload.
-    if (await isAwaitingSite(context.database, id)) await downloadProjects(context);
+    await resolveAwaitedSite(context, id);
 
     const photoFailures = await uploadPhotos(context, 'registrations', [id]);
     if (photoFailures.length > 0) return photoFailures;
