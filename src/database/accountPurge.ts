@@ -2,7 +2,7 @@ import type { UnsentCounts } from '@/domain/account';
 
 import type { Reader, Transaction } from './database';
 import { deleteUnownedPhotoRows } from './photos';
-import { deleteRegistrationRows } from './registrations/deleteRegistrationRows';
+import { deleteUnsentRegistrationRows } from './registrations/deleteRegistrationRows';
 import { deleteUploadedRows } from './registrations/deleteUploadedRows';
 import { refreshRegistrationSummaries } from './registrations/registrationSummaries';
 import { selectIds } from './selectIds';
@@ -49,7 +49,7 @@ export async function deleteUnsentItems(transaction: Transaction): Promise<strin
     `DELETE FROM remeasurement_drafts WHERE ${IS_OWNED} RETURNING registration_id AS id`,
   );
   const fileNames = [
-    ...(await deleteRegistrationRows(transaction, registrationIds)),
+    ...(await deleteUnsentRegistrationRows(transaction, registrationIds)),
     ...(await deleteUnownedPhotoRows(transaction, [...remeasuredIds, ...draftedIds])),
   ];
   await refreshRegistrationSummaries(transaction, remeasuredIds);

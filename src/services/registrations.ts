@@ -1,5 +1,5 @@
 import type { Reader } from '@/database/database';
-import { deleteRegistrationRows } from '@/database/registrations/deleteRegistrationRows';
+import { deleteUnsentRegistrationRows } from '@/database/registrations/deleteRegistrationRows';
 import { readRegistration } from '@/database/registrations/readRegistrations';
 import { writeRegistrationState } from '@/database/registrations/registrationState';
 import { EditBlockedError, findEditBlocker } from '@/domain/editability';
@@ -24,7 +24,7 @@ export async function deleteRegistration(context: StorageContext, id: string): P
     ['registrations', 'drafts', 'photos'],
     async (transaction) => {
       await readEditableRegistration(transaction, id);
-      return deleteRegistrationRows(transaction, [id]);
+      return deleteUnsentRegistrationRows(transaction, [id]);
     },
   );
   await deletePhotoFiles(context, fileNames);

@@ -1,6 +1,7 @@
 import { cloneDeep, pick } from 'lodash';
 
 import { readUploadQueue } from '@/database/sync/uploadQueue';
+import { deleteRegistration } from '@/services/registrations';
 import { signIn } from '@/services/signIn';
 import { signOut } from '@/services/signOut';
 import { withdrawRegistration } from '@/services/withdrawRegistration';
@@ -143,6 +144,35 @@ describe('after the server is restored from a backup', () => {
     await author.sync.uploadNow();
 
     expect(listServerMeasurements(record)?.[0]?.photoKeys).toHaveLength(1);
+  });
+
+  it('keeps the remeasurements when a copy without its photo is deleted', async () => {
+    const { author, record, restoreBackup } = await setUpTreeAfterBackup();
+    const secondPhone = await environment.openPhone();
+    await secondPhone.sync.downloadNow();
+    const id = await saveQueuedRemeasurement(secondPhone, record);
+    restoreBackup();
+    await downloadAndUpload(secondPhone);
+
+    await deleteRegistration(secondPhone, record.id);
+    await downloadAndUpload(author);
+    await downloadAndUpload(secondPhone);
+
+    expect(listServerMeasurements(record)).toMatchObject([{}, { id }]);
+  });
+
+  it("keeps another account's remeasurement when the author signs out with Delete", async () => {
+    const { colleague: sharedPhone, record, restoreBackup } = await setUpTreeAfterBackup();
+    const id = await saveQueuedRemeasurement(sharedPhone, record);
+    await signIn(sharedPhone, FAKE_ACCOUNTS.planter);
+    await sharedPhone.sync.downloadNow();
+    restoreBackup();
+    await sharedPhone.sync.downloadNow();
+
+    await signOut(sharedPhone, 'delete');
+    await signIn(sharedPhone, FAKE_ACCOUNTS.colleague);
+
+    expect(await readUploadQueue(sharedPhone.database)).toMatchObject([{ id }]);
   });
 
   it('repeats a check that failed', async () => {
