@@ -2,7 +2,6 @@ import { signIn } from '@/services/signIn';
 import { withdrawRegistration } from '@/services/withdrawRegistration';
 import { createSyncEngine } from '@/sync/engine';
 
-import { buildAreaRegistration, buildPlantLocation, GREVILLEA } from '../../../test/builders';
 import {
   FAKE_ACCOUNTS,
   FAKE_PROJECTS,
@@ -18,25 +17,20 @@ import {
   seedWaitForWifi,
 } from '../../../test/support/uploadSeeds';
 import type { Scene } from '../scene';
+import {
+  pressAfter,
+  seedOfflineDay,
+  seedQueue,
+  startServerWithFault,
+  waitForText,
+} from '../syncFixtures';
 
 const { planter } = FAKE_ACCOUNTS;
 const REGISTRATION_ID = 'a0000000-0000-4000-8000-000000000001';
 
-async function seedQueue(context: TestContext): Promise<void> {
-  const plantLocations = [buildPlantLocation({ speciesId: GREVILLEA.id })];
-  await saveQueuedRegistration(context, buildAreaRegistration({ status: 'pending' }));
-  await saveQueuedRegistration(context, { plantLocations });
-}
-
 async function seedSignedInQueue(context: TestContext): Promise<void> {
   await signIn(context, planter);
   await seedQueue(context);
-}
-
-async function seedOfflineDay(context: TestContext): Promise<void> {
-  await saveQueuedRemeasurement(context, await seedUploadedTree(context));
-  await seedQueue(context);
-  context.device.network.setConnectionType('none');
 }
 
 async function seedRefusals(context: TestContext): Promise<void> {
@@ -84,18 +78,6 @@ function startServerWithLaterFault(route: string, fault: Fault): Scene['startSer
   };
 }
 
-function startServerWithFault(fault: Fault): Scene['startServer'] {
-  return async () => {
-    const server = await startFakeServer();
-    server.addFault(fault);
-    return server;
-  };
-}
-
-function waitForText({ page }: Phone, text: string): Promise<void> {
-  return page.getByText(text).filter({ visible: true }).last().waitFor();
-}
-
 function showUploads(expectedText: string) {
   return async (phone: Phone): Promise<void> => {
     await phone.openScreen('Uploads');
@@ -117,107 +99,22 @@ function showDetail(expectedText: string) {
   };
 }
 
-/** Continues the state of `showState` by pressing a button. */
-function pressAfter(
-  showState: (phone: Phone) => Promise<void>,
-  buttonName: string | RegExp,
-  expectedText: string,
-) {
-  return async (phone: Phone): Promise<void> => {
-    await showState(phone);
-    await phone.page.getByRole('button', { name: buttonName }).last().click();
-    await waitForText(phone, expectedText);
-    await phone.page.getByText(expectedText).last().scrollIntoViewIfNeeded();
-  };
-}
-
-function showMenu(expectedText: string, buttonName?: string) {
-  return async (phone: Phone): Promise<void> => {
-    await phone.openScreen('Tabs', { screen: 'Menu' });
-    if (buttonName) await phone.page.getByRole('button', { name: buttonName }).click();
-    await waitForText(phone, expectedText);
-    await phone.page.getByText(expectedText).last().scrollIntoViewIfNeeded();
-  };
-}
-
-function showSignIn(password: string | null, expectedText: string) {
-  return async (phone: Phone): Promise<void> => {
-    const { openScreen, page } = phone;
-    await openScreen('SignIn');
-    if (password !== null) {
-      await page.getByLabel('Email').fill(planter.email);
-      await page.getByLabel('Password', { exact: true }).fill(password);
-      await page.keyboard.press('Enter');
-    }
-    await waitForText(phone, expectedText);
-  };
-}
-
 const startServer = startFakeServer;
 
 export const scenes: Scene[] = [
-  { name: 'sign-in', showState: showSignIn(null, 'Join your organization') },
-  {
-    name: 'sign-in-incomplete',
-    showState: pressAfter(
-      showSignIn(null, 'Join your organization'),
-      'Sign in',
-      'Enter your password',
-    ),
-  },
-  {
-    name: 'sign-in-again',
-    startServer: startServerWithFault({ type: 'unauthorized', route: 'GET /projects' }),
-    seed: (context) => signIn(context, planter),
-    showState: showSignIn(null, 'Your session has ended'),
-  },
-  { name: 'sign-in-refused', startServer, showState: showSignIn('wrong', 'Could not sign in') },
-  {
-    name: 'sign-in-offline',
-    seed: ({ device }) => device.network.setConnectionType('none'),
-    showState: showSignIn(null, 'You are offline'),
-  },
-  {
-    name: 'confirm-upload',
-    startServer,
-    seed: seedQueue,
-    showState: showSignIn(planter.password, 'Not now'),
-  },
-  {
-    name: 'sign-out',
-    startServer,
-    seed: seedOfflineDay,
-    showState: showMenu('Keep on device', 'Sign out'),
-  },
-  {
-    name: 'sign-out-delete',
-    startServer,
-    seed: seedOfflineDay,
-    showState: pressAfter(showMenu('Keep on device', 'Sign out'), 'Delete', 'for good'),
-  },
-  {
-    name: 'sign-out-all-uploaded',
-    startServer,
-    seed: seedUploadedTree,
-    showState: showMenu('They stay on the platform', 'Sign out'),
-  },
-  {
-    name: 'session-expired',
-    startServer: startServerWithFault({ type: 'unauthorized', route: 'GET /projects' }),
-    seed: (context) => signIn(context, planter),
-    showState: showMenu('Your session has ended'),
-  },
-  {
-    name: 'projects-failed',
-    startServer: startServerWithFault({ type: 'serverError', route: 'GET /projects' }),
-    seed: (context) => signIn(context, planter),
-    showState: showMenu('The platform had a problem'),
-  },
   {
     name: 'idle',
     startServer,
     seed: seedTreeOfColleague,
     showState: showUploads('Download photos'),
+  },
+  {
+    name: 'error',
+    seed: ({ database }) =>
+      database.runTransaction([], (transaction) =>
+        transaction.executeScript('DROP VIEW queued_measurements'),
+      ),
+    showState: showUploads('This could not be loaded'),
   },
   { name: 'signed-out', seed: seedQueue, showState: showUploads('Waiting for sign-in') },
   {

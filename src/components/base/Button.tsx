@@ -8,7 +8,7 @@ import { Text } from './Text';
 import { Touchable } from './Touchable';
 import { useIsTextLarge } from './useTextSize';
 
-export type ButtonVariant = 'primary' | 'secondary' | 'danger' | 'text' | 'inverse';
+export type ButtonVariant = 'primary' | 'secondary' | 'danger' | 'text' | 'dangerText' | 'inverse';
 
 interface ButtonProps {
   label: string;
@@ -34,13 +34,14 @@ export function Button({
   style,
 }: ButtonProps): ReactElement {
   const styles = useStyles();
-  const { colors } = useTheme();
+  const { colors, tones } = useTheme();
   const isTextLarge = useIsTextLarge();
   const color = {
     primary: colors.onPrimary,
     secondary: colors.primary,
     danger: colors.onDanger,
     text: colors.primary,
+    dangerText: tones.danger.foreground,
     inverse: colors.inverse,
   }[variant];
 
@@ -80,6 +81,7 @@ const useStyles = createStyles(({ colors, radii, sizes, spacing }) => ({
   secondary: { backgroundColor: colors.card, borderWidth: 1, borderColor: colors.inputBorder },
   danger: { backgroundColor: colors.danger },
   text: { minHeight: sizes.touchTarget, paddingHorizontal: spacing.md },
+  dangerText: { minHeight: sizes.touchTarget, paddingHorizontal: spacing.md },
   inverse: { backgroundColor: colors.onInverse, minHeight: sizes.touchTarget },
   busy: { opacity: 1 },
   label: { flexShrink: 1 },

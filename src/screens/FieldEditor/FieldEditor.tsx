@@ -55,7 +55,7 @@ export function FieldEditor({
       {field.type !== 'gap' && <QuestionSettings editor={editor} />}
       {fieldId && (
         <Button
-          variant="text"
+          variant="dangerText"
           icon="trash-can-outline"
           label={t('editor.delete')}
           onPress={() => void editor.deleteField(fieldId)}

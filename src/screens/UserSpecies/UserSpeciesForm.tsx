@@ -72,7 +72,7 @@ export function UserSpeciesForm({ entry, header }: UserSpeciesFormProps): ReactE
       />
       <SpeciesPictureField userSpeciesId={entry.id} />
       <Button
-        variant="text"
+        variant="dangerText"
         icon="star-off-outline"
         label={t('entry.remove')}
         onPress={() => void confirmRemoval()}

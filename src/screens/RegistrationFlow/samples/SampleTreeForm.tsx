@@ -127,7 +127,7 @@ export function SampleTreeForm({
       )}
       {!isNew && (
         <Button
-          variant="text"
+          variant="dangerText"
           icon="trash-can-outline"
           label={t('samples.delete.label')}
           onPress={deleteSample}
