@@ -36,6 +36,37 @@ it('returns a registration to local once its empty required answer is filled in'
   expect(await waitForSavedRegistrations(app)).toMatchObject([{ status: 'local' }]);
 });
 
+it.each([
+  {
+    record: buildSingleRegistration({
+      fieldValues: [buildFieldValue({ value: '', isRequired: true })],
+    }),
+    problemText: /A required answer is missing/,
+    errorText: 'This needs an answer',
+  },
+  {
+    record: buildSingleRegistration({
+      plantLocations: [buildPlantLocation({ speciesId: 'unlisted' })],
+    }),
+    problemText: /The species is missing/,
+    errorText: 'Every tree needs a species',
+  },
+  {
+    record: buildAreaRegistration({ plantedSpecies: [] }),
+    problemText: /The number of trees planted is missing/,
+    errorText: 'Add at least one species',
+  },
+])(
+  'shows $errorText as soon as its problem is opened',
+  async ({ record, problemText, errorText }) => {
+    await checkRecord(record);
+
+    await pressControl(problemText);
+
+    expect(await screen.findByText(errorText)).toBeOnTheScreen();
+  },
+);
+
 it('removes a photo whose file was deleted from its registration', async () => {
   const record = buildSingleRegistration();
   const ownerRef = record.plantLocations[0].measurements[0].id;

@@ -18,7 +18,7 @@ export function FormStep({ flow }: StepProps): ReactElement {
   const pageFields = pages[pageIndex] ?? [];
   const [checkedPageIndex, setCheckedPageIndex] = useState<number | null>(null);
   const isPageValid = areAnswersValid(pageFields, draft.answers);
-  const showsErrors = checkedPageIndex === pageIndex;
+  const showsErrors = flow.isSingleStepEdit || checkedPageIndex === pageIndex;
 
   function finishPage(): void {
     if (!isPageValid) setCheckedPageIndex(pageIndex);

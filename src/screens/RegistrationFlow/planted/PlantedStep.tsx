@@ -27,7 +27,7 @@ export function PlantedStep({ flow }: StepProps): ReactElement {
   const { plantedSpecies } = draft;
   const recentSpecies = useRecentSpecies();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
-  const [showsErrors, setShowsErrors] = useState(false);
+  const [showsErrors, setShowsErrors] = useState(flow.isSingleStepEdit);
   const isComplete = isStepComplete(draft, flow.fields, 'planted');
 
   const isListed = (species: NamedSpecies) =>

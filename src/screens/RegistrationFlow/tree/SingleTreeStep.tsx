@@ -34,7 +34,7 @@ export function SingleTreeStep({ flow }: StepProps): ReactElement {
         registrationId={draft.id}
         tree={draft.singleTree}
         onChange={(singleTree) => flow.updateDraft({ singleTree })}
-        showsErrors={showsErrors}
+        showsErrors={flow.isSingleStepEdit || showsErrors}
         suggestedSpecies={recentSpecies}
         otherTags={recentTags}
       />
