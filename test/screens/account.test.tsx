@@ -9,7 +9,8 @@ import { pressControl } from '../support/controls';
 import { saveQueuedRegistration, saveQueuedRemeasurement } from '../support/queuedItems';
 import { renderApp } from '../support/renderApp';
 import { submitSignIn } from '../support/signInForm';
-import type { PhoneOptions, TestContext } from '../support/testContext';
+import { createTestContext, type PhoneOptions, type TestContext } from '../support/testContext';
+import { seedUploadedTree } from '../support/uploadSeeds';
 
 const { planter } = FAKE_ACCOUNTS;
 let server: FakeServer;
@@ -95,6 +96,27 @@ describe('the Menu', () => {
     });
 
     expect(await screen.findByRole('button', { name: 'Sign in again' })).toBeOnTheScreen();
+  });
+
+  it('downloads the latest registration of a colleague on "Sync projects"', async () => {
+    const app = await openMenu((context) => signIn(context, FAKE_ACCOUNTS.colleague));
+    await app.sync.syncRegistrations();
+    const { id } = await seedUploadedTree(await createTestContext({ apiBaseUrl: server.baseUrl }));
+
+    await pressControl(/Sync projects/);
+
+    await screen.findByText('Projects are up to date');
+    expect(await app.database.selectRows('SELECT id FROM registrations')).toEqual([{ id }]);
+  });
+
+  it('says so when "Sync projects" cannot download the registrations', async () => {
+    await openMenu((context) => signIn(context, planter));
+    await screen.findByText('1 project on this phone');
+    server.addFault({ type: 'serverError', route: 'GET /registrations' });
+
+    await pressControl(/Sync projects/);
+
+    expect(await screen.findByText(/registrations could not be downloaded/)).toBeOnTheScreen();
   });
 
   it('shows a banner and keeps the projects when their sync fails', async () => {

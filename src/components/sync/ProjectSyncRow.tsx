@@ -25,7 +25,14 @@ export function ProjectSyncRow(): ReactElement {
   const rowProps = { icon: 'map-marker-radius-outline', title: t('projects.title') } as const;
 
   async function syncProjects(): Promise<void> {
-    if (await sync.syncProjects()) showToast(t('projects.done'));
+    // A project includes its registrations, which otherwise wait for the next periodic download.
+    const [hasProjects, hasRegistrations] = await Promise.all([
+      sync.syncProjects(),
+      sync.downloadNow(),
+    ]);
+    if (!hasProjects) return;
+    if (hasRegistrations) showToast(t('projects.done'));
+    else showToast(t('download.failed'), 'danger');
   }
 
   if (!account?.hasToken) {
