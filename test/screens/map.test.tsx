@@ -147,10 +147,18 @@ it('pans to the picked site and shows its totals', async () => {
   expect(screen.getByText(/^River bend · 1,200 trees · 1\.23\sha$/)).toBeOnTheScreen();
 });
 
+it('names the project of a site in the picker', async () => {
+  await openMap([]);
+
+  await pressControl(/Go to a project or site/);
+
+  expect(await screen.findByText('Site in Gazi Bay · No trees yet')).toBeOnTheScreen();
+});
+
 it('pans to the sites of a project that has no boundary', async () => {
   await openMap([buildSingleRegistration()]);
 
-  await selectScope(/Gazi Bay/);
+  await selectScope(/^\W*Gazi Bay/);
 
   expect(await screen.findByTestId(`boundary-${FAKE_SITES.creek.id}`)).toBeOnTheScreen();
 });

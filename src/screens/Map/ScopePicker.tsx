@@ -61,6 +61,14 @@ export function ScopePicker({
     return areaM2 > 0 ? [trees, formatArea(areaM2)].join(' · ') : trees;
   }
 
+  function formatOptionDescription(optionScope: MapScope): string {
+    const { project, site } = optionScope;
+    const totalsText = formatTotals(optionScope);
+    if (!project) return totalsText;
+    const kind = site ? t('scopes.site', { project: project.name }) : t('scopes.project');
+    return `${kind} · ${totalsText}`;
+  }
+
   async function readCameraTarget(chosenScope: MapScope): Promise<CameraTarget | null> {
     const boundaryBounds = getScopeBounds(chosenScope);
     if (boundaryBounds) return createSurroundingTarget(boundaryBounds, 1);
@@ -104,7 +112,7 @@ export function ScopePicker({
           options={scopes.map((each) => ({
             value: each.id,
             label: (each.site ?? each.project)?.name ?? t('scopes.all'),
-            description: formatTotals(each),
+            description: formatOptionDescription(each),
             icon: getScopeIcon(each),
           }))}
           value={scope.id}
