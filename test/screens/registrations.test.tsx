@@ -10,9 +10,11 @@ import {
   buildSingleRegistration,
   seedRegistrations,
 } from '../builders';
+import { FAKE_PROJECTS } from '../fakes/server/fixtures';
 import { spyOnActionSheet } from '../support/actionSheet';
 import { spyOnBackButton } from '../support/backButton';
 import { pressControl } from '../support/controls';
+import { seedProjects } from '../support/projects';
 import { renderApp, type RenderedApp } from '../support/renderApp';
 
 const TREE_TITLE = 'Prunus africana';
@@ -89,6 +91,26 @@ describe('filters', () => {
 
     await pressControl('Type');
     await pressControl('Planted area', 'radio');
+
+    await expectOnlyRow(AREA_TITLE);
+  });
+
+  it('shows only pending registrations when that status is chosen', async () => {
+    await renderList([buildSingleRegistration({ status: 'pending' }), buildAreaRegistration()]);
+
+    await pressControl('Status');
+    await pressControl('Pending', 'radio');
+
+    await expectOnlyRow(TREE_TITLE);
+  });
+
+  it('shows only the registrations of the chosen project', async () => {
+    const { id: projectId, name } = FAKE_PROJECTS.gazi;
+    const app = await renderList([buildSingleRegistration(), buildAreaRegistration({ projectId })]);
+    await seedProjects(app.database);
+
+    await pressControl('Project');
+    await pressControl(name, 'radio');
 
     await expectOnlyRow(AREA_TITLE);
   });
