@@ -59,7 +59,12 @@ describe('GET /registrations', () => {
   it('is empty for a new organization', async () => {
     const page = await fetchFeedPage(member);
 
-    expect(page).toMatchObject({ items: [], nextCursor: null, resumeCursor: '0', remainingCount: 0 });
+    expect(page).toMatchObject({
+      items: [],
+      nextCursor: null,
+      resumeCursor: '0',
+      remainingCount: 0,
+    });
   });
 
   it('returns only the changes after the cursor, in upload order', async () => {

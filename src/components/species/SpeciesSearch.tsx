@@ -4,7 +4,14 @@ import { Keyboard, ScrollView, View } from 'react-native';
 
 import { MAX_LABEL_LENGTH } from '@common/limits.ts';
 
-import { ListGroup, ListRow, Note, QueryState, SearchField } from '@/components/base';
+import {
+  ListGroup,
+  ListRow,
+  Note,
+  QueryState,
+  SearchField,
+  useIsTextLarge,
+} from '@/components/base';
 import { useCatalogueProgress } from '@/hooks/useCatalogueProgress';
 import { useCachedSpeciesSearch } from '@/hooks/useSpeciesSearch';
 import { useUserSpecies } from '@/hooks/useUserSpecies';
@@ -31,6 +38,7 @@ export function SpeciesSearch({
 }: SpeciesSearchProps): ReactElement {
   const { t } = useTranslation('species');
   const styles = useStyles();
+  const isTextLarge = useIsTextLarge();
   const [query, setQuery] = useState('');
   const [isUnlistedOpen, setIsUnlistedOpen] = useState(false);
   const userSpeciesQuery = useUserSpecies();
@@ -49,7 +57,7 @@ export function SpeciesSearch({
       <View style={styles.searchField}>
         <SearchField
           label={t('search.label')}
-          placeholder={t('search.placeholder')}
+          placeholder={t(isTextLarge ? 'search.label' : 'search.placeholder')}
           value={query}
           onChangeText={changeQuery}
           maxLength={MAX_LABEL_LENGTH}
