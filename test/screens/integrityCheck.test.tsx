@@ -52,12 +52,19 @@ it.each([
     errorText: 'Every tree needs a species',
   },
   {
+    record: buildAreaRegistration({
+      plantLocations: [buildPlantLocation({ speciesId: 'unlisted' })],
+    }),
+    problemText: /The species is missing/,
+    errorText: 'Every tree needs a species',
+  },
+  {
     record: buildAreaRegistration({ plantedSpecies: [] }),
     problemText: /The number of trees planted is missing/,
     errorText: 'Add at least one species',
   },
 ])(
-  'shows $errorText as soon as its problem is opened',
+  'shows $errorText as soon as the problem of a $record.type registration is opened',
   async ({ record, problemText, errorText }) => {
     await checkRecord(record);
 

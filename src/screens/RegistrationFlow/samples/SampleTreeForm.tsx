@@ -112,7 +112,7 @@ export function SampleTreeForm({
         registrationId={draft.id}
         tree={tree}
         onChange={(openSampleTree) => flow.updateDraft({ openSampleTree })}
-        showsErrors={showsErrors}
+        showsErrors={(flow.isSingleStepEdit && !isNew) || showsErrors}
         suggestedSpecies={plantedSpecies}
         speciesWarning={isPlanted ? undefined : t('tree.notPlanted')}
         otherTags={[...sampleTags, ...recentTags]}
